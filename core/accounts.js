@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { LIMITS } from './limits.js';
+import { nameText } from './text.js';
+
+/** No 0, O, 1, I or L: they look alike. */
+export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const INVITE_LENGTH = 6;
+export const EMAIL_CODE_LENGTH = 6;
+
+export const LANGUAGES = ['en', 'ko'];
+
+/** Names only: each theme gives them their values. */
+export const MEMBER_COLOURS = ['rose', 'ocean', 'forest', 'amber', 'violet', 'slate'];
+
+/** Stored in place of a typed name, so that each phone shows it in its own language. */
+export const NAME_PRESETS = { mum: ':mum', dad: ':dad' };
+
+export const displayNameRule = nameText(LIMITS.displayNameCharacters);
+
+export const emailRule = z
+  .string()
+  .max(320, 'email_invalid')
+  .overwrite((text) => text.normalize('NFKC').trim().toLowerCase())
+  .regex(z.regexes.email, 'email_invalid');

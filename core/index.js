@@ -1,0 +1,5 @@
+export * from './accounts.js';
+export * from './limits.js';
+export * from './merge.js';
+export * from './records.js';
+export * from './text.js';

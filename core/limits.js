@@ -1,0 +1,23 @@
+/** What one request may carry. The app batches to stay below these; the server refuses past them. */
+export const LIMITS = {
+  pushRecords: 1000,
+  pushBytes: 8 * 1024 * 1024,
+  bodyBytes: 16 * 1024,
+  pageRecords: 1000,
+  noteCharacters: 2000,
+  babyNameCharacters: 40,
+  displayNameCharacters: 20,
+  members: 2,
+};
+
+/** Accepted values, in the metric units that are stored. */
+export const RANGES = {
+  amount_ml: { min: 0, max: 500 },
+  height_cm: { min: 30, max: 130 },
+  weight_kg: { min: 0.5, max: 30 },
+  head_cm: { min: 25, max: 60 },
+};
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;

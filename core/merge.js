@@ -1,0 +1,64 @@
+import { RECORD_KINDS, toInstant } from './records.js';
+
+const later = (a, b) => (a > b ? a : b);
+const justAfter = (instant) => toInstant(Date.parse(instant) + 1);
+
+/** When a field was last written. A record that was never edited carries no `field_at`. */
+const stampOf = (record, field) => record.field_at?.[field] ?? record.updated_at;
+const lastStamp = (record, fields) => fields.map((field) => stampOf(record, field)).reduce(later);
+
+/**
+ * Applies a parent's edit at `nowMs` (server time, as far as the phone knows it). The stamp beats
+ * the version that the parent saw, whatever the clock says.
+ */
+export function applyEdit(kind, record, changes, nowMs) {
+  const updated_at = later(toInstant(nowMs), justAfter(record.updated_at));
+  // Every edit also stamps `deleted`, so that edit against delete goes to the last writer.
+  const isTouched = (field) => field in changes || field === 'deleted';
+  const field_at = Object.fromEntries(
+    RECORD_KINDS[kind].fields.map((field) => [
+      field,
+      isTouched(field) ? updated_at : stampOf(record, field),
+    ]),
+  );
+  return { ...record, ...changes, updated_at, field_at };
+}
+
+function isLarger(a, b) {
+  if (a === null || b === null) return a !== null;
+  return a > b;
+}
+
+/** The side that wrote `fields` last. A tie goes to the larger value, so every phone picks alike. */
+function laterSide(fields, local, server) {
+  const [localStamp, serverStamp] = [lastStamp(local, fields), lastStamp(server, fields)];
+  if (localStamp !== serverStamp) return localStamp > serverStamp ? local : server;
+  const differing = fields.find((field) => local[field] !== server[field]);
+  return differing && isLarger(local[differing], server[differing]) ? local : server;
+}
+
+/**
+ * Folds the server's row into the phone's, field by field. `pending` says that the result holds
+ * something the server lacks; it is then stamped above both, to win the server's last-writer-wins.
+ */
+export function mergeRecords(kind, local, server) {
+  const { fields, linked, together } = RECORD_KINDS[kind];
+  const merged = { ...server, field_at: {} };
+  const take = (group) => {
+    const side = laterSide(group, local, server);
+    const stamp = lastStamp(side, group);
+    for (const field of group) {
+      merged[field] = side[field];
+      merged.field_at[field] = stamp;
+    }
+  };
+  for (const field of fields) take([field]);
+  // Two valid edits can make an invalid pair, such as an end before its start.
+  if (together(merged)) take(linked);
+
+  const isOnServer = (field) =>
+    merged[field] === server[field] && merged.field_at[field] === stampOf(server, field);
+  if (fields.every(isOnServer)) return { record: server, pending: false };
+  merged.updated_at = justAfter(later(local.updated_at, server.updated_at));
+  return { record: merged, pending: true };
+}

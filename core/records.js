@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { DAY_MS, LIMITS, RANGES } from './limits.js';
+import { freeText, nameText } from './text.js';
+
+export const ENTRY_TYPES = ['feed', 'diaper', 'sleep', 'other'];
+export const FEED_KINDS = ['breast_left', 'breast_right', 'bottle', 'solids'];
+export const DIAPER_KINDS = ['wet', 'dirty', 'both'];
+export const OTHER_KINDS = ['bath', 'medicine'];
+export const SEXES = ['female', 'male'];
+
+export const toInstant = (ms) => new Date(ms).toISOString();
+
+// Instants have one spelling, UTC with milliseconds, so that they compare as text.
+const hasOneSpelling = (text) => text.length === 24 && text.endsWith('Z');
+export const instantRule = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => (hasOneSpelling(text) ? text : toInstant(text)))
+  .refine(hasOneSpelling);
+
+export const idRule = z.guid();
+export const userIdRule = z.string().regex(/^[\w-]{1,64}$/);
+
+const optional = (rule) => rule.nullable().default(null);
+const flag = z.boolean().default(false);
+const dateRule = z.iso.date('date_invalid');
+const inRange = (field) =>
+  optional(
+    z.number().min(RANGES[field].min, 'out_of_range').max(RANGES[field].max, 'out_of_range'),
+  );
+
+/**
+ * `rules` are the fields that a parent edits and a merge compares. `linked` are those that
+ * `together` checks as a group: it names the problem, or returns nothing.
+ */
+function recordKind({ rules, owned, linked = [], together = () => {} }) {
+  const fields = Object.keys(rules);
+  const stamps = z.object(Object.fromEntries(fields.map((name) => [name, instantRule.optional()])));
+  const schema = z.object({
+    id: idRule,
+    ...owned,
+    ...rules,
+    updated_at: instantRule,
+    field_at: optional(stamps),
+  });
+  return { rules, fields, linked, together, schema, columns: Object.keys(schema.shape) };
+}
+
+// The server sets these two, so they take no part in a merge.
+const authorship = { baby_id: optional(idRule), recorded_by: optional(userIdRule) };
+
+/** The synced records, under the names that their tables and their lists on the wire share. */
+export const RECORD_KINDS = {
+  entries: recordKind({
+    owned: authorship,
+    rules: {
+      type: z.enum(ENTRY_TYPES),
+      started_at: instantRule,
+      ended_at: optional(instantRule),
+      ended_by: optional(userIdRule),
+      feed_kind: optional(z.enum(FEED_KINDS)),
+      amount_ml: inRange('amount_ml'),
+      diaper_kind: optional(z.enum(DIAPER_KINDS)),
+      other_kind: optional(z.enum(OTHER_KINDS)),
+      note: optional(freeText(LIMITS.noteCharacters, 'note_too_long')),
+      // Set when a parent has answered "keep both" to a likely duplicate.
+      kept_both: flag,
+      deleted: flag,
+    },
+    linked: ['type', 'started_at', 'ended_at', 'ended_by'],
+    together({ type, started_at, ended_at }) {
+      if (ended_at === null) return undefined;
+      const length = Date.parse(ended_at) - Date.parse(started_at);
+      if (length <= 0) return { field: 'ended_at', error: 'end_before_start' };
+      if (type === 'sleep' && length >= DAY_MS)
+        return { field: 'ended_at', error: 'sleep_too_long' };
+      return undefined;
+    },
+  }),
+  measurements: recordKind({
+    owned: authorship,
+    rules: {
+      measured_on: dateRule,
+      height_cm: inRange('height_cm'),
+      weight_kg: inRange('weight_kg'),
+      head_cm: inRange('head_cm'),
+      deleted: flag,
+    },
+    linked: ['height_cm', 'weight_kg', 'head_cm'],
+    together: ({ height_cm, weight_kg, head_cm }) =>
+      (height_cm ?? weight_kg ?? head_cm) === null
+        ? { field: 'weight_kg', error: 'value_required' }
+        : undefined,
+  }),
+  babies: recordKind({
+    rules: {
+      name: nameText(LIMITS.babyNameCharacters).refine(Boolean, 'name_required'),
+      birth_date: dateRule,
+      sex: z.enum(SEXES, 'sex_required'),
+    },
+  }),
+};
+
+const asCodes = { error: () => 'invalid_value' };
+
+/** Returns `{ record }`, cleaned and with every field present, or `{ field, error }`. */
+export function checkRecord(kind, input) {
+  const { schema, together } = RECORD_KINDS[kind];
+  const { data, error } = schema.safeParse(input, asCodes);
+  if (error) return { field: error.issues[0].path[0], error: error.issues[0].message };
+  return together(data) ?? { record: data };
+}
+
+/** Checks one field alone, as a form does. Returns `{ value }`, cleaned, or `{ error }`. */
+export function checkField(kind, field, input) {
+  const { data, error } = RECORD_KINDS[kind].rules[field].safeParse(input, asCodes);
+  return error ? { error: error.issues[0].message } : { value: data };
+}

@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { applyEdit, checkRecord, mergeRecords, RECORD_KINDS } from '../index.js';
+
+const at = (time) => `2027-01-06T${time}:00.000Z`;
+const sleep = checkRecord('entries', {
+  id: '0b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed',
+  type: 'sleep',
+  started_at: at('01:00'),
+  updated_at: at('01:00'),
+}).record;
+const edit = (record, changes, time) => applyEdit('entries', record, changes, Date.parse(at(time)));
+const merge = (local, server) => mergeRecords('entries', local, server);
+
+test('an edit on a slow clock still beats the version its author saw', () => {
+  assert.equal(edit(sleep, { note: 'a' }, '00:10').updated_at, '2027-01-06T01:00:00.001Z');
+});
+
+test('a note on one phone does not reopen the sleep that the other ended', () => {
+  const ended = edit(sleep, { ended_at: at('02:00') }, '02:00');
+  const noted = edit(sleep, { note: 'restless' }, '02:01');
+  const { record, pending } = merge(noted, ended);
+  assert.deepEqual([record.ended_at, record.note, pending], [at('02:00'), 'restless', true]);
+  assert.ok(record.updated_at > noted.updated_at);
+});
+
+test('a row that holds all that the phone knows is taken as it is', () => {
+  const edited = edit(sleep, { note: 'a' }, '02:00');
+  assert.deepEqual(merge(sleep, edited), { record: edited, pending: false });
+});
+
+test('edit against delete goes to the last writer', () => {
+  const deleted = edit(sleep, { deleted: true }, '02:00');
+  assert.equal(merge(edit(sleep, { note: 'a' }, '02:01'), deleted).record.deleted, false);
+  assert.equal(merge(edit(sleep, { note: 'a' }, '01:59'), deleted).record.deleted, true);
+});
+
+test('an end before the start is settled by taking both from the later side', () => {
+  const ended = edit(sleep, { ended_at: at('02:00') }, '02:00');
+  const moved = edit(sleep, { started_at: at('03:00') }, '03:00');
+  const { record } = merge(ended, moved);
+  assert.deepEqual([record.started_at, record.ended_at], [at('03:00'), null]);
+});
+
+test('any two edited copies merge to one valid record, whichever phone merges', () => {
+  const time = fc.constantFrom('01:00', '02:00', '03:00', '04:00');
+  const change = fc.record(
+    {
+      started_at: time.map(at),
+      ended_at: fc.option(time.map(at)),
+      note: fc.constantFrom(null, 'a', 'b'),
+      deleted: fc.boolean(),
+    },
+    { requiredKeys: [] },
+  );
+  const copy = fc.array(fc.tuple(change, time), { maxLength: 3 }).map((edits) =>
+    edits.reduce((record, [changes, when]) => {
+      return checkRecord('entries', edit(record, changes, when)).record ?? record;
+    }, sleep),
+  );
+  const values = (record) => RECORD_KINDS.entries.fields.map((field) => record[field]);
+  fc.assert(
+    fc.property(copy, copy, (a, b) => {
+      const { record } = merge(a, b);
+      assert.ok(checkRecord('entries', record).record);
+      assert.deepEqual(values(merge(b, a).record), values(record));
+      assert.equal(merge(a, record).pending, false);
+      assert.equal(merge(b, record).pending, false);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});

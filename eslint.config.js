@@ -1,0 +1,86 @@
+import expo from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const inApp = (...folders) => folders.map((folder) => `mobile/src/${folder}/**`);
+const refuseImports = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+const UI = ['**/screens/*', '**/components/*', '**/navigation/*'];
+const REACT = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
+const EDGES = ['**/db/*', '**/sync/*', '**/api/*', '**/platform/*'];
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-empty': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      // These parse every imported package, and misread those that ship as CommonJS.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  { files: ['mobile/test/native/**'], languageOptions: { globals: globals.jest } },
+
+  // Imports run one way: screens → hooks → db, sync, api, platform → domain → core.
+  refuseImports(inApp('screens', 'components'), EDGES, 'Reach these through a hook.'),
+  refuseImports(inApp('hooks', 'stores'), UI, 'Hooks serve the interface, and never import it.'),
+  refuseImports(inApp('platform'), [...UI, '**/hooks/*'], 'An edge knows nothing of its callers.'),
+  refuseImports(
+    inApp('db', 'sync', 'api'),
+    [...UI, ...REACT, '!react-native-uuid', '**/hooks/*', '**/stores/*', '**/platform/*'],
+    'This layer also runs under Node: take what is native as an argument.',
+  ),
+  refuseImports(
+    ['core/*.js', ...inApp('domain')],
+    [...UI, ...REACT, ...EDGES, '**/hooks/*', '**/stores/*', 'node:*'],
+    'Rules are pure: no React and no I/O.',
+  ),
+  {
+    files: ['mobile/App.js', 'mobile/src/**'],
+    ignores: inApp('theme'),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/i]',
+          message: 'Colours live in theme/.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['core/*.js', ...inApp('domain')],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take the time as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['mobile/App.js', ...inApp('screens', 'components', 'navigation')],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['label', 'title', 'detail', 'hint', 'message', 'placeholder', 'aria-label'],
+          },
+        },
+      ],
+    },
+  },
+]);
