@@ -1,0 +1,31 @@
+import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
+import { CURRENT_LOG, selectRecords } from './rows.js';
+
+export const LIVE_ENTRIES = `entries WHERE log_id = ${CURRENT_LOG} AND deleted = 0`;
+
+const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
+
+/** Entries that start from `from` until before `to` (milliseconds), newest first. */
+export function entriesBetween(sql, from, to, types = ENTRY_TYPES) {
+  return selectRecords(
+    sql,
+    `SELECT * FROM ${LIVE_ENTRIES} AND ${OF_TYPES} AND started_at >= ? AND started_at < ?
+     ORDER BY started_at DESC, id`,
+    [JSON.stringify(types), toInstant(from), toInstant(to)],
+  );
+}
+
+/** As `entriesBetween`, and the day before too: a sleep begun then can reach into the range. */
+export const entriesAround = (sql, from, to, types) =>
+  entriesBetween(sql, from - DAY_MS, to, types);
+
+/** The newest entry of a type that starts before `before` and meets the SQL `condition`. */
+export async function latestEntry(sql, type, { before = '9', condition = 'TRUE' } = {}) {
+  const [entry] = await selectRecords(
+    sql,
+    `SELECT * FROM ${LIVE_ENTRIES} AND type = ? AND started_at < ? AND ${condition}
+     ORDER BY started_at DESC LIMIT 1`,
+    [type, before],
+  );
+  return entry ?? null;
+}

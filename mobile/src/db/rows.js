@@ -1,0 +1,40 @@
+import { RECORD_KINDS } from '@baby-log/core';
+
+/** The log that the phone shows, looked up inside the statement so that a join cannot outrun it. */
+export const CURRENT_LOG = '(SELECT log_id FROM phone)';
+
+const FLAGS = ['deleted', 'kept_both'];
+
+function toRecord({ log_id, ...record }) {
+  record.field_at &&= JSON.parse(record.field_at);
+  for (const flag of FLAGS) if (flag in record) record[flag] = record[flag] === 1;
+  return record;
+}
+
+/** Runs a query over whole rows of a record table. Each keeps its `sync_state` and `sync_error`. */
+export async function selectRecords(sql, statement, params) {
+  return (await sql.all(statement, params)).map(toRecord);
+}
+
+export function findRecords(sql, kind, ids) {
+  return selectRecords(
+    sql,
+    `SELECT * FROM ${kind}
+     WHERE log_id = ${CURRENT_LOG} AND id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+}
+
+export const findRecord = async (sql, kind, id) => (await findRecords(sql, kind, [id]))[0];
+
+/** Stores records in the current log with one statement, which is many times faster than one each. */
+export function storeRecords(sql, kind, records, syncState) {
+  const { columns } = RECORD_KINDS[kind];
+  const rows = records.map((record) => columns.map((column) => record[column]));
+  return sql.run(
+    `INSERT OR REPLACE INTO ${kind} (log_id, sync_state, ${columns})
+     SELECT ${CURRENT_LOG}, ?, ${columns.map((_, index) => `value ->> ${index}`)}
+     FROM json_each(?)`,
+    [syncState, JSON.stringify(rows)],
+  );
+}

@@ -1,0 +1,19 @@
+import { openDatabase } from '../../src/db/database.js';
+import { createRecord } from '../../src/db/edits.js';
+import { ensurePhone, startLog } from '../../src/db/logs.js';
+import { openConnection } from './sqlite.js';
+
+export const BABY = { name: 'Jiwoo', birth_date: '2026-10-08', sex: 'female' };
+
+/** A phone's database just after onboarding. */
+export async function openLog(connection = openConnection()) {
+  const db = await openDatabase(connection);
+  await db.write(async (sql) => {
+    await ensurePhone(sql);
+    await startLog(sql, { baby: BABY }, Date.parse('2026-10-08T00:00:00Z'));
+  });
+  return db;
+}
+
+export const addEntry = (db, values) =>
+  db.write((sql) => createRecord(sql, 'entries', values, Date.parse(values.started_at)));
