@@ -1,6 +1,7 @@
 import { RECORD_KINDS, toInstant } from './records.js';
 
-const later = (a, b) => (a > b ? a : b);
+/** The later of two instants. */
+export const later = (a, b) => (a > b ? a : b);
 const justAfter = (instant) => toInstant(Date.parse(instant) + 1);
 
 /** When a field was last written. A record that was never edited carries no `field_at`. */

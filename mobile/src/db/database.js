@@ -1,4 +1,5 @@
 import { migrate } from './migrate.js';
+import { createQueue } from './queue.js';
 
 /**
  * Puts one expo-sqlite connection behind one queue. Overlapping transactions on a connection fail
@@ -13,14 +14,7 @@ export async function openDatabase(connection) {
     run: (statement, params = []) => connection.runAsync(statement, params),
   };
   const listeners = new Set();
-  let lastJob = Promise.resolve();
-
-  function enqueue(job) {
-    const result = lastJob.then(job);
-    // The caller hears of a failure through `result`; the queue only needs to go on.
-    lastJob = Promise.allSettled([result]);
-    return result;
-  }
+  const enqueue = createQueue();
 
   async function transact(job) {
     await connection.execAsync('BEGIN IMMEDIATE');
@@ -43,10 +37,12 @@ export async function openDatabase(connection) {
     /**
      * Runs `job` in one transaction, and tells the listeners once it is committed. `source` says
      * who wrote: 'parent' or 'sync'. Bookkeeping that no screen shows passes `null`, and is not told.
+     * A job that only learns which it is as it runs passes a function of its result.
      */
     async write(job, source = 'parent') {
       const result = await enqueue(() => transact(job));
-      if (source) for (const listener of listeners) listener(source);
+      const writer = typeof source === 'function' ? source(result) : source;
+      if (writer) for (const listener of listeners) listener(writer);
       return result;
     },
 

@@ -1,6 +1,20 @@
 import { MEMBER_COLOURS, NAME_PRESETS, toInstant } from '@baby-log/core';
 import { createRecord, newId } from './edits.js';
-import { CURRENT_LOG, selectRecords } from './rows.js';
+import { readMembers } from './members.js';
+import { CURRENT_LOG, selectRecords, updateRows } from './rows.js';
+
+/** Where a log stands with the server. */
+export const PHASE = {
+  deviceOnly: 'device_only',
+  toUpload: 'to_upload',
+  /** On the server, and not yet pulled to its end. */
+  catchingUp: 'catching_up',
+  live: 'live',
+  /** A restored server has forgotten this member, who needs a new invite. */
+  seatLost: 'seat_lost',
+};
+
+export const isOnServer = (phase) => phase === PHASE.catchingUp || phase === PHASE.live;
 
 /** Mints this phone's user on first launch. Says whether it did. */
 export async function ensurePhone(sql) {
@@ -11,13 +25,23 @@ export async function ensurePhone(sql) {
   return changes > 0;
 }
 
-/** Starts a log that lives on this phone only, owned by its parent. */
+/** Adds an empty log, and gives its id. */
+export async function addLog(sql, { householdId, babyId, phase }, now) {
+  const { lastInsertRowId } = await sql.run(
+    'INSERT INTO logs (household_id, baby_id, phase, created_at) VALUES (?, ?, ?, ?)',
+    [householdId, babyId, phase, toInstant(now)],
+  );
+  return lastInsertRowId;
+}
+
+export const updateLog = (sql, values) => updateRows(sql, 'logs', values, `id = ${CURRENT_LOG}`);
+
+/** Starts a log owned by this parent. It lives on this phone only, until an email is linked. */
 export async function startLog(sql, { baby, displayName = '' }, now) {
   const babyId = newId();
-  const { lastInsertRowId: logId } = await sql.run(
-    'INSERT INTO logs (household_id, baby_id, created_at) VALUES (?, ?, ?)',
-    [newId(), babyId, toInstant(now)],
-  );
+  const { email } = await sql.first('SELECT email FROM phone');
+  const phase = email ? PHASE.toUpload : PHASE.deviceOnly;
+  const logId = await addLog(sql, { householdId: newId(), babyId, phase }, now);
   await sql.run('UPDATE phone SET log_id = ?', [logId]);
   await sql.run(
     `INSERT INTO members (log_id, user_id, display_name, colour, role, joined_at)
@@ -27,27 +51,26 @@ export async function startLog(sql, { baby, displayName = '' }, now) {
   await createRecord(sql, 'babies', { ...baby, id: babyId }, now);
 }
 
+export async function readBaby(sql, logId) {
+  const [baby] = await selectRecords(
+    sql,
+    'SELECT * FROM babies WHERE (log_id, id) = (SELECT id, baby_id FROM logs WHERE id = ?)',
+    [logId],
+  );
+  return baby;
+}
+
 /** Whose log the phone shows, or `null` before onboarding. `members` includes former ones. */
 export async function readLog(sql) {
   const log = await sql.first(
-    `SELECT user_id, household_id, baby_id, on_server
-     FROM phone JOIN logs ON logs.id = phone.log_id`,
+    'SELECT user_id, log_id, household_id, phase FROM phone JOIN logs ON logs.id = phone.log_id',
   );
   if (!log) return null;
-  const [baby] = await selectRecords(
-    sql,
-    `SELECT * FROM babies WHERE log_id = ${CURRENT_LOG} AND id = ?`,
-    [log.baby_id],
-  );
-  const members = await sql.all(
-    `SELECT user_id, display_name, colour, role, joined_at, left_at
-     FROM members WHERE log_id = ${CURRENT_LOG} ORDER BY joined_at`,
-  );
   return {
     userId: log.user_id,
     householdId: log.household_id,
-    onServer: log.on_server === 1,
-    baby,
-    members,
+    onServer: isOnServer(log.phase),
+    baby: await readBaby(sql, log.log_id),
+    members: await readMembers(sql),
   };
 }

@@ -3,6 +3,17 @@ import { RECORD_KINDS } from '@baby-log/core';
 /** The log that the phone shows, looked up inside the statement so that a join cannot outrun it. */
 export const CURRENT_LOG = '(SELECT log_id FROM phone)';
 
+export const KINDS = Object.keys(RECORD_KINDS);
+
+/** The kinds that move from log to log. A baby belongs to its own. */
+export const LOGGED_KINDS = ['entries', 'measurements'];
+
+/** Sets columns of the rows that meet the SQL `condition`. */
+export function updateRows(sql, table, values, condition = 'TRUE') {
+  const assignments = Object.keys(values).map((column) => `${column} = ?`);
+  return sql.run(`UPDATE ${table} SET ${assignments} WHERE ${condition}`, Object.values(values));
+}
+
 const FLAGS = ['deleted', 'kept_both'];
 
 function toRecord({ log_id, ...record }) {
@@ -27,14 +38,18 @@ export function findRecords(sql, kind, ids) {
 
 export const findRecord = async (sql, kind, id) => (await findRecords(sql, kind, [id]))[0];
 
-/** Stores records in the current log with one statement, which is many times faster than one each. */
-export function storeRecords(sql, kind, records, syncState) {
+/**
+ * Stores records, in the current log unless told otherwise, with one statement, which is many
+ * times faster than one each.
+ */
+export async function storeRecords(sql, kind, records, syncState, logId = null) {
+  if (records.length === 0) return;
   const { columns } = RECORD_KINDS[kind];
   const rows = records.map((record) => columns.map((column) => record[column]));
-  return sql.run(
+  await sql.run(
     `INSERT OR REPLACE INTO ${kind} (log_id, sync_state, ${columns})
-     SELECT ${CURRENT_LOG}, ?, ${columns.map((_, index) => `value ->> ${index}`)}
+     SELECT coalesce(?, ${CURRENT_LOG}), ?, ${columns.map((_, index) => `value ->> ${index}`)}
      FROM json_each(?)`,
-    [syncState, JSON.stringify(rows)],
+    [logId, syncState, JSON.stringify(rows)],
   );
 }

@@ -8,11 +8,19 @@ const SYNCED = `
   sync_error TEXT`;
 
 export default `
-  -- One row: who holds this phone, and which log it shows.
+  -- One row: who holds this phone, which log it shows, and any step that it has yet to finish.
   CREATE TABLE phone (
     user_id TEXT NOT NULL,
+    email TEXT,
     log_id INTEGER,
+    intent TEXT,
     server_offset_ms INTEGER NOT NULL DEFAULT 0
+  );
+
+  -- What happened to this phone, until its parent has read it.
+  CREATE TABLE notices (
+    kind TEXT PRIMARY KEY,
+    detail TEXT NOT NULL
   );
 
   -- A household's log. Any but the phone's own was set aside by a declined merge.
@@ -21,11 +29,13 @@ export default `
     household_id TEXT NOT NULL,
     baby_id TEXT NOT NULL,
     created_at TEXT NOT NULL,
-    on_server INTEGER NOT NULL DEFAULT 0,
+    phase TEXT NOT NULL,
     cursor TEXT,
-    seen TEXT
+    seen TEXT,
+    synced_at INTEGER
   );
 
+  -- \`to_remove\` marks a former member whom a restored server has brought back.
   CREATE TABLE members (
     log_id INTEGER NOT NULL,
     user_id TEXT NOT NULL,
@@ -34,6 +44,7 @@ export default `
     role TEXT NOT NULL,
     joined_at TEXT NOT NULL,
     left_at TEXT,
+    to_remove INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (log_id, user_id)
   );
 
@@ -78,4 +89,6 @@ export default `
     head_cm REAL,
     deleted INTEGER NOT NULL,
     PRIMARY KEY (log_id, id)
-  )`;
+  );
+  CREATE INDEX measurements_pending ON measurements (log_id, sync_error)
+    WHERE sync_state = 'pending'`;

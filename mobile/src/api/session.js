@@ -1,0 +1,64 @@
+import { allowing, ApiError } from './errors.js';
+import { routes } from './routes.js';
+
+const TOKENS = 'tokens';
+const DEVICE_SECRET = 'device-secret';
+
+/**
+ * Signs requests for a `phone`: its `user_id`, and its `email` once it has one.
+ *
+ * The keychain and the database cannot commit together, so tokens are kept by user id. The database
+ * alone says who the phone is, and a crash between the two never pairs a log with the wrong account.
+ */
+export function createSession({ send, secrets, randomSecret }) {
+  let tokens;
+  const readTokens = async () => (tokens ??= JSON.parse((await secrets.get(TOKENS)) ?? '{}'));
+  const tokenOf = async ({ user_id }) => (await readTokens())[user_id];
+
+  /** Keeps an account's token, or forgets it when there is none. */
+  async function keepToken({ user_id, token }) {
+    const updated = { ...(await readTokens()), [user_id]: token };
+    await secrets.set(TOKENS, JSON.stringify(updated));
+    tokens = updated;
+  }
+
+  async function deviceSecret() {
+    const stored = await secrets.get(DEVICE_SECRET);
+    if (stored) return stored;
+    const secret = await randomSecret();
+    await secrets.set(DEVICE_SECRET, secret);
+    return secret;
+  }
+
+  /** Registers this phone's id, or signs in to it again. Gives no token if the secret is refused. */
+  async function signInWithSecret({ user_id }, signal) {
+    const request = routes.anonymous(user_id, await deviceSecret());
+    const reply = await send(request, { signal }).catch(allowing('unauthorized'));
+    if (reply) await keepToken(reply);
+    return reply?.token;
+  }
+
+  /** Sends a request as this phone. Fails with `signed_out` when only an email can sign it in. */
+  async function call(phone, request, signal) {
+    const stored = await tokenOf(phone);
+    if (stored) {
+      try {
+        return await send(request, { token: stored, signal });
+      } catch (error) {
+        if (error.status !== 401) throw error;
+        await keepToken({ user_id: phone.user_id });
+      }
+    }
+    const token = !phone.email && (await signInWithSecret(phone, signal));
+    if (!token) throw new ApiError('signed_out');
+    return send(request, { token, signal });
+  }
+
+  async function forgetAll() {
+    tokens = undefined;
+    await secrets.remove(TOKENS);
+    await secrets.remove(DEVICE_SECRET);
+  }
+
+  return { send, call, tokenOf, keepToken, signInWithSecret, forgetAll };
+}

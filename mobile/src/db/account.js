@@ -1,0 +1,74 @@
+import { PHASE } from './logs.js';
+import { readNotices } from './notices.js';
+import { readPhone } from './phone.js';
+import { summariseLog } from './setAside.js';
+
+/**
+ * What a parent needs to see to answer "merge?", for a join and for a sign-in alike.
+ *
+ * @typedef {object} MergeChoice
+ * @property {?object} baby The baby of the log being entered, who wins.
+ * @property {object[]} members That log's members, former ones included.
+ * @property {?import('./setAside.js').LogSummary} own What this phone would add, and its own baby.
+ *   `null` when there is nothing to ask.
+ * @property {boolean} isRejoin `own` is an earlier copy of that very log: merging doubles nothing.
+ * @property {boolean} suggestMerge False when the birth dates differ: offer "without" first.
+ *
+ * @returns {Promise<MergeChoice>}
+ */
+export async function describeMerge(sql, { baby, members }, ownLogId) {
+  const summary = ownLogId && (await summariseLog(sql, ownLogId));
+  const own = summary?.records ? summary : null;
+  return {
+    baby,
+    members,
+    own,
+    isRejoin: Boolean(own && baby?.id === own.baby.id),
+    suggestMerge: !own || !baby || baby.birth_date === own.baby.birth_date,
+  };
+}
+
+/**
+ * Where this phone stands with its account. It changes only with writes that the listeners hear.
+ *
+ * `question` is a `MergeChoice` with an `email` and a `reason`. Sync waits until the parent has
+ * answered it, with `account.answerQuestion` or `account.cancelQuestion`. Logging goes on.
+ * - `signed_in`: the email's account has a log of its own.
+ * - `other_account`: the email is not the one that was signed out. `own` may be `null`. `baby` is
+ *   `null` if that account has no log: "merge" then uploads this one, and "without" sets it aside.
+ * - `moved`: another phone of this account has gone into a different log.
+ * - `previous_log`: the account took this phone's seat, and `own` is the solo log it had before.
+ *
+ * `notices` are `{ kind, ... }`, oldest first, until `account.dismissNotice(kind)`.
+ * - `removed`, `left`, `household_deleted`, `moved`: the log is now on this phone only.
+ * - `server_restored`: the phone is sending back what the server lost. See also `needsInvite`.
+ * - `partner_joined`, with `member`: shown to the owner.
+ * - `joined`, with `merged`, or `join_failed`, with `code`: how an interrupted join ended.
+ *
+ * @returns {Promise<{
+ *   email: ?string,
+ *   joining: boolean, // a join is saved, and finishes by itself once the server answers
+ *   catchingUp: boolean, // the log is still coming down; `sync.status` has the progress
+ *   needsInvite: boolean, // a restored server has lost this seat: ask the owner for a new code
+ *   question: ?object,
+ *   notices: object[],
+ * }>}
+ */
+export async function readAccount(sql) {
+  const { email, phase, intent, log_id } = await readPhone(sql);
+  const isAsking = intent?.type === 'question';
+  return {
+    email,
+    joining: intent?.type === 'join',
+    catchingUp: phase === PHASE.catchingUp,
+    needsInvite: phase === PHASE.seatLost,
+    question: isAsking
+      ? {
+          reason: intent.reason,
+          email: intent.account.email,
+          ...(await describeMerge(sql, intent.account, intent.setAsideId ?? log_id)),
+        }
+      : null,
+    notices: await readNotices(sql),
+  };
+}

@@ -1,0 +1,89 @@
+import { allowing, ApiError, isRefusal } from '../../api/errors.js';
+import { routes } from '../../api/routes.js';
+import { describeMerge } from '../../db/account.js';
+import { newId } from '../../db/edits.js';
+import { enterLog } from '../../db/moves.js';
+import { addNotice } from '../../db/notices.js';
+import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
+import { checkProfile } from './profile.js';
+
+/** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
+async function finishJoin({ db, ask, now }, phone, alsoWrite) {
+  const { code, display_name, merge } = phone.intent;
+  const log = await ask(phone, routes.redeem({ code, display_name }));
+  await db.write(async (sql) => {
+    await enterLog(sql, log, { merge }, now());
+    await saveIntent(sql, null);
+    await alsoWrite?.(sql);
+  }, 'sync');
+}
+
+/** Finishes a join that was cut short. No one waits for it, so its outcome is left as a notice. */
+export async function resumeJoin(context, phone) {
+  const merged = phone.intent.merge && phone.log_id !== null;
+  try {
+    await finishJoin(context, phone, (sql) => addNotice(sql, 'joined', { merged }));
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    await context.db.write(async (sql) => {
+      await saveIntent(sql, null);
+      await addNotice(sql, 'join_failed', { code: error.code });
+    }, 'sync');
+  }
+}
+
+/** Both steps take the bare code: six characters of `INVITE_ALPHABET`. */
+export function joiningSteps(context) {
+  const { db, ask, exclusive, syncFully } = context;
+
+  async function fetchPreview(code) {
+    // A lost seat is just what a new code is for.
+    await syncFully().catch(allowing('unknown_household'));
+    return ask(await db.read(readPhone), routes.redeem({ code, preview: true }));
+  }
+
+  return {
+    /**
+     * Looks a code up without using it. Fails with `code_not_valid`, `own_code`, `has_partner` or
+     * `too_many_tries`. Ask about merging if `own` is not `null`.
+     *
+     * @returns {Promise<import('../../db/account.js').MergeChoice>}
+     */
+    previewInvite: (code) =>
+      exclusive(async ({ email }) => {
+        const log = await fetchPreview(code).catch(async (error) => {
+          if (error.code !== 'signed_out' || email) throw error;
+          // The secret is gone, as on a phone set up from a backup: this parent starts afresh.
+          await db.write((sql) => adoptAccount(sql, { user_id: newId(), email }), 'sync');
+          return fetchPreview(code);
+        });
+        return db.read(async (sql) => {
+          const { log_id, household_id } = await readPhone(sql);
+          return describeMerge(sql, log, household_id === log.household_id ? null : log_id);
+        });
+      }),
+
+    /**
+     * Joins, after a preview. Without `merge`, this phone's records are set aside. `displayName`
+     * defaults to the one in use. Once this resolves the phone shows the shared log, and records
+     * move in the background.
+     *
+     * Fails as the preview does, or with `join_waiting`: the server's answer did not arrive. The
+     * join is then saved and finishes by itself; see `joining` and `notices` in `readAccount`.
+     */
+    join: (code, { merge = true, displayName } = {}) =>
+      exclusive(async (phone) => {
+        const profile = checkProfile({ displayName: displayName ?? phone.display_name ?? '' });
+        const intent = { type: 'join', code, merge, ...profile };
+        await db.write((sql) => saveIntent(sql, intent), 'sync');
+        try {
+          await finishJoin(context, { ...phone, intent });
+        } catch (error) {
+          const mayHaveJoined = !isRefusal(error) && error.code !== 'too_many_tries';
+          if (mayHaveJoined) throw new ApiError('join_waiting', { cause: error });
+          await db.write((sql) => saveIntent(sql, phone.intent), 'sync');
+          throw error;
+        }
+      }),
+  };
+}

@@ -1,0 +1,83 @@
+import { ApiError } from '../../api/errors.js';
+import { PHASE } from '../../db/logs.js';
+import { detachLog, enterLog, mergeLog, setAside } from '../../db/moves.js';
+import { dropNotice } from '../../db/notices.js';
+import { adoptAccount, readPhone, saveIntent, updatePhone } from '../../db/phone.js';
+import { dropLog, isSetAside, summariseLog } from '../../db/setAside.js';
+
+/** Saves the merge question. `account` is the server's: who the phone would be, and in which log. */
+export function askQuestion(sql, reason, { token, ...account }, setAsideId) {
+  return saveIntent(sql, { type: 'question', reason, account, setAsideId });
+}
+
+/** Makes the phone the account's, in the account's log if it has one. */
+async function follow(sql, account, { merge }, now) {
+  const { log_id, household_id } = await readPhone(sql);
+  // Whatever is not bound for the log that it is already in counts as never having left the phone.
+  if (log_id && !(merge && household_id === account.household_id)) {
+    await detachLog(sql, merge ? PHASE.toUpload : PHASE.deviceOnly);
+  }
+  await adoptAccount(sql, account);
+  if (account.household_id) {
+    await enterLog(sql, account, { merge }, now);
+  } else if (!merge) {
+    await updatePhone(sql, { log_id: null });
+    await setAside(sql, log_id);
+  }
+  await saveIntent(sql, null);
+}
+
+/** Enters the account's log, or asks first if this phone has records. Says whether it asked. */
+export async function offerLog(sql, reason, account, now) {
+  const { log_id } = await readPhone(sql);
+  const hasRecords = log_id !== null && (await summariseLog(sql, log_id)).records > 0;
+  if (hasRecords) await askQuestion(sql, reason, account);
+  else await follow(sql, account, { merge: false }, now);
+  return hasRecords;
+}
+
+/** The steps that settle what `readAccount` shows, and the logs set aside. All work offline. */
+export function questionSteps({ db, session, exclusive, now }) {
+  const withQuestion = (step) =>
+    exclusive(({ intent, ...phone }) => intent?.type === 'question' && step(intent, phone));
+
+  const withSetAside = (change) => (id) =>
+    exclusive(() =>
+      db.write(async (sql) => {
+        if (!(await isSetAside(sql, id))) throw new ApiError('record_gone');
+        await change(sql, id);
+      }, 'sync'),
+    );
+
+  return {
+    /** Answers the merge question. Without `merge`, the records are set aside, never deleted. */
+    answerQuestion: ({ merge }) =>
+      withQuestion(({ account, setAsideId }) =>
+        db.write(async (sql) => {
+          if (!setAsideId) return follow(sql, account, { merge }, now());
+          if (merge) await mergeLog(sql, setAsideId);
+          return saveIntent(sql, null);
+        }, 'sync'),
+      ),
+
+    /**
+     * Backs out of the merge question. A sign-in is given up, and the phone is as it was before.
+     * After `moved` the log stays, on this phone only; a `previous_log` stays set aside.
+     */
+    cancelQuestion: () =>
+      withQuestion(async ({ reason, account }, phone) => {
+        await db.write(async (sql) => {
+          if (reason === 'moved') await detachLog(sql);
+          await saveIntent(sql, null);
+        }, 'sync');
+        if (account.user_id !== phone.user_id)
+          await session.keepToken({ user_id: account.user_id });
+      }),
+
+    /** Takes the `id` of one of `listSetAside` (db/setAside.js). Fails with `record_gone`. */
+    mergeSetAside: withSetAside(mergeLog),
+    deleteSetAside: withSetAside(dropLog),
+
+    dismissNotice: (kind) => db.write((sql) => dropNotice(sql, kind), 'sync'),
+  };
+}

@@ -1,0 +1,73 @@
+import { later } from '@baby-log/core';
+import { routes } from '../api/routes.js';
+import { foldRecords } from '../db/fold.js';
+import { PHASE, updateLog } from '../db/logs.js';
+import { currentMembers, readMembers, storeMembers } from '../db/members.js';
+import { addNotice } from '../db/notices.js';
+import { KINDS } from '../db/rows.js';
+
+const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
+
+/** Tells the owner who has taken the free seat. */
+async function noticeNewPartner(sql, phone, members) {
+  if (phone.role !== 'owner' || phone.phase !== PHASE.live) return;
+  const partnerIn = (list) => currentMembers(list).find(({ role }) => role !== 'owner');
+  const partner = partnerIn(members);
+  if (!partner || partnerIn(await readMembers(sql))) return;
+  await addNotice(sql, 'partner_joined', { member: partner });
+}
+
+/** Says whether a screen could tell the difference. */
+async function storePage(sql, phone, page, next) {
+  let hasChanged = page.members.length > 0;
+  if (hasChanged) {
+    await noticeNewPartner(sql, phone, page.members);
+    await storeMembers(sql, page.members);
+  }
+  for (const kind of KINDS) hasChanged = (await foldRecords(sql, kind, page[kind])) || hasChanged;
+  await updateLog(sql, { cursor: next.cursor, seen: next.seen, phase: next.phase });
+  return hasChanged || next.phase !== phone.phase;
+}
+
+/** A page and the cursor that follows it are committed together. */
+const commitPage = (db, phone, page, next) =>
+  db.write(
+    (sql) => storePage(sql, phone, page, next),
+    (hasChanged) => hasChanged && 'sync',
+  );
+
+/**
+ * A long poll's page stands in for a pull if it starts at the cursor, and no push since has seen a
+ * stamp that it lacks. That stamp could be from the other side of a restore, and hide it.
+ */
+const fits = ({ from, page }, phone) =>
+  from.household_id === phone.household_id &&
+  from.cursor === phone.cursor &&
+  (from.seen === phone.seen || page.next_since === phone.seen);
+
+/** Pulls to the end of the log, fetching each page while the one before it is being stored. */
+export async function pull({ db, status, ask }, start, offer) {
+  let phone = start;
+  let page =
+    offer && fits(offer, phone) ? offer.page : await ask(phone, routes.pull(phone, { count: 1 }));
+  const total = countRecords(page) + (page.remaining ?? 0);
+  let received = 0;
+
+  while (page) {
+    const next = {
+      ...phone,
+      cursor: page.next_since,
+      seen: later(phone.seen ?? '', page.next_since),
+      phase: page.has_more ? PHASE.catchingUp : PHASE.live,
+    };
+    if (next.cursor === phone.cursor && next.phase === phone.phase) return;
+    if (page.has_more)
+      status.setState({ progress: { received, total: Math.max(total, received) } });
+    received += countRecords(page);
+    [page] = await Promise.all([
+      page.has_more && ask(next, routes.pull(next)),
+      commitPage(db, phone, page, next),
+    ]);
+    phone = next;
+  }
+}

@@ -1,0 +1,53 @@
+import { ApiError } from '../api/errors.js';
+import { routes } from '../api/routes.js';
+import { PHASE, updateLog } from '../db/logs.js';
+import { detachLog, restartSync } from '../db/moves.js';
+import { addNotice } from '../db/notices.js';
+import { offerLog } from './account/question.js';
+
+const detachWithNotice = ({ db }, kind) =>
+  db.write(async (sql) => {
+    await detachLog(sql);
+    await addNotice(sql, kind);
+  }, 'sync');
+
+const outOfLog = (context, phone, error) => detachWithNotice(context, error.code);
+
+/** What a phone does about each refusal that concerns its whole log. None of them loses a record. */
+export const RECOVERIES = {
+  removed: outOfLog,
+  left: outOfLog,
+  household_deleted: outOfLog,
+
+  reset: ({ db }) =>
+    db.write(async (sql) => {
+      await restartSync(sql, PHASE.catchingUp);
+      await addNotice(sql, 'server_restored');
+    }, 'sync'),
+
+  /** A restore lost the log or the seat. The owner puts the log back; a partner waits for a code. */
+  async unknown_household({ db }, phone, error) {
+    if (phone.phase === PHASE.seatLost) throw error;
+    await db.write(async (sql) => {
+      if (phone.role === 'owner') await restartSync(sql, PHASE.toUpload);
+      else await updateLog(sql, { phase: PHASE.seatLost });
+      await addNotice(sql, 'server_restored');
+    }, 'sync');
+  },
+
+  /** A restore went back to before the email was linked: signing in links it again. */
+  async email_required({ session }, { user_id }) {
+    await session.keepToken({ user_id });
+    throw new ApiError('signed_out');
+  },
+
+  /** The household's id belongs to an account that this parent no longer has. */
+  not_member: ({ db }) => db.write((sql) => detachLog(sql, PHASE.toUpload), 'sync'),
+
+  /** Another phone of this account has gone into a different log. */
+  async moved(context, phone) {
+    const account = await context.ask(phone, routes.account());
+    if (!account.household_id) return detachWithNotice(context, 'moved');
+    return context.db.write((sql) => offerLog(sql, 'moved', account, context.now()), 'sync');
+  },
+};
