@@ -1,0 +1,58 @@
+import compress from '@fastify/compress';
+import Fastify, { LogController } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { HOUR_MS, LIMITS } from '#core';
+import { openDatabase } from './database/index.js';
+import { deleteExpired } from './models/expiry.js';
+import { answerError, describeError } from './plugins/errors.js';
+import { serveWebApp } from './plugins/webApp.js';
+import { api } from './routes/index.js';
+import { createMailer } from './services/mailer.js';
+import { createWaiters } from './services/waiters.js';
+
+const SHUTDOWN_GRACE_MS = 2000;
+
+/** Opens the database and builds the server, without listening. Closing it closes the database. */
+export async function buildApp(
+  config,
+  { now = Date.now, mailer = createMailer(config), logStream = process.stderr } = {},
+) {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 120_000,
+    trustProxy: config.trustProxy,
+    frameworkErrors: answerError,
+    // Only failures are logged, and never a request: a path can hold an invite code.
+    logger: { level: 'warn', stream: logStream, serializers: { err: describeError } },
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+
+  const waiters = createWaiters();
+  const database = await openDatabase(config, { waiters, log: app.log });
+  const context = { config, database, db: database.db, waiters, mailer, now, log: app.log };
+  app.decorate('context', context);
+
+  const sweep = setInterval(() => {
+    deleteExpired(context.db, now()).catch((err) => app.log.error({ err }, 'Sweep failed'));
+  }, HOUR_MS).unref();
+  app.addHook('preClose', async () => {
+    waiters.close();
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  });
+  app.addHook('onClose', async () => {
+    clearInterval(sweep);
+    await database.close();
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await app.register(api);
+  await app.register(serveWebApp);
+  return app;
+}

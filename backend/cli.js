@@ -1,0 +1,66 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { buildApp } from './app.js';
+import { readConfig } from './config.js';
+import { backUp } from './database/backup.js';
+import { VERSION } from './version.js';
+
+const HELP = `Baby Log: a baby care log that two parents share live.
+
+Usage:
+  baby-log                 serve the backend and the app
+  baby-log backup <file>   copy the database to a new file, also while the server runs
+  baby-log --help
+  baby-log --version
+
+Settings, from the environment or from .env in the current folder:
+  PORT                     3000; 0 picks a free port
+  HOST                     127.0.0.1
+  DATA_DIR                 where the SQLite database lives: ~/.baby-log
+  DATABASE_URL             use PostgreSQL instead
+  SMTP_URL, MAIL_FROM      send sign-in codes by mail instead of printing them
+  PUBLIC_URL               the address in invite links
+  TRUST_PROXY              the reverse proxy's addresses, such as loopback
+  SECRET_KEY               keys the stored hashes of email codes
+  INVITE_GUESSES_PER_HOUR  wrong invite codes allowed overall: 1000`;
+
+function loadConfig() {
+  if (existsSync('.env')) process.loadEnvFile();
+  return readConfig(process.env);
+}
+
+async function serve(config) {
+  const app = await buildApp(config);
+  // Thousands of phones reconnect at once after a restart.
+  const url = await app.listen({ port: config.port, host: config.host, backlog: 4096 });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.close());
+  console.log(`Baby Log is running at ${url}`);
+}
+
+async function run() {
+  const { values, positionals } = parseArgs({
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+    allowPositionals: true,
+  });
+  const [command, file] = positionals;
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(VERSION);
+  if (!command) return serve(loadConfig());
+  if (command !== 'backup') throw new Error(`unknown command "${command}": see baby-log --help`);
+  if (positionals.length !== 2) throw new Error('backup takes one file name');
+  await backUp(loadConfig(), file);
+  console.log(`Backed up to ${file}`);
+}
+
+const LISTEN_ADVICE = {
+  listen: 'choose another PORT or HOST',
+  getaddrinfo: 'check HOST',
+};
+
+await run().catch((error) => {
+  console.error(
+    ['baby-log', error.message, LISTEN_ADVICE[error.syscall]].filter(Boolean).join(': '),
+  );
+  process.exit(1);
+});

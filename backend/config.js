@@ -1,0 +1,78 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
+import { z } from 'zod';
+
+const wholeNumber = (min, max) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+};
+const address = (protocol, example) => z.url({ protocol, error: `must look like ${example}` });
+
+const SWITCHES = { true: 'loopback', 1: 'loopback', false: '', 0: '' };
+const proxy = z.union(
+  [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  {
+    error: "must list the proxy's addresses, such as loopback or 10.0.0.0/8",
+  },
+);
+
+const settings = z
+  .object({
+    NODE_ENV: z.string().optional(),
+    PORT: wholeNumber(0, 65535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default(path.join(homedir(), '.baby-log')),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+      .optional(),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host:465').optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/^.+@.+$/, 'must look like Baby Log <log@example.com>')
+      .optional(),
+    PUBLIC_URL: address(/^https?$/, 'https://log.example.com').optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((text) => (SWITCHES[text] ?? text).split(/[\s,]+/).filter(Boolean))
+      .pipe(z.array(proxy))
+      .default([]),
+    SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+    INVITE_GUESSES_PER_HOUR: wholeNumber(1, 1_000_000).default(1000),
+  })
+  .refine((env) => env.SMTP_URL || env.NODE_ENV !== 'production', {
+    path: ['SMTP_URL'],
+    error: 'must be set in production, where sign-in codes are never printed',
+  });
+
+/** Reads the settings, or throws one line that names the wrong one and never repeats its value. */
+export function readConfig(environment) {
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const { data: env, error } = settings.safeParse(Object.fromEntries(given));
+  if (error) throw new Error(`${error.issues[0].path[0]} ${error.issues[0].message}`);
+
+  const publicHost = env.PUBLIC_URL ? new URL(env.PUBLIC_URL).hostname : 'localhost';
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    databaseFile: path.resolve(env.DATA_DIR, 'baby-log.sqlite'),
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? `Baby Log <no-reply@${publicHost}>`,
+    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
+    trustProxy: env.TRUST_PROXY.length > 0 && env.TRUST_PROXY,
+    // The mail password is a secret that every process has and no database or backup holds.
+    secretKey: env.SECRET_KEY ?? env.SMTP_URL ?? 'development',
+    webDir: path.resolve(import.meta.dirname, '../mobile/dist'),
+    waitMs: 25_000,
+    tries: {
+      inviteGuesses: 10,
+      allInviteGuesses: env.INVITE_GUESSES_PER_HOUR,
+      emailGuesses: 10,
+      mailsToEmail: 5,
+      mailsFromNetwork: 100,
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import * as firstRelease from './001-first-release.js';
+
+/** Applied in order, in a transaction, at start. Once released, a migration is never edited. */
+export const MIGRATIONS = { '001-first-release': firstRelease };

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+
+/** A seat is a household seen with one user's membership of it. With none, `role` is null. */
+export const SEAT_COLUMNS = sql`
+  households.id as household_id, households.baby_id, households.clock,
+  households.members_changed_at, members.role, members.left_reason`;
+
+export async function findSeat(db, householdId, userId) {
+  const { rows } = await sql`
+    select ${SEAT_COLUMNS} from households
+    left join members on members.household_id = households.id and members.user_id = ${userId}
+    where households.id = ${householdId}`.execute(db);
+  return rows[0];
+}
+
+/** The one membership that the user has not left, if any. */
+export const findMembership = (db, userId) =>
+  db
+    .selectFrom('members')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('left_at', 'is', null)
+    .executeTakeFirst();
+
+export const listMembers = (db, householdId) =>
+  db
+    .selectFrom('members')
+    .selectAll()
+    .where('household_id', '=', householdId)
+    .orderBy('joined_at')
+    .execute();
+
+export const listCurrentMembers = async (db, householdId) =>
+  (await listMembers(db, householdId)).filter((member) => member.left_at === null);
+
+/** Every membership that an account has had, under its own id or an earlier one. */
+export const listMembershipsOf = (db, accountId) =>
+  db.selectFrom('members').selectAll().where('account_id', '=', accountId).execute();
+
+export const saveMember = (db, member) =>
+  db
+    .insertInto('members')
+    .values(member)
+    .onConflict((conflict) => conflict.columns(['household_id', 'user_id']).doUpdateSet(member))
+    .execute();
+
+export const updateMember = (db, { household_id, user_id }, changes) =>
+  db
+    .updateTable('members')
+    .set(changes)
+    .where('household_id', '=', household_id)
+    .where('user_id', '=', user_id)
+    .execute();

@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+
+/** Counts one try and locks the counter. A period starts with the first try that stays counted. */
+export async function addTry(db, subjectHash, now, periodMs) {
+  const isRunning = sql`tries.used > 0 and tries.expires_at > ${now}`;
+  const { rows } = await sql`
+    insert into tries (subject_hash, used, expires_at) values (${subjectHash}, 1, ${now + periodMs})
+    on conflict (subject_hash) do update set
+      used = case when ${isRunning} then tries.used + 1 else 1 end,
+      expires_at = case when ${isRunning} then tries.expires_at else excluded.expires_at end
+    returning used, expires_at`.execute(db);
+  return rows[0];
+}
+
+export const takeBackTry = (db, subjectHash) =>
+  sql`update tries set used = used - 1 where subject_hash = ${subjectHash}`.execute(db);

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { LANGUAGES, emailRule, idRule, userIdRule } from '#core';
+import { bearerOf } from '../plugins/bearer.js';
+import { signInAnonymously, signOut } from '../services/accounts.js';
+import { sendEmailCode } from '../services/emailCodes.js';
+import { signInByEmail } from '../services/emailSignIn.js';
+import { BEARER_OPTIONAL, OPEN, account, nothing, omittable, typedCode } from './schemas.js';
+
+export function authRoutes(app, context) {
+  app.post('/auth/anonymous', {
+    schema: {
+      summary: "Registers a phone's id, or signs it in again with its secret",
+      security: OPEN,
+      body: z.object({ user_id: omittable(userIdRule), secret: omittable(z.string().min(16)) }),
+      response: { 200: z.object({ token: z.string(), user_id: userIdRule }) },
+    },
+    handler: ({ body }) => signInAnonymously(context, body),
+  });
+
+  app.post('/auth/email/start', {
+    schema: {
+      summary: 'Mails a sign-in code',
+      security: OPEN,
+      body: z.object({ email: emailRule, language: z.enum(LANGUAGES).default('en').catch('en') }),
+      response: { 204: nothing },
+    },
+    async handler({ ip, body }, reply) {
+      await sendEmailCode(context, ip, body);
+      reply.code(204);
+    },
+  });
+
+  app.post('/auth/email/verify', {
+    schema: {
+      summary: 'Signs in with a mailed code, or links the email to an anonymous bearer',
+      security: BEARER_OPTIONAL,
+      body: z.object({ email: emailRule, code: typedCode }),
+      response: {
+        200: account.extend({
+          token: z.string(),
+          outcome: z.enum(['linked', 'created', 'signed_in', 'seat_moved']),
+          previous_household_id: idRule.nullable(),
+        }),
+      },
+    },
+    handler: (request) => signInByEmail(context, bearerOf(request), request.body),
+  });
+
+  app.post('/auth/sign-out', {
+    schema: { summary: "Ends this phone's token", response: { 204: nothing } },
+    async handler({ caller }, reply) {
+      await signOut(context, caller);
+      reply.code(204);
+    },
+  });
+}

@@ -1,0 +1,31 @@
+import { requireBearer } from '../plugins/bearer.js';
+import { readJsonBodies } from '../plugins/jsonBodies.js';
+import { publishOpenApi } from '../plugins/openApi.js';
+import { accountRoutes } from './account.js';
+import { authRoutes } from './auth.js';
+import { healthRoutes } from './health.js';
+import { householdRoutes } from './households.js';
+import { inviteRoutes } from './invites.js';
+import { syncRoutes } from './sync.js';
+
+const ROUTES = [healthRoutes, authRoutes, accountRoutes, householdRoutes, inviteRoutes, syncRoutes];
+
+// All that JSON needs. Every poll carries them, so a page's longer set stays with the web app.
+const HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+export async function api(app) {
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(HEADERS);
+    done();
+  });
+  // Reply schemas are for OpenAPI: checking each reply against one would cost more than making it.
+  app.setSerializerCompiler(() => JSON.stringify);
+  requireBearer(app);
+  readJsonBodies(app);
+  await publishOpenApi(app);
+  for (const addRoutes of ROUTES) addRoutes(app, app.context);
+}

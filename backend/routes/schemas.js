@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { MEMBER_COLOURS, RECORD_KINDS, displayNameRule, idRule, userIdRule } from '#core';
+import { REFUSAL_STATUS } from '../refusal.js';
+
+/** As a route's `security`, these let in callers with no token. */
+export const OPEN = [];
+export const BEARER_OPTIONAL = [{}, { bearer: [] }];
+
+/** A field that may be missing, null or empty: clients spell "nothing" in all three ways. */
+export const omittable = (rule) =>
+  z.preprocess((value) => (value === null || value === '' ? undefined : value), rule.optional());
+
+/** A code as people type it: in any case or width, with spaces or a dash. */
+export const typedCode = z.string().overwrite((text) =>
+  text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Pd}\p{C}]/gu, ''),
+);
+
+export const instant = z.iso.datetime();
+export const nothing = z.null().describe('Done');
+
+export const householdParams = z.object({ id: idRule });
+
+export const appearance = z.object({
+  display_name: displayNameRule.optional(),
+  colour: omittable(z.enum(MEMBER_COLOURS)),
+});
+
+export const member = z.object({
+  user_id: userIdRule,
+  display_name: z.string(),
+  colour: z.enum(MEMBER_COLOURS),
+  role: z.enum(['owner', 'member']),
+  joined_at: instant,
+  left_at: instant.nullable(),
+});
+
+export const log = z.object({
+  household_id: idRule,
+  baby: RECORD_KINDS.babies.schema,
+  members: z.array(member),
+});
+
+export const account = log.extend({
+  user_id: userIdRule,
+  email: z.email().nullable(),
+  household_id: log.shape.household_id.nullable(),
+  baby: log.shape.baby.nullable(),
+});
+
+export const refusal = z
+  .looseObject({ error: z.enum(Object.keys(REFUSAL_STATUS)) })
+  .describe('A refusal, which stores nothing');

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { lockUsers } from '../models/locks.js';
+import { findMembership, updateMember } from '../models/members.js';
+import { deleteTokensOf, findCaller } from '../models/tokens.js';
+import { addUser, findUserByEmail, updateUser } from '../models/users.js';
+import { Refusal } from '../refusal.js';
+import { describeAccount, issueToken, lockLogsOf } from './accounts.js';
+import { withEmailCode } from './emailCodes.js';
+import { giveUpSeat, isShared, takeSeat } from './members.js';
+import { hashSecret } from './secrets.js';
+
+/** From here on the email is the way in: the secret, and any other token it made, stop working. */
+async function replaceSecret(trx, guest, { email = null, keepToken } = {}) {
+  await updateUser(trx, guest.user_id, { email, secret_hash: null });
+  await deleteTokensOf(trx, guest.user_id, { except: keepToken });
+}
+
+/** The account that has the email wins, and takes over what the phone's anonymous one had. */
+async function absorbGuest(trx, now, guest, account) {
+  const memberships = await lockLogsOf(trx, guest.user_id, account.household_id);
+  for (const member of memberships) await updateMember(trx, member, { account_id: account.id });
+  const seat = memberships.find((member) => !member.left_at);
+  if (!seat) return {};
+
+  const own = await findMembership(trx, account.id);
+  const isElsewhere = own && own.household_id !== seat.household_id;
+  if (isElsewhere && (await isShared(trx, own.household_id))) throw new Refusal('different_logs');
+
+  await giveUpSeat(trx, now, seat, 'left');
+  await replaceSecret(trx, guest);
+  // The owner had joined their own log from a second phone, and needs no second seat.
+  if (own && !isElsewhere) return {};
+
+  if (own) await giveUpSeat(trx, now, own, 'moved');
+  await takeSeat(trx, now, { ...seat, user_id: account.id });
+  return { outcome: 'seat_moved', previous_household_id: own?.household_id ?? null };
+}
+
+/** Resolves to the email's account and the bearer's, both locked and read after the lock. */
+async function lockBoth(trx, email, token) {
+  const read = async () => ({
+    account: await findUserByEmail(trx, email),
+    caller: token && (await findCaller(trx, hashSecret(token))),
+  });
+  const { account, caller } = await read();
+  await lockUsers(trx, account?.id, caller?.user_id);
+  return read();
+}
+
+async function signIn(trx, now, email, token) {
+  const { account, caller } = await lockBoth(trx, email, token);
+  const guest = caller && !caller.email ? caller : undefined;
+
+  if (account) {
+    const user_id = account.id;
+    return {
+      outcome: 'signed_in',
+      user_id,
+      token: caller?.user_id === user_id ? token : await issueToken(trx, user_id),
+      ...(guest && (await absorbGuest(trx, now, guest, account))),
+    };
+  }
+  if (guest) {
+    // The phone keeps its token, so a lost reply costs it nothing.
+    await replaceSecret(trx, guest, { email, keepToken: guest.token_hash });
+    return { outcome: 'linked', user_id: guest.user_id, token };
+  }
+  const { id } = await addUser(trx, { id: randomUUID(), email });
+  return { outcome: 'created', user_id: id, token: await issueToken(trx, id) };
+}
+
+export function signInByEmail(context, token, { email, code }) {
+  return withEmailCode(context, { email, code }, async (trx) => {
+    const result = await signIn(trx, context.now(), email, token);
+    const account = await describeAccount(trx, { user_id: result.user_id, email });
+    return { previous_household_id: null, ...result, ...account };
+  });
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { toInstant } from '#core';
+import { addHousehold } from '../models/households.js';
+import { lockHouseholds } from '../models/locks.js';
+import { findMembership, findSeat, listMembers } from '../models/members.js';
+import { findRecords, saveRecords } from '../models/records.js';
+import { issueStamps } from '../models/stamps.js';
+import { Refusal } from '../refusal.js';
+import { lockAccount, requireSeat } from './access.js';
+import { describeMember, takeSeat } from './members.js';
+
+/** Whose log it is, for a parent who is about to enter it. */
+export async function describeLog(db, household_id) {
+  const { baby_id } = await findSeat(db, household_id, null);
+  const babies = await findRecords(db, household_id, 'babies', [baby_id]);
+  const members = await listMembers(db, household_id);
+  return { household_id, baby: babies.get(baby_id) ?? null, members: members.map(describeMember) };
+}
+
+async function requireOwnLog(trx, userId, householdId) {
+  await lockHouseholds(trx, householdId);
+  const seat = await findSeat(trx, householdId, userId);
+  if (seat.role === 'owner') return;
+  if (seat.baby_id && !seat.role) throw new Refusal('not_member');
+  await requireSeat(trx, userId, seat);
+  throw new Refusal('owner_only');
+}
+
+/** Puts a phone's log on the server. Its owner may repeat this, or come back to it from no log. */
+export function createHousehold({ db, now }, callerId, id, { baby: given, ...appearance }) {
+  const baby = { id: randomUUID(), updated_at: toInstant(now()), ...given };
+  return db.transaction().execute(async (trx) => {
+    const { email } = await lockAccount(trx, callerId);
+    if (!email) throw new Refusal('email_required');
+
+    if (await addHousehold(trx, id, baby.id))
+      await saveRecords(trx, id, 'babies', [baby], await issueStamps(trx, id, 1, now()));
+    else await requireOwnLog(trx, callerId, id);
+
+    const current = await findMembership(trx, callerId);
+    if (!current)
+      await takeSeat(trx, now(), {
+        ...appearance,
+        household_id: id,
+        user_id: callerId,
+        role: 'owner',
+      });
+    else if (current.household_id !== id)
+      throw new Refusal('moved', { household_id: current.household_id });
+    return describeLog(trx, id);
+  });
+}

@@ -1,0 +1,74 @@
+import { MEMBER_COLOURS, toInstant } from '#core';
+import { deleteInviteOf } from '../models/invites.js';
+import { listCurrentMembers, listMembers, saveMember, updateMember } from '../models/members.js';
+import { stampMembers } from '../models/stamps.js';
+import { updateUser } from '../models/users.js';
+import { Refusal } from '../refusal.js';
+import { writeAsMember } from './access.js';
+
+export const describeMember = ({ user_id, display_name, colour, role, joined_at, left_at }) => ({
+  user_id,
+  display_name,
+  colour,
+  role,
+  joined_at: toInstant(joined_at),
+  left_at: left_at && toInstant(left_at),
+});
+
+/** Seats a user in a locked household. Someone who comes back keeps their name and colour. */
+export async function takeSeat(trx, now, { household_id, user_id, role, display_name, colour }) {
+  const members = await listMembers(trx, household_id);
+  const before = members.find((member) => member.user_id === user_id);
+  const isFree = (wanted) => !members.some((other) => !other.left_at && other.colour === wanted);
+  // A new member's entries should not look like a former member's either.
+  const unused = MEMBER_COLOURS.filter((name) => !members.some((other) => other.colour === name));
+  await saveMember(trx, {
+    household_id,
+    user_id,
+    account_id: user_id,
+    display_name: display_name || before?.display_name || '',
+    colour: [colour, before?.colour, ...unused, ...MEMBER_COLOURS].filter(Boolean).find(isFree),
+    role,
+    joined_at: await stampMembers(trx, household_id, now),
+    left_at: null,
+    left_reason: null,
+  });
+  await updateUser(trx, user_id, { household_id });
+}
+
+/** Makes a former member, in a locked household. No code made before then lets anyone in. */
+export async function giveUpSeat(trx, now, member, left_reason) {
+  const left_at = await stampMembers(trx, member.household_id, now);
+  await updateMember(trx, member, { left_at, left_reason });
+  await deleteInviteOf(trx, member.household_id);
+}
+
+export const isShared = async (db, householdId) =>
+  (await listCurrentMembers(db, householdId)).length > 1;
+
+export function editMember(context, callerId, { id, userId }, changes) {
+  return writeAsMember(context, callerId, id, async (trx) => {
+    if (userId !== callerId) throw new Refusal('self_only');
+    const members = await listMembers(trx, id);
+    const self = members.find((member) => member.user_id === callerId);
+    const partner = members.find((member) => member !== self && !member.left_at);
+    const { display_name = self.display_name, colour = self.colour } = changes;
+    if (partner?.colour === colour) throw new Refusal('colour_taken');
+
+    // The ids that this account had before are the same parent.
+    for (const member of members.filter(({ account_id }) => account_id === callerId))
+      await updateMember(trx, member, { display_name, colour });
+    await stampMembers(trx, id, context.now());
+    return describeMember({ ...self, display_name, colour });
+  });
+}
+
+export function removeMember(context, callerId, { id, userId }) {
+  return writeAsMember(context, callerId, id, async (trx, { role }) => {
+    const isSelf = userId === callerId;
+    if (isSelf && role === 'owner') throw new Refusal('owner_cannot_leave');
+    if (!isSelf && role !== 'owner') throw new Refusal('owner_only');
+    const member = (await listCurrentMembers(trx, id)).find(({ user_id }) => user_id === userId);
+    if (member) await giveUpSeat(trx, context.now(), member, isSelf ? 'left' : 'removed');
+  });
+}

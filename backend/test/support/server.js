@@ -1,0 +1,87 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { buildApp } from '../../app.js';
+import { readConfig } from '../../config.js';
+import { createFaults } from './faults.js';
+
+/** Builds the app with the faults ahead of all its own hooks, as a network would be. */
+function buildWithFaults(install, ...options) {
+  const onCreated = ({ fastify }) => install(fastify);
+  subscribe('fastify.initialization', onCreated);
+  const building = buildApp(...options);
+  unsubscribe('fastify.initialization', onCreated);
+  return building;
+}
+
+async function listTables(db) {
+  const names = (await db.introspection.getTables()).map((table) => table.name);
+  // The tables that others refer to come first.
+  return [...new Set(['households', 'users', ...names])];
+}
+
+/**
+ * The real backend for tests, on loopback and an in-memory database unless told otherwise.
+ *
+ * - `dataDir` or `databaseUrl`: keep the data there.
+ * - `port`: a fixed port. `listen: false`: none, for `app.inject`.
+ * - `now`: the clock, to which `advanceClock` adds.
+ * - `web`: serve the web build, or the folder given.
+ * - `realLimits`: keep the limits on guesses and mails, which are otherwise out of reach.
+ * - `waitMs`: how long a long poll lasts. `env`: any other setting.
+ */
+export async function startServer(options = {}) {
+  const { dataDir, databaseUrl, port = 0, listen = true, now = Date.now, web, env } = options;
+  const config = readConfig({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
+  if (!dataDir) config.databaseFile = ':memory:';
+  if (web !== true) config.webDir = web;
+  config.waitMs = options.waitMs ?? config.waitMs;
+  if (!options.realLimits) for (const name in config.tries) config.tries[name] = 1e9;
+
+  let offset = 0;
+  const clock = () => now() + offset;
+  const codes = new Map();
+  const mailbox = { sendCode: async ({ email, code }) => codes.set(email, code) };
+  const { faults, install } = createFaults();
+  const app = await buildWithFaults(install, config, {
+    now: clock,
+    mailer: config.smtpUrl ? undefined : mailbox,
+    logStream: options.logStream,
+  });
+  const url = listen ? await app.listen({ port, host: '127.0.0.1' }) : undefined;
+  const { db } = app.context;
+  const tables = await listTables(db);
+
+  return {
+    url,
+    app,
+    faults,
+    now: clock,
+    codeFor: (email) => codes.get(email.trim().toLowerCase()),
+    advanceClock(ms) {
+      offset += ms;
+    },
+
+    /** Resolves to every row of every table. */
+    snapshot: () =>
+      db.transaction().execute(async (trx) => {
+        const rows = {};
+        for (const table of tables) rows[table] = await trx.selectFrom(table).selectAll().execute();
+        return rows;
+      }),
+
+    /** Puts a snapshot back. As a real restore does, it takes until after the last stamp issued. */
+    restore: (snapshot) =>
+      db.transaction().execute(async (trx) => {
+        for (const row of await trx.selectFrom('households').select('clock').execute())
+          offset += Math.max(0, row.clock + 1 - clock());
+        for (const table of tables.toReversed()) await trx.deleteFrom(table).execute();
+        for (const table of tables)
+          for (const row of snapshot[table]) await trx.insertInto(table).values(row).execute();
+      }),
+
+    async close() {
+      const closing = app.close();
+      app.server.closeAllConnections();
+      await closing;
+    },
+  };
+}
