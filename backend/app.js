@@ -5,6 +5,7 @@ import { HOUR_MS, LIMITS } from '#core';
 import { openDatabase } from './database/index.js';
 import { deleteExpired } from './models/expiry.js';
 import { answerError, describeError } from './plugins/errors.js';
+import { readJsonBodies } from './plugins/jsonBodies.js';
 import { serveWebApp } from './plugins/webApp.js';
 import { api } from './routes/index.js';
 import { createMailer } from './services/mailer.js';
@@ -44,6 +45,7 @@ export async function buildApp(
     await database.close();
   });
 
+  readJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   await app.register(compress, {

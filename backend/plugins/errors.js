@@ -27,6 +27,8 @@ export function answerError(error, request, reply) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
     return reply.code(500).send({ error: 'server_error' });
   }
+  // Hanging up in the middle of an upload would lose the answer.
+  if (refusal.status === 413) reply.removeHeader('connection');
   if (refusal.status === 429) reply.header('retry-after', refusal.body.retry_after);
   return reply.code(refusal.status).send(refusal.body);
 }

@@ -1,5 +1,4 @@
 import { requireBearer } from '../plugins/bearer.js';
-import { readJsonBodies } from '../plugins/jsonBodies.js';
 import { publishOpenApi } from '../plugins/openApi.js';
 import { accountRoutes } from './account.js';
 import { authRoutes } from './auth.js';
@@ -25,7 +24,6 @@ export async function api(app) {
   // Reply schemas are for OpenAPI: checking each reply against one would cost more than making it.
   app.setSerializerCompiler(() => JSON.stringify);
   requireBearer(app);
-  readJsonBodies(app);
   await publishOpenApi(app);
   for (const addRoutes of ROUTES) addRoutes(app, app.context);
 }

@@ -10,10 +10,12 @@ const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 export const POSTGRES_ONLY = { skip: !POSTGRES_URL && 'needs TEST_DATABASE_URL' };
 export const SQLITE_ONLY = { skip: Boolean(POSTGRES_URL) && 'is about SQLite' };
 
+const folders = [];
+process.once('exit', () => folders.forEach((folder) => rmSync(folder, { recursive: true })));
+
 export function temporaryFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'baby-log-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  folders.push(mkdtempSync(path.join(tmpdir(), 'baby-log-')));
+  return folders.at(-1);
 }
 
 async function administer(statement) {

@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { test } from 'node:test';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { linked, newEmail, ok, phone, refused } from './support/parents.js';
+import { testServer } from './support/setup.js';
+
+/** The backend, sending through a real mail server that asks for a password. */
+async function withMailServer(t) {
+  const post = { inbox: [], isRefusing: false, log: '' };
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, done) =>
+      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    async onData(stream, _session, done) {
+      const mail = await simpleParser(stream);
+      post.inbox.push(mail);
+      done(post.isRefusing ? new Error(`No "${mail.subject}" for ${mail.to.text}`) : null);
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  post.stop = () => once(smtp.server.close(), 'close');
+  t.after(post.stop);
+
+  const env = {
+    SMTP_URL: `smtp://log:p%40ss@127.0.0.1:${smtp.server.address().port}`,
+    MAIL_FROM: 'Baby Log <log@example.com>',
+  };
+  const logStream = { write: (line) => (post.log += line) };
+  const { url } = await testServer({ env, logStream, realLimits: true }, t);
+  return Object.assign(post, { url, codeFor: () => /\d{6}/.exec(post.inbox.at(-1).text)[0] });
+}
+
+for (const [language, words] of [
+  ['en', /within 10 minutes/],
+  ['ko', /10분 안에/],
+  ['fr', /within 10 minutes/],
+]) {
+  test(`a code asked for in "${language}" arrives by mail and signs in`, async (t) => {
+    const server = await withMailServer(t);
+    const [parent, email] = [phone(server), newEmail()];
+    await ok(parent.askForCode(email, language));
+
+    const [{ from, to, subject, text }] = server.inbox;
+    assert.deepEqual([from.value[0].address, to.text], ['log@example.com', email]);
+    assert.match(text, words);
+    assert.ok(subject.includes(server.codeFor()));
+    assert.equal(/[가-힣]/.test(subject), language === 'ko');
+    await ok(parent.verify(email, server.codeFor()));
+  });
+}
+
+test('a known and an unknown address get the same answer', async (t) => {
+  const server = await withMailServer(t);
+  for (const email of [(await linked(server)).email, newEmail()]) {
+    const { status, body } = await phone(server).askForCode(email);
+    assert.deepEqual([status, body], [204, undefined]);
+  }
+});
+
+test('a mail failure is reported without the code, and costs neither a send nor the earlier code', async (t) => {
+  const server = await withMailServer(t);
+  const [parent, email] = [phone(server), newEmail()];
+  await ok(parent.askForCode(email));
+  const earlier = server.codeFor();
+
+  server.isRefusing = true;
+  for (let send = 0; send < 6; send++) {
+    const { body } = await refused(parent.askForCode(email), '502 mail_failed');
+    assert.deepEqual(body, { error: 'mail_failed' });
+  }
+  const { reason } = JSON.parse(server.log.split('\n')[0]);
+  assert.match(reason, /No "… is your Baby Log code" for …$/);
+
+  await server.stop();
+  await refused(parent.askForCode(email), '502 mail_failed');
+  await ok(parent.verify(email, earlier));
+});
