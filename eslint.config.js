@@ -11,7 +11,8 @@ const refuseImports = (files, group, message) => ({
 
 const UI = ['**/screens/*', '**/components/*', '**/navigation/*'];
 const REACT = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
-const EDGES = ['**/db/*', '**/sync/*', '**/api/*', '**/platform/*'];
+const DATA = ['**/db/*', '**/sync/*', '**/api/*'];
+const EDGES = [...DATA, '**/platform/*'];
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios']),
@@ -33,7 +34,8 @@ export default defineConfig([
   { files: ['mobile/test/native/**'], languageOptions: { globals: globals.jest } },
 
   // Imports run one way: screens → hooks → db, sync, api, platform → domain → core.
-  refuseImports(inApp('screens', 'components'), EDGES, 'Reach these through a hook.'),
+  refuseImports(inApp('screens'), EDGES, 'Reach these through a hook.'),
+  refuseImports(inApp('components'), [...DATA, '**/screens/*'], 'Reach these through a hook.'),
   refuseImports(inApp('hooks', 'stores'), UI, 'Hooks serve the interface, and never import it.'),
   refuseImports(inApp('platform'), [...UI, '**/hooks/*'], 'An edge knows nothing of its callers.'),
   refuseImports(

@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function launchBrowser() {
+  const onPath = process.env.PATH.split(delimiter).flatMap((dir) =>
+    NAMES.map((name) => join(dir, name)),
+  );
+  const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
+  if (!executablePath)
+    throw new Error('No Chromium on PATH. Install it, or set CHROMIUM to its path.');
+  return chromium.launch({ executablePath, args: ['--disable-quic'] });
+}
+
+/** A browser context is a phone: it has its own storage, clock, language and network. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'Asia/Seoul',
+  serviceWorkers: 'block',
+};

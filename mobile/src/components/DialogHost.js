@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import usePalette from '../hooks/usePalette';
+import { useDialog } from '../stores/dialog';
+import { fontScale, radii, space } from '../theme';
+import Button from './Button';
+import Card from './Card';
+import IconTile from './IconTile';
+import ThemedText from './ThemedText';
+
+/** Draws the question that `ask` or `confirm` is waiting on. */
+export default function DialogHost() {
+  const { t } = useTranslation();
+  const { scrim } = usePalette();
+  const { question } = useDialog();
+  if (!question) return null;
+
+  const { title, message, icon = 'help', choices = [], answer } = question;
+  const { cancelLabel = t('common.cancel') } = question;
+  const tone = choices.some((choice) => choice.variant === 'danger') ? 'danger' : 'accent';
+  const isSideBySide = choices.length === 1 && fontScale() <= 1.3;
+  const cancel = cancelLabel ? [{ label: cancelLabel, variant: 'outline' }] : [];
+  const buttons = isSideBySide ? [...cancel, ...choices] : [...choices, ...cancel];
+
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer()}>
+      <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.centre}>
+        <Card testID="dialog" style={styles.card}>
+          <View style={styles.icon}>
+            <IconTile name={icon} tone={tone} size={56} round />
+          </View>
+          <ThemedText role="heading" variant="heading" centred>
+            {title}
+          </ThemedText>
+          <ThemedText tone="quiet" centred>
+            {message}
+          </ThemedText>
+          <View style={[styles.buttons, isSideBySide && styles.sideBySide]}>
+            {buttons.map(({ id, label, variant }) => (
+              <Button
+                key={label}
+                label={label}
+                variant={variant}
+                testID={`dialog-${id ?? 'cancel'}`}
+                onPress={() => answer(id)}
+                style={isSideBySide && styles.half}
+              />
+            ))}
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.lg },
+  card: { width: '100%', maxWidth: 380, padding: space.xl, gap: space.md, borderRadius: radii.xl },
+  icon: { alignItems: 'center' },
+  buttons: { gap: space.sm, marginTop: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+});

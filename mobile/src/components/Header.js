@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme';
+import IconButton from './IconButton';
+import Row from './Row';
+import ThemedText from './ThemedText';
+
+/** A screen's title, after a back arrow if `back` is set. Children go at the right. */
+export default function Header({ title, back = false, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap={0} style={[styles.header, back && styles.withBack]}>
+      {back && (
+        <IconButton
+          icon="arrow-back"
+          label={t('common.back')}
+          testID="back"
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      {title && (
+        <ThemedText role="heading" variant="title" style={styles.title}>
+          {title}
+        </ThemedText>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 64, paddingHorizontal: space.lg },
+  withBack: { paddingLeft: space.xs },
+  title: { flex: 1 },
+});

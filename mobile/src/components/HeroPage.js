@@ -1,0 +1,61 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import usePalette from '../hooks/usePalette';
+import { DIAGONAL, radii, space, wash } from '../theme';
+import Header from './Header';
+import Icon from './Icon';
+import Page from './Page';
+import ThemedText from './ThemedText';
+
+/** A page for one step: a pale circle off the corner, an icon, a centred title, then the children. */
+export default function HeroPage({ icon, title, message, back = false, footer, children }) {
+  const { mainGradient, glow } = usePalette();
+  return (
+    <Page
+      header={back && <Header back />}
+      footer={footer}
+      backdrop={<View style={[styles.circle, { backgroundColor: wash(mainGradient[0]) }]} />}
+    >
+      <View style={[styles.hero, !back && styles.lowered]}>
+        <LinearGradient
+          colors={mainGradient}
+          {...DIAGONAL}
+          style={[styles.tile, { boxShadow: glow }]}
+        >
+          <Icon name={icon} tone="onFill" size={34} />
+        </LinearGradient>
+        <ThemedText role="heading" variant="title" centred>
+          {title}
+        </ThemedText>
+        {Boolean(message) && (
+          <ThemedText tone="quiet" centred>
+            {message}
+          </ThemedText>
+        )}
+      </View>
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    position: 'absolute',
+    top: -110,
+    right: -120,
+    width: 300,
+    height: 300,
+    borderRadius: radii.pill,
+  },
+  hero: { gap: space.sm, paddingBottom: space.sm },
+  lowered: { paddingTop: space.xl },
+  tile: {
+    width: 68,
+    height: 68,
+    marginBottom: space.sm,
+    borderRadius: radii.xl,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

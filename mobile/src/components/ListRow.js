@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { fontScale, space } from '../theme';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import ThemedText from './ThemedText';
+import Touchable from './Touchable';
+
+/**
+ * An icon tile (or `leading`), a title over its detail, and a value. A row that can be pressed ends
+ * in a chevron, unless `trailing` takes its place. The 'danger' tone also colours the title.
+ */
+export default function ListRow({
+  icon,
+  tone,
+  leading = icon && <IconTile name={icon} tone={tone} />,
+  title,
+  detail,
+  detailTone = 'quiet',
+  detailLines,
+  value,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" tone="quiet" size={18} />,
+  label = [title, detail, value].filter(Boolean).join(', '),
+  ...props
+}) {
+  const Container = onPress ? Touchable : View;
+  const valueText = Boolean(value) && (
+    <ThemedText variant="caption" tone="quiet">
+      {value}
+    </ThemedText>
+  );
+  // Large text leaves no room for two columns.
+  const isStacked = fontScale() > 1.3;
+  return (
+    <Container style={styles.row} {...(onPress && { onPress, label })} {...props}>
+      {leading}
+      <View style={styles.words}>
+        <ThemedText variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+          {title}
+        </ThemedText>
+        {Boolean(detail) && (
+          <ThemedText variant="caption" tone={detailTone} numberOfLines={detailLines}>
+            {detail}
+          </ThemedText>
+        )}
+        {isStacked && valueText}
+      </View>
+      {!isStacked && valueText}
+      {trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 62,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+});

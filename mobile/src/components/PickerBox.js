@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import DatePicker from '../platform/DatePicker';
+import useFormat from '../hooks/useFormat';
+import usePalette from '../hooks/usePalette';
+import { space } from '../theme';
+import { useFieldBox } from './Field';
+import Icon from './Icon';
+import ThemedText from './ThemedText';
+
+/** A box that shows `text` in the app's own wording, and opens the platform's date or time picker. */
+export default function PickerBox({ mode, text, error, style, ...props }) {
+  const box = useFieldBox({ error });
+  return (
+    <DatePicker
+      mode={mode}
+      text={text}
+      palette={usePalette()}
+      uses24HourClock={useFormat().uses24HourClock}
+      style={style}
+      {...props}
+    >
+      <View style={[box, styles.face]}>
+        <Icon
+          name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+          tone="accent"
+          size={18}
+        />
+        <ThemedText tone={props.value ? 'text' : 'quiet'} style={styles.text}>
+          {text}
+        </ThemedText>
+      </View>
+    </DatePicker>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import { Text } from 'react-native';
+import usePalette from '../hooks/usePalette';
+import { keepWordsWhole, scalableSize, TEXT_VARIANTS } from '../theme';
+
+/** The font and size of a variant, for the inputs that cannot be a `ThemedText`. */
+export function textStyle(variant, maxScale = TEXT_VARIANTS[variant].maxScale) {
+  const { fontFamily, size } = TEXT_VARIANTS[variant];
+  const fontSize = scalableSize(size, maxScale);
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.35) };
+}
+
+/** All text in the app. `tone` is one of the palette's tones, or 'onFill'. */
+export default function ThemedText({
+  variant = 'body',
+  tone = 'text',
+  maxScale = TEXT_VARIANTS[variant].maxScale,
+  centred = false,
+  style,
+  children,
+  ...props
+}) {
+  const palette = usePalette();
+  const color = palette.tones[tone] ?? palette[tone];
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={maxScale}
+      style={[textStyle(variant, maxScale), { color }, centred && { textAlign: 'center' }, style]}
+      {...props}
+    >
+      {typeof children === 'string' ? keepWordsWhole(children) : children}
+    </Text>
+  );
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import usePalette from '../hooks/usePalette';
+import useTabBarSpace from '../hooks/useTabBarSpace';
+import { column, space } from '../theme';
+import Card from './Card';
+import Chip from './Chip';
+import Icon from './Icon';
+import Row from './Row';
+import ThemedText from './ThemedText';
+import Touchable from './Touchable';
+
+const VISIBLE_MS = 5000;
+// The toast must stay under the four buttons, so its text grows only so far.
+const MAX_SCALE = 1.3;
+const QUICK = { enter: { type: 'timing', duration: 120 } };
+
+function ToastCard({ message, tone = 'success', onEdit, onUndo, chips }) {
+  const { t } = useTranslation();
+  const { lift } = usePalette();
+  const words = (
+    <ThemedText role="alert" variant="label" maxScale={MAX_SCALE}>
+      {onEdit ? `${message} – ` : message}
+      {onEdit && (
+        <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE}>
+          {t('common.edit')}
+        </ThemedText>
+      )}
+    </ThemedText>
+  );
+
+  return (
+    <Card surface="raised" testID="toast" style={[styles.card, { boxShadow: lift }]}>
+      <Row style={styles.line}>
+        <Icon
+          name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+          tone={tone}
+          size={20}
+        />
+        {onEdit ? (
+          <Touchable
+            label={`${message} – ${t('common.edit')}`}
+            testID="toast-edit"
+            onPress={onEdit}
+            style={styles.words}
+          >
+            {words}
+          </Touchable>
+        ) : (
+          <View style={styles.words}>{words}</View>
+        )}
+        {onUndo && (
+          <Touchable label={t('common.undo')} testID="toast-undo" onPress={onUndo}>
+            <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE} centred>
+              {t('common.undo')}
+            </ThemedText>
+          </Touchable>
+        )}
+      </Row>
+      {chips?.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {chips.map(({ id, ...chip }) => (
+            <Chip key={id} testID={`toast-${id}`} maxScale={MAX_SCALE} {...chip} />
+          ))}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const config = {
+  // A hidden toast draws nothing, or its buttons would stay within a screen reader's reach.
+  card: ({ isVisible, props }) => (
+    <View style={[styles.frame, column]}>{isVisible && <ToastCard {...props} />}</View>
+  ),
+};
+
+/** Draws what `showToast` asks for, in thumb reach above the tab bar. */
+export default function ToastHost() {
+  return (
+    <Toast
+      config={config}
+      type="card"
+      position="bottom"
+      bottomOffset={useTabBarSpace().clearance}
+      visibilityTime={VISIBLE_MS}
+      animationConfig={QUICK}
+      swipeable={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  card: { padding: 0, gap: 0 },
+  line: { minHeight: 50, paddingHorizontal: space.md },
+  words: { flex: 1, paddingVertical: space.xs },
+  chips: { gap: 6, paddingHorizontal: space.md, paddingBottom: space.sm },
+});

@@ -1,0 +1,15 @@
+import { addDays, format, parseISO, startOfDay } from 'date-fns';
+
+/** Days are local calendar days, named by their first instant. One can last 23 or 25 hours. */
+export const dayOf = (instant) => startOfDay(instant).getTime();
+export const shiftDay = (day, days) => dayOf(addDays(day, days));
+
+/** A calendar date, as records and pickers spell it: 2027-01-06. */
+export const toDateText = (instant) => format(instant, 'yyyy-MM-dd');
+export const fromDateText = (text) => parseISO(text).getTime();
+
+/** 22:00 to 06:59: no ads, and a feed is a night feed. */
+export function isNight(instant) {
+  const hour = new Date(instant).getHours();
+  return hour >= 22 || hour < 7;
+}

@@ -1,0 +1,22 @@
+import { checkField, displayNameRule } from '@baby-log/core';
+import { toDateText } from './calendar.js';
+
+// A date before this is a slip in the year.
+export const EARLIEST_BIRTH_DATE = '2000-01-01';
+
+/** Reads the profile form into `{ values, errors }`, with an error code for each refused field. */
+export function readProfile({ displayName, ...form }, now) {
+  const values = { ...form };
+  const errors = {};
+  for (const field of ['name', 'birth_date', 'sex']) {
+    const { value, error } = checkField('babies', field, form[field]);
+    if (error) errors[field] = error;
+    values[field] = value;
+  }
+  if (form.birth_date < EARLIEST_BIRTH_DATE) errors.birth_date = 'date_invalid';
+  if (form.birth_date > toDateText(now)) errors.birth_date = 'date_in_future';
+
+  values.displayName = displayNameRule.safeParse(displayName).data;
+  if (values.displayName === undefined) errors.displayName = 'display_name_too_long';
+  return { values, errors };
+}

@@ -1,0 +1,75 @@
+import { RANGES } from '@baby-log/core';
+
+/** `metric` is one of the unit in stored units. `spellings` are how people type it. */
+export const UNITS = {
+  ml: { metric: 1, decimals: 0, step: 10, spellings: ['ml', 'cc', '미리', '밀리'] },
+  floz: { metric: 29.5735, decimals: 1, step: 0.5, spellings: ['floz', 'oz', '온스'] },
+  kg: { metric: 1, decimals: 2, spellings: ['kg', '킬로'] },
+  lb: { metric: 0.453592, decimals: 2, spellings: ['lb', 'lbs'] },
+  cm: { metric: 1, decimals: 1, spellings: ['cm', '센티'] },
+  in: { metric: 2.54, decimals: 1, spellings: ['in', 'inch', 'inches', '"'] },
+};
+
+/** Each unit setting's choices, metric first. */
+export const UNIT_CHOICES = {
+  volume_unit: ['ml', 'floz'],
+  weight_unit: ['kg', 'lb'],
+  length_unit: ['cm', 'in'],
+};
+
+const SETTING_OF_FIELD = {
+  amount_ml: 'volume_unit',
+  weight_kg: 'weight_unit',
+  height_cm: 'length_unit',
+  head_cm: 'length_unit',
+};
+
+export const unitOf = (field, settings) => settings[SETTING_OF_FIELD[field]];
+
+const toDecimals = (value, decimals, round = Math.round) =>
+  round(value * 10 ** decimals) / 10 ** decimals;
+
+/** A stored value as the parent sees it. */
+export const inUnit = (metric, unit) =>
+  toDecimals(metric / UNITS[unit].metric, UNITS[unit].decimals);
+
+/** A field's limits in a unit, rounded inwards so that both can be typed. */
+export function rangeInUnit(field, unit) {
+  const { metric, decimals } = UNITS[unit];
+  return {
+    min: toDecimals(RANGES[field].min / metric, decimals, Math.ceil),
+    max: toDecimals(RANGES[field].max / metric, decimals, Math.floor),
+  };
+}
+
+/**
+ * Reads a number as people type it: with a decimal comma, spaces, full-width digits or a word after
+ * it. Returns `{ value, suffix }`, with `null` for an empty field, or `{ error }`.
+ */
+export function readNumber(typed) {
+  const text = typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+  if (text === '') return { value: null, suffix: '' };
+  // "1,000" is a thousand in Seoul and one in Berlin.
+  if (/^[1-9]\d{0,2},\d{3}(?!\d)/.test(text)) return { error: 'number_ambiguous' };
+  const [, whole, fraction, suffix] = /^(-?\d*) ?(?:[.,] ?(\d*))?(\D*)$/.exec(text) ?? [];
+  if (!/\d/.test(`${whole}${fraction}`)) return { error: 'not_a_number' };
+  return { value: Number(`${whole}.${fraction ?? ''}0`), suffix: suffix.replace(/[\s.]/g, '') };
+}
+
+/** Reads a typed quantity into stored units. A unit typed after the number wins over the setting. */
+export function readQuantity(field, typed, settings) {
+  const { value, suffix, error } = readNumber(typed);
+  if (error) return { error };
+  if (value === null) return { value };
+  const unit = suffix
+    ? UNIT_CHOICES[SETTING_OF_FIELD[field]].find((name) => UNITS[name].spellings.includes(suffix))
+    : unitOf(field, settings);
+  if (!unit) return { error: 'not_a_number' };
+  const metric = toDecimals(value * UNITS[unit].metric, 6);
+  const { min, max } = RANGES[field];
+  return metric >= min && metric <= max ? { value: metric } : { error: 'out_of_range' };
+}

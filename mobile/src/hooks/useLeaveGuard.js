@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../stores/dialog';
+
+/**
+ * Stands in every way out of a screen while `isDirty`. `save()` may store what it can first, and
+ * resolves with `true` if nothing is left, or with the reason; otherwise the parent is asked.
+ * Returns `leave()`, which goes back without any of this.
+ */
+export default function useLeaveGuard(isDirty, save) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isReleased = useRef(false);
+
+  async function mayLeave() {
+    const outcome = isReleased.current || (await save?.());
+    if (outcome === true) return true;
+    return confirm({
+      title: t('common.discardTitle'),
+      message: outcome || t('common.discardMessage'),
+      action: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+    });
+  }
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (await mayLeave()) navigation.dispatch(data.action);
+  });
+
+  return function leave() {
+    isReleased.current = true;
+    navigation.goBack();
+  };
+}

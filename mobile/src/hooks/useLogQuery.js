@@ -1,0 +1,28 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { watchQuery } from '../db/watch';
+import { showFailure } from '../stores/toast';
+import usePhone from './usePhone';
+
+/**
+ * The result of `query(sql)`, kept current while the screen is in view, and `undefined` until the
+ * first one. `query` must keep its identity between renders: a module's function, or `useCallback`.
+ */
+export default function useLogQuery(query) {
+  const { db } = usePhone();
+  const [data, setData] = useState();
+  useFocusEffect(
+    useCallback(
+      () =>
+        watchQuery(
+          db,
+          query,
+          (next) => setData((previous) => replaceEqualDeep(previous, next)),
+          (error) => showFailure(error, 'not_read'),
+        ),
+      [db, query],
+    ),
+  );
+  return data;
+}

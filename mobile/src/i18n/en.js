@@ -1,0 +1,133 @@
+export default {
+  appName: 'Baby Log',
+  // Each language is offered under its own name.
+  languages: { en: 'English', ko: '한국어' },
+
+  common: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    delete: 'Delete',
+    done: 'Done',
+    edit: 'Edit',
+    ok: 'OK',
+    retry: 'Try again',
+    save: 'Save',
+    undo: 'Undo',
+    choose: 'Choose',
+    loading: 'Loading',
+    discardTitle: 'Leave without saving?',
+    discardMessage: 'What you changed here will be lost.',
+    discard: 'Leave',
+    keepEditing: 'Keep editing',
+  },
+
+  tabs: {
+    home: 'Home',
+    history: 'History',
+    reports: 'Reports',
+    growth: 'Growth',
+    sounds: 'Sounds',
+    settings: 'Settings',
+  },
+
+  // date-fns patterns.
+  patterns: {
+    time12: 'h:mm a',
+    time24: 'HH:mm',
+    date: 'd MMM yyyy',
+    day: 'EEE d MMM',
+    dayWithYear: 'EEE d MMM yyyy',
+    monthAndDay: 'd MMM',
+    weekday: 'EEE',
+  },
+  time: {
+    minutes: '{{m}} m',
+    hours: '{{h}} h 0 m',
+    hoursMinutes: '{{h}} h {{m}} m',
+    ago: '{{duration}} ago',
+    justNow: '0 m ago',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    tomorrow: 'Tomorrow',
+    dayAndTime: '{{day}}, {{time}}',
+  },
+  age: {
+    born: 'Born today',
+    oneDay: '1 day old',
+    days: '{{n}} days old',
+    months: '{{n}} months old',
+  },
+  // Read through `format.count(noun, n)`, since Hermes has no plural rules.
+  counts: {
+    days: { one: '{{n}} day', other: '{{n}} days' },
+    entries: { one: '{{n}} entry', other: '{{n}} entries' },
+    records: { one: '{{n}} record', other: '{{n}} records' },
+    measurements: { one: '{{n}} measurement', other: '{{n}} measurements' },
+    feeds: { one: '{{n}} feed', other: '{{n}} feeds' },
+    diapers: { one: '{{n}} diaper', other: '{{n}} diapers' },
+  },
+  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', cm: 'cm', in: 'in' },
+  quantity: '{{value}} {{unit}}',
+  percentile: '{{rank}} percentile',
+
+  members: {
+    mum: 'Mum',
+    dad: 'Dad',
+    unnamed: { owner: 'Owner', member: 'Partner' },
+    former: 'Former member',
+    colours: {
+      rose: 'Rose',
+      ocean: 'Blue',
+      forest: 'Green',
+      amber: 'Amber',
+      violet: 'Violet',
+      slate: 'Grey',
+    },
+  },
+
+  preferences: {
+    language: 'Language',
+    units: 'Units',
+    volume_unit: 'Feed amount',
+    weight_unit: 'Weight',
+    length_unit: 'Height and head',
+  },
+
+  onboarding: {
+    intro: 'One tap logs it. It works offline, and needs no account.',
+    start: 'Start the log',
+    haveCode: 'I have an invite code',
+    haveLog: 'I already have a log',
+  },
+
+  profile: {
+    title: 'Profile',
+    baby: 'Baby',
+    you: 'You',
+    name: 'Baby’s name',
+    birthDate: 'Birth date',
+    sex: 'Sex, for growth charts',
+    sexes: { female: 'Girl', male: 'Boy' },
+    who: 'Who are you? (optional)',
+    ownName: 'Or type a name',
+    colour: 'Your colour',
+  },
+
+  errors: {
+    unexpected: 'Something went wrong. Please try again.',
+    not_stored: 'Not saved. This phone may be out of storage.',
+    not_read: 'The log could not be read. Nothing was changed.',
+    record_gone: 'This record is no longer in the log.',
+    invalid_value: 'This value can’t be saved.',
+    name_required: 'Enter a name.',
+    name_too_long: 'Use 40 characters or fewer.',
+    display_name_too_long: 'Use 20 characters or fewer.',
+    sex_required: 'Choose one.',
+    date_invalid: 'Choose a date.',
+    date_in_future: 'This date is in the future.',
+    not_a_number: 'Enter one number, such as 12 or 4.5.',
+    number_ambiguous: 'That comma could mean thousands or decimals. Use a point, or leave it out.',
+    out_of_range: 'Enter {{min}} to {{max}} {{unit}}.',
+  },
+};

@@ -1,0 +1,98 @@
+import { MINUTE_MS } from '@baby-log/core';
+import {
+  differenceInCalendarDays,
+  differenceInMonths,
+  format as formatDate,
+  isSameYear,
+} from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { ko } from 'date-fns/locale/ko';
+import { fromDateText } from '../domain/calendar.js';
+import { presetOf } from '../domain/members.js';
+import { inUnit, rangeInUnit, unitOf } from '../domain/units.js';
+
+const LOCALES = { en: enUS, ko };
+const DAYS_IN_A_YEAR = 365;
+
+/**
+ * Every date, time, duration and quantity that a parent reads. It uses no `Intl`, because Hermes
+ * lacks parts of it. Instants are milliseconds or ISO text; calendar dates are 2027-01-06.
+ */
+export function createFormat({ t, language, uses24HourClock, units }) {
+  const locale = LOCALES[language];
+  const by = (pattern) => (instant) =>
+    formatDate(new Date(instant), t(`patterns.${pattern}`), { locale });
+
+  const number = (value) =>
+    String(value).replace(/^\d{4,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+  const count = (noun, n) => t(`counts.${noun}.${n === 1 ? 'one' : 'other'}`, { n: number(n) });
+  const time = by(uses24HourClock ? 'time24' : 'time12');
+  const unit = (field) => t(`units.${unitOf(field, units)}`);
+
+  function duration(ms) {
+    const minutes = Math.floor(Math.max(0, ms) / MINUTE_MS);
+    const [h, m] = [Math.floor(minutes / 60), minutes % 60];
+    if (h >= 48) return count('days', Math.floor(h / 24));
+    if (h === 0) return t('time.minutes', { m });
+    return t(m === 0 ? 'time.hours' : 'time.hoursMinutes', { h, m });
+  }
+
+  function day(instant, now) {
+    const nearby = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
+    const key = nearby[differenceInCalendarDays(instant, now)];
+    return key ? t(key) : by(isSameYear(instant, now) ? 'day' : 'dayWithYear')(instant);
+  }
+
+  function age(birthDate, now) {
+    const born = fromDateText(birthDate);
+    const days = Math.max(0, differenceInCalendarDays(now, born));
+    if (days > DAYS_IN_A_YEAR) return t('age.months', { n: differenceInMonths(now, born) });
+    // Korean counts the day of birth as the first day; English counts it as none.
+    if (language === 'ko') return t('age.days', { n: days + 1 });
+    return t(['age.born', 'age.oneDay'][days] ?? 'age.days', { n: days });
+  }
+
+  function percentile(value) {
+    if (value === 0 || value === 100) return t('percentile', { rank: value ? '>99' : '<1' });
+    return t('percentile', {
+      rank: language === 'ko' ? value : locale.localize.ordinalNumber(value),
+    });
+  }
+
+  function memberName(member) {
+    if (member?.display_name) {
+      const preset = presetOf(member.display_name);
+      return preset ? t(`members.${preset}`) : member.display_name;
+    }
+    return member && !member.left_at ? t(`members.unnamed.${member.role}`) : t('members.former');
+  }
+
+  /** Words an error code. With `field`, a refused quantity gives its range in the parent's unit. */
+  function error(code, field) {
+    if (code !== 'out_of_range') return t([`errors.${code}`, 'errors.unexpected']);
+    const range = rangeInUnit(field, unitOf(field, units));
+    return t('errors.out_of_range', { ...range, unit: unit(field) });
+  }
+
+  return {
+    age,
+    count,
+    day,
+    duration,
+    error,
+    memberName,
+    number,
+    percentile,
+    time,
+    unit,
+    units,
+    ago: (ms) => (ms < MINUTE_MS ? t('time.justNow') : t('time.ago', { duration: duration(ms) })),
+    date: (dateText) => by('date')(fromDateText(dateText)),
+    dayAndTime: (instant, now) =>
+      t('time.dayAndTime', { day: day(instant, now), time: time(instant) }),
+    monthAndDay: by('monthAndDay'),
+    weekday: by('weekday'),
+    quantity: (field, metric) =>
+      t('quantity', { value: number(inUnit(metric, unitOf(field, units))), unit: unit(field) }),
+  };
+}

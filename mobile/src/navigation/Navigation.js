@@ -1,0 +1,78 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import useLog from '../hooks/useLog';
+import usePalette from '../hooks/usePalette';
+import EmailScreen from '../screens/EmailScreen';
+import EntryScreen from '../screens/EntryScreen';
+import JoinScreen from '../screens/JoinScreen';
+import MeasurementScreen from '../screens/MeasurementScreen';
+import OnboardingScreen from '../screens/OnboardingScreen';
+import ProfileScreen from '../screens/ProfileScreen';
+import ReviewScreen from '../screens/ReviewScreen';
+import SharingScreen from '../screens/SharingScreen';
+import SyncScreen from '../screens/SyncScreen';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// Paths give invite links a screen to open, and the web build a working back button.
+const PATHS = {
+  Tabs: {
+    screens: {
+      Home: '',
+      History: 'history',
+      Reports: 'reports',
+      Growth: 'growth',
+      Sounds: 'sounds',
+      Settings: 'settings',
+    },
+  },
+  Onboarding: 'start',
+  Entry: 'entry/:id',
+  Measurement: 'measurement/:id?',
+  Review: 'review/:id?',
+  Profile: 'profile',
+  Sharing: 'sharing',
+  Sync: 'status',
+  Join: 'join/:code?',
+  Email: 'email',
+};
+
+export default function Navigation() {
+  const { t } = useTranslation();
+  const { scheme, page } = usePalette();
+  const hasLog = useLog() !== null;
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  // A screen opened by a link still has the first screen to go back to.
+  const config = { screens: PATHS, initialRouteName: hasLog ? 'Tabs' : 'Onboarding' };
+
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: page[0] } }}
+      linking={{ prefixes: ['babylog://'], config }}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasLog ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Entry" component={EntryScreen} />
+            <Stack.Screen name="Measurement" component={MeasurementScreen} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Sharing" component={SharingScreen} />
+            <Stack.Screen name="Sync" component={SyncScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        {/* The key closes these two when a log arrives or goes. */}
+        <Stack.Group navigationKey={String(hasLog)}>
+          <Stack.Screen name="Join" component={JoinScreen} />
+          <Stack.Screen name="Email" component={EmailScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import BabyFields from '../components/BabyFields';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import HeroPage from '../components/HeroPage';
+import { TYPE_ICONS } from '../components/Icon';
+import PreferenceChoice from '../components/PreferenceChoice';
+import Section from '../components/Section';
+import WhoField from '../components/WhoField';
+import { UNIT_CHOICES } from '../domain/units';
+import useOnboarding from '../hooks/useOnboarding';
+
+export default function OnboardingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { control, submit, isStarting } = useOnboarding();
+
+  return (
+    <HeroPage
+      icon={TYPE_ICONS.feed}
+      title={t('appName')}
+      message={t('onboarding.intro')}
+      footer={
+        <View>
+          <Button
+            label={t('onboarding.start')}
+            testID="start-log"
+            busy={isStarting}
+            onPress={submit}
+          />
+          <Button
+            variant="link"
+            label={t('onboarding.haveCode')}
+            testID="have-code"
+            onPress={() => navigation.navigate('Join')}
+          />
+        </View>
+      }
+    >
+      <Section>
+        <PreferenceChoice setting="language" />
+      </Section>
+      <Card>
+        <BabyFields control={control} />
+        <WhoField control={control} />
+      </Card>
+      <Section title={t('preferences.units')}>
+        {Object.keys(UNIT_CHOICES).map((setting) => (
+          <PreferenceChoice key={setting} setting={setting} />
+        ))}
+      </Section>
+      <Button
+        variant="outline"
+        label={t('onboarding.haveLog')}
+        testID="have-log"
+        onPress={() => navigation.navigate('Email')}
+      />
+    </HeroPage>
+  );
+}
