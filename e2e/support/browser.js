@@ -11,7 +11,10 @@ export function launchBrowser() {
   const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
   if (!executablePath)
     throw new Error('No Chromium on PATH. Install it, or set CHROMIUM to its path.');
-  return chromium.launch({ executablePath, args: ['--disable-quic'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-quic', '--font-render-hinting=none'],
+  });
 }
 
 /** A browser context is a phone: it has its own storage, clock, language and network. */
