@@ -38,5 +38,8 @@ export const routes = {
     extraMs: records.length * UPLOAD_MS_A_RECORD,
   }),
   pull: (from, options) => get('/sync/pull', { ...position(from), ...options }, 'next_since'),
-  wait: (from) => ({ ...get('/sync/wait', position(from), 'next_since'), extraMs: LONG_POLL_MS }),
+  wait: (from) => ({
+    ...get('/sync/wait', { ...position(from), count: 1 }, 'next_since'),
+    extraMs: LONG_POLL_MS,
+  }),
 };

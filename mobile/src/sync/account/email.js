@@ -15,16 +15,19 @@ function cleanEmail(typed) {
   return data;
 }
 
+/** The server refuses this too, but only if the phone still has a token to show it. */
+async function refuseTwoSharedLogs(sql, phone, account) {
+  const isElsewhere =
+    account.user_id !== phone.user_id && account.household_id !== phone.household_id;
+  if (!isElsewhere || !isOnServer(phone.phase) || !isShared(account.members)) return;
+  if (isShared(await readMembers(sql))) throw new ApiError('different_logs');
+}
+
 /** Works out what a verified email means for this phone, and gives the outcome. */
 async function settle(sql, account, now) {
   const phone = await readPhone(sql);
   const isElsewhere = account.household_id && account.household_id !== phone.household_id;
 
-  // The server refuses this too, but only if the phone still has a token to show it.
-  if (isElsewhere && account.user_id !== phone.user_id && isOnServer(phone.phase)) {
-    const areBothShared = isShared(account.members) && isShared(await readMembers(sql));
-    if (areBothShared) throw new ApiError('different_logs');
-  }
   if (phone.log_id && phone.email && phone.email !== account.email) {
     await askQuestion(sql, 'other_account', account);
     return 'question';
@@ -78,6 +81,7 @@ export function emailSteps({ db, session, status, exclusive, now }) {
         const email = cleanEmail(typedEmail);
         const token = await bearerFor(phone, email);
         const account = await session.send(routes.verifyEmail(email, code), { token });
+        await db.read((sql) => refuseTwoSharedLogs(sql, phone, account));
         await session.keepToken(account);
         const outcome = await db.write((sql) => settle(sql, account, now()), 'sync');
         updateStatus(status, HEALTHY);

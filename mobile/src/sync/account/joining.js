@@ -2,7 +2,7 @@ import { allowing, ApiError, isRefusal } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { describeMerge } from '../../db/account.js';
 import { newId } from '../../db/edits.js';
-import { enterLog } from '../../db/moves.js';
+import { detachLog, enterLog } from '../../db/moves.js';
 import { addNotice } from '../../db/notices.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
 import { checkProfile } from './profile.js';
@@ -32,6 +32,12 @@ export async function resumeJoin(context, phone) {
   }
 }
 
+/** For an anonymous parent whose secret is gone, as on a phone that was set up from a backup. */
+async function becomeNewUser(sql) {
+  await detachLog(sql);
+  await adoptAccount(sql, { user_id: newId(), email: null });
+}
+
 /** Both steps take the bare code: six characters of `INVITE_ALPHABET`. */
 export function joiningSteps(context) {
   const { db, ask, exclusive, syncFully } = context;
@@ -53,8 +59,7 @@ export function joiningSteps(context) {
       exclusive(async ({ email }) => {
         const log = await fetchPreview(code).catch(async (error) => {
           if (error.code !== 'signed_out' || email) throw error;
-          // The secret is gone, as on a phone set up from a backup: this parent starts afresh.
-          await db.write((sql) => adoptAccount(sql, { user_id: newId(), email }), 'sync');
+          await db.write(becomeNewUser, 'sync');
           return fetchPreview(code);
         });
         return db.read(async (sql) => {

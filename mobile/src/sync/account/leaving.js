@@ -53,8 +53,10 @@ export function leavingSteps({ db, session, status, ask, exclusive, syncFully })
      * Fails with `owner_cannot_leave`.
      */
     leave: () =>
-      exclusive(async () => {
-        const phone = await syncFully().catch(allowing('unknown_household'));
+      exclusive(async ({ email }) => {
+        // With the seat or the secret lost, there is no one to tell.
+        const lost = email ? ['unknown_household'] : ['unknown_household', 'signed_out'];
+        const phone = await syncFully().catch(allowing(...lost));
         if (phone) await ask(phone, routes.removeMember(phone, phone.user_id));
         await db.write(async (sql) => {
           if ((await readPhone(sql)).phase !== PHASE.deviceOnly) await detachLog(sql);
