@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { openDatabase } from '../src/db/database.js';
+import { KILLED, openDevice } from './support/device.js';
+import { openConnection } from './support/sqlite.js';
+
+const NO_SERVER = { now: Date.now };
+
+function tempFile(t) {
+  const folder = mkdtempSync(join(tmpdir(), 'baby-log-'));
+  t.after(() => rmSync(folder, { recursive: true }));
+  return join(folder, 'phone.db');
+}
+
+/** Opening must fail, and leave the file and the keychain as they were. */
+async function assertUntouched(file, error) {
+  const before = readFileSync(file);
+  const connection = openConnection(file);
+  const secrets = { remove: () => assert.fail('The keychain was cleared') };
+  await assert.rejects(openDevice(NO_SERVER, { connection, secrets }), error);
+  await connection.closeAsync();
+  assert.deepEqual(readFileSync(file), before);
+}
+
+test('a migration that fails half way leaves nothing, and runs whole the next time', async () => {
+  const connection = openConnection();
+  await connection.execAsync('CREATE TABLE measurements (in_the_way)');
+  await assert.rejects(openDatabase(connection), /measurements already exists/);
+  const tables = await connection.getAllAsync('SELECT name FROM sqlite_schema', []);
+  assert.deepEqual(tables, [{ name: 'measurements' }]);
+  await connection.execAsync('DROP TABLE measurements');
+  const db = await openDatabase(connection);
+  assert.deepEqual(await db.read((sql) => sql.all('SELECT * FROM entries')), []);
+});
+
+test('a database from a newer app is refused and left untouched', async (t) => {
+  const file = tempFile(t);
+  const newer = openConnection(file);
+  await newer.execAsync('CREATE TABLE from_the_future (x); PRAGMA user_version = 999');
+  await newer.closeAsync();
+  await assertUntouched(file, { name: 'NewerDatabaseError' });
+});
+
+test('a file that will not open is left untouched', async (t) => {
+  const file = tempFile(t);
+  writeFileSync(file, 'This was a database once. '.repeat(500));
+  await assertUntouched(file, /not a database/);
+});
+
+test('a tap is stored whole or not at all, wherever the app is killed', async (t) => {
+  const phone = await openDevice(NO_SERVER, { connection: openConnection(tempFile(t)) });
+  await phone.onboard();
+  let steps = 0;
+  while ((await phone.killDuring(steps, phone.add)) === KILLED) {
+    assert.deepEqual(await phone.rows(), []);
+    steps += 1;
+  }
+  assert.equal((await phone.rows()).length, 1);
+});

@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { currentMembers } from '../src/db/members.js';
+import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
+import { offline, only } from './support/network.js';
+import { never, until } from './support/until.js';
+
+const seatsIn = async (phone) =>
+  currentMembers((await phone.log()).members).map((member) => member.display_name);
+
+test('phones send back the entries, edits and deletions that a restore lost', async (t) => {
+  const { server, couple } = await openWorld(t);
+  const { mum, dad } = await couple();
+  const [kept, gone] = [await mum.add(), await mum.add()];
+  await settle(mum, dad);
+  const backup = await server.snapshot();
+  const dads = await dad.add();
+  await dad.edit(kept.id, { note: 'since' });
+  await dad.edit(gone.id, { deleted: true });
+  await settle(dad, mum);
+  const before = await mum.rows();
+
+  await server.restore(backup);
+  // Mum's phone alone is enough, also for what Dad wrote.
+  await settle(mum);
+  assert.ok((await mum.notices()).includes('server_restored'));
+  await settle(dad);
+  await assertInStep(mum, dad);
+  assert.equal((await dad.find(dads.id)).recorded_by, dads.recorded_by);
+  const values = (rows) => rows.map(({ id, note, deleted }) => [id, note, deleted]);
+  assert.deepEqual(values(await dad.rows()), values(before));
+});
+
+test('a restore is noticed by a phone that only pushed, after the log has moved on', async (t) => {
+  const { server, couple } = await openWorld(t);
+  const { mum, dad } = await couple();
+  const backup = await server.snapshot();
+  const lost = await mum.add();
+  mum.network.tamper = only('/sync/pull', offline);
+  await mum.sync.syncNow();
+  mum.network.tamper = null;
+
+  await server.restore(backup);
+  server.advanceClock(60_000);
+  await dad.add();
+  await settle(dad, mum);
+  assert.ok(await dad.find(lost.id));
+  await assertInStep(mum, dad);
+});
+
+test("a long poll's late answer from before a restore does not skip records", async (t) => {
+  const { server, couple } = await openWorld(t);
+  const { mum, dad } = await couple();
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const backup = await server.snapshot();
+  let release;
+  mum.network.tamper = only('/sync/wait', async (request, deliver) => {
+    mum.network.tamper = only('/sync/wait', never);
+    await dad.add();
+    await dad.sync.syncNow();
+    const reply = await deliver();
+    return new Promise((resolve) => (release = () => resolve(reply)));
+  });
+  mum.sync.start();
+  await until(() => release);
+
+  await server.restore(backup);
+  server.advanceClock(60_000);
+  await mum.add();
+  await until(async () => (await mum.waiting()) === 0);
+  mum.network.requests.length = 0;
+  release();
+  await until(() => mum.network.requests.length > 0);
+  assert.equal(mum.network.requests[0], 'GET /sync/pull');
+});
+
+/** Takes a backup at `moment`, lets a couple share two entries, and restores it. */
+async function restoreTo(t, moment) {
+  const { server, solo } = await openWorld(t);
+  const backups = { 'an empty server': await server.snapshot() };
+  const [mum, dad] = [await solo('Mum', 1), await solo('Dad', 1)];
+  mum.network.tamper = only('/auth/email/verify', async (request, deliver) => {
+    backups['before the email was linked'] ??= await server.snapshot();
+    return deliver();
+  });
+  await mum.signIn(MUM);
+  backups['before the log was uploaded'] = await server.snapshot();
+  await mum.sync.syncNow();
+  backups['before the partner joined'] = await server.snapshot();
+  await invite(mum, dad);
+  await settle(dad, mum);
+  await server.restore(backups[moment]);
+  return { mum, dad };
+}
+
+for (const [moment, mustSignIn] of Object.entries({
+  'an empty server': true,
+  'before the email was linked': true,
+  'before the log was uploaded': false,
+  'before the partner joined': false,
+})) {
+  test(`restored to ${moment}: the owner puts the log back and invites again`, async (t) => {
+    const { mum, dad } = await restoreTo(t, moment);
+    const before = await mum.log();
+    await dad.add();
+    await settle(dad, mum);
+    assert.equal(mum.status().signedOut, mustSignIn);
+    if (mustSignIn) await mum.signIn(MUM);
+    await settle(mum, dad);
+    const after = await mum.log();
+    assert.deepEqual([after.userId, after.householdId], [before.userId, before.householdId]);
+    assert.deepEqual(await seatsIn(mum), ['Mum']);
+
+    // Forgotten is not removed: the phone stays with the log.
+    await dad.reopen();
+    assert.equal((await dad.state()).needsInvite, true);
+    assert.deepEqual(await dad.notices(), ['server_restored']);
+    assert.equal((await dad.log()).householdId, before.householdId);
+
+    await invite(mum, dad, { merge: false });
+    await settle(dad, mum);
+    await assertInStep(mum, dad);
+    assert.deepEqual([(await mum.rows()).length, await seatsIn(mum)], [3, ['Mum', 'Dad']]);
+    assert.equal((await dad.state()).needsInvite, false);
+  });
+}
+
+test('a partner whose seat was lost can leave instead', async (t) => {
+  const { dad } = await restoreTo(t, 'an empty server');
+  await dad.account.leave();
+  assert.deepEqual([(await dad.state()).needsInvite, (await dad.rows()).length], [false, 2]);
+});
+
+test("the owner's phone repeats a removal that a restore undid, before it pushes", async (t) => {
+  const { server, couple } = await openWorld(t);
+  const { mum, dad } = await couple();
+  const backup = await server.snapshot();
+  const { userId } = await dad.log();
+  await mum.account.removeMember(userId);
+  await mum.add();
+  await settle(mum);
+
+  await server.restore(backup);
+  // The first try fails, and the app is restarted: the removal is still owed.
+  mum.network.tamper = (request, deliver) => (request.method === 'DELETE' ? offline() : deliver());
+  await settle(mum, dad);
+  assert.deepEqual([await seatsIn(mum), await dad.ids()], [['Mum'], []]);
+  mum.network.tamper = null;
+  await mum.reopen();
+  await settle(mum, dad);
+  assert.ok((await dad.notices()).includes('removed'));
+  assert.deepEqual([await dad.ids(), await mum.waiting()], [[], 0]);
+});
+
+test('a partner who was removed and invited again is not removed a second time', async (t) => {
+  const { server, couple } = await openWorld(t);
+  const { mum, dad } = await couple();
+  await mum.account.removeMember((await dad.log()).userId);
+  await invite(mum, dad);
+  const backup = await server.snapshot();
+  await mum.add();
+  await settle(mum, dad);
+  await server.restore(backup);
+  await settle(mum, dad);
+  assert.deepEqual(await seatsIn(dad), ['Mum', 'Dad']);
+  await assertInStep(mum, dad);
+});

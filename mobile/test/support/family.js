@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { startServer } from '../../../backend/test/support/server.js';
+import { KINDS } from '../../src/db/rows.js';
+import { openDevice } from './device.js';
+
+export const MUM = 'mum@example.com';
+export const DAD = 'dad@example.com';
+
+/** A backend for one test, with ways to make the phones that most stories begin with. */
+export async function openWorld(t, serverOptions) {
+  const server = await startServer(serverOptions);
+  const devices = [];
+
+  /** Switches off every phone made so far. */
+  async function closePhones() {
+    for (const device of devices.splice(0)) await device.close();
+  }
+  t.after(() => closePhones().then(server.close));
+
+  async function phone(options) {
+    devices.push(await openDevice(server, options));
+    return devices.at(-1);
+  }
+
+  /** A parent who has logged alone, on a device-only log. */
+  async function solo(name, entries = 0, options = {}) {
+    const device = await phone(options);
+    await device.onboard(name);
+    await device.addMany(entries);
+    return device;
+  }
+
+  /** A parent whose log is on the server. */
+  async function linked(name, email, entries, options) {
+    const device = await solo(name, entries, options);
+    await device.signIn(email);
+    await device.sync.syncNow();
+    return device;
+  }
+
+  /** A linked owner and an anonymous partner, in step with each other. */
+  async function couple({ email = MUM, ...options } = {}) {
+    const mum = await linked('Mum', email, 0, options);
+    const dad = await solo('Dad', 0, options);
+    await invite(mum, dad);
+    await settle(dad, mum);
+    return { mum, dad };
+  }
+
+  return { server, phone, solo, linked, couple, closePhones };
+}
+
+export async function invite(owner, joiner, options) {
+  const { code } = await owner.account.createInvite();
+  await joiner.account.previewInvite(code);
+  await joiner.account.join(code, options);
+  return code;
+}
+
+/** Syncs the phones in turn, often enough for a change, and a merge of it, to reach them all. */
+export async function settle(...devices) {
+  for (let round = 0; round < 3; round += 1) {
+    for (const device of devices) await device.sync.syncNow();
+  }
+}
+
+export async function assertInStep(first, ...others) {
+  assert.equal(await first.waiting(), 0);
+  for (const other of others) {
+    for (const kind of KINDS) assert.deepEqual(await other.rows(kind), await first.rows(kind));
+  }
+}

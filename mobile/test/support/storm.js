@@ -1,0 +1,123 @@
+import { toInstant } from '@baby-log/core';
+import { allowing } from '../../src/api/errors.js';
+import { KILLED } from './device.js';
+import { offline } from './network.js';
+
+/**
+ * Plays one random story on some phones, and keeps the ledger that its end is checked against.
+ * Every value that an edit writes is unique, so a final value tells which edit won.
+ */
+export function createStorm(server, phones) {
+  const ledger = new Map();
+  const inTransit = [];
+  const stalled = new Map();
+  let backup;
+  let serial = 0;
+
+  // Starts and ends come from ranges that do not meet, except on a `clashing` record: there two
+  // valid edits can make an invalid pair, and only convergence is asked.
+  const NOON = Date.parse('2027-01-06T12:00:00Z');
+  const VALUES = {
+    note: () => `note ${serial}`,
+    amount_ml: () => serial + 0.1,
+    started_at: ({ clashing }) => toInstant(NOON + (clashing ? serial * 7 : -serial) * 1000),
+    ended_at: ({ clashing }) => toInstant(NOON + (clashing ? serial * 9 : serial) * 1000),
+    deleted: () => true,
+  };
+
+  const stall = (phone) =>
+    new Promise((resume) => {
+      stalled.get(phone).resume = resume;
+      stalled.get(phone).onStall();
+    });
+
+  const FATES = {
+    delivered: (deliver) => deliver(),
+    lost: offline,
+    replyLost: (deliver) => deliver().then(offline),
+    late: (deliver) => (inTransit.push(deliver), offline()),
+    repeated: (deliver) => (inTransit.push(deliver), deliver()),
+    // The story goes on while the phone waits, so edits and restores land in the middle of a sync.
+    slowRequest: (deliver, phone) => stall(phone).then(deliver),
+    slowReply: (deliver, phone) => deliver().then((reply) => stall(phone).then(() => reply)),
+  };
+
+  /** Runs a phone's sync until it ends or stalls. */
+  async function advance(phone, sync) {
+    const stalling = new Promise((resolve) => (sync.onStall = () => resolve(true)));
+    stalled.set(phone, sync);
+    sync.resume?.();
+    if (!(await Promise.race([sync.done, stalling]))) stalled.delete(phone);
+  }
+
+  async function restart(phone) {
+    stalled.delete(phone);
+    await phone.reopen();
+  }
+
+  const STEPS = {
+    async create(phone, { isInvalid, clashing }) {
+      const entry = await phone[isInvalid ? 'addInvalid' : 'add']({ started_at: toInstant(NOON) });
+      ledger.set(entry.id, { author: phone, clashing, isInvalid, edits: [], deletions: [] });
+    },
+
+    async edit(phone, { pick, field, killAfter }) {
+      const known = (await phone.rows()).filter((row) => !row.deleted);
+      const ids = [...ledger.keys()].filter((id) => known.some((row) => row.id === id));
+      if (ids.length === 0) return;
+      const id = ids[pick % ids.length];
+      const record = ledger.get(id);
+      const before = await phone.find(id);
+      serial += 1;
+      const changed = record.isInvalid ? 'amount_ml' : field;
+      const value = VALUES[changed](record);
+      const write = () => phone.edit(id, { [changed]: value }).catch(allowing('end_before_start'));
+      if (killAfter !== null) stalled.delete(phone);
+      const outcome = await (killAfter === null ? write() : phone.killDuring(killAfter, write));
+      if (!outcome || outcome === KILLED) return;
+      record.isInvalid = false;
+      if (changed === 'deleted') record.deletions.push(before);
+      else record.edits.push({ field: changed, replaced: before[changed], value });
+    },
+
+    async sync(phone, { fates }) {
+      if (stalled.has(phone)) return advance(phone, stalled.get(phone));
+      const left = [...fates];
+      phone.network.tamper = (request, deliver) =>
+        FATES[phone.isOffline ? 'lost' : (left.shift() ?? 'delivered')](deliver, phone);
+      return advance(phone, { done: phone.sync.syncNow() });
+    },
+
+    async syncAndKill(phone, { killAfter }) {
+      await restart(phone);
+      phone.network.tamper = phone.isOffline ? offline : null;
+      await phone.killDuring(killAfter, phone.sync.syncNow);
+    },
+
+    restart,
+    toggleSignal: (phone) => void (phone.isOffline = !phone.isOffline),
+    setClock: (phone, { errorMs }) => void (phone.clockErrorMs = errorMs),
+    wait: (phone, { ms }) => server.advanceClock(ms),
+    deliverLate: (phone, { pick }) => inTransit.splice(pick % (inTransit.length || 1), 1)[0]?.(),
+    backUp: async () => void (backup = await server.snapshot()),
+    restore: () => server.restore(backup),
+  };
+
+  return {
+    ledger,
+
+    async play(steps) {
+      await STEPS.backUp();
+      for (const step of steps) await STEPS[step.kind](phones[step.phone % phones.length], step);
+    },
+
+    /** Ends the bad weather: what is still on its way arrives. */
+    async calm() {
+      for (const phone of phones) {
+        phone.network.tamper = null;
+        while (stalled.has(phone)) await advance(phone, stalled.get(phone));
+      }
+      for (const deliver of inTransit) await deliver();
+    },
+  };
+}
