@@ -1,3 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useFormat from '../hooks/useFormat';
+import useSyncStatus from '../hooks/useSyncStatus';
+import useUnsent from '../hooks/useUnsent';
+import Chip from './Chip';
+import ClockNotice from './ClockNotice';
+import Notice from './Notice';
+
+/** What only the parent can put right about sync. Most days it draws nothing. */
 export default function SyncNotices() {
-  return null;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const toFix = useUnsent()?.parked.length ?? 0;
+  const isHeldUp = useSyncStatus(({ problem }) => problem !== null);
+  // Some people keep their clock fast on purpose. The notice returns at the next launch.
+  const [isClockKnown, setClockKnown] = useState(false);
+  const openSync = () => navigation.navigate('Sync');
+
+  return (
+    <>
+      {toFix > 0 && (
+        <Notice
+          icon="build-outline"
+          message={t('sync.toFixNotice', { records: format.count('records', toFix) })}
+        >
+          <Chip label={t('sync.fix')} testID="sync-fix" onPress={openSync} />
+        </Notice>
+      )}
+      {isHeldUp && (
+        <Notice message={t('sync.heldUpNotice')}>
+          <Chip label={t('sync.details')} testID="sync-details" onPress={openSync} />
+        </Notice>
+      )}
+      {!isClockKnown && (
+        <ClockNotice>
+          <Chip label={t('common.ok')} testID="clock-known" onPress={() => setClockKnown(true)} />
+        </ClockNotice>
+      )}
+    </>
+  );
 }
