@@ -1,8 +1,71 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AccountSection from '../components/AccountSection';
+import ExportRow from '../components/ExportRow';
 import Header from '../components/Header';
+import ListRow from '../components/ListRow';
 import Page from '../components/Page';
+import PreferenceChoice from '../components/PreferenceChoice';
+import Section from '../components/Section';
+import Segments from '../components/Segments';
+import SyncRow from '../components/SyncRow';
+import ThemedText from '../components/ThemedText';
+import { UNIT_CHOICES } from '../domain/units';
+import useFormat from '../hooks/useFormat';
+import useLog from '../hooks/useLog';
+import { THEMES, useSettings } from '../stores/settings';
+import { space } from '../theme';
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Page header={<Header title={t('tabs.settings')} />} />;
+  const format = useFormat();
+  const baby = useLog()?.baby;
+  const theme = useSettings((settings) => settings.theme);
+  // Signing out clears the log a moment before this screen goes.
+  if (!baby) return null;
+
+  return (
+    <Page header={<Header title={t('tabs.settings')} />}>
+      <Section>
+        <ListRow
+          icon="happy-outline"
+          title={baby.name}
+          detail={t('settings.profile', { date: format.date(baby.birth_date) })}
+          testID="open-profile"
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <SyncRow />
+      </Section>
+      <AccountSection />
+      <Section title={t('settings.display')}>
+        <PreferenceChoice setting="language" />
+        <View style={styles.theme}>
+          <ThemedText variant="strong">{t('settings.theme')}</ThemedText>
+          <Segments
+            label={t('settings.theme')}
+            options={THEMES.map((value) => ({
+              value,
+              label: t(`settings.themes.${value}`),
+              testID: `theme-${value}`,
+            }))}
+            value={theme}
+            onChange={(value) => useSettings.setState({ theme: value })}
+          />
+        </View>
+      </Section>
+      <Section title={t('preferences.units')}>
+        {Object.keys(UNIT_CHOICES).map((setting) => (
+          <PreferenceChoice key={setting} setting={setting} />
+        ))}
+      </Section>
+      <Section title={t('settings.export')}>
+        <ExportRow kind="entries" />
+        <ExportRow kind="measurements" />
+      </Section>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  theme: { paddingVertical: space.md, gap: space.sm },
+});

@@ -1,0 +1,53 @@
+import { csvFields, csvHeader, csvLines, oldestFirst } from '../domain/csv.js';
+
+// Small enough that a tap waits for one batch at most, in the database's queue or on the thread.
+const BATCH = 2500;
+
+const letTapsThrough = () => new Promise((resolve) => setTimeout(resolve));
+
+/**
+ * Reads the table in the order it lies on disk (the + keeps SQLite off the indexes), each batch as
+ * one JSON text, which crosses to JavaScript many times faster than its rows would.
+ */
+async function readRows(db, kind, logId) {
+  const fields = csvFields(kind);
+  // A record edited meanwhile moves to the table's end, and is met a second time.
+  const rowsById = new Map();
+  let batch = { last: 0 };
+  while (batch.last !== null) {
+    batch = await db.read((sql) =>
+      sql.first(
+        `SELECT max(position) AS last, json_group_array(json_array(${fields})) AS rows
+         FROM (SELECT rowid AS position, ${fields} FROM ${kind}
+               WHERE rowid > ? AND +log_id = ? AND +deleted = 0 ORDER BY rowid LIMIT ${BATCH})`,
+        [batch.last, logId],
+      ),
+    );
+    for (const row of JSON.parse(batch.rows)) rowsById.set(row[0], row);
+  }
+  return [...rowsById.values()].sort(oldestFirst);
+}
+
+async function readRecorders(sql, logId) {
+  const id = logId ?? (await sql.first('SELECT log_id FROM phone')).log_id;
+  return { id, members: await sql.all('SELECT * FROM members WHERE log_id = ?', [id]) };
+}
+
+/**
+ * A log's entries or measurements as CSV, in parts to be written one after another. It is the
+ * current log, unless `logId` names another. `format` gives the parent's units and members' names.
+ */
+export async function buildCsv(db, kind, { logId, format }) {
+  const { id, members } = await db.read((sql) => readRecorders(sql, logId));
+  const names = new Map(members.map((member) => [member.user_id, format.memberName(member)]));
+  const unknown = format.memberName(undefined);
+  const reader = { units: format.units, nameOf: (userId) => names.get(userId) ?? unknown };
+
+  const rows = await readRows(db, kind, id);
+  const parts = [csvHeader(kind)];
+  for (let start = 0; start < rows.length; start += BATCH) {
+    if (start > 0) await letTapsThrough();
+    parts.push(csvLines(kind, rows.slice(start, start + BATCH), reader));
+  }
+  return parts;
+}

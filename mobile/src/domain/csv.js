@@ -1,0 +1,75 @@
+import { formatISO } from 'date-fns';
+import Papa from 'papaparse';
+import { inUnit, unitOf } from './units.js';
+
+// Without it, Excel reads Hangul as another encoding.
+const BOM = '\uFEFF';
+const NEWLINE = '\r\n';
+// Papa Parse's own pattern misses a formula that spans lines, or follows a space.
+const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+const plain = (field) => ({ field, names: [field], cells: (value) => [value] });
+
+const instant = (field) => ({
+  field,
+  names: [field],
+  cells: (value) => [value && formatISO(new Date(value))],
+});
+
+/** The stored metric value, then the same as the parent sees it, then that unit. */
+const quantity = (field, name) => ({
+  field,
+  names: [field, name, `${name}_unit`],
+  cells(value, { units }) {
+    const unit = unitOf(field, units);
+    return value === null ? [null, null, null] : [value, inUnit(value, unit), unit];
+  },
+});
+
+const recorder = {
+  field: 'recorded_by',
+  names: ['recorded_by'],
+  cells: (userId, { nameOf }) => [nameOf(userId)],
+};
+
+// Each file starts with the record's id and the time that its rows are sorted by.
+const COLUMNS = {
+  entries: [
+    plain('id'),
+    instant('started_at'),
+    instant('ended_at'),
+    plain('type'),
+    plain('feed_kind'),
+    quantity('amount_ml', 'amount'),
+    plain('diaper_kind'),
+    plain('other_kind'),
+    plain('note'),
+    recorder,
+  ],
+  measurements: [
+    plain('id'),
+    plain('measured_on'),
+    quantity('height_cm', 'height'),
+    quantity('weight_kg', 'weight'),
+    quantity('head_cm', 'head'),
+    recorder,
+  ],
+};
+
+/** The stored fields that a file is made of. A `row` below is their values, in this order. */
+export const csvFields = (kind) => COLUMNS[kind].map(({ field }) => field);
+
+export const oldestFirst = (a, b) => (a[1] < b[1] ? -1 : Number(a[1] > b[1]));
+
+export const csvHeader = (kind) =>
+  BOM + Papa.unparse([COLUMNS[kind].flatMap(({ names }) => names)]);
+
+/** The text that adds `rows` to a file. `reader` holds the parent's `units`, and `nameOf(userId)`. */
+export function csvLines(kind, rows, reader) {
+  const table = rows.map((row) => {
+    const line = [];
+    COLUMNS[kind].forEach(({ cells }, index) => line.push(...cells(row[index], reader)));
+    return line;
+  });
+  return NEWLINE + Papa.unparse(table, { newline: NEWLINE, escapeFormulae: FORMULA });
+}
