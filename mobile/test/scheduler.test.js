@@ -154,7 +154,7 @@ for (const [name, tamper] of Object.entries({
   });
 }
 
-test('over real HTTP, a tap reaches the partner by the long poll, with no pull', async (t) => {
+test('over real HTTP, a tap reaches the partner by the long poll alone', async (t) => {
   const { mum, dad } = await (await openWorld(t)).couple({ adapter: 'http' });
   // With no timer firing, there is no poll.
   t.mock.timers.enable({ apis: ['setTimeout'] });

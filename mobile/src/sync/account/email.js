@@ -42,10 +42,10 @@ async function settle(sql, account, now) {
   if (phone.intent?.type === 'question') await saveIntent(sql, null);
   if (!phone.log_id) return 'no_log';
   if (account.household_id === phone.household_id) await storeMembers(sql, account.members);
-  if (account.previous_household_id) {
+  if (phone.email) return 'signed_in';
+  if (account.previous_household_id && account.household_id) {
     await saveIntent(sql, { type: 'fetch_previous', householdId: account.previous_household_id });
   }
-  if (phone.email) return 'signed_in';
   if (phone.phase === PHASE.deviceOnly) await updateLog(sql, { phase: PHASE.toUpload });
   return 'linked';
 }
