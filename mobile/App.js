@@ -1,8 +1,12 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './src/components/CrashGuard';
 import DialogHost from './src/components/DialogHost';
+import StoppedPage from './src/components/StoppedPage';
 import ToastHost from './src/components/ToastHost';
 import useAppearance from './src/hooks/useAppearance';
 import { FormatContext } from './src/hooks/useFormat';
@@ -11,6 +15,8 @@ import useStartup from './src/hooks/useStartup';
 import useWidget from './src/hooks/useWidget';
 import i18n from './src/i18n';
 import Navigation from './src/navigation/Navigation';
+
+SplashScreen.preventAutoHideAsync();
 
 function OpenApp() {
   useWidget();
@@ -24,9 +30,9 @@ function OpenApp() {
 }
 
 export default function App() {
-  const { isDone } = useStartup();
+  const startup = useStartup();
   const { palette, format } = useAppearance();
-  if (!isDone) return null;
+  if (!startup) return null;
 
   return (
     <GestureHandlerRootView>
@@ -35,7 +41,11 @@ export default function App() {
           <PaletteContext value={palette}>
             <FormatContext value={format}>
               <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-              <OpenApp />
+              <View style={styles.app} onLayout={SplashScreen.hide}>
+                <CrashGuard>
+                  {startup.stopped ? <StoppedPage {...startup.stopped} /> : <OpenApp />}
+                </CrashGuard>
+              </View>
             </FormatContext>
           </PaletteContext>
         </I18nextProvider>
@@ -43,3 +53,7 @@ export default function App() {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

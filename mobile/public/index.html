@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <style>
       html,
       body,
@@ -21,9 +23,14 @@
       body {
         margin: 0;
         overflow: hidden;
+        background: light-dark(#f8fafc, #0f172a);
       }
       #root {
         display: flex;
+      }
+      /* The splash, until the app draws its first screen. */
+      #root:empty {
+        background: url('/splash.png') center / 120px no-repeat;
       }
     </style>
   </head>

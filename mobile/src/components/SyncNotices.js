@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import useFormat from '../hooks/useFormat';
 import useSyncStatus from '../hooks/useSyncStatus';
 import useUnsent from '../hooks/useUnsent';
+import { restart } from '../platform/restart';
+import { useUpdate } from '../stores/update';
 import Chip from './Chip';
 import ClockNotice from './ClockNotice';
 import Notice from './Notice';
 
-/** What only the parent can put right about sync. Most days it draws nothing. */
+/** What only the parent can put right about sync and the app's version. Most days it draws nothing. */
 export default function SyncNotices() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const toFix = useUnsent()?.parked.length ?? 0;
   const isHeldUp = useSyncStatus(({ problem }) => problem !== null);
+  const hasUpdate = useUpdate(({ isReady }) => isReady);
   // Some people keep their clock fast on purpose. The notice returns at the next launch.
   const [isClockKnown, setClockKnown] = useState(false);
   const openSync = () => navigation.navigate('Sync');
@@ -38,6 +41,11 @@ export default function SyncNotices() {
         <ClockNotice>
           <Chip label={t('common.ok')} testID="clock-known" onPress={() => setClockKnown(true)} />
         </ClockNotice>
+      )}
+      {hasUpdate && (
+        <Notice icon="arrow-up-circle-outline" tone="accent" message={t('sync.updateReady')}>
+          <Chip label={t('sync.update')} testID="update" onPress={restart} />
+        </Notice>
       )}
     </>
   );

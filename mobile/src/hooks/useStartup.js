@@ -4,20 +4,38 @@ import { useEffect, useState } from 'react';
 import { startClock } from '../stores/clock';
 import { startPhone } from '../stores/phone';
 import { loadSettings } from '../stores/settings';
+import { startUpdates } from '../stores/update';
 import { FONT_FILES } from '../theme';
 
-/** Opens the log and what the first screen needs, side by side. Gives `{ isDone, failure }`. */
+const REASONS = { NewerDatabaseError: 'newer', InsecureError: 'insecure' };
+
+/**
+ * Opens the log and what the first screen needs, side by side. Gives `null` until there is something
+ * to show, and then `{ stopped }`: nothing if the log is open, or StoppedPage's props.
+ */
 export default function useStartup() {
-  const [state, setState] = useState({ isDone: false });
+  const [outcome, setOutcome] = useState(null);
 
   useEffect(() => {
-    // The log is still usable in the system's font.
-    const fonts = loadFonts({ ...FONT_FILES, ...Ionicons.font }).catch(console.error);
-    Promise.allSettled([startPhone(), loadSettings(), fonts]).then(([phone]) =>
-      setState({ isDone: true, failure: phone.reason }),
-    );
+    // The log is still usable in the system's font, and with the suggested settings.
+    const looks = Promise.all([
+      loadFonts({ ...FONT_FILES, ...Ionicons.font }).catch(console.error),
+      loadSettings().catch(console.error),
+    ]);
+    const show = (stopped) => looks.then(() => setOutcome({ stopped }));
+
+    startPhone(() => show({ reason: 'otherTab' }))
+      .then(
+        () => show(),
+        (error) => {
+          console.error(error);
+          return show({ reason: REASONS[error.name] ?? 'unreadable', error });
+        },
+      )
+      // Last, so that storing the app does not slow the first screen.
+      .then(startUpdates);
     return startClock();
   }, []);
 
-  return state;
+  return outcome;
 }

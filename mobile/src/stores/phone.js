@@ -27,8 +27,9 @@ function syncWhileInView(sync) {
   follow(AppState.currentState);
 }
 
-export async function startPhone() {
-  const connection = await connectToLog();
+/** Opens the log. On the web, `onBlocked` is called if that has to wait for another tab. */
+export async function startPhone(onBlocked) {
+  const connection = await connectToLog(onBlocked);
   const phone = await openPhone({ connection, secrets, serverUrl, randomSecret: randomUUID });
   usePhoneStore.setState({ phone, log: await phone.db.read(readLog) });
   keepLogCurrent(phone.db);

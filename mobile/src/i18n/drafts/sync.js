@@ -45,6 +45,8 @@ export default {
       fix: 'Fix',
       heldUpNotice: 'Sync is held up. What you log is saved on this phone.',
       details: 'Details',
+      updateReady: 'A new version of Baby Log is ready.',
+      update: 'Update',
       clockFast:
         'This phone’s clock is {{duration}} fast, so new entries get the wrong time. Set the time to automatic in the phone’s settings.',
       clockSlow:
@@ -75,6 +77,7 @@ export default {
         message: 'Everything you logged is saved.',
       },
       home: 'Back to the log',
+      cause: 'For whoever helps you: {{cause}}',
     },
     errors: {
       sync_failed: 'Something went wrong while syncing. The app keeps trying, and loses nothing.',
@@ -126,6 +129,8 @@ export default {
       fix: '수정',
       heldUpNotice: '동기화가 멈춰 있어요. 기록은 이 휴대폰에 저장돼요.',
       details: '자세히',
+      updateReady: '새 버전이 준비됐어요.',
+      update: '업데이트',
       clockFast:
         '휴대폰 시계가 {{duration}} 빨라서 기록 시각이 어긋나요. 휴대폰 설정에서 시간을 자동으로 맞춰 주세요.',
       clockSlow:
@@ -156,6 +161,7 @@ export default {
         message: '지금까지 남긴 기록은 모두 저장돼 있어요.',
       },
       home: '기록으로 돌아가기',
+      cause: '오류 내용: {{cause}}',
     },
     errors: {
       sync_failed: '동기화 중에 문제가 생겼어요. 기록은 그대로 있고, 계속 다시 시도할게요.',

@@ -1,0 +1,4 @@
+import { reloadAppAsync } from 'expo';
+
+export const restart = () => reloadAppAsync();
+export const restartAtHome = restart;

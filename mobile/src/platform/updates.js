@@ -1,0 +1,2 @@
+/** A phone gets its updates from the store. */
+export function watchForUpdate() {}
