@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { openDatabase } from '../src/db/database.js';
 import { KILLED, openDevice } from './support/device.js';
+import { readWhole } from './support/readWhole.js';
 import { openConnection } from './support/sqlite.js';
 
 const NO_SERVER = { now: Date.now };
@@ -13,6 +14,14 @@ function tempFile(t) {
   const folder = mkdtempSync(join(tmpdir(), 'baby-log-'));
   t.after(() => rmSync(folder, { recursive: true }));
   return join(folder, 'phone.db');
+}
+
+const fixture = (name) => new URL(`fixtures/${name}`, import.meta.url);
+
+function openFixture(t) {
+  const file = tempFile(t);
+  copyFileSync(fixture('phone-1.db'), file);
+  return openConnection(file);
 }
 
 /** Opening must fail, and leave the file and the keychain as they were. */
@@ -59,4 +68,19 @@ test('a tap is stored whole or not at all, wherever the app is killed', async (t
     steps += 1;
   }
   assert.equal((await phone.rows()).length, 1);
+});
+
+// Never regenerate a fixture. A schema change is a new migration, and a new fixture beside this one.
+test('a database of the first release opens whole, and takes a tap', async (t) => {
+  const phone = await openDevice(NO_SERVER, { connection: openFixture(t) });
+  assert.deepEqual(await readWhole(phone), JSON.parse(readFileSync(fixture('phone-1.json'))));
+  assert.ok(await phone.find((await phone.add()).id));
+});
+
+test('a released migration is never edited: the fixture upgrades to the schema of a new file', async (t) => {
+  async function schemaOf(connection) {
+    const db = await openDatabase(connection);
+    return db.read((sql) => sql.all('SELECT sql FROM sqlite_schema ORDER BY name'));
+  }
+  assert.deepEqual(await schemaOf(openFixture(t)), await schemaOf(openConnection()));
 });
