@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 
 // Both databases turn one JSON object into rows of `key` and `value`, so that a thousand records
 // take one statement, and always the same one.
-const rowsOf = (pairs) => sql`json_each(${JSON.stringify(Object.fromEntries(pairs))})`;
+function rowsOf(pairs) {
+  // Written as text: building an object with a thousand new keys first is several times slower.
+  const fields = pairs.map(([key, value]) => `${JSON.stringify(key)}:${JSON.stringify(value)}`);
+  return sql`json_each(${`{${fields.join(',')}}`})`;
+}
 
 /** Resolves to a map from id to record, of those that are stored. */
 export async function findRecords(db, householdId, kind, ids) {

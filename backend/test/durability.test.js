@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { SQLITE_ONLY, temporaryFolder } from './support/databases.js';
+import { SQLITE_ONLY, restoreBackup, temporaryFolder } from './support/databases.js';
 import { assertHasAll, startWriters } from './support/load.js';
 import { entry, family, ok, refused } from './support/parents.js';
 import { runCommand } from './support/processes.js';
@@ -36,12 +34,6 @@ test('SQLite flushes each commit to the disk', SQLITE_ONLY, async (t) => {
   assert.deepEqual(rows, [{ synchronous: 2 }]);
 });
 
-/** The steps of docs/server.md. */
-function restore(file, { dataDir, databaseUrl }) {
-  if (dataDir) copyFileSync(file, path.join(dataDir, 'baby-log.sqlite'));
-  else execFileSync('pg_restore', ['--no-owner', '--single-transaction', '-d', databaseUrl, file]);
-}
-
 test('a backup made under write load restores whole, and phones that are ahead get a reset', async (t) => {
   const [live, spare] = [await testDatabase(t), await testDatabase(t)];
   const { owner, partner } = await family(await live.start());
@@ -56,7 +48,7 @@ test('a backup made under write load restores whole, and phones that are ahead g
   const seen = (await ok(owner.push({ entries: [entry()] }))).changed_at;
   assert.match((await runCommand(['backup', file], live.settings)).stderr, /already exists/);
 
-  restore(file, spare);
+  restoreBackup(file, spare);
   const restored = await spare.start();
   assertHasAll(await partner.through(restored).pullEntries(), before);
   await ok(partner.through(restored).push({ entries: [entry()] }));

@@ -86,6 +86,24 @@ test('rule 3: the later write wins, and a loser or a tie gets the stored row bac
   }
 });
 
+test('rule 3: of edits that arrive at the same moment, the latest wins', async () => {
+  const { owner, partner } = await family(server);
+  for (const feed of entries(10)) {
+    const edits = [6, 5, 4, 3, 2, 1].map((ms) => ({
+      ...feed,
+      amount_ml: ms,
+      updated_at: later(AT, ms),
+    }));
+    await Promise.all(
+      edits.map((edit, at) => ok((at % 2 ? owner : partner).push({ entries: [edit] }))),
+    );
+  }
+  assert.deepEqual(
+    (await owner.pullEntries()).map((row) => row.amount_ml),
+    Array(10).fill(6),
+  );
+});
+
 test('rule 3: times compare as instants, also for two versions in one push', async () => {
   const owner = await soloOwner(server);
   const newer = entry({ note: 'newer', updated_at: '2027-01-01T03:00:01Z' });

@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
@@ -32,4 +33,10 @@ export async function createDatabase() {
   const url = new URL(POSTGRES_URL);
   url.pathname = name;
   return { databaseUrl: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** Fills an empty database from a backup, as docs/server.md says to. */
+export function restoreBackup(file, { dataDir, databaseUrl }) {
+  if (dataDir) copyFileSync(file, path.join(dataDir, 'baby-log.sqlite'));
+  else execFileSync('pg_restore', ['--no-owner', '--single-transaction', '-d', databaseUrl, file]);
 }
