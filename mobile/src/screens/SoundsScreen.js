@@ -1,8 +1,47 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Chip from '../components/Chip';
 import Header from '../components/Header';
 import Page from '../components/Page';
+import Row from '../components/Row';
+import SectionLabel from '../components/SectionLabel';
+import PlayerBar from '../components/sounds/PlayerBar';
+import SoundGrid from '../components/sounds/SoundGrid';
+import VolumeSlider from '../components/sounds/VolumeSlider';
+import { TIMER_CHOICES } from '../domain/sounds';
+import { chooseTimer, useSoundChoice } from '../stores/sound';
 
 export default function SoundsScreen() {
   const { t } = useTranslation();
-  return <Page header={<Header title={t('tabs.sounds')} />} />;
+  const minutes = useSoundChoice((choice) => choice.minutes);
+
+  return (
+    <Page header={<Header title={t('tabs.sounds')} />} footer={<PlayerBar />}>
+      <SoundGrid />
+      <View>
+        <SectionLabel>{t('sounds.timer')}</SectionLabel>
+        <Row wrap role="radiogroup" aria-label={t('sounds.timer')}>
+          {TIMER_CHOICES.map((choice) => (
+            <Chip
+              key={choice}
+              role="radio"
+              label={choice ? t('sounds.minutes', { n: choice }) : t('sounds.timerOff')}
+              selected={choice === minutes}
+              testID={`timer-${choice}`}
+              onPress={() => chooseTimer(choice)}
+              style={styles.timer}
+            />
+          ))}
+        </Row>
+      </View>
+      <View>
+        <SectionLabel>{t('sounds.volume')}</SectionLabel>
+        <VolumeSlider />
+      </View>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  timer: { flexGrow: 1, flexBasis: '30%' },
+});

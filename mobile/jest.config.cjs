@@ -1,0 +1,28 @@
+// Jest runs only what needs React Native's phone side, once as iOS and once as Android.
+const standIn = (name) => `<rootDir>/test/native/stand-ins/${name}.js`;
+
+const UNBUILT = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify',
+  'pretendard',
+  'standard-navigation',
+];
+
+const asPhone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: [`<rootDir>/test/native/*.test.js`, `<rootDir>/test/native/*.test.${platform}.js`],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
+  // These ship as source or as ES modules.
+  transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
+  moduleNameMapper: {
+    '^expo-audio$': standIn('audio'),
+    '^expo-sqlite$': standIn('sqlite'),
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(asPhone), testTimeout: 60_000 };

@@ -1,0 +1,21 @@
+// The libraries' own stand-ins for their native sides.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// These tests keep the log on the phone, so there is no server.
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { serverUrl: '' } } }));
+
+const { NativeModules } = require('react-native');
+
+NativeModules.AndroidWidget = require('./launcher').AndroidWidget;
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${picker}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
