@@ -1,9 +1,24 @@
-import en from './assets/locales/en.json' with { type: 'json' };
-import ko from './assets/locales/ko.json' with { type: 'json' };
+import i18n from './src/i18n/index.js';
+import { PALETTES } from './src/theme/palettes.js';
 
 // Apple signs an id for one team only, so a build for your own phone sets its own.
 const appId = process.env.APP_ID ?? 'app.babylog';
-const locales = { en, ko };
+
+/** What the system itself shows: the app's name, and Android's list of widgets. */
+const systemStrings = (t) => ({
+  ios: { CFBundleDisplayName: t('appName') },
+  android: {
+    app_name: t('appName'),
+    last_feed_name: t('widget.lastFeed'),
+    last_feed_hint: t('widget.lastFeedHint'),
+    quick_log_name: t('widget.quickLog'),
+    quick_log_hint: t('widget.quickLogHint'),
+  },
+});
+const locales = {
+  en: systemStrings(i18n.getFixedT('en')),
+  ko: systemStrings(i18n.getFixedT('ko')),
+};
 
 const androidWidget = (name, strings, cells) => ({
   name,
@@ -19,7 +34,7 @@ const androidWidget = (name, strings, cells) => ({
 });
 
 export default {
-  name: en.android.app_name,
+  name: i18n.t('appName'),
   slug: 'baby-log',
   scheme: 'babylog',
   version: '1.0.0',
@@ -57,8 +72,8 @@ export default {
       {
         image: './assets/splash.png',
         imageWidth: 120,
-        backgroundColor: '#F8FAFC',
-        dark: { backgroundColor: '#0F172A' },
+        backgroundColor: PALETTES.light.page[0],
+        dark: { backgroundColor: PALETTES.dark.page[0] },
       },
     ],
     '@bacons/apple-targets',
@@ -71,7 +86,7 @@ export default {
         ],
       },
     ],
-    ['./plugins/withDefaultStrings.cjs', en.android],
+    ['./plugins/withDefaultStrings.cjs', locales.en.android],
   ],
   // The web build talks to the server that served it; a phone build needs the address.
   extra: { serverUrl: process.env.SERVER_URL },

@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { listenToWidgets } from './src/platform/widget';
 
 registerRootComponent(App);
+listenToWidgets();

@@ -1,0 +1,60 @@
+import { act, cleanupAsync, render } from '@testing-library/react-native';
+import { disk, openDatabaseAsync } from 'expo-sqlite';
+import { AppState } from 'react-native';
+import App from '../../../App';
+import { entriesBetween } from '../../../src/db/entries';
+import { usePhoneStore } from '../../../src/stores/phone';
+import { openLog } from '../../support/log';
+import { eraseFiles } from './nativeFiles';
+
+const stateListeners = new Set();
+AppState.currentState = 'active';
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') stateListeners.add(listener);
+  return { remove: () => stateListeners.delete(listener) };
+};
+
+export const phone = () => usePhoneStore.getState().phone;
+
+/** Lets everything that is under way finish. */
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function openApp() {
+  render(<App />);
+  await settle();
+}
+
+export async function closeApp() {
+  await cleanupAsync();
+  phone()?.sync.stop();
+  stateListeners.clear();
+}
+
+afterEach(closeApp);
+
+export async function comeToForeground() {
+  await act(async () => stateListeners.forEach((listener) => listener('active')));
+  await settle();
+}
+
+/** A phone with nothing on it, whose clock stands at `time` until a test moves it. */
+export function newPhone(time) {
+  jest.useFakeTimers({ now: new Date(time) });
+  disk.connection = null;
+  eraseFiles();
+}
+
+/** A new phone with a log, and the app open. */
+export async function newParent(time) {
+  newPhone(time);
+  await openLog(await openDatabaseAsync());
+  await openApp();
+}
+
+export const readEntries = () => phone().db.read((sql) => entriesBetween(sql, 0, Date.UTC(2100)));
+
+/** Changes the log under the open app. */
+export async function write(job, source) {
+  await act(() => phone().db.write(job, source));
+  await settle();
+}
