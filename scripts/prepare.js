@@ -13,7 +13,7 @@ if (env.npm_config_global && !env.npm_config_install_links && isInstallHere) {
   process.exit(1);
 }
 
-if (!isInstallHere) {
+if (env.npm_config_global || !isInstallHere) {
   // These say where the package is going. The tools that build it belong in the clone.
   for (const name of ['global', 'prefix', 'install_links']) delete env[`npm_config_${name}`];
   env.RELEASE = '1';
