@@ -22,6 +22,16 @@ export const findMembership = (db, userId) =>
     .where('left_at', 'is', null)
     .executeTakeFirst();
 
+/** The solo log that the account most recently moved out of, if any. */
+export const findLastMove = (db, accountId) =>
+  db
+    .selectFrom('members')
+    .select('household_id')
+    .where('account_id', '=', accountId)
+    .where('left_reason', '=', 'moved')
+    .orderBy('left_at', 'desc')
+    .executeTakeFirst();
+
 export const listMembers = (db, householdId) =>
   db
     .selectFrom('members')

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { lockUsers } from '../models/locks.js';
-import { findMembership, updateMember } from '../models/members.js';
+import { findLastMove, findMembership, updateMember } from '../models/members.js';
 import { deleteTokensOf, findCaller } from '../models/tokens.js';
 import { addUser, findUserByEmail, updateUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
@@ -15,12 +15,12 @@ async function replaceSecret(trx, guest, { email = null, keepToken } = {}) {
   await deleteTokensOf(trx, guest.user_id, { except: keepToken });
 }
 
-/** The account that has the email wins, and takes over what the phone's anonymous one had. */
+/** The email's account takes over what the phone's anonymous one had. Tells if a seat moved. */
 async function absorbGuest(trx, now, guest, account) {
   const memberships = await lockLogsOf(trx, guest.user_id, account.household_id);
   for (const member of memberships) await updateMember(trx, member, { account_id: account.id });
   const seat = memberships.find((member) => !member.left_at);
-  if (!seat) return {};
+  if (!seat) return false;
 
   const own = await findMembership(trx, account.id);
   const isElsewhere = own && own.household_id !== seat.household_id;
@@ -29,11 +29,11 @@ async function absorbGuest(trx, now, guest, account) {
   await giveUpSeat(trx, now, seat, 'left');
   await replaceSecret(trx, guest);
   // The owner had joined their own log from a second phone, and needs no second seat.
-  if (own && !isElsewhere) return {};
+  if (own && !isElsewhere) return false;
 
   if (own) await giveUpSeat(trx, now, own, 'moved');
   await takeSeat(trx, now, { ...seat, user_id: account.id });
-  return { outcome: 'seat_moved', previous_household_id: own?.household_id ?? null };
+  return true;
 }
 
 /** Resolves to the email's account and the bearer's, both locked and read after the lock. */
@@ -53,11 +53,11 @@ async function signIn(trx, now, email, token) {
 
   if (account) {
     const user_id = account.id;
+    const hasSeatMoved = guest && (await absorbGuest(trx, now, guest, account));
     return {
-      outcome: 'signed_in',
+      outcome: hasSeatMoved ? 'seat_moved' : 'signed_in',
       user_id,
       token: caller?.user_id === user_id ? token : await issueToken(trx, user_id),
-      ...(guest && (await absorbGuest(trx, now, guest, account))),
     };
   }
   if (guest) {
@@ -73,6 +73,8 @@ export function signInByEmail(context, token, { email, code }) {
   return withEmailCode(context, { email, code }, async (trx) => {
     const result = await signIn(trx, context.now(), email, token);
     const account = await describeAccount(trx, { user_id: result.user_id, email });
-    return { previous_household_id: null, ...result, ...account };
+    // Told at every sign-in, since the reply that moved the seat may have been lost.
+    const previous = await findLastMove(trx, result.user_id);
+    return { ...result, ...account, previous_household_id: previous?.household_id ?? null };
   });
 }

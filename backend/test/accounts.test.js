@@ -129,6 +129,12 @@ test('an account with a solo log takes the seat, and the phone can read that log
   });
   assert.deepEqual(idsOf(earlier), [feed.id]);
   await refused(account.pull(), '403 moved');
+
+  const retry = await phone(server).signIn(account.email);
+  assert.deepEqual(
+    [retry.outcome, retry.previous_household_id],
+    ['signed_in', account.household_id],
+  );
 });
 
 test('nothing moves between two shared logs, and the code works after leaving', async () => {
