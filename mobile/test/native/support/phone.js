@@ -28,6 +28,7 @@ export async function closeApp() {
   await cleanupAsync();
   phone()?.sync.stop();
   stateListeners.clear();
+  usePhoneStore.setState(usePhoneStore.getInitialState());
 }
 
 afterEach(closeApp);
