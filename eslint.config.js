@@ -78,6 +78,7 @@ export default defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['t', 'form\\.field', 'format\\.\\w+', 'navigation\\.\\w+'] },
           'jsx-attributes': {
             include: ['label', 'title', 'detail', 'hint', 'message', 'placeholder', 'aria-label'],
           },

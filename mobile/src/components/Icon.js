@@ -19,7 +19,9 @@ export default function Icon({ name, size = 22, tone = 'text' }) {
   const palette = usePalette();
   const color = palette.tones[tone] ?? palette[tone];
   if (name !== TYPE_ICONS.feed)
-    return <Ionicons aria-hidden name={name} size={size} color={color} />;
+    return (
+      <Ionicons aria-hidden name={name} size={size} color={color} style={{ lineHeight: size }} />
+    );
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <G transform="rotate(35 12 12)">

@@ -3,6 +3,9 @@ import { CURRENT_LOG, selectRecords } from './rows.js';
 
 export const LIVE_ENTRIES = `entries WHERE log_id = ${CURRENT_LOG} AND deleted = 0`;
 
+/** An upper bound that also takes in what a partner's fast clock has put in the future. */
+export const END_OF_TIME = Date.UTC(9999, 0, 1);
+
 const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
 
 /** Entries that start from `from` until before `to` (milliseconds), newest first. */
@@ -28,4 +31,18 @@ export async function latestEntry(sql, type, { before = '9', condition = 'TRUE' 
     [type, before],
   );
   return entry ?? null;
+}
+
+/** Where reading `count` entries back from `to` would end, or `null` if there are fewer. */
+export async function startOfLastEntries(sql, count, to, types) {
+  // Each type is read backwards along the index, so the cost does not depend on the log's length.
+  const ofEachType = types.map(
+    () => `SELECT * FROM (SELECT started_at FROM ${LIVE_ENTRIES} AND type = ? AND started_at < ?
+           ORDER BY started_at DESC LIMIT ${count})`,
+  );
+  const row = await sql.first(
+    `${ofEachType.join(' UNION ALL ')} ORDER BY started_at DESC LIMIT 1 OFFSET ${count - 1}`,
+    types.flatMap((type) => [type, toInstant(to)]),
+  );
+  return row && Date.parse(row.started_at);
 }

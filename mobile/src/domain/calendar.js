@@ -8,8 +8,10 @@ export const shiftDay = (day, days) => dayOf(addDays(day, days));
 export const toDateText = (instant) => format(instant, 'yyyy-MM-dd');
 export const fromDateText = (text) => parseISO(text).getTime();
 
+export const MORNING_HOUR = 7;
+
 /** 22:00 to 06:59: no ads, and a feed is a night feed. */
 export function isNight(instant) {
   const hour = new Date(instant).getHours();
-  return hour >= 22 || hour < 7;
+  return hour >= 22 || hour < MORNING_HOUR;
 }

@@ -3,6 +3,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export const currentMembers = (members) => members.filter((member) => !member.left_at);
 
+export const findMember = (members, userId) => members.find((member) => member.user_id === userId);
+
 /** 'mum' or 'dad' if the name is one of the presets. */
 export const presetOf = (displayName) =>
   Object.keys(NAME_PRESETS).find((preset) => NAME_PRESETS[preset] === displayName);

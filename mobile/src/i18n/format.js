@@ -30,7 +30,7 @@ export function createFormat({ t, language, uses24HourClock, units }) {
   const unit = (field) => t(`units.${unitOf(field, units)}`);
 
   function duration(ms) {
-    const minutes = Math.floor(Math.max(0, ms) / MINUTE_MS);
+    const minutes = Math.round(Math.max(0, ms) / MINUTE_MS);
     const [h, m] = [Math.floor(minutes / 60), minutes % 60];
     if (h >= 48) return count('days', Math.floor(h / 24));
     if (h === 0) return t('time.minutes', { m });
@@ -86,7 +86,10 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     time,
     unit,
     units,
-    ago: (ms) => (ms < MINUTE_MS ? t('time.justNow') : t('time.ago', { duration: duration(ms) })),
+    ago: (ms) =>
+      ms < MINUTE_MS
+        ? t('time.justNow')
+        : t('time.ago', { duration: duration(ms - (ms % MINUTE_MS)) }),
     date: (dateText) => by('date')(fromDateText(dateText)),
     dayAndTime: (instant, now) =>
       t('time.dayAndTime', { day: day(instant, now), time: time(instant) }),

@@ -2,14 +2,19 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import i18n from '../i18n';
 
+let showing = null;
+
 /**
  * Shows one toast for 5 s. `tone` is 'success', 'warning' or 'danger'. `onEdit` and `onUndo` add
  * their buttons, and `chips` is a row of `{ id, label, selected, onPress }`.
  */
 export function showToast(toast) {
   AccessibilityInfo.announceForAccessibility(toast.message);
-  Toast.show({ type: 'card', props: toast });
+  showing = toast;
+  Toast.show({ type: 'card', props: toast, onHide: () => (showing = null) });
 }
+
+export const isShowing = (toast) => showing === toast;
 
 export const hideToast = () => Toast.hide();
 

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { dayOf } from '../../domain/calendar';
+import { currentMembers } from '../../domain/members';
+import useFormat from '../../hooks/useFormat';
+import useLog from '../../hooks/useLog';
+import useNow from '../../hooks/useNow';
+import { space } from '../../theme';
+import IconTile from '../IconTile';
+import MemberBadge from '../MemberBadge';
+import Row from '../Row';
+import ThemedText from '../ThemedText';
+import Touchable from '../Touchable';
+
+export default function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { baby, members } = useLog();
+  const age = useFormat().age(baby.birth_date, useNow(dayOf));
+  const parents = currentMembers(members);
+
+  return (
+    <Row>
+      <Touchable
+        label={`${baby.name}, ${age}, ${t('profile.title')}`}
+        testID="open-profile"
+        onPress={() => navigation.navigate('Profile')}
+        style={styles.baby}
+      >
+        <ThemedText variant="heading" maxScale={1.3} numberOfLines={1}>
+          {baby.name}
+        </ThemedText>
+        <ThemedText variant="caption" tone="quiet" maxScale={1.3}>
+          {age}
+        </ThemedText>
+      </Touchable>
+      <Touchable
+        label={t(parents.length > 1 ? 'home.sharing' : 'home.invite')}
+        testID="home-sharing"
+        onPress={() => navigation.navigate('Sharing')}
+      >
+        <Row gap={6}>
+          {parents.map((member) => (
+            <MemberBadge key={member.user_id} member={member} />
+          ))}
+          {parents.length === 1 && <IconTile name="person-add" size={32} round />}
+        </Row>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  baby: { flex: 1, paddingTop: space.xs },
+});

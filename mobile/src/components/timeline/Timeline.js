@@ -1,0 +1,33 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import DayHeading from './DayHeading';
+import TimelineRow from './TimelineRow';
+
+const keyOf = (item) => item.key;
+const typeOf = (item) => (item.entry ? 'entry' : 'day');
+// Otherwise a new entry arrives above the top edge, out of sight.
+const FOLLOW_THE_TOP = { disabled: true };
+
+/** The items of `buildTimeline` as a list. Tapping its tab again scrolls to the newest. */
+export default function Timeline({ items, showsTotals = false, testPrefix, ...props }) {
+  const list = useRef(null);
+  useScrollToTop(list);
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      renderItem={({ item }) =>
+        item.entry ? (
+          <TimelineRow row={item} testPrefix={testPrefix} />
+        ) : (
+          <DayHeading day={item.day} totals={showsTotals ? item.totals : null} />
+        )
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
+import { FUTURE_ALLOWANCE_MS } from '../domain/entryForm.js';
+import { isOpenSleep, runningSleeps } from '../domain/sleep.js';
+import { createRecord, editRecord, RuleError } from './edits.js';
+import { END_OF_TIME, entriesAround } from './entries.js';
+import { findRecord, findRecords } from './rows.js';
+
+// A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back.
+
+const recentSleeps = (sql, now) => entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
+
+function refuseSecondSleep(sleeps, now) {
+  if (runningSleeps(sleeps, now).length > 0) throw new RuleError({ error: 'sleep_already_open' });
+}
+
+export async function logEntry(sql, type, now, startedAt = now) {
+  const entry = await createRecord(sql, 'entries', { type, started_at: toInstant(startedAt) }, now);
+  return { entries: [entry], undo: { deleted: true } };
+}
+
+export async function startSleep(sql, now) {
+  const sleeps = await recentSleeps(sql, now);
+  refuseSecondSleep(sleeps, now);
+  // The partner's clock may be a little ahead, and a sleep begun before the last one's end is stale.
+  const ends = sleeps.filter((sleep) => sleep.ended_at).map((sleep) => Date.parse(sleep.ended_at));
+  const start = Math.max(now, ...ends.filter((end) => end <= now + FUTURE_ALLOWANCE_MS));
+  return logEntry(sql, 'sleep', now, start);
+}
+
+/** Ends every running sleep. `entries` is empty if there was none. */
+export async function endSleep(sql, userId, now) {
+  const entries = [];
+  for (const { id, started_at } of runningSleeps(await recentSleeps(sql, now), now)) {
+    const ended_at = toInstant(Math.max(now, Date.parse(started_at) + 1));
+    entries.push(await editRecord(sql, 'entries', id, { ended_at, ended_by: userId }, now));
+  }
+  return { entries, undo: { ended_at: null, ended_by: null } };
+}
+
+/** Edits an entry, but never into a second open sleep. */
+export async function editEntry(sql, id, changes, now) {
+  const stored = await findRecord(sql, 'entries', id);
+  const edited = { ...stored, ...changes };
+  const isOpen = (entry) => isOpenSleep(entry) && !entry.deleted;
+  if (stored && isOpen(edited) && !isOpen(stored)) {
+    const others = (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id);
+    if (runningSleeps([edited, ...others], now).includes(edited)) refuseSecondSleep(others, now);
+  }
+  return editRecord(sql, 'entries', id, changes, now);
+}
+
+/** Whether anything that a tap wrote has been changed since. */
+export async function isChangedSince(sql, { entries }) {
+  const stored = await findRecords(
+    sql,
+    'entries',
+    entries.map((entry) => entry.id),
+  );
+  const differ = (a, b) =>
+    a.id === b.id && RECORD_KINDS.entries.fields.some((field) => a[field] !== b[field]);
+  return entries.some((entry) => stored.some((now) => differ(entry, now)));
+}
+
+export async function undoTap(sql, { entries, undo }, now) {
+  for (const { id } of entries) await editEntry(sql, id, undo, now);
+}
