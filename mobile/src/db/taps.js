@@ -62,5 +62,6 @@ export async function isChangedSince(sql, { entries }) {
 }
 
 export async function undoTap(sql, { entries, undo }, now) {
-  for (const { id } of entries) await editEntry(sql, id, undo, now);
+  if (undo.ended_at === null) refuseSecondSleep(await recentSleeps(sql, now), now);
+  for (const { id } of entries) await editRecord(sql, 'entries', id, undo, now);
 }

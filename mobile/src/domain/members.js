@@ -9,16 +9,17 @@ export const findMember = (members, userId) => members.find((member) => member.u
 export const presetOf = (displayName) =>
   Object.keys(NAME_PRESETS).find((preset) => NAME_PRESETS[preset] === displayName);
 
+// Words for family stay whole: the last two syllables of 할머니 are not a name.
+const FAMILY_WORD = /(엄마|아빠|할머니|할아버지|어머니|아버지|이모|고모|삼촌)님?$/;
+
 /**
  * What a badge shows for a name. One syllable is a poor initial, so a short Korean name shows
  * whole, and a longer one by its given name.
  */
-export function badgeText(name) {
-  const words = name.normalize('NFC').split(' ');
-  // In "김 지우" the first word is only the family name.
-  const isSplitName = /^[가-힣] [가-힣]{1,2}$/.test(words.join(' '));
-  const [hangul] = /^[가-힣]+/.exec(isSplitName ? words.join('') : words[0]) ?? [];
-  if (hangul) return hangul.slice(-2);
-  const [first = ''] = splitGraphemes(words[0].replace(/^\p{P}+(?=.)/u, ''));
+export function badgeText(typed) {
+  const name = typed.normalize('NFC').replace(/^\p{P}+(?=.)/u, '');
+  const [hangul] = /^[가-힣]+/.exec(name.replaceAll(' ', '')) ?? [];
+  if (hangul) return FAMILY_WORD.exec(hangul)?.[1] ?? hangul.slice(-2);
+  const [first = ''] = splitGraphemes(name);
   return first.toUpperCase();
 }

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { endSleep, logEntry, startSleep } from '../db/taps';
 import { lengthOf } from '../domain/entryForm';
 import { findMember } from '../domain/members';
+import { BOUNCE_MS } from '../domain/widget';
 import { showToast } from '../stores/toast';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
 import usePartnerEnding from './usePartnerEnding';
 import useTapToast from './useTapToast';
-
-const BOUNCE_MS = 400;
 
 /** Gives `tap(type)`, for Home's four buttons. `home` is what they show. */
 export default function useTaps(home) {

@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '@baby-log/core';
+import { badgeText } from '../src/domain/members.js';
+
+// Hermes has neither of these, and Node would hide a call to them.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+process.env.TZ = 'Asia/Seoul';
+const { default: i18n } = await import('../src/i18n/index.js');
+const { createFormat } = await import('../src/i18n/format.js');
+
+const formatIn = (language, settings) =>
+  createFormat({
+    t: i18n.getFixedT(language),
+    language,
+    units: { volume_unit: 'ml' },
+    ...settings,
+  });
+const both = (say, settings) => ['en', 'ko'].map((language) => say(formatIn(language, settings)));
+const at = (text) => Date.parse(text);
+
+test("clock times follow the language and the phone's 24-hour setting", () => {
+  assert.deepEqual(
+    both((f) => f.time(at('2026-03-08T03:05'))),
+    ['3:05 AM', '오전 3:05'],
+  );
+  assert.deepEqual(
+    both((f) => f.time(at('2026-03-08T00:05'))),
+    ['12:05 AM', '오전 12:05'],
+  );
+  assert.deepEqual(
+    both((f) => f.time(at('2026-03-08T15:05')), { uses24HourClock: true }),
+    ['15:05', '15:05'],
+  );
+});
+
+test('dates name nearby days, and give the year only when it is another', () => {
+  const now = at('2026-03-20T12:00');
+  assert.deepEqual(
+    both((f) => f.day(at('2026-03-19T23:59'), now)),
+    ['Yesterday', '어제'],
+  );
+  assert.deepEqual(
+    both((f) => f.day(at('2026-03-08T12:00'), now)),
+    ['Sun 8 Mar', '3월 8일 (일)'],
+  );
+  assert.deepEqual(
+    both((f) => f.day(at('2025-12-31T12:00'), now)),
+    ['Wed 31 Dec 2025', '2025년 12월 31일 (수)'],
+  );
+  assert.deepEqual(
+    both((f) => f.date('2026-03-08')),
+    ['8 Mar 2026', '2026년 3월 8일'],
+  );
+});
+
+test('durations keep the spec’s phrases, and "ago" never goes below zero', () => {
+  assert.deepEqual(
+    both((f) => f.ago(134.9 * MINUTE_MS)),
+    ['2 h 14 m ago', '2시간 14분 전'],
+  );
+  assert.deepEqual(
+    both((f) => f.ago(-10 * MINUTE_MS)),
+    ['0 m ago', '방금 전'],
+  );
+  assert.deepEqual(
+    both((f) => f.duration(3 * HOUR_MS - 5000)),
+    ['3 h 0 m', '3시간'],
+  );
+  assert.deepEqual(
+    both((f) => f.ago(75 * HOUR_MS)),
+    ['3 days ago', '3일 전'],
+  );
+});
+
+test('Korean counts the day of birth as the first day, and English does not', () => {
+  const age = (today) => both((f) => f.age('2026-01-01', at(`${today}T12:00`)));
+  assert.deepEqual(age('2026-01-01'), ['Born today', '생후 1일']);
+  assert.deepEqual(age('2026-01-02'), ['1 day old', '생후 2일']);
+  assert.deepEqual(age('2026-04-10'), ['99 days old', '생후 100일']);
+  assert.deepEqual(age('2027-03-01'), ['14 months old', '생후 14개월']);
+});
+
+test('counts and percentiles', () => {
+  assert.deepEqual(
+    both((f) => f.count('entries', 1)),
+    ['1 entry', '기록 1개'],
+  );
+  assert.deepEqual(
+    both((f) => f.count('entries', 12345)),
+    ['12,345 entries', '기록 12,345개'],
+  );
+  assert.deepEqual(
+    both((f) => f.percentile(42)),
+    ['42nd percentile', '백분위 42'],
+  );
+  assert.deepEqual(
+    both((f) => f.percentile(100)),
+    ['>99 percentile', '백분위 >99'],
+  );
+});
+
+test('120 ml and 4 fl oz make 238 ml or 8.1 fl oz, and a limit is given in the unit in use', () => {
+  const inFloz = formatIn('en', { units: { volume_unit: 'floz' } });
+  assert.equal(formatIn('en').quantity('amount_ml', 120 + 118.294), '238 ml');
+  assert.equal(inFloz.quantity('amount_ml', 120 + 118.294), '8.1 fl oz');
+  assert.equal(inFloz.error('out_of_range', 'amount_ml'), 'Enter 0 to 16.9 fl oz.');
+});
+
+test('a preset name follows the language, and a typed one stays as typed', () => {
+  assert.deepEqual(
+    both((f) => f.memberName({ display_name: ':mum' })),
+    ['Mum', '엄마'],
+  );
+  assert.deepEqual(
+    both((f) => f.memberName({ display_name: 'Mum' })),
+    ['Mum', 'Mum'],
+  );
+});
+
+test('a name that looks like a template or markup stays text', () => {
+  for (const name of ['{{name}}', '$t(appName)', '<b>&', '$&']) {
+    assert.equal(i18n.t('entry.recordedBy', { name, lng: 'en' }), `Recorded by ${name}`);
+  }
+});
+
+test('badges suit Hangul, Latin, emoji and mixed names', () => {
+  const badges = {
+    엄마: '엄마',
+    김지우: '지우',
+    '김 지우': '지우',
+    '지우 아빠': '아빠',
+    할머니: '할머니',
+    민수Kim: '민수',
+    'tom 아빠': 'T',
+    '(Jo)': 'J',
+    '👩‍🍼 Jo': '👩‍🍼',
+    élise: 'É',
+  };
+  for (const [name, badge] of Object.entries(badges))
+    assert.equal(badgeText(name.normalize('NFD')), badge);
+});

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ENTRY_TYPES, HOUR_MS, toInstant } from '@baby-log/core';
+import { readHistory, readHome } from '../src/db/timeline.js';
+import { dayOf, toDateText } from '../src/domain/calendar.js';
+import { buildTimeline, homeBegins } from '../src/domain/timeline.js';
+import { addEntry, openLog } from './support/log.js';
+
+process.env.TZ = 'America/New_York';
+const at = (text) => Date.parse(text);
+
+async function logOf(...entries) {
+  const db = await openLog();
+  for (const [type, start, end, values] of entries) {
+    await addEntry(db, {
+      type,
+      started_at: toInstant(start),
+      ended_at: end ? toInstant(end) : null,
+      ...values,
+    });
+  }
+  return db;
+}
+
+async function history(db, now, view) {
+  const page = await db.read((sql) => readHistory(sql, { count: 60, types: ENTRY_TYPES, ...view }));
+  return { ...page, items: buildTimeline(page.entries, { ...page, now: at(now) }) };
+}
+
+async function home(db, now) {
+  const { entries } = await db.read((sql) => readHome(sql, dayOf(at(now))));
+  return buildTimeline(entries, { from: homeBegins(at(now)), now: at(now), isOnce: true });
+}
+
+const outline = (items) => items.map((item) => item.entry?.type ?? toDateText(item.day));
+const hoursAsleep = (items) =>
+  items.filter((item) => item.totals).map(({ totals }) => totals.sleepMs / HOUR_MS);
+
+test('a sleep over midnight stands on both days, with three hours on each', async () => {
+  const db = await logOf(['sleep', '2027-01-04T21:00', '2027-01-05T03:00']);
+  const { items } = await history(db, '2027-01-05T12:00');
+  assert.deepEqual(outline(items), ['2027-01-05', 'sleep', '2027-01-04', 'sleep']);
+  assert.deepEqual(hoursAsleep(items), [3, 3]);
+});
+
+test('over a clock change, 22:00 to 06:00 is two hours and then seven', async () => {
+  const db = await logOf(['sleep', '2026-10-31T22:00', '2026-11-01T06:00']);
+  assert.deepEqual(hoursAsleep((await history(db, '2026-11-01T12:00')).items), [7, 2]);
+});
+
+test('a sleep that ends on the stroke of midnight stays on its own day', async () => {
+  const db = await logOf(['sleep', '2027-01-04T21:00', '2027-01-05T00:00']);
+  assert.deepEqual(outline((await history(db, '2027-01-05T12:00')).items), ['2027-01-04', 'sleep']);
+});
+
+test('before 07:00 Home also shows last evening, and from 07:00 only today', async () => {
+  const db = await logOf(
+    ['other', '2027-01-04T17:59'],
+    ['feed', '2027-01-04T18:00'],
+    ['diaper', '2027-01-05T00:01'],
+  );
+  assert.deepEqual(outline(await home(db, '2027-01-05T06:59')), [
+    '2027-01-05',
+    'diaper',
+    '2027-01-04',
+    'feed',
+  ]);
+  assert.deepEqual(outline(await home(db, '2027-01-05T07:00')), ['2027-01-05', 'diaper']);
+});
+
+test('open sleeps show as one from the earliest start, and a stale one counts for nothing', async () => {
+  const db = await logOf(
+    ['sleep', '2027-01-04T08:00'],
+    ['sleep', '2027-01-05T08:00'],
+    ['sleep', '2027-01-05T08:02'],
+  );
+  const { items } = await history(db, '2027-01-05T09:00');
+  const rows = items.filter((item) => item.entry);
+  assert.deepEqual(
+    rows.map((row) => [Date.parse(row.entry.started_at), row.isStale]),
+    [
+      [at('2027-01-05T08:00'), false],
+      [at('2027-01-04T08:00'), true],
+    ],
+  );
+  assert.deepEqual(hoursAsleep(items), [1, 0]);
+});
+
+test('History reads whole days, filters by type and goes back from a date', async () => {
+  const days = ['2027-01-01', '2027-01-02', '2027-01-03'];
+  const db = await logOf(
+    ...days.flatMap((day) => [
+      ['feed', `${day}T08:00`],
+      ['diaper', `${day}T09:00`],
+    ]),
+  );
+  const now = '2027-01-05T12:00';
+  const first = await history(db, now, { count: 3 });
+  assert.deepEqual(outline(first.items), [days[2], 'diaper', 'feed', days[1], 'diaper', 'feed']);
+  assert.equal(first.hasMore, true);
+  const narrowed = await history(db, now, { types: ['feed'], to: at('2027-01-03T00:00') });
+  assert.deepEqual(outline(narrowed.items), [days[1], 'feed', days[0], 'feed']);
+  assert.equal(narrowed.hasMore, false);
+});
+
+test('Home finds the last feed and the last bottle amount from before the days it lists', async () => {
+  const db = await logOf(
+    ['feed', '2026-12-01T08:00', null, { feed_kind: 'bottle', amount_ml: 90 }],
+    ['feed', '2026-12-02T08:00', null, { feed_kind: 'bottle', amount_ml: 120 }],
+    ['feed', '2026-12-03T08:00', null, { feed_kind: 'solids', amount_ml: 30 }],
+  );
+  const { lastFeed, lastBottleMl } = await db.read((sql) => readHome(sql, at('2027-01-05T00:00')));
+  assert.deepEqual([lastFeed.feed_kind, lastBottleMl], ['solids', 120]);
+});
+
+test('Home and History read entries only along an index', async () => {
+  const db = await logOf();
+  const plans = [];
+  await db.read(async (sql) => {
+    const explained = (run) => async (statement, params) => {
+      plans.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, params)));
+      return run(statement, params);
+    };
+    const spy = { all: explained(sql.all), first: explained(sql.first) };
+    await readHome(spy, at('2027-01-05T00:00'));
+    await readHistory(spy, { count: 60, types: ENTRY_TYPES });
+  });
+  const reads = plans.map((step) => step.detail).filter((detail) => / entries\b/.test(detail));
+  assert.ok(reads.length > 5);
+  for (const read of reads)
+    assert.match(read, /^SEARCH .* entries_(by_type \(log_id=\? AND type=\?|open_sleeps)/);
+});

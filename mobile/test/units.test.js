@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { inUnit, rangeInUnit, readQuantity } from '../src/domain/units.js';
+
+const METRIC = { volume_unit: 'ml', weight_unit: 'kg', length_unit: 'cm' };
+const US = { volume_unit: 'floz', weight_unit: 'lb', length_unit: 'in' };
+
+test('a number reads the same however it is typed', () => {
+  const forms = [
+    '5.8',
+    '5,8',
+    ' 5.8 ',
+    '5, 8',
+    '５．８',
+    '５，８',
+    '5.80',
+    '05.8',
+    '5.8kg',
+    '5,8 KG',
+    '5.8㎏',
+    '\u00a05.8\n',
+    '\ufeff5.8',
+    '5.8 킬로',
+  ];
+  for (const typed of forms) {
+    assert.deepEqual(readQuantity('weight_kg', typed, METRIC), { value: 5.8 }, typed);
+  }
+  assert.deepEqual(readQuantity('weight_kg', '.8', METRIC), { value: 0.8 });
+  assert.deepEqual(readQuantity('weight_kg', '5.', METRIC), { value: 5 });
+});
+
+test('what is not one number is refused, never guessed at', () => {
+  for (const typed of [
+    'abc',
+    '.',
+    '-',
+    '1 20',
+    '1.2.3',
+    '1e2',
+    '4½',
+    '60+60',
+    '90-120',
+    '5 kg',
+    '0x10',
+  ]) {
+    assert.deepEqual(readQuantity('amount_ml', typed, METRIC), { error: 'not_a_number' }, typed);
+  }
+  assert.deepEqual(readQuantity('amount_ml', '1,000', METRIC), { error: 'number_ambiguous' });
+});
+
+test('an empty field is no value, and zero is one', () => {
+  assert.deepEqual(readQuantity('amount_ml', ' ', METRIC), { value: null });
+  assert.deepEqual(readQuantity('amount_ml', '0', METRIC), { value: 0 });
+});
+
+test('a unit typed after the number wins over the setting', () => {
+  assert.deepEqual(readQuantity('amount_ml', '4 fl. oz', METRIC), { value: 118.294 });
+  assert.deepEqual(readQuantity('amount_ml', '120ml', US), { value: 120 });
+});
+
+test('16.9 fl oz is accepted and 17 is not; grams are not taken for kilograms', () => {
+  assert.equal(readQuantity('amount_ml', '16.9', US).value, 499.79215);
+  assert.equal(readQuantity('amount_ml', '17', US).error, 'out_of_range');
+  assert.equal(readQuantity('amount_ml', '-5', METRIC).error, 'out_of_range');
+  assert.equal(readQuantity('weight_kg', '3330', METRIC).error, 'out_of_range');
+});
+
+test('both ends of every range that a message gives can be typed', () => {
+  const units = { amount_ml: 'floz', weight_kg: 'lb', height_cm: 'in', head_cm: 'in' };
+  for (const [field, unit] of Object.entries(units)) {
+    for (const limit of Object.values(rangeInUnit(field, unit))) {
+      assert.equal(inUnit(readQuantity(field, String(limit), US).value, unit), limit);
+    }
+  }
+});
