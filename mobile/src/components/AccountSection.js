@@ -1,3 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import useAccount from '../hooks/account/useAccount';
+import useDeleteAccount from '../hooks/account/useDeleteAccount';
+import useMembers from '../hooks/account/useMembers';
+import useSignOut from '../hooks/account/useSignOut';
+import useStep from '../hooks/account/useStep';
+import useFormat from '../hooks/useFormat';
+import useLog from '../hooks/useLog';
+import usePhone from '../hooks/usePhone';
+import useSyncStatus from '../hooks/useSyncStatus';
+import BusyRow from './account/BusyRow';
+import SetAsideLogs from './account/SetAsideLogs';
+import ListRow from './ListRow';
+import Section from './Section';
+
+function EmailRow({ email }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedOut = useSyncStatus((status) => status.signedOut);
+  if (email && !isSignedOut) {
+    return <ListRow icon="mail-outline" title={t('account.emailLinked')} detail={email} />;
+  }
+  return (
+    <ListRow
+      icon="mail-outline"
+      tone="warning"
+      title={t(email ? 'account.signInAgain' : 'account.linkEmail')}
+      detail={email ?? t('account.noEmailWarning')}
+      detailTone="warning"
+      testID="link-email"
+      onPress={() => navigation.navigate('Email')}
+    />
+  );
+}
+
+/** The account's part of Settings. */
 export default function AccountSection() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account } = usePhone();
+  const { email, needsInvite } = useAccount();
+  const { partner } = useMembers();
+  const name = useFormat().memberName(partner);
+  const log = useLog();
+  const upload = useStep(() => account.uploadLog());
+  const signOut = useSignOut();
+  const deletion = useDeleteAccount();
+
+  return (
+    <>
+      <Section title={t('account.title')}>
+        <ListRow
+          icon="people-outline"
+          title={t('sharing.title')}
+          detail={partner ? t('sharing.sharedWith', { name }) : t('account.notShared')}
+          testID="open-sharing"
+          onPress={() => navigation.navigate('Sharing')}
+        />
+        {email !== undefined && <EmailRow email={email} />}
+        {email && log?.onServer === false && !needsInvite && (
+          <BusyRow
+            icon="cloud-upload-outline"
+            tone="warning"
+            title={t('account.upload')}
+            detail={t('account.uploadWarning')}
+            detailTone="warning"
+            testID="upload-log"
+            busy={upload.isPending}
+            onPress={() => upload.run()}
+          />
+        )}
+        {email && (
+          <BusyRow
+            icon="log-out-outline"
+            title={t('signOut.action')}
+            testID="sign-out"
+            busy={signOut.isPending}
+            onPress={() => signOut.run()}
+          />
+        )}
+        <BusyRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('deleteAccount.row')}
+          testID="delete-account"
+          busy={deletion.isPending}
+          onPress={deletion.start}
+        />
+      </Section>
+      <SetAsideLogs />
+    </>
+  );
 }

@@ -1,6 +1,37 @@
-import Header from '../components/Header';
-import Page from '../components/Page';
+import { useState } from 'react';
+import EmailCodeForm from '../components/account/EmailCodeForm';
+import EmailForm from '../components/account/EmailForm';
+import MergeQuestion from '../components/account/MergeQuestion';
+import useAccount from '../hooks/account/useAccount';
+import useEmailSteps from '../hooks/account/useEmailSteps';
+import useLog from '../hooks/useLog';
 
-export default function EmailScreen() {
-  return <Page header={<Header back />} />;
+/** Links an email, signs in on a new phone, or signs in again; and asks what follows from it. */
+export default function EmailScreen({ route }) {
+  const { email, question } = useAccount();
+  const hasLog = useLog() !== null;
+  const { mail, send, verify, forgetMail } = useEmailSteps();
+  const [typed, setTyped] = useState();
+
+  function changeAddress() {
+    setTyped(mail.email);
+    send.reset();
+    verify.reset();
+    forgetMail();
+  }
+
+  function purpose() {
+    if (!hasLog) return 'newPhone';
+    if (email) return 'again';
+    return route.params?.next === 'invite' ? 'invite' : 'link';
+  }
+
+  if (question) return <MergeQuestion question={question} />;
+  if (mail) {
+    const steps = { mail, send, verify };
+    return <EmailCodeForm key={mail.sentAt} {...steps} onChangeAddress={changeAddress} />;
+  }
+  return (
+    <EmailForm purpose={purpose()} text={typed ?? email ?? ''} onChange={setTyped} send={send} />
+  );
 }

@@ -1,6 +1,37 @@
-import Header from '../components/Header';
-import Page from '../components/Page';
+import { useState } from 'react';
+import JoinForm from '../components/account/JoinForm';
+import JoinPreview from '../components/account/JoinPreview';
+import JoinWaiting from '../components/account/JoinWaiting';
+import useJoin from '../hooks/account/useJoin';
+import useJoinerName from '../hooks/account/useJoinerName';
 
-export default function JoinScreen() {
-  return <Page header={<Header back />} />;
+function JoinSteps({ linkedCode }) {
+  const { choice, isWaiting, join, check, isChecking, error } = useJoin();
+  const [text, setText] = useState(linkedCode);
+  const [checkedText, setCheckedText] = useState(linkedCode);
+  const nameForm = useJoinerName();
+
+  function checkText() {
+    setCheckedText(text);
+    check(text);
+  }
+
+  if (isWaiting) return <JoinWaiting />;
+  if (choice) return <JoinPreview choice={choice} join={join} nameForm={nameForm} />;
+  return (
+    <JoinForm
+      text={text}
+      onChange={setText}
+      onCheck={checkText}
+      isChecking={isChecking}
+      error={text === checkedText ? error : null}
+      isFromLink={linkedCode !== ''}
+    />
+  );
+}
+
+export default function JoinScreen({ route }) {
+  const linkedCode = route.params?.code ?? '';
+  // A newer link, opened while this screen is up, starts over.
+  return <JoinSteps key={linkedCode} linkedCode={linkedCode} />;
 }

@@ -1,6 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import InviteCard from '../components/account/InviteCard';
+import MemberList from '../components/account/MemberList';
+import SharingCard from '../components/account/SharingCard';
 import Header from '../components/Header';
+import ListRow from '../components/ListRow';
 import Page from '../components/Page';
+import Section from '../components/Section';
+import SyncRow from '../components/SyncRow';
+import useAccount from '../hooks/account/useAccount';
+import useInvite from '../hooks/account/useInvite';
+import useMembers from '../hooks/account/useMembers';
+import useFormat from '../hooks/useFormat';
 
-export default function SharingScreen() {
-  return <Page header={<Header back />} />;
+export default function SharingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { needsInvite } = useAccount();
+  const { partner } = useMembers();
+  const { canInvite, ...inviting } = useInvite();
+  const name = useFormat().memberName(partner);
+
+  return (
+    <Page header={<Header back title={t('sharing.title')} />}>
+      {canInvite && <InviteCard {...inviting} />}
+      {partner && (
+        <SharingCard
+          icon={needsInvite ? 'key' : 'people'}
+          title={needsInvite ? t('sharing.paused') : t('sharing.sharedWith', { name })}
+          message={t(needsInvite ? 'account.notices.needs_invite' : 'sharing.sharedDetail')}
+        />
+      )}
+      <MemberList isExpectingPartner={canInvite && inviting.invite !== null} />
+      {(!partner || needsInvite) && (
+        <Section>
+          <ListRow
+            icon="enter-outline"
+            title={t('onboarding.haveCode')}
+            detail={t('sharing.joinDetail')}
+            testID="enter-code"
+            onPress={() => navigation.navigate('Join')}
+          />
+        </Section>
+      )}
+      <Section title={t('sharing.sync')}>
+        <SyncRow />
+      </Section>
+    </Page>
+  );
 }

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
+import { space } from '../../theme';
+import Button from '../Button';
+import Card from '../Card';
+import Notice from '../Notice';
+import ThemedText from '../ThemedText';
+import OwnRecords from './OwnRecords';
+
+function BabyDifference({ own, shared }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isSameDay = own.birth_date === shared.birth_date;
+  if (isSameDay && own.name === shared.name) return null;
+  const describe = ({ name, birth_date }) =>
+    t('merge.baby', { name, date: format.date(birth_date) });
+  return (
+    <Notice
+      testID="baby-differs"
+      tone={isSameDay ? 'accent' : 'warning'}
+      icon={isSameDay ? 'information-circle-outline' : undefined}
+      message={t(isSameDay ? 'merge.otherName' : 'merge.otherBirthDate', {
+        own: describe(own),
+        shared: describe(shared),
+      })}
+    />
+  );
+}
+
+/**
+ * The merge question, for a join and a sign-in alike. `choice` is a `MergeChoice`, `labels` words
+ * the `merge` and `without` buttons, and `step` is the step that `onAnswer(merge)` starts.
+ */
+export default function MergeCard({ choice, heading, labels, step, onAnswer, children }) {
+  const { t } = useTranslation();
+  const { own, baby, isRejoin, suggestMerge } = choice;
+  const answers = own ? [suggestMerge, !suggestMerge] : [true];
+
+  return (
+    <Card>
+      {own && (
+        <>
+          <ThemedText role="heading" aria-level={2} variant="strong">
+            {heading ?? t(isRejoin ? 'merge.hasCopy' : 'merge.hasRecords')}
+          </ThemedText>
+          <OwnRecords summary={own} />
+          {baby && <BabyDifference own={own.baby} shared={baby} />}
+          {baby && (
+            <ThemedText variant="caption" tone="quiet">
+              {t(isRejoin ? 'merge.rejoinEffect' : 'merge.effect')}
+            </ThemedText>
+          )}
+        </>
+      )}
+      {children}
+      <View style={styles.answers}>
+        {answers.map((merge, index) => (
+          <Button
+            key={merge}
+            variant={index === 0 ? 'main' : 'outline'}
+            label={merge ? labels.merge : labels.without}
+            testID={merge ? 'join-confirm' : 'join-without'}
+            busy={step.isPending && step.variables.merge === merge}
+            disabled={step.isPending}
+            onPress={() => onAnswer(merge)}
+          />
+        ))}
+      </View>
+      {own && (
+        <ThemedText variant="caption" tone="quiet" centred>
+          {t('merge.nothingDeleted')}
+        </ThemedText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { gap: space.sm },
+});

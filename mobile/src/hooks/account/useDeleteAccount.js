@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../stores/dialog';
+import { forgetKept } from '../../stores/queries';
+import { showToast } from '../../stores/toast';
+import useFormat from '../useFormat';
+import useLog from '../useLog';
+import usePhone from '../usePhone';
+import useAccount from './useAccount';
+import useMembers from './useMembers';
+import useStep from './useStep';
+
+/** `start()` says what deleting does to the records on each phone, and deletes if the parent agrees. */
+export default function useDeleteAccount() {
+  const { t } = useTranslation();
+  const { account } = usePhone();
+  const { email } = useAccount();
+  const { partner, isOwner } = useMembers();
+  const name = useFormat().memberName(partner);
+  const log = useLog();
+
+  const step = useStep(async () => {
+    await account.deleteAccount();
+    forgetKept();
+    showToast({ message: t('deleteAccount.done') });
+  });
+
+  function situation() {
+    if (partner) return isOwner ? 'owner' : 'partner';
+    return email ? 'solo' : 'phoneOnly';
+  }
+
+  async function start() {
+    const isSure = await confirm({
+      icon: 'trash-outline',
+      title: t('deleteAccount.title'),
+      message: t(`deleteAccount.effects.${situation()}`, { name, baby: log.baby.name }),
+      action: t('common.delete'),
+    });
+    if (isSure) step.run();
+  }
+  return { start, isPending: step.isPending };
+}

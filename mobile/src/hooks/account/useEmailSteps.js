@@ -1,0 +1,65 @@
+import { emailRule, MINUTE_MS } from '@baby-log/core';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../stores/dialog';
+import { keep, KEPT, useKept } from '../../stores/queries';
+import { showToast } from '../../stores/toast';
+import useLog from '../useLog';
+import useNow from '../useNow';
+import usePhone from '../usePhone';
+import useStep from './useStep';
+
+// Well past the code's ten minutes, so that the screen does not change under a slow typist.
+const MAIL_KEPT_MS = 60 * MINUTE_MS;
+
+/**
+ * Mailing a code and checking it. `mail` is `{ email, sentAt }` between the two. It outlives a
+ * restart, because the phone may close this app while the parent is in their mail.
+ */
+export default function useEmailSteps() {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const { account } = usePhone();
+  const hasLog = useLog() !== null;
+  const kept = useKept(KEPT.mail);
+  const mail = useNow((now) => (now - kept?.sentAt < MAIL_KEPT_MS ? kept : null));
+  const forgetMail = () => keep(KEPT.mail, null);
+
+  async function explainNoLog(email) {
+    const isStarting = await confirm({
+      icon: 'mail-outline',
+      title: t('email.noLog.title'),
+      message: t('email.noLog.message', { email }),
+      action: t('email.noLog.start'),
+      variant: 'main',
+      cancelLabel: t('email.noLog.other'),
+    });
+    if (isStarting) navigation.goBack();
+  }
+
+  const send = useStep(
+    async (typed) => {
+      await account.startEmail(typed, i18n.language);
+      keep(KEPT.mail, { email: emailRule.parse(typed), sentAt: Date.now() });
+    },
+    { inline: true },
+  );
+
+  const verify = useStep(
+    async (code) => {
+      const { email } = mail;
+      const outcome = await account.verifyEmail(email, code);
+      forgetMail();
+      if (outcome === 'no_log') return explainNoLog(email);
+      // A question takes over this screen, and a first log closes it.
+      if (outcome === 'question' || !hasLog || !navigation.isFocused()) return;
+      if (params?.next === 'invite') return navigation.popTo('Sharing', { invite: true });
+      showToast({ message: t(`email.outcomes.${outcome}`, { email }) });
+      navigation.goBack();
+    },
+    { inline: true },
+  );
+
+  return { mail, send, verify, forgetMail };
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { addNotice, dropNotice } from '../../db/notices';
+import { listSetAside } from '../../db/setAside';
+import { ask, confirm } from '../../stores/dialog';
+import { showToast } from '../../stores/toast';
+import useFormat from '../useFormat';
+import useLog from '../useLog';
+import useLogQuery from '../useLogQuery';
+import usePhone from '../usePhone';
+import useExportLog from './useExportLog';
+import useStep from './useStep';
+
+/** The `logs` that a declined merge left here, and `open(log)`, which asks what to do with one. */
+export default function useSetAside() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { db, account } = usePhone();
+  const current = useLog();
+  const exportLog = useExportLog();
+  const logs = useLogQuery(listSetAside) ?? [];
+
+  const wordsFor = ({ baby, records }) => ({
+    baby: baby.name,
+    born: format.date(baby.birth_date),
+    records: format.count('records', records),
+    current: current.baby.name,
+  });
+
+  const actions = {
+    export: exportLog,
+    async merge(log) {
+      await account.mergeSetAside(log.id);
+      await db.write(async (sql) => {
+        await dropNotice(sql, 'set_aside');
+        await addNotice(sql, 'merged');
+      }, 'sync');
+      navigation.navigate('Home');
+    },
+    async delete(log) {
+      const isSure = await confirm({
+        icon: 'trash-outline',
+        title: t('setAside.deleteTitle'),
+        message: t('setAside.deleteMessage', wordsFor(log)),
+        action: t('common.delete'),
+      });
+      if (!isSure) return;
+      await account.deleteSetAside(log.id);
+      await account.dismissNotice('set_aside');
+      showToast({ message: t('setAside.deleted') });
+    },
+  };
+  const step = useStep(({ action, log }) => actions[action](log));
+
+  async function open(log) {
+    const isSameBaby = log.baby.birth_date === current.baby.birth_date;
+    const action = await ask({
+      icon: 'archive-outline',
+      title: t('setAside.name', wordsFor(log)),
+      message: t(isSameBaby ? 'setAside.message' : 'setAside.messageOtherBaby', wordsFor(log)),
+      choices: [
+        { id: 'merge', label: t('setAside.merge'), variant: isSameBaby ? 'main' : 'outline' },
+        { id: 'export', label: t('account.export'), variant: 'outline' },
+        { id: 'delete', label: t('common.delete'), variant: 'outline' },
+      ],
+    });
+    if (action) step.run({ action, log });
+  }
+
+  return { logs, open, busyId: step.isPending && step.variables.log.id };
+}
