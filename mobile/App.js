@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './src/components/CrashGuard';
 import DialogHost from './src/components/DialogHost';
+import ServerQueries from './src/components/ServerQueries';
 import StoppedPage from './src/components/StoppedPage';
 import ToastHost from './src/components/ToastHost';
 import useAppearance from './src/hooks/useAppearance';
@@ -21,11 +22,11 @@ SplashScreen.preventAutoHideAsync();
 function OpenApp() {
   useWidget();
   return (
-    <>
+    <ServerQueries>
       <Navigation />
       <ToastHost />
       <DialogHost />
-    </>
+    </ServerQueries>
   );
 }
 

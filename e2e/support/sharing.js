@@ -10,13 +10,15 @@ export async function enterEmail(page, server, email) {
 
 /** From any tab: links `email`, and ends on Home. */
 export async function linkEmail(page, server, email) {
-  await page.goto('/email');
+  await tap(page, 'tab-settings');
+  await tap(page, 'link-email');
   await enterEmail(page, server, email);
   await tap(page, 'tab-home');
 }
 
 export async function openSharing(page) {
-  await page.goto('/sharing');
+  await tap(page, 'tab-settings');
+  await tap(page, 'open-sharing');
 }
 
 /** From any tab of a linked owner: makes a code, gives it, and ends on Home. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useAccount from '../../hooks/account/useAccount';
+import useDuplicateCount from '../../hooks/account/useDuplicateCount';
 import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
 import usePhone from '../../hooks/usePhone';
@@ -36,17 +37,28 @@ export default function NewsNotice({ notice: { kind, member, code, merged } }) {
   const { email } = useAccount();
   const dismiss = useStep(() => account.dismissNotice(kind));
 
+  const pairs = useDuplicateCount(merged || kind === 'merged');
+
   const wantsEmail = kind === 'joined' && !email;
   const { screen = wantsEmail && 'Email', ...look } = KINDS[kind];
   const sentences = [
     t(`account.notices.${kind}`, { name: format.memberName(member) }),
     code && format.error(code),
     merged && t('account.notices.merged'),
+    pairs > 0 &&
+      t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, { n: format.number(pairs) }),
     wantsEmail && t('account.notices.link_email'),
   ];
 
   return (
     <Notice {...look} testID={`notice-${kind}`} message={sentences.filter(Boolean).join(' ')}>
+      {pairs > 0 && (
+        <Chip
+          label={t('account.review')}
+          testID="review-merge"
+          onPress={() => navigation.navigate('Review')}
+        />
+      )}
       {screen && (
         <Chip
           label={t(LABELS[screen])}

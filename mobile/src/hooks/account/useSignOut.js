@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { readPhone } from '../../db/phone';
 import { summariseLog } from '../../db/setAside';
+import { importWidgetTaps } from '../../platform/widget';
 import { ask, confirm } from '../../stores/dialog';
 import { forgetKept } from '../../stores/queries';
 import useFormat from '../useFormat';
@@ -54,6 +55,7 @@ export default function useSignOut() {
   }
 
   return useStep(async () => {
+    await importWidgetTaps(db);
     const unsent = await account.prepareSignOut();
     const discard = unsent.total > 0;
     if (!(await (discard ? agreesToLose(unsent) : agreesToGo()))) return;

@@ -172,6 +172,8 @@ const en = {
     enterCode: 'Enter a code',
     answer: 'Choose',
     details: 'Details',
+    review: 'Review',
+    duplicates: { one: '{{n}} entry may be in twice.', other: '{{n}} entries may be in twice.' },
     tryAgainIn: 'Too many tries. Try again in {{wait}}.',
     notices: {
       question:
@@ -462,6 +464,11 @@ const ko = {
     enterCode: '코드 입력',
     answer: '선택하기',
     details: '자세히',
+    review: '중복 확인',
+    duplicates: {
+      one: '겹치는 듯한 기록이 {{n}}쌍 있어요.',
+      other: '겹치는 듯한 기록이 {{n}}쌍 있어요.',
+    },
     tryAgainIn: '시도 횟수를 넘었어요. {{wait}} 뒤에 다시 시도해 주세요.',
     notices: {
       question: '두 기록을 합칠지 정해야 동기화가 이어져요. 기록은 계속할 수 있어요.',
