@@ -1,7 +1,22 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 // On the web, expo-sqlite is SQLite compiled to WebAssembly, and the fonts are WOFF2.
 config.resolver.assetExts.push('wasm', 'woff2');
+
+// Every bundle passes through here, Xcode's and Gradle's too, and Metro has yet to list the files.
+if (!process.env.WHO_TABLES_TRIED) {
+  const script = require.resolve('../scripts/make-who-tables.js');
+  execFileSync(process.execPath, [script], { stdio: 'inherit' });
+}
+const hasWhoTables = require('./assets/who/tables.json') !== null;
+
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entryFiles, bundle, ...rest) => {
+  if (!hasWhoTables && !bundle.dev && bundle.platform !== 'web')
+    throw new Error('A release for phones needs the WHO growth tables: see docs/figures.md.');
+  return getTransformOptions(entryFiles, bundle, ...rest);
+};
 
 module.exports = config;

@@ -1,4 +1,5 @@
-// Installs what is missing. It runs before any package is there, so it imports none.
+// Gets what a checkout lacks. It runs before any package is there, so it imports none.
+import './make-who-tables.js';
 import { run } from './shell.js';
 import { whenStale } from './whenStale.js';
 

@@ -1,8 +1,55 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import GrowthCard from '../components/growth/GrowthCard';
+import MeasurementRow from '../components/growth/MeasurementRow';
 import Header from '../components/Header';
+import Notice from '../components/Notice';
 import Page from '../components/Page';
+import Section from '../components/Section';
+import ThemedText from '../components/ThemedText';
+import useGrowth from '../hooks/useGrowth';
 
-export default function GrowthScreen() {
+export default function GrowthScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Page header={<Header title={t('tabs.growth')} />} />;
+  const growth = useGrowth();
+  const isEmpty = growth?.measurements.length === 0;
+
+  return (
+    <Page header={<Header title={t('tabs.growth')} />}>
+      {isEmpty && (
+        <EmptyState
+          icon="trending-up-outline"
+          title={t('growth.emptyTitle')}
+          message={t('growth.emptyMessage')}
+        />
+      )}
+      {growth && (
+        <Button
+          icon="add"
+          label={t('growth.add')}
+          testID="add-measurement"
+          onPress={() => navigation.navigate('Measurement')}
+        />
+      )}
+      {growth && !growth.hasTables && <Notice message={t('growth.noTables')} />}
+      {growth && !isEmpty && (
+        <>
+          {growth.charts.map((chart) => (
+            <GrowthCard key={chart.name} chart={chart} />
+          ))}
+          <Section title={t('growth.measurements')}>
+            {growth.measurements.map((measurement) => (
+              <MeasurementRow key={measurement.id} measurement={measurement} />
+            ))}
+          </Section>
+          {growth.hasTables && (
+            <ThemedText variant="caption" tone="quiet" centred>
+              {t('growth.credit')}
+            </ThemedText>
+          )}
+        </>
+      )}
+    </Page>
+  );
 }

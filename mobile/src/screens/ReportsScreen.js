@@ -1,8 +1,58 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import Page from '../components/Page';
+import PeriodStepper from '../components/reports/PeriodStepper';
+import ReportCard from '../components/reports/ReportCard';
+import Segments from '../components/Segments';
+import { FIGURES } from '../domain/report';
+import useReport from '../hooks/useReport';
+import { space } from '../theme';
+
+const PERIODS = { day: 1, week: 7 };
 
 export default function ReportsScreen() {
   const { t } = useTranslation();
-  return <Page header={<Header title={t('tabs.reports')} />} />;
+  const [period, setPeriod] = useState('day');
+  const { report, step, hasLater } = useReport(PERIODS[period]);
+
+  return (
+    <Page header={<Header title={t('tabs.reports')} />}>
+      <View style={styles.controls}>
+        <Segments
+          label={t('reports.period')}
+          options={Object.keys(PERIODS).map((value) => ({
+            value,
+            label: t(`reports.periods.${value}`),
+            testID: `report-${value}`,
+          }))}
+          value={period}
+          onChange={setPeriod}
+        />
+        {report && (
+          <PeriodStepper
+            days={report.days}
+            hasEarlier={report.hasEarlier}
+            hasLater={hasLater}
+            onStep={step}
+          />
+        )}
+      </View>
+      {report && FIGURES.map((name) => <ReportCard key={name} figure={name} report={report} />)}
+      {report === null && (
+        <EmptyState
+          icon="bar-chart-outline"
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
+        />
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The arrows' touch targets already leave room below them.
+  controls: { gap: space.sm, marginBottom: -space.sm },
+});

@@ -1,0 +1,9 @@
+import { CURRENT_LOG, selectRecords } from './rows.js';
+
+/** The current log's measurements, newest first. Of two on one date, the one written last leads. */
+export const readMeasurements = (sql) =>
+  selectRecords(
+    sql,
+    `SELECT * FROM measurements WHERE log_id = ${CURRENT_LOG} AND deleted = 0
+     ORDER BY measured_on DESC, updated_at DESC, id`,
+  );

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { readMeasurements } from '../db/measurements';
+import { growthOf, MEASURES } from '../domain/growth';
+import { loadWhoTables } from '../platform/whoTables';
+import useLog from './useLog';
+import useLogQuery from './useLogQuery';
+
+/** The `measurements`, and a chart for each measure (see `growthOf`). `undefined` while they load. */
+export default function useGrowth() {
+  const baby = useLog()?.baby;
+  const measurements = useLogQuery(readMeasurements);
+
+  return useMemo(() => {
+    if (!baby || !measurements) return undefined;
+    const tables = loadWhoTables();
+    const charts = MEASURES.map((measure) => ({
+      ...measure,
+      ...growthOf(measure, measurements, baby, tables),
+    }));
+    return { measurements, charts, hasTables: tables !== null };
+  }, [baby, measurements]);
+}

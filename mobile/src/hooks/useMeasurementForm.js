@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createRecord, editRecord } from '../db/edits';
+import { measurementForm, readMeasurement } from '../domain/measurementForm';
+import { confirm } from '../stores/dialog';
+import resolverFor from './resolverFor';
+import useFormat from './useFormat';
+import useLeaveGuard from './useLeaveGuard';
+import useLog from './useLog';
+import useLogWrite from './useLogWrite';
+import useNow from './useNow';
+
+/** The form that edits a `stored` measurement, or adds one. */
+export default function useMeasurementForm(stored) {
+  const { t } = useTranslation();
+  const { units } = useFormat();
+  const write = useLogWrite();
+  const birthDate = useLog()?.baby.birth_date;
+  const [defaultValues] = useState(measurementForm(stored, units, useNow()));
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues,
+    resolver: resolverFor((form, now) => readMeasurement(form, { stored, birthDate, units }, now)),
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+  // Stays set while the screen slides away, when a second tap would add a second measurement.
+  const [isBusy, setBusy] = useState(false);
+
+  async function commit(job) {
+    setBusy(true);
+    if (await write(job)) leave();
+    else setBusy(false);
+  }
+
+  const edit = (changes) =>
+    commit((sql, now) => editRecord(sql, 'measurements', stored.id, changes, now));
+
+  function save(values) {
+    if (!stored) return commit((sql, now) => createRecord(sql, 'measurements', values, now));
+    // If the partner deleted it meanwhile, this edit is the later word.
+    return Object.keys(values).length > 0 ? edit({ ...values, deleted: false }) : leave();
+  }
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('growth.deleteTitle'),
+      message: t('growth.deleteMessage'),
+      action: t('common.delete'),
+    });
+    if (isSure) await edit({ deleted: true });
+  }
+
+  return { control, birthDate, isBusy, remove, submit: handleSubmit(save) };
+}
