@@ -19,3 +19,20 @@ NativeModules.AndroidWidget = require('./launcher').AndroidWidget;
 for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   NativeModules[`RNC${picker}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+require('react-native-reanimated').setUpTests();
+
+// Nothing is laid out under Jest, and a list with no size draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(800),
+    measureFirstChildLayout: sized(800),
+    measureItemLayout: sized(60),
+  };
+});
+
+// Hermes lacks these, and Node would hide a use of them.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
