@@ -87,3 +87,22 @@ test('a join whose reply was lost finishes after the code expires, with the taps
   assert.equal((await mum.rows()).length, 2);
   assert.deepEqual((await dad.state()).notices, [{ kind: 'joined', merged: true }]);
 });
+
+test('a seat move that is killed at any step is finished by signing in again', async (t) => {
+  const world = await openWorld(t);
+  const solo = await (await world.linked('Dad', DAD, 1)).ids();
+  const start = await world.server.snapshot();
+  for (let step = 0, wasKilled = true; wasKilled; step += 1) {
+    await world.server.restore(start);
+    const { mum, dad } = await world.couple();
+    const feed = await dad.add();
+    wasKilled = (await dad.killDuring(step, () => dad.signIn(DAD))) === KILLED;
+    await settle(dad);
+    if (!(await dad.state()).email) await dad.signIn(DAD);
+    await settle(dad);
+    await dad.account.answerQuestion({ merge: true });
+    await settle(dad, mum);
+    await assertInStep(mum, dad);
+    assert.deepEqual(await mum.ids(), [feed.id, ...solo].sort(), `step ${step}`);
+  }
+});

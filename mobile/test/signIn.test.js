@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listSetAside } from '../src/db/setAside.js';
-import { KILLED } from './support/device.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { answer, loseReply, only } from './support/network.js';
 
@@ -231,21 +230,4 @@ test('a link whose reply was lost is finished with a new code', async (t) => {
   assert.equal(await mum.signIn(MUM), 'linked');
   await settle(mum);
   assert.deepEqual([(await mum.log()).userId, await mum.waiting()], [userId, 0]);
-});
-
-test('a seat move that is killed at any step is finished by signing in again', async (t) => {
-  const world = await openWorld(t);
-  await (await world.phone()).signIn(DAD);
-  const start = await world.server.snapshot();
-  for (let step = 0, wasKilled = true; wasKilled; step += 1) {
-    await world.server.restore(start);
-    const { mum, dad } = await world.couple();
-    const feed = await dad.add();
-    wasKilled = (await dad.killDuring(step, () => dad.signIn(DAD))) === KILLED;
-    await settle(dad);
-    if (!(await dad.state()).email) await dad.signIn(DAD);
-    await settle(dad, mum);
-    await assertInStep(mum, dad);
-    assert.deepEqual(await mum.ids(), [feed.id], `step ${step}`);
-  }
 });
