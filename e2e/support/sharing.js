@@ -1,4 +1,6 @@
-import { byId, onboard, openApp, serve, tap } from './app.js';
+import { baby as newBaby, entries, ok, soloOwner } from '../../backend/test/support/parents.js';
+import { until } from '../../mobile/test/support/until.js';
+import { byId, inView, onboard, openApp, serve, tap } from './app.js';
 
 /** From the Email screen: asks for a code and types it. */
 export async function enterEmail(page, server, email) {
@@ -59,4 +61,50 @@ export async function shareLog(t, { mum: mumOptions, dad: dadOptions, baby, ...o
   await tap(dad, 'dismiss-joined');
   await tap(mum, 'dismiss-partner_joined');
   return { server, mum, dad };
+}
+
+/** From any tab of a parent with no partner: enters `code`, and asks for the preview. */
+export async function previewFromSharing(page, code) {
+  await openSharing(page);
+  await tap(page, 'enter-code');
+  await checkCode(page, code);
+}
+
+/** From onboarding: signs in, as on a new phone. */
+export async function signInAs(page, server, email) {
+  await tap(page, 'have-log');
+  await enterEmail(page, server, email);
+}
+
+/** A new phone on Home, which has logged one entry of each of `types`. `baby` is `onboard`'s. */
+export async function parentWith(t, server, types, { baby, ...options } = {}) {
+  const page = await openApp(t, server, options);
+  await onboard(page, baby);
+  for (const type of types) await tap(page, `log-${type}`);
+  await homeEntries(page, types.length);
+  return page;
+}
+
+/** An owner who needs no browser: Mum, with Jiwoo's log, one feed just now and a live `code`. */
+export async function ownerOverHttp(server, fields) {
+  const at = new Date(server.now()).toISOString();
+  const jiwoo = newBaby({ name: 'Jiwoo', birth_date: '2026-10-08', ...fields });
+  const owner = await soloOwner(server, { baby: jiwoo });
+  await ok(owner.push({ entries: entries(1, { started_at: at, updated_at: at }) }));
+  return Object.assign(owner, await ok(owner.invite()));
+}
+
+/** Waits until Home lists exactly `count` entries, and gives their rows. */
+export async function homeEntries(page, count) {
+  await byId(page, 'log-feed').waitFor();
+  const rows = inView(page.getByTestId(/^entry-[\da-f-]{36}$/));
+  if (count > 0) await rows.nth(count - 1).waitFor();
+  await rows.nth(count).waitFor({ state: 'detached' });
+  return rows.all();
+}
+
+/** Waits until the server holds `count` entries in the log of an `ownerOverHttp`, and gives them. */
+export async function serverEntries(owner, count) {
+  await until(async () => (await owner.pullEntries()).length === count);
+  return owner.pullEntries();
 }

@@ -4,7 +4,7 @@ import { convertHangulToQwerty } from 'es-hangul';
 const LONGEST_MESSAGE = 2000;
 const HALF = `[a-z\\d]{${INVITE_LENGTH / 2}}`;
 const IN_LINK = new RegExp(`join/(${HALF}${HALF})(?![a-z\\d])`, 'gi');
-// A lookahead, so that in "USE K7M 4QX" the first two words do not hide the last two.
+// A lookahead, so that in "use K7M 4QX" the first two words do not hide the last two.
 const IN_MESSAGE = new RegExp(`(?<![a-z\\d])(?=(${HALF}[ -]?${HALF})(?![a-z\\d]))`, 'gi');
 const AFTER_LABEL = /(code|코드)(\s+is|는)?[\s:"'“‘]*$/i;
 

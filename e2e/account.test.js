@@ -1,0 +1,266 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '@baby-log/core';
+import { anonymous, ok } from '../backend/test/support/parents.js';
+import { byId, openApp, sees, seesNo, serve, tap } from './support/app.js';
+import { download } from './support/download.js';
+import {
+  checkCode,
+  createInvite,
+  enterEmail,
+  homeEntries,
+  linkEmail,
+  openSharing,
+  ownerOverHttp,
+  parentWith,
+  serverEntries,
+  shareLog,
+  signInAs,
+} from './support/sharing.js';
+
+const storageOf = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+const dropTokens = (server) => server.app.context.db.deleteFrom('tokens').execute();
+
+/** An `ownerOverHttp`, signed in on a new phone that is on Home. */
+async function signedIn(t, options) {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const page = await openApp(t, server, options);
+  await signInAs(page, server, owner.email);
+  await homeEntries(page, 1);
+  return { server, owner, page };
+}
+
+async function openInSettings(page, testID) {
+  await tap(page, 'tab-settings');
+  await tap(page, testID);
+}
+
+test('linking an email survives each failure, and a restart between the two steps', async (t) => {
+  const server = await serve(t);
+  const email = 'mum@example.com';
+  const mum = await parentWith(t, server, [], { time: Date.now() });
+  await tap(mum, 'tab-settings');
+  await sees(mum, 'lost if the app is removed');
+  assert.equal(await byId(mum, 'sign-out').count(), 0);
+  await tap(mum, 'link-email');
+
+  await byId(mum, 'email-address').fill('mum@example');
+  await tap(mum, 'email-send');
+  await sees(mum, 'Enter an email such as');
+  await byId(mum, 'email-address').fill(email);
+  server.faults.refuse(502, 'mail_failed', { path: '/auth/email/start', times: 1 });
+  await tap(mum, 'email-send');
+  await sees(mum, 'The email could not be sent');
+  await tap(mum, 'email-send');
+  await sees(mum, `We sent a code to ${email}`);
+
+  await mum.reload();
+  const first = server.codeFor(email);
+  await byId(mum, 'email-code').fill(first === '000000' ? '111111' : '000000');
+  await sees(mum, 'That is not the code we sent');
+  server.advanceClock(11 * MINUTE_MS);
+  await byId(mum, 'email-code').fill(first);
+  await sees(mum, 'This code no longer works');
+  await mum.clock.fastForward(MINUTE_MS);
+  await tap(mum, 'email-resend');
+  await sees(mum, /Send a new code in \d+ s/);
+
+  server.faults.portal({ path: '/auth' });
+  await byId(mum, 'email-code').fill(server.codeFor(email));
+  await sees(mum, 'No connection to the server');
+  assert.doesNotMatch(await storageOf(mum), new RegExp(`"${server.codeFor(email)}\\\\?"`));
+  server.faults.clear();
+  await tap(mum, 'email-verify');
+  await tap(mum, 'tab-settings');
+  await sees(mum, 'Email linked');
+  await seesNo(mum, 'lost if the app is removed');
+});
+
+test('a new phone gets the log by email, and the old one stays signed in', async (t) => {
+  const server = await serve(t);
+  const [oldPhone, newPhone] = await Promise.all([
+    parentWith(t, server, ['feed', 'diaper']),
+    openApp(t, server),
+  ]);
+  await linkEmail(oldPhone, server, 'mum@example.com');
+
+  await signInAs(newPhone, server, 'typo@example.com');
+  await sees(newPhone, 'No log under this email');
+  await tap(newPhone, 'dialog-cancel');
+  await enterEmail(newPhone, server, 'mum@example.com');
+  await homeEntries(newPhone, 2);
+
+  await tap(newPhone, 'log-sleep');
+  await homeEntries(oldPhone, 3);
+});
+
+test('signing in on a phone with its own entries asks the merge question', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const page = await parentWith(t, server, ['diaper']);
+
+  await openInSettings(page, 'link-email');
+  await enterEmail(page, server, owner.email);
+  await tap(page, 'question-cancel');
+  await tap(page, 'link-email');
+  await enterEmail(page, server, owner.email);
+  await sees(page, 'This phone has its own records');
+
+  await page.goto('/');
+  await tap(page, 'follow-question');
+  await tap(page, 'join-confirm');
+  await homeEntries(page, 2);
+  await serverEntries(owner, 2);
+});
+
+test('a partner who links an email with a solo log is offered that log', async (t) => {
+  const server = await serve(t);
+  const [mum, earlier] = [await ownerOverHttp(server), await ownerOverHttp(server)];
+  const dad = await openApp(t, server, { path: `/join/${mum.code}` });
+  await tap(dad, 'join-check');
+  await tap(dad, 'join-confirm');
+
+  await tap(dad, 'follow-joined');
+  await enterEmail(dad, server, earlier.email);
+  await tap(dad, 'follow-question');
+  await sees(dad, 'Add your earlier log?');
+  await tap(dad, 'join-confirm');
+  await serverEntries(mum, 2);
+});
+
+test('an email in another shared log moves nothing, and says what to do first', async (t) => {
+  const server = await serve(t);
+  const [mum, other] = [await ownerOverHttp(server), await ownerOverHttp(server)];
+  await ok((await anonymous(server)).redeem(other.code));
+  const dad = await openApp(t, server, { path: '/join' });
+  await checkCode(dad, mum.code);
+  await tap(dad, 'join-confirm');
+
+  await tap(dad, 'follow-joined');
+  await enterEmail(dad, server, other.email);
+  await sees(dad, 'two different shared logs');
+  await tap(dad, 'step-way-out');
+  await sees(dad, 'Shared with Mum');
+});
+
+test('after a 401 logging goes on, and each entry arrives once after signing in', async (t) => {
+  const { server, owner, page } = await signedIn(t);
+  await dropTokens(server);
+  for (const type of ['diaper', 'sleep', 'feed']) await tap(page, `log-${type}`);
+  await sees(page, 'Sign in again to keep syncing');
+
+  // Another email is asked about before anything goes to it.
+  await tap(page, 'follow-signed_out');
+  await enterEmail(page, server, 'other@example.com');
+  await sees(page, 'This is another account');
+  await tap(page, 'question-cancel');
+  assert.equal((await server.snapshot()).households.length, 1);
+
+  await tap(page, 'follow-signed_out');
+  assert.equal(await byId(page, 'email-address').inputValue(), owner.email);
+  await enterEmail(page, server, owner.email);
+  await homeEntries(page, 4);
+  await seesNo(page, 'Sign in again to keep syncing');
+  await owner.signIn(owner.email);
+  await serverEntries(owner, 4);
+});
+
+test('signing out sends what waits, and leaves nothing of the account on the phone', async (t) => {
+  const { server, owner, page } = await signedIn(t);
+  const code = await createInvite(page);
+  assert.ok((await storageOf(page)).includes(code));
+  server.faults.refuse(503, 'server_error', { retryAfter: HOUR_MS / 1000, path: '/sync/push' });
+  await tap(page, 'log-diaper');
+  await sees(page, 'offline — saved on this phone');
+  server.faults.clear();
+
+  await openInSettings(page, 'sign-out');
+  await sees(page, `Sign in as ${owner.email} to get it back`);
+  await tap(page, 'dialog-confirm');
+
+  await byId(page, 'start-log').waitFor();
+  await serverEntries(owner, 2);
+  await page.waitForFunction(
+    (words) => !words.some((word) => JSON.stringify({ ...localStorage }).includes(word)),
+    [code, owner.email],
+  );
+});
+
+test('signing out offline says what would be lost, and offers cancel, export or discard', async (t) => {
+  const { page } = await signedIn(t);
+  await page.context().setOffline(true);
+  await tap(page, 'log-diaper');
+
+  await openInSettings(page, 'sign-out');
+  await sees(page, '1 record only on this phone');
+  await tap(page, 'dialog-cancel');
+  await tap(page, 'sign-out');
+  assert.match((await download(page, 'dialog-export')).text, /,diaper,/);
+  await tap(page, 'dialog-discard');
+
+  await byId(page, 'start-log').waitFor();
+});
+
+test('a removed partner is told and keeps a copy, and the used code does not return', async (t) => {
+  const { server, mum, dad } = await shareLog(t);
+  await linkEmail(dad, server, 'dad@example.com');
+  await tap(dad, 'log-feed');
+  await homeEntries(mum, 1);
+
+  await openSharing(mum);
+  await tap(mum, 'remove-partner');
+  await sees(mum, 'Their entries stay in this log. Their phone keeps a copy');
+  await tap(mum, 'dialog-confirm');
+  await byId(mum, 'create-invite').waitFor();
+
+  await sees(dad, 'You were removed from the shared log');
+  await homeEntries(dad, 1);
+  await openInSettings(dad, 'upload-log');
+  await sees(dad, 'Everything is saved');
+  assert.equal((await server.snapshot()).households.length, 2);
+});
+
+test('an owner’s deletion erases the log, and the partner is told and keeps a copy', async (t) => {
+  const { server, mum, dad } = await shareLog(t);
+  await tap(mum, 'log-feed');
+  await homeEntries(dad, 1);
+
+  server.faults.fail({ path: '/account', times: 1 });
+  await openInSettings(mum, 'delete-account');
+  await sees(mum, 'Dad is told, and keeps a copy on their phone only');
+  await tap(mum, 'dialog-confirm');
+  await sees(mum, 'The server has a problem');
+  await tap(mum, 'delete-account');
+  await tap(mum, 'dialog-confirm');
+
+  await byId(mum, 'start-log').waitFor();
+  await sees(dad, 'The owner deleted the shared log');
+  await homeEntries(dad, 1);
+  assert.doesNotMatch(JSON.stringify(await server.snapshot()), /mum@example|Jiwoo/);
+});
+
+test('a partner’s deletion leaves their entries in the log, without their name', async (t) => {
+  const { mum, dad } = await shareLog(t);
+  await tap(dad, 'log-feed');
+  await homeEntries(mum, 1);
+
+  await openInSettings(dad, 'delete-account');
+  await sees(dad, 'Mum keeps the log, with your entries');
+  await tap(dad, 'dialog-confirm');
+
+  await byId(dad, 'start-log').waitFor();
+  const [row] = await homeEntries(mum, 1);
+  await row.getByRole('img', { name: 'Former member' }).waitFor();
+});
+
+test('a parent whom the server never knew deletes everything with no network', async (t) => {
+  const page = await parentWith(t, await serve(t), ['feed']);
+  await page.context().setOffline(true);
+
+  await openInSettings(page, 'delete-account');
+  await sees(page, 'With no email, nothing can bring them back');
+  await tap(page, 'dialog-confirm');
+
+  await byId(page, 'start-log').waitFor();
+});

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { anonymous, ok } from '../backend/test/support/parents.js';
+import { byId, openApp, sees, seesNo, serve, tap } from './support/app.js';
+import { download } from './support/download.js';
+import {
+  checkCode,
+  createInvite,
+  homeEntries,
+  linkEmail,
+  ownerOverHttp,
+  parentWith,
+  previewFromSharing,
+  serverEntries,
+  signInAs,
+} from './support/sharing.js';
+
+test('each reason that a code is refused has its own words, and keeps what was typed', async (t) => {
+  const server = await serve(t, { realLimits: true });
+  const other = await ownerOverHttp(server);
+  const mum = await parentWith(t, server, []);
+  await linkEmail(mum, server, 'mum@example.com');
+  const ownCode = await createInvite(mum);
+  async function isRefused(typed, words) {
+    await checkCode(mum, typed);
+    await sees(mum, words);
+    assert.equal(await byId(mum, 'invite-code').inputValue(), typed);
+  }
+
+  await previewFromSharing(mum, ownCode);
+  await sees(mum, 'This is your own code');
+  await isRefused('k7m', 'Enter all 6 letters and digits');
+  await isRefused('k7m4q0', 'A code never has 0, 1, I, L or O');
+  await isRefused('ㅏ7ㅡ4ㅂㅌ', 'Code not valid');
+  await sees(mum, 'A code works once');
+
+  await mum.context().setOffline(true);
+  await isRefused(other.code.toLowerCase(), 'No connection to the server');
+  await mum.context().setOffline(false);
+
+  const partner = await anonymous(server);
+  await ok(partner.redeem(ownCode));
+  await isRefused(other.code, 'You already share a log');
+
+  // Guesses count for the network address too.
+  for (let guess = 0; guess < 10; guess++) await partner.redeem('222222');
+  await isRefused(other.code, /Too many tries\. Try again in \d+ [hm]/);
+});
+
+test('the parent who loses the race for a code is told, and keeps their log', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper']);
+  await previewFromSharing(dad, owner.code);
+  await byId(dad, 'join-confirm').waitFor();
+
+  await ok((await anonymous(server)).redeem(owner.code));
+  await tap(dad, 'join-confirm');
+
+  await sees(dad, 'Code not valid');
+  await dad.goto('/');
+  await homeEntries(dad, 1);
+});
+
+test('a declined merge sets the log aside, to export and to merge later', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper'], { baby: { name: 'Peanut', who: 'dad' } });
+
+  await previewFromSharing(dad, owner.code);
+  await sees(dad, /Peanut, born 8 Oct 2026\s+The log: Jiwoo, born 8 Oct 2026/);
+  await tap(dad, 'join-without');
+  await homeEntries(dad, 1);
+  await tap(dad, 'follow-set_aside');
+
+  await tap(dad, 'set-aside-log');
+  const { text: csv } = await download(dad, 'dialog-export');
+  assert.match(csv, /,diaper,/);
+  assert.doesNotMatch(csv, /,feed,/);
+
+  await tap(dad, 'set-aside-log');
+  await tap(dad, 'dialog-merge');
+  await homeEntries(dad, 2);
+  await seesNo(dad, 'set aside');
+  await serverEntries(owner, 2);
+});
+
+test('with another birth date, “without” comes first, and that log can be deleted', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper'], { baby: { born: '2024-03-01' } });
+
+  await previewFromSharing(dad, owner.code);
+  await sees(dad, /The birth dates differ[^]*1 Mar 2024[^]*8 Oct 2026/);
+  await byId(dad, /^join-(confirm|without)$/)
+    .first()
+    .click();
+  await tap(dad, 'follow-set_aside');
+
+  await tap(dad, 'set-aside-log');
+  await tap(dad, 'dialog-delete');
+  await sees(dad, 'This erases 1 record from this phone for good');
+  await tap(dad, 'dialog-confirm');
+  await byId(dad, 'set-aside-log').waitFor({ state: 'detached' });
+  await tap(dad, 'tab-home');
+  await homeEntries(dad, 1);
+  await serverEntries(owner, 1);
+});
+
+test('the joiner’s other phone is asked the same question, and follows', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const [phone, tablet] = await Promise.all([
+    parentWith(t, server, ['diaper']),
+    openApp(t, server),
+  ]);
+  await linkEmail(phone, server, 'dad@example.com');
+  await tap(phone, 'tab-settings');
+  await sees(phone, 'Everything is saved');
+  await signInAs(tablet, server, 'dad@example.com');
+  await homeEntries(tablet, 1);
+
+  await previewFromSharing(phone, owner.code);
+  await tap(phone, 'join-confirm');
+
+  await tap(tablet, 'follow-question');
+  await sees(tablet, 'You joined this log on another phone');
+  await tap(tablet, 'join-confirm');
+  await homeEntries(tablet, 2);
+  await serverEntries(owner, 2);
+});

@@ -1,0 +1,202 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { DAY_MS, HOUR_MS } from '@baby-log/core';
+import { ok } from '../backend/test/support/parents.js';
+import { until } from '../mobile/test/support/until.js';
+import { byId, openApp, sees, seesNo, serve, tap } from './support/app.js';
+import {
+  checkCode,
+  createInvite,
+  enterEmail,
+  homeEntries,
+  linkEmail,
+  openSharing,
+  ownerOverHttp,
+  parentWith,
+  previewFromSharing,
+  serverEntries,
+  shareLog,
+} from './support/sharing.js';
+
+const DAD = { baby: { who: 'dad' } };
+const clipboardOf = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** Each entry on Home, with its recorder's name and colour. */
+async function timelineOf(page, count) {
+  const describe = (row) =>
+    row.evaluate((node) => {
+      const badge = node.querySelector('[role=img]');
+      const colour = node.ownerDocument.defaultView.getComputedStyle(badge).backgroundColor;
+      return { id: node.dataset.testid, name: badge.ariaLabel, colour };
+    });
+  const rows = await Promise.all((await homeEntries(page, count)).map(describe));
+  return rows.sort((a, b) => a.id.localeCompare(b.id));
+}
+
+test('acceptance 4: one code gives both phones one timeline, in each parent’s colour', async (t) => {
+  const server = await serve(t);
+  const [mum, dad] = await Promise.all([
+    parentWith(t, server, ['feed'], { permissions: ['clipboard-read', 'clipboard-write'] }),
+    parentWith(t, server, ['diaper', 'feed'], DAD),
+  ]);
+
+  // An owner with no email is led through linking one, and straight back to the code.
+  await tap(mum, 'home-sharing');
+  await tap(mum, 'create-invite');
+  await enterEmail(mum, server, ' Mum@Example.com ');
+  await sees(mum, 'Waiting for your partner');
+  await tap(mum, 'invite-send');
+  await sees(mum, 'Invite copied');
+
+  await previewFromSharing(dad, await clipboardOf(mum));
+  await sees(dad, 'Born 8 Oct 2026 · shared by Mum');
+  assert.match(await byId(dad, 'own-records').innerText(), /^2\s+entries\s+1 day/);
+  await tap(dad, 'join-confirm');
+  await sees(mum, 'Shared with Dad');
+  await seesNo(mum, 'Your partner enters this code');
+  await tap(mum, 'back');
+  await sees(mum, 'Dad joined');
+
+  await sees(dad, 'Your records were added. 1 entry may be in twice. Link an email');
+  const timeline = await timelineOf(mum, 3);
+  assert.deepEqual(await timelineOf(dad, 3), timeline);
+  assert.deepEqual(timeline.map(({ name }) => name).sort(), ['Dad', 'Dad', 'Mum']);
+  assert.equal(new Set(timeline.map(({ colour }) => colour)).size, 2);
+
+  await tap(dad, 'review-merge');
+  await tap(dad, 'combine');
+  await homeEntries(mum, 2);
+});
+
+test('acceptance 5: a code that is 25 hours old is not valid, and makes no member', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  server.advanceClock(25 * HOUR_MS);
+  const dad = await openApp(t, server);
+
+  await tap(dad, 'have-code');
+  await checkCode(dad, owner.code);
+
+  await sees(dad, 'Code not valid');
+  assert.equal((await ok(owner.pull())).members.length, 1);
+});
+
+test('a link opens Join with the code, and a new parent says who they are', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server, { name: '지우' });
+  const dad = await openApp(t, server, { path: `/join/${owner.code}`, locale: 'ko-KR' });
+
+  assert.equal(await byId(dad, 'invite-code').inputValue(), owner.code);
+  await byId(dad, 'open-phone-app').waitFor();
+  await tap(dad, 'join-check');
+  await sees(dad, '지우의 기록에 참여');
+  await tap(dad, 'back');
+  assert.equal(await byId(dad, 'invite-code').inputValue(), owner.code);
+
+  await tap(dad, 'join-check');
+  await byId(dad, 'who-name').fill('가'.repeat(21));
+  await tap(dad, 'join-confirm');
+  await sees(dad, '20자까지 입력할 수 있어요.');
+  await byId(dad, 'who-name').fill('민수');
+  await tap(dad, 'join-confirm');
+  await homeEntries(dad, 1);
+  assert.equal((await ok(owner.pull())).members[1].display_name, '민수');
+
+  await dad.goto(`/join/${owner.code}`);
+  await tap(dad, 'join-check');
+  await sees(dad, '이미 참여 중인 기록이에요.');
+});
+
+test('the live code is kept for offline, until it is replaced or runs out', async (t) => {
+  const server = await serve(t);
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const mum = await parentWith(t, server, [], { time: Date.now(), permissions });
+  await linkEmail(mum, server, 'mum@example.com');
+  const code = await createInvite(mum);
+
+  for (const path of ['/sync', '/households']) server.faults.portal({ path });
+  await mum.goto('/sharing');
+  await sees(mum, code);
+  await tap(mum, 'invite-copy');
+  await until(async () => (await clipboardOf(mum)) === code);
+  await tap(mum, 'invite-show-qr');
+  await byId(mum, 'invite-qr').locator('svg').waitFor();
+  await tap(mum, 'invite-replace');
+  await tap(mum, 'dialog-confirm');
+  await sees(mum, 'No connection to the server');
+  await sees(mum, code);
+
+  server.faults.clear();
+  await tap(mum, 'invite-replace');
+  await tap(mum, 'dialog-confirm');
+  await byId(mum, 'invite-value').filter({ hasNotText: code }).waitFor();
+
+  await mum.clock.fastForward(DAY_MS + HOUR_MS);
+  await sees(mum, 'Your last code ran out');
+});
+
+test('a join whose reply is lost finishes after a reload, with every entry once', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper'], DAD);
+  await previewFromSharing(dad, owner.code);
+  await byId(dad, 'join-confirm').waitFor();
+
+  server.faults.dropReply({ path: '/invites/redeem' });
+  await tap(dad, 'join-confirm');
+  await sees(dad, 'Finishing your join');
+  await dad.goto('/');
+  await sees(dad, 'Your join will finish once the server answers');
+  await tap(dad, 'log-sleep');
+  await homeEntries(dad, 2);
+
+  server.faults.clear();
+  await dad.reload();
+  await sees(dad, 'You joined the shared log. Your records were added.');
+  await homeEntries(dad, 3);
+  await serverEntries(owner, 3);
+});
+
+test('a waiting join goes on to Home, or says that the code was replaced meanwhile', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper'], DAD);
+  async function joinIntoOutage() {
+    await byId(dad, 'join-confirm').waitFor();
+    server.faults.fail({ path: '/invites/redeem' });
+    await tap(dad, 'join-confirm');
+    await byId(dad, 'join-retry').waitFor();
+  }
+
+  await previewFromSharing(dad, owner.code);
+  await joinIntoOutage();
+  const { code } = await ok(owner.invite());
+  server.faults.clear();
+  await sees(dad, 'Code not valid');
+
+  await checkCode(dad, code);
+  await joinIntoOutage();
+  server.faults.clear();
+  await homeEntries(dad, 2);
+  await seesNo(dad, 'did not go through');
+});
+
+test('leaving keeps both copies, and rejoining doubles nothing', async (t) => {
+  const { mum, dad } = await shareLog(t);
+  await tap(mum, 'log-feed');
+  await homeEntries(dad, 1);
+
+  await openSharing(dad);
+  await tap(dad, 'leave-log');
+  await sees(dad, 'Mum keeps the whole log, with your entries. This phone keeps a copy');
+  await tap(dad, 'dialog-confirm');
+  await byId(dad, 'create-invite').waitFor();
+  await dad.goto('/');
+  await tap(dad, 'log-diaper');
+  await homeEntries(dad, 2);
+
+  await previewFromSharing(dad, await createInvite(mum));
+  await sees(dad, 'This phone has a copy of this log');
+  await tap(dad, 'join-confirm');
+  assert.deepEqual(await timelineOf(dad, 2), await timelineOf(mum, 2));
+});
