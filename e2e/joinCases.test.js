@@ -68,7 +68,7 @@ test('a declined merge sets the log aside, to export and to merge later', async 
   const dad = await parentWith(t, server, ['diaper'], { baby: { name: 'Peanut', who: 'dad' } });
 
   await previewFromSharing(dad, owner.code);
-  await sees(dad, /Peanut, born 8 Oct 2026\s+The log: Jiwoo, born 8 Oct 2026/);
+  await sees(dad, /The names differ[^]*Peanut[^]*Jiwoo/);
   await tap(dad, 'join-without');
   await homeEntries(dad, 1);
   await tap(dad, 'follow-set_aside');

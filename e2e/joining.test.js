@@ -57,7 +57,7 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   await tap(mum, 'back');
   await sees(mum, 'Dad joined');
 
-  await sees(dad, 'Your records were added. 1 entry may be in twice. Link an email');
+  await sees(dad, 'Your records were added. 1 event may be logged twice. Link an email');
   const timeline = await timelineOf(mum, 3);
   assert.deepEqual(await timelineOf(dad, 3), timeline);
   assert.deepEqual(timeline.map(({ name }) => name).sort(), ['Dad', 'Dad', 'Mum']);

@@ -18,7 +18,8 @@ const LETTER_SPACING = 7;
 export default function InviteCode({ invite }) {
   const { t } = useTranslation();
   const { qr } = usePalette();
-  const until = useFormat().dayAndTime(invite.expires_at, useNow());
+  const format = useFormat();
+  const day = format.day(invite.expires_at, useNow()).toLowerCase();
   const { isCopied, copy, send } = useInviteSending(invite);
   const [showsQr, setShowsQr] = useState(false);
 
@@ -38,7 +39,7 @@ export default function InviteCode({ invite }) {
         {invite.code}
       </ThemedText>
       <ThemedText variant="caption" tone="quiet" centred>
-        {t('invite.until', { until })}
+        {t('invite.until', { day, time: format.time(invite.expires_at) })}
       </ThemedText>
       <Row wrap style={styles.chips}>
         <Chip

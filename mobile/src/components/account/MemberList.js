@@ -13,11 +13,18 @@ import MemberBadge from '../MemberBadge';
 import Section from '../Section';
 import BusyRow from './BusyRow';
 
-function EmptySeat() {
+/** A badge, or an empty ring, as wide as an icon tile so that the rows line up. */
+function Seat({ member }) {
   const { tones } = usePalette();
   return (
-    <View style={[styles.seat, { borderColor: tones.quiet }]}>
-      <Icon name="person-outline" tone="quiet" size={15} />
+    <View style={styles.seat}>
+      {member ? (
+        <MemberBadge member={member} />
+      ) : (
+        <View style={[styles.empty, { borderColor: tones.quiet }]}>
+          <Icon name="person-outline" tone="quiet" size={15} />
+        </View>
+      )}
     </View>
   );
 }
@@ -34,7 +41,7 @@ export default function MemberList({ isExpectingPartner }) {
   return (
     <Section title={t('sharing.members')}>
       <ListRow
-        leading={<MemberBadge member={me} />}
+        leading={<Seat member={me} />}
         title={format.memberName(me)}
         detail={t(isOwner ? 'sharing.youOwner' : 'sharing.youPartner')}
         trailing={<Icon name="pencil" tone="quiet" size={18} />}
@@ -43,7 +50,7 @@ export default function MemberList({ isExpectingPartner }) {
       />
       {partner && (
         <ListRow
-          leading={<MemberBadge member={partner} />}
+          leading={<Seat member={partner} />}
           title={format.memberName(partner)}
           detail={
             isOwner
@@ -55,7 +62,7 @@ export default function MemberList({ isExpectingPartner }) {
       )}
       {isExpectingPartner && (
         <ListRow
-          leading={<EmptySeat />}
+          leading={<Seat />}
           title={t('sharing.waiting')}
           detail={t('sharing.waitingDetail')}
         />
@@ -75,7 +82,8 @@ export default function MemberList({ isExpectingPartner }) {
 }
 
 const styles = StyleSheet.create({
-  seat: {
+  seat: { minWidth: 44, alignItems: 'center' },
+  empty: {
     width: 32,
     height: 32,
     borderWidth: 1,

@@ -1,32 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useFormat from '../../hooks/useFormat';
 import { space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
-import Notice from '../Notice';
 import ThemedText from '../ThemedText';
+import BabyDifference from './BabyDifference';
 import OwnRecords from './OwnRecords';
-
-function BabyDifference({ own, shared }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const isSameDay = own.birth_date === shared.birth_date;
-  if (isSameDay && own.name === shared.name) return null;
-  const describe = ({ name, birth_date }) =>
-    t('merge.baby', { name, date: format.date(birth_date) });
-  return (
-    <Notice
-      testID="baby-differs"
-      tone={isSameDay ? 'accent' : 'warning'}
-      icon={isSameDay ? 'information-circle-outline' : undefined}
-      message={t(isSameDay ? 'merge.otherName' : 'merge.otherBirthDate', {
-        own: describe(own),
-        shared: describe(shared),
-      })}
-    />
-  );
-}
 
 /**
  * The merge question, for a join and a sign-in alike. `choice` is a `MergeChoice`, `labels` words

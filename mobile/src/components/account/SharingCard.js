@@ -1,23 +1,23 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import usePalette from '../../hooks/usePalette';
-import { DIAGONAL, radii, space } from '../../theme';
-import Card from '../Card';
-import Icon from '../Icon';
+import { radii, space, wash } from '../../theme';
+import GradientTile from '../GradientTile';
 import ThemedText from '../ThemedText';
+
+// Chips have the same tint, so it fades out above them.
+const TINT_STOPS = [0, 0.55];
 
 /** The tinted card at the head of Sharing. */
 export default function SharingCard({ icon, title, message, children }) {
-  const { mainGradient, glow } = usePalette();
+  const { tinted, page, tones } = usePalette();
   return (
-    <Card surface="tinted" style={styles.card}>
-      <LinearGradient
-        colors={mainGradient}
-        {...DIAGONAL}
-        style={[styles.tile, { boxShadow: glow }]}
-      >
-        <Icon name={icon} tone="onFill" size={32} />
-      </LinearGradient>
+    <LinearGradient
+      colors={[tinted, page[1]]}
+      locations={TINT_STOPS}
+      style={[styles.card, { borderColor: wash(tones.accent) }]}
+    >
+      <GradientTile icon={icon} />
       {title && (
         <ThemedText role="heading" aria-level={2} variant="heading" centred>
           {title}
@@ -27,19 +27,10 @@ export default function SharingCard({ icon, title, message, children }) {
         {message}
       </ThemedText>
       {children}
-    </Card>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xl, gap: space.sm, borderRadius: radii.xl },
-  tile: {
-    width: 68,
-    height: 68,
-    marginBottom: space.sm,
-    borderRadius: radii.xl,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  card: { padding: space.xl, gap: space.sm, borderRadius: radii.xl, borderWidth: 1 },
 });

@@ -12,7 +12,7 @@ const en = {
     sharedWith: 'Shared with {{name}}',
     sharedDetail: 'What one of you logs, the other sees at once.',
     paused: 'Sharing is paused',
-    joinDetail: 'Join your partner’s log, and bring your records',
+    joinDetail: 'Your records can come along',
     remove: {
       row: 'Remove partner',
       title: 'Remove {{name}}?',
@@ -38,7 +38,7 @@ const en = {
     create: 'Create invite code',
     needsEmail: 'First you link an email, so that the server can hold the log.',
     enterThis: 'Your partner enters this code',
-    until: 'Works once · Expires: {{until}}',
+    until: 'Works once · until {{time}} {{day}}',
     copy: 'Copy',
     copied: 'Copied',
     qr: 'QR code',
@@ -56,7 +56,7 @@ const en = {
   },
   join: {
     title: 'Join a log',
-    intro: 'Enter the code from your partner’s Sharing screen.',
+    intro: 'Enter the code that your partner made.',
     code: 'Invite code',
     hint: '6 letters and digits. You can paste the whole message.',
     readAs: 'Read as {{code}}',
@@ -82,10 +82,10 @@ const en = {
     effect:
       'Adding them keeps your name on each. If you both logged the same thing, you can review it afterwards.',
     rejoinEffect: 'Only what is new or changed is added. Nothing is doubled.',
-    baby: '{{name}}, born {{date}}',
-    otherName: 'These records: {{own}}\nThe log: {{shared}}\nThe log’s name is kept.',
-    otherBirthDate:
-      'The birth dates differ. Is it the same baby?\nThese records: {{own}}\nThe log: {{shared}}\nThe log’s name and date are kept.',
+    otherName: 'The names differ. The log’s name is kept.',
+    otherBirthDate: 'The birth dates differ. Is it the same baby? The log’s date is kept.',
+    ownBaby: 'These records',
+    sharedBaby: 'The log',
     nothingDeleted: 'Either way, nothing is deleted.',
     add: 'Add them',
     upload: 'Put them in this account',
@@ -173,7 +173,10 @@ const en = {
     answer: 'Choose',
     details: 'Details',
     review: 'Review',
-    duplicates: { one: '{{n}} entry may be in twice.', other: '{{n}} entries may be in twice.' },
+    duplicates: {
+      one: '{{n}} event may be logged twice.',
+      other: '{{n}} events may be logged twice.',
+    },
     tryAgainIn: 'Too many tries. Try again in {{wait}}.',
     notices: {
       question:
@@ -199,7 +202,7 @@ const en = {
       merged: 'Your records were added.',
       set_aside:
         'Your earlier records are set aside. You can add, export or delete them in Settings.',
-      link_email: 'Link an email, so that you can open it on a new phone.',
+      link_email: 'Link an email to get the log back on a new phone.',
     },
   },
   setAside: {
@@ -266,7 +269,7 @@ const en = {
       'You already share a log. End that in Sharing first, then enter this code again. It still works.',
     already_joined: 'You are already in this log.',
     join_waiting:
-      'The server’s answer has not arrived. Your join is saved, and finishes by itself, even if you close the app.',
+      'The server’s answer has not arrived. Your join is saved, and finishes by itself, also after you reopen the app.',
     household_full: 'This log already has two parents.',
     colour_taken: 'Your partner has this colour. Choose another.',
     owner_only: 'Only the log’s owner can do this.',
@@ -327,7 +330,7 @@ const ko = {
     create: '초대 코드 만들기',
     needsEmail: '기록을 서버에 보관할 수 있게 이메일부터 연결해요.',
     enterThis: '공동양육자가 입력할 코드예요',
-    until: '{{until}}까지 · 한 번만 사용 가능',
+    until: '{{day}} {{time}}까지 · 한 번만 사용 가능',
     copy: '복사',
     copied: '복사 완료',
     qr: 'QR 코드',
@@ -339,13 +342,13 @@ const ko = {
     replace: {
       button: '새 코드 만들기',
       title: '새 코드를 만들까요?',
-      message: '이미 보냈더라도 지금 코드({{code}})는 쓸 수 없게 돼요.',
+      message: '이미 보냈더라도 {{code}} 코드는 쓸 수 없게 돼요.',
       action: '만들기',
     },
   },
   join: {
     title: '초대 코드 입력',
-    intro: '상대의 공유 화면에 있는 코드를 입력해 주세요.',
+    intro: '공동양육자에게 받은 코드를 입력해 주세요.',
     code: '초대 코드',
     hint: '영문과 숫자 6자리예요. 받은 메시지를 그대로 붙여 넣어도 돼요.',
     readAs: '인식한 코드: {{code}}',
@@ -370,10 +373,10 @@ const ko = {
     span: '{{from}}~{{to}}',
     effect: '합쳐도 누가 남긴 기록인지 그대로 보여요. 겹치는 기록은 합친 뒤에 확인할 수 있어요.',
     rejoinEffect: '새로 쓰거나 고친 기록만 더해져요. 중복은 생기지 않아요.',
-    baby: '{{name}}, {{date}}생',
-    otherName: '가져올 기록: {{own}}\n합칠 곳: {{shared}}\n이름은 합칠 곳을 따라요.',
-    otherBirthDate:
-      '생년월일이 달라요. 같은 아기가 맞나요?\n가져올 기록: {{own}}\n합칠 곳: {{shared}}\n이름과 생년월일은 합칠 곳을 따라요.',
+    otherName: '이름이 달라요. 함께 쓸 기록의 이름을 따라요.',
+    otherBirthDate: '생년월일이 달라요. 같은 아기가 맞나요? 함께 쓸 기록의 날짜를 따라요.',
+    ownBaby: '가져올 기록',
+    sharedBaby: '함께 쓸 기록',
     nothingDeleted: '어느 쪽을 골라도 기록은 지워지지 않아요.',
     add: '기록 합치기',
     upload: '이 계정에 기록 올리기',
