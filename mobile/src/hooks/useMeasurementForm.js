@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { createRecord, editRecord } from '../db/edits';
 import { measurementForm, readMeasurement } from '../domain/measurementForm';
 import { confirm } from '../stores/dialog';
@@ -18,13 +19,20 @@ export default function useMeasurementForm(stored) {
   const write = useLogWrite();
   const birthDate = useLog()?.baby.birth_date;
   const [defaultValues] = useState(measurementForm(stored, units, useNow()));
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, trigger } = useForm({
     defaultValues,
     resolver: resolverFor((form, now) => readMeasurement(form, { stored, birthDate, units }, now)),
   });
   const leave = useLeaveGuard(formState.isDirty);
   // Stays set while the screen slides away, when a second tap would add a second measurement.
   const [isBusy, setBusy] = useState(false);
+
+  // "Enter one of them" stands under the weight, and must also go when another is typed.
+  const typed = useWatch({ control });
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted) trigger();
+  }, [typed, isSubmitted, trigger]);
 
   async function commit(job) {
     setBusy(true);
@@ -50,5 +58,7 @@ export default function useMeasurementForm(stored) {
     if (isSure) await edit({ deleted: true });
   }
 
-  return { control, birthDate, isBusy, remove, submit: handleSubmit(save) };
+  // The keyboard may hide the field at fault.
+  const submit = handleSubmit(save, () => Keyboard.dismiss());
+  return { control, birthDate, isBusy, remove, submit };
 }

@@ -31,7 +31,7 @@ export default function SettingsScreen({ navigation }) {
           icon="happy-outline"
           title={baby.name}
           detail={t('settings.profile', { date: format.date(baby.birth_date) })}
-          testID="open-profile"
+          testID="settings-profile"
           onPress={() => navigation.navigate('Profile')}
         />
         <SyncRow />

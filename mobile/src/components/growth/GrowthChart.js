@@ -71,7 +71,7 @@ function Drawing({ plot: { curves, dots, xTicks, yTicks }, unit, width }) {
             stroke={tones.quiet}
             strokeDasharray={index === MEDIAN ? undefined : '3 3'}
           />
-          <Label x={toX(line.at(-1).x) + 7} y={labelY(index)} anchor="start">
+          <Label x={width - RIGHT + 7} y={labelY(index)} anchor="start">
             {t('growth.curve', { percentile })}
           </Label>
         </G>

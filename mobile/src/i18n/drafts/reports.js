@@ -38,7 +38,7 @@ const en = {
     chart: '{{measure}} by age, a chart of {{measurements}}',
     ageAxis: 'Age in months',
     curve: 'P{{percentile}}',
-    credit: 'Curves: WHO Child Growth Standards © World Health Organization',
+    credit: 'Curves: WHO Child Growth Standards\n© World Health Organization',
     emptyTitle: 'No measurements yet',
     emptyMessage: 'Add a weight, height or head size to see it on WHO’s growth curves.',
     deleteTitle: 'Delete this measurement?',

@@ -1,0 +1,23 @@
+import { LIMITS } from '#core';
+import { baby, ok, soloOwner } from '../../backend/test/support/parents.js';
+import { openApp, serve, tap } from './app.js';
+import { checkCode } from './sharing.js';
+
+/**
+ * A phone on Home that has joined a log of Mum's, which already holds `entries` and `measurements`
+ * (see backend/test/support/parents.js). The other options are `openApp`'s.
+ */
+export async function joinFilledLog(t, { born, entries = [], measurements = [], ...options }) {
+  const server = await serve(t);
+  const owner = await soloOwner(server, { baby: baby(born && { birth_date: born }) });
+  await ok(owner.push({ measurements }));
+  for (let start = 0; start < entries.length; start += LIMITS.pushRecords)
+    await ok(owner.push({ entries: entries.slice(start, start + LIMITS.pushRecords) }));
+
+  const page = await openApp(t, server, options);
+  await tap(page, 'have-code');
+  await checkCode(page, (await ok(owner.invite())).code);
+  await tap(page, 'join-confirm');
+  await tap(page, 'dismiss-joined');
+  return { page, owner, server };
+}

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkRecord, MINUTE_MS, toInstant } from '@baby-log/core';
+import Papa from 'papaparse';
+import { buildCsv } from '../src/db/csvExport.js';
+import { createRecord, editRecord, newId } from '../src/db/edits.js';
+import { startLog } from '../src/db/logs.js';
+import { storeRecords } from '../src/db/rows.js';
+import { createFormat } from '../src/i18n/format.js';
+import i18n from '../src/i18n/index.js';
+import { addEntry, BABY, openLog } from './support/log.js';
+
+process.env.TZ = 'America/New_York';
+
+const AT = '2027-01-05T14:00:00.000Z';
+const NOW = Date.parse(AT);
+const units = { volume_unit: 'floz', weight_unit: 'lb', length_unit: 'in' };
+const format = createFormat({ t: i18n.getFixedT('en'), language: 'en', units });
+
+const textOf = async (db, kind, logId) => (await buildCsv(db, kind, { logId, format })).join('');
+
+async function rowsOf(db, kind = 'entries', logId) {
+  const { data, errors } = Papa.parse(await textOf(db, kind, logId), { header: true });
+  assert.deepEqual(errors, []);
+  return data;
+}
+
+const setName = (db, name) =>
+  db.write((sql) => sql.run('UPDATE members SET display_name = ?', [name]));
+
+async function notesAsExported(notes) {
+  const db = await openLog();
+  for (const [index, note] of notes.entries())
+    await addEntry(db, { type: 'other', started_at: toInstant(NOW + index), note });
+  return (await rowsOf(db)).map((row) => row.note);
+}
+
+/** Stores `count` feeds by nobody that the log knows, newest first. */
+async function addFeeds(db, count) {
+  const feeds = Array.from({ length: count }, (_, index) => {
+    const started_at = toInstant(NOW - index * MINUTE_MS);
+    return checkRecord('entries', { id: newId(), type: 'feed', started_at, updated_at: AT }).record;
+  });
+  await db.write((sql) => storeRecords(sql, 'entries', feeds, 'synced'));
+  return feeds.map(({ id }) => id);
+}
+
+test('the entries file has a BOM, times with their offset, both units and no deleted row', async () => {
+  const db = await openLog();
+  await setName(db, ':mum');
+  const feed = await addEntry(db, {
+    type: 'feed',
+    started_at: AT,
+    feed_kind: 'bottle',
+    amount_ml: 120,
+  });
+  const sleep = await addEntry(db, {
+    type: 'sleep',
+    started_at: '2026-11-01T02:00:00.000Z',
+    ended_at: '2026-11-01T11:00:00.000Z',
+  });
+  await addEntry(db, { type: 'diaper', started_at: AT, deleted: true });
+
+  assert.deepEqual((await textOf(db, 'entries')).split('\r\n'), [
+    '\uFEFFid,started_at,ended_at,type,feed_kind,amount_ml,amount,amount_unit,diaper_kind,other_kind,note,recorded_by',
+    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum`,
+    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum`,
+  ]);
+});
+
+test('the measurements file has each value in both units', async () => {
+  const db = await openLog();
+  await setName(db, '김지수');
+  const values = { measured_on: '2027-01-05', weight_kg: 5.8, head_cm: 38.1 };
+  const { id } = await db.write((sql) => createRecord(sql, 'measurements', values, NOW));
+
+  assert.deepEqual((await textOf(db, 'measurements')).split('\r\n'), [
+    '\uFEFFid,measured_on,height_cm,height,height_unit,weight_kg,weight,weight_unit,head_cm,head,head_unit,recorded_by',
+    `${id},2027-01-05,,,,5.8,12.79,lb,38.1,15,in,김지수`,
+  ]);
+});
+
+test('Hangul, commas, quotes and line breaks parse back exactly', async () => {
+  const notes = [
+    '목욕, 그리고 "낮잠" 🛁',
+    'one\ntwo\r\nthree\n',
+    ' edges ',
+    '"',
+    '[1, "a"]',
+    'a=b \\ c',
+  ];
+  assert.deepEqual(await notesAsExported(notes), notes);
+});
+
+test('a note or a name that starts like a formula stays text', async () => {
+  const notes = ['=1+1', '+82 10', '-5', '@home', '\t=1', ' =1', '=SUM(A1)\nmore', '＝1+1'];
+  assert.deepEqual(
+    await notesAsExported(notes),
+    notes.map((note) => `'${note}`),
+  );
+
+  const db = await openLog();
+  await setName(db, '=Dad');
+  await addEntry(db, { type: 'feed', started_at: AT });
+  assert.equal((await rowsOf(db))[0].recorded_by, "'=Dad");
+});
+
+test('a long log comes out whole and oldest first, while an edit goes through', async () => {
+  const db = await openLog();
+  const ids = await addFeeds(db, 6000);
+  let reads = 0;
+  const editedMidway = {
+    async read(job) {
+      if (++reads === 3)
+        await db.write((sql) => editRecord(sql, 'entries', ids[0], { note: 'late' }, NOW));
+      return db.read(job);
+    },
+  };
+
+  const rows = await rowsOf(editedMidway);
+  assert.deepEqual(
+    rows.map(({ id }) => id),
+    ids.toReversed(),
+  );
+  assert.equal(rows.at(-1).note, 'late');
+  assert.equal(rows[0].recorded_by, 'Former member');
+});
+
+test('a log that was set aside is exported apart, under its own names', async () => {
+  const db = await openLog();
+  await setName(db, 'Before');
+  await addEntry(db, { type: 'feed', started_at: AT });
+  const { log_id } = await db.read((sql) => sql.first('SELECT log_id FROM phone'));
+  await db.write((sql) => startLog(sql, { baby: BABY, displayName: 'After' }, NOW));
+  await addEntry(db, { type: 'diaper', started_at: AT });
+
+  const inShort = (rows) => rows.map((row) => [row.type, row.recorded_by]);
+  assert.deepEqual(inShort(await rowsOf(db, 'entries', log_id)), [['feed', 'Before']]);
+  assert.deepEqual(inShort(await rowsOf(db)), [['diaper', 'After']]);
+});
