@@ -129,3 +129,41 @@ test('the joiner’s other phone is asked the same question, and follows', async
   await homeEntries(tablet, 2);
   await serverEntries(owner, 2);
 });
+
+test('a partner whose seat a restore lost is sent for a new code, and loses nothing', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const backup = await server.snapshot();
+  const dad = await parentWith(t, server, ['diaper']);
+  await previewFromSharing(dad, owner.code);
+  await tap(dad, 'join-confirm');
+  await serverEntries(owner, 2);
+
+  await server.restore(backup);
+  await dad.reload();
+  await tap(dad, 'follow-needs_invite');
+  await checkCode(dad, (await ok(owner.invite())).code);
+  await tap(dad, 'join-confirm');
+
+  await homeEntries(dad, 2);
+  await serverEntries(owner, 2);
+  await seesNo(dad, 'Ask your partner for a new invite code');
+});
+
+test('Home drops a notice once it is no longer true', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await openApp(t, server, { path: `/join/${owner.code}` });
+  await tap(dad, 'join-check');
+  await tap(dad, 'join-confirm');
+  await sees(dad, 'You joined');
+
+  await ok(owner.remove((await ok(owner.pull())).members[1]));
+  await sees(dad, 'You were removed');
+  await seesNo(dad, 'You joined');
+
+  await previewFromSharing(dad, (await ok(owner.invite())).code);
+  await tap(dad, 'join-confirm');
+  await sees(dad, 'You joined');
+  await seesNo(dad, 'You were removed');
+});

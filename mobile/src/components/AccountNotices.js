@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useAccount from '../hooks/account/useAccount';
+import useNews from '../hooks/account/useNews';
 import useSyncStatus from '../hooks/useSyncStatus';
 import NewsNotice from './account/NewsNotice';
 import Chip from './Chip';
@@ -22,6 +23,7 @@ export default function AccountNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
+  const news = useNews();
   const blocker = blockerOf(
     account,
     useSyncStatus((status) => status.signedOut),
@@ -38,7 +40,7 @@ export default function AccountNotices() {
           />
         </Notice>
       )}
-      {account.notices.map((notice) => (
+      {news.map((notice) => (
         <NewsNotice key={notice.kind} notice={notice} />
       ))}
     </>

@@ -44,8 +44,8 @@ export default function useJoin() {
       const { code, own } = check.data;
       await account.join(code, answer);
       await db.write(async (sql) => {
-        await addNotice(sql, 'joined', { merged: answer.merge && own !== null });
         if (own && !answer.merge) await addNotice(sql, 'set_aside');
+        await addNotice(sql, 'joined', { merged: answer.merge && own !== null });
       }, 'sync');
       if (navigation.isFocused()) goHome();
     },

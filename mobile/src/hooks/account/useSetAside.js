@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { addNotice, dropNotice } from '../../db/notices';
+import { addNotice } from '../../db/notices';
+import { dropOutdatedNotices } from '../../db/outdatedNotices';
 import { listSetAside } from '../../db/setAside';
 import { ask, confirm } from '../../stores/dialog';
 import { showToast } from '../../stores/toast';
@@ -33,7 +34,7 @@ export default function useSetAside() {
     async merge(log) {
       await account.mergeSetAside(log.id);
       await db.write(async (sql) => {
-        await dropNotice(sql, 'set_aside');
+        await dropOutdatedNotices(sql);
         await addNotice(sql, 'merged');
       }, 'sync');
       navigation.navigate('Home');
@@ -47,7 +48,7 @@ export default function useSetAside() {
       });
       if (!isSure) return;
       await account.deleteSetAside(log.id);
-      await account.dismissNotice('set_aside');
+      await db.write(dropOutdatedNotices, 'sync');
       showToast({ message: t('setAside.deleted') });
     },
   };
