@@ -1,6 +1,6 @@
 import { EMAIL_CODE_LENGTH } from '@baby-log/core';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { space } from '../../theme';
 import Field, { useFieldBox } from '../Field';
 import ThemedText from '../ThemedText';
@@ -49,6 +49,11 @@ export default function DigitBoxes({ label, error, hint, value, onChange, ...pro
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: space.sm },
   box: { flex: 1, minHeight: 58, padding: 0, justifyContent: 'center' },
-  // iOS sends no touches to a view that is any fainter. Under 16 px, Safari zooms in on focus.
-  input: { position: 'absolute', inset: 0, opacity: 0.011, fontSize: 16 },
+  // iOS sends no touches to a native view that is any fainter. Under 16 px, Safari zooms on focus.
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: Platform.OS === 'web' ? 0 : 0.011,
+    fontSize: 16,
+  },
 });

@@ -14,12 +14,12 @@ const KINDS = {
   left: OUT_OF_LOG,
   household_deleted: OUT_OF_LOG,
   moved: OUT_OF_LOG,
-  server_restored: { icon: 'server-outline', tone: 'accent' },
+  server_restored: { icon: 'server-outline', tone: 'quiet' },
   partner_joined: { icon: 'people-outline', tone: 'success' },
   joined: { icon: 'people-outline', tone: 'success' },
   join_failed: { tone: 'warning', screen: 'Join' },
   merged: { icon: 'git-merge-outline', tone: 'success' },
-  set_aside: { icon: 'archive-outline', tone: 'accent', screen: 'Settings' },
+  set_aside: { icon: 'archive-outline', tone: 'quiet', screen: 'Settings' },
 };
 const LABELS = {
   Sharing: 'account.openSharing',
