@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { entry, ok } from '../backend/test/support/parents.js';
+import { byId, newParent, sees, tap } from './support/app.js';
+import { joinFilledLog } from './support/seeded.js';
+
+const inSeoul = (time) => `2027-01-${time}:00+09:00`;
+const feed = (time, amount_ml) => entry({ started_at: inSeoul(time), amount_ml });
+const shows = (page, figure, text) => sees(byId(page, `report-${figure}`), new RegExp(`^${text}$`));
+const hasBar = (page, figure, name) =>
+  byId(page, `report-${figure}`).getByRole('img', { name, exact: true }).waitFor();
+
+/** Starts a sleep with a tap, and then gives it its times in the editor. */
+async function logSleep(page, start, end) {
+  await page.clock.fastForward('01:00');
+  await tap(page, 'log-sleep');
+  await tap(page, 'toast-edit');
+  await byId(page, 'start-date').fill(`2027-01-${start.slice(0, 2)}`);
+  await byId(page, 'start-time').fill(start.slice(3));
+  await byId(page, 'end-time').fill(end);
+  await tap(page, 'back');
+  await sees(byId(page, 'log-sleep'), 'Tap to start');
+}
+
+test('acceptance 9: a night’s sleep is split between its days, and is whole as the longest', async (t) => {
+  const page = await newParent(t, { time: inSeoul('06T09:00') });
+  await logSleep(page, '05T21:00', '03:00');
+  await logSleep(page, '06T04:00', '06:00');
+
+  await tap(page, 'tab-reports');
+  await shows(page, 'sleepMs', '5 h 0 m');
+  await shows(page, 'longestSleepMs', '6 h 0 m');
+  assert.equal(await byId(page, 'report-later').isDisabled(), true);
+
+  await tap(page, 'report-earlier');
+  await sees(byId(page, 'report-period'), 'Yesterday');
+  await shows(page, 'sleepMs', '3 h 0 m');
+  assert.equal(await byId(page, 'report-earlier').isDisabled(), true);
+
+  await tap(page, 'report-later');
+  await tap(page, 'report-week');
+  await shows(page, 'sleepMs', '4 h 0 m');
+  await shows(page, 'sleepMs', 'Daily average over 2 days');
+  await hasBar(page, 'sleepMs', '4 Jan: before the first entry');
+  await hasBar(page, 'sleepMs', '5 Jan: 3 h 0 m');
+  await hasBar(page, 'sleepMs', '6 Jan: 5 h 0 m');
+});
+
+test('an open report follows a running sleep, and turns to the new day at midnight', async (t) => {
+  const page = await newParent(t, { time: inSeoul('05T23:00') });
+  await tap(page, 'tab-reports');
+  await sees(page, 'Nothing to report yet');
+  await tap(page, 'tab-home');
+  await tap(page, 'log-sleep');
+  await tap(page, 'tab-reports');
+  await shows(page, 'sleepMs', '\\d m');
+
+  await page.clock.setSystemTime(new Date(inSeoul('06T02:10')));
+  await shows(page, 'sleepMs', '2 h 10 m');
+  await sees(byId(page, 'report-period'), 'Today');
+});
+
+test('feed figures take in the partner’s feeds at once, in this phone’s unit and language', async (t) => {
+  const entries = [feed('01T12:00', 210), feed('09T03:00', 120), feed('09T09:00', null)];
+  const { page, owner } = await joinFilledLog(t, {
+    time: inSeoul('09T12:00'),
+    locale: 'ko-KR',
+    entries,
+  });
+  await tap(page, 'tab-reports');
+  await shows(page, 'volumeMl', '120 ml');
+  await shows(page, 'volumeMl', '양을 적지 않은 수유 1회');
+  await shows(page, 'nightFeeds', '1회');
+
+  await ok(owner.push({ entries: [feed('09T06:59', 118.294)] }));
+  await shows(page, 'volumeMl', '238 ml');
+  await shows(page, 'nightFeeds', '2회');
+
+  await tap(page, 'tab-settings');
+  await tap(page, 'unit-floz');
+  await tap(page, 'tab-reports');
+  await shows(page, 'volumeMl', '8.1 fl oz');
+
+  await tap(page, 'report-week');
+  await shows(page, 'volumeMl', '하루 평균 \\(7일 기준\\)');
+  await tap(page, 'report-earlier');
+  await sees(byId(page, 'report-period'), '12월 27일 ~ 1월 2일');
+  await hasBar(page, 'volumeMl', '1월 1일: 7.1 fl oz');
+});
