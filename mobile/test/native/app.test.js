@@ -4,13 +4,25 @@ import { audio } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { NativeModules, Platform } from 'react-native';
-import { closeApp, newParent, newPhone, openApp, phone, readEntries, settle } from './support/phone';
+import {
+  closeApp,
+  newParent,
+  newPhone,
+  openApp,
+  phone,
+  readEntries,
+  settle,
+} from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Text outside a Text, which a browser draws and a phone does not. */
 const strayText = (node) =>
-  typeof node === 'string' ? [node] : /Text|TSpan/.test(node.type) ? [] : (node.children ?? []).flatMap(strayText);
+  typeof node === 'string'
+    ? [node]
+    : /Text|TSpan/.test(node.type)
+      ? []
+      : (node.children ?? []).flatMap(strayText);
 
 async function tap(testID) {
   fireEvent.press(screen.getByTestId(testID));
@@ -26,7 +38,11 @@ async function type(testID, text) {
 /** Answers the platform's own picker: a dialog on Android, and a wheel in a sheet on iOS. */
 async function pickDate(testID, date) {
   const timestamp = date.getTime();
-  NativeModules.RNCDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp, utcOffset: 0 });
+  NativeModules.RNCDatePicker.open.mockResolvedValue({
+    action: 'dateSetAction',
+    timestamp,
+    utcOffset: 0,
+  });
   await tap(testID);
   if (Platform.OS === 'android') return;
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
@@ -41,7 +57,9 @@ beforeEach(() => {
   complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 });
 afterEach(() => {
-  for (const complaint of complaints) expect(complaint).not.toHaveBeenCalled();
+  const logged = complaints.flatMap(({ mock }) => mock.calls);
+  jest.clearAllMocks();
+  expect(logged).toEqual([]);
 });
 
 test('a parent onboards, logs and edits a feed, and uses every tab', async () => {

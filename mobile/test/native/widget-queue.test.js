@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { disk } from 'expo-sqlite';
 import { Platform } from 'react-native';
@@ -52,6 +52,7 @@ test('acceptance 10: a queue file as the Swift writes it is in the log at the ta
   leaveFile(SWIFT_TAP);
   await openApp();
   expect(await readEntries()).toMatchObject([{ ...SWIFT_ENTRY, sync_state: 'pending' }]);
+  expect(screen.getByTestId(`entry-${SWIFT_ENTRY.id}`)).toBeOnTheScreen();
   expect(queued().list()).toEqual([]);
   expect(snapshot().latest).toEqual({ feed: Date.parse(SWIFT_ENTRY.started_at) });
 });

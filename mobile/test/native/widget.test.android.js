@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { clearPhone } from '../../src/db/phone';
 import { useSettings } from '../../src/stores/settings';
@@ -57,6 +57,7 @@ test('acceptance 10: Feed on the Android widget with the app closed is in the lo
 
   jest.setSystemTime(new Date('2027-01-06T08:00'));
   await openApp();
+  expect(screen.getByText('Last feed 4 h 55 m ago')).toBeOnTheScreen();
   expect(await readEntries()).toMatchObject([
     {
       type: 'diaper',
