@@ -108,7 +108,7 @@ test('a parent onboards, logs and edits a feed, and uses every tab', async () =>
 test('each screen behind Settings opens', async () => {
   await newParent('2027-01-06T08:00');
   await tap('tab-settings');
-  for (const row of ['open-profile', 'sync-row', 'open-sharing', 'link-email']) {
+  for (const row of ['settings-profile', 'sync-row', 'open-sharing', 'link-email']) {
     await tap(row);
     expect(screen.queryByTestId('export-entries')).toBeNull();
     await tap('back');
