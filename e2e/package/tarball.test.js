@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { after, before, test } from 'node:test';
+import { before, test } from 'node:test';
+import { temporaryFolder } from '../../backend/test/support/databases.js';
 import { VERSION } from '../../backend/version.js';
 import { ROOT } from '../../scripts/shell.js';
 import { onboard, openApp, sees, tap } from '../support/app.js';
 
-const outside = mkdtempSync(join(tmpdir(), 'baby-log-package-'));
+const outside = temporaryFolder();
 const tarball = join(outside, `baby-log-${VERSION}.tgz`);
 const command = join(outside, 'bin', 'baby-log');
 const installed = join(outside, 'lib', 'node_modules', 'baby-log');
@@ -21,7 +21,6 @@ before(() => {
   run('npm', ['pack', '--loglevel=warn', '--pack-destination', outside], ROOT);
   run('npm', ['install', '--global', '--prefix', outside, tarball]);
 });
-after(() => rmSync(outside, { recursive: true }));
 
 test('the tarball is small, and holds only what runs', () => {
   const runs = /^package\/([^/]+$|mobile\/dist\/|(backend|core)\/(?!test\/))/;

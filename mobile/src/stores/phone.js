@@ -29,6 +29,8 @@ function syncWhileInView(sync) {
 
 /** Opens the log. On the web, `onBlocked` is called if that has to wait for another tab. */
 export async function startPhone(onBlocked) {
+  // On Android the JavaScript outlives the app's window, and a new window starts the app again.
+  if (usePhoneStore.getState().phone) return;
   const connection = await connectToLog(onBlocked);
   const phone = await openPhone({ connection, secrets, serverUrl, randomSecret: randomUUID });
   usePhoneStore.setState({ phone, log: await phone.db.read(readLog) });
