@@ -22,6 +22,9 @@ const AFTER_BACKOFF = { timeout: 45_000 };
 
 const row = (page, text) => inView(page.getByTestId(/^entry-/)).filter({ hasText: text });
 
+const countEntries = async (server) =>
+  (await server.snapshot()).records.filter(({ kind }) => kind === 'entries').length;
+
 async function openSync(page) {
   await tap(page, 'tab-settings');
   await tap(page, 'sync-row');
@@ -98,7 +101,7 @@ test('a captive portal’s 200 is no acknowledgement, and Sync now sends what wa
   await sees(page, /^Synced$/);
   await sees(byId(page, 'sync-waiting'), 'None');
   await sees(byId(page, 'sync-last'), 'Today');
-  assert.equal((await server.snapshot()).entries.length, 1);
+  assert.equal(await countEntries(server), 1);
 });
 
 for (const [locale, label] of [
@@ -132,7 +135,7 @@ test('a record that the server rejects is offered for fixing, and goes once edit
   await byId(page, 'amount').fill('90');
   await tap(page, 'back');
   await sees(page, 'Everything is saved');
-  assert.equal((await server.snapshot()).entries.length, 1);
+  assert.equal(await countEntries(server), 1);
 });
 
 test('a refusal that holds sync up is shown, and clears by itself', async (t) => {
@@ -186,5 +189,5 @@ test('a first sync shows its progress, takes taps, and resumes after a reload', 
   await openSync(page);
   await sees(page, 'Everything is saved');
   assert.equal(cursors[STALLED_PAGE], cursors[STALLED_PAGE - 1]);
-  assert.equal((await server.snapshot()).entries.length, 3001);
+  assert.equal(await countEntries(server), 3001);
 });
