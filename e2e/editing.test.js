@@ -1,0 +1,146 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { byId, newParent, sees, seesNo, tap } from './support/app.js';
+import { historyRows, homeRows, log, openEntry, waitForCount } from './support/timeline.js';
+
+async function editingFeed(t, options) {
+  const page = await newParent(t, options);
+  await tap(page, 'log-feed');
+  await openEntry(page, 'Feed');
+  return page;
+}
+
+async function useUnit(page, unit) {
+  await tap(page, 'tab-settings');
+  await tap(page, `unit-${unit}`);
+  await tap(page, 'tab-home');
+}
+
+test('acceptance 2: 120 ml set from the toast shows in the timeline, and as 4.1 fl oz', async (t) => {
+  const page = await newParent(t);
+  await tap(page, 'log-feed');
+  await tap(page, 'toast-edit');
+  await byId(page, 'amount').fill('120');
+  await tap(page, 'back');
+  await sees(homeRows(page), '120 ml');
+  await useUnit(page, 'floz');
+  await sees(homeRows(page), '4.1 fl oz');
+
+  await openEntry(page, 'Feed');
+  assert.equal(await byId(page, 'amount').inputValue(), '4.1');
+  await byId(page, 'note').fill('drank well');
+  await tap(page, 'back');
+  await useUnit(page, 'ml');
+  await sees(homeRows(page), '120 ml · drank well');
+});
+
+test("an invalid amount is explained in the parent's unit, and the other edits are kept", async (t) => {
+  const page = await newParent(t);
+  await useUnit(page, 'floz');
+  await tap(page, 'log-feed');
+  await openEntry(page, 'Feed');
+  await byId(page, 'note').fill('sleepy');
+  await byId(page, 'amount').fill('17');
+  await sees(page, 'Enter 0 to 16.9 fl oz.');
+  await tap(page, 'back');
+  await tap(page, 'dialog-confirm');
+  await sees(homeRows(page), /^sleepy$/);
+
+  await openEntry(page, 'Feed');
+  await byId(page, 'amount').fill(' １６，９ ');
+  await tap(page, 'done');
+  await sees(homeRows(page), '16.9 fl oz · sleepy');
+});
+
+test("the browser's back button and going to the background both save", async (t) => {
+  const page = await editingFeed(t);
+  await tap(page, 'amount-more');
+  await byId(page, 'duration').fill('15');
+  await page.goBack();
+  await sees(homeRows(page), '10 ml · 15 m');
+
+  await openEntry(page, 'Feed');
+  await byId(page, 'note').fill('half asleep');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.waitForTimeout(2000);
+  await page.goto('/');
+  await sees(homeRows(page), 'half asleep');
+});
+
+test('at 00:10, a feed moved to 23:50 is yesterday, and the quick steps go back from there', async (t) => {
+  const page = await editingFeed(t, { time: '2027-01-05T00:10:00+09:00' });
+  await byId(page, 'start-time').fill('23:50');
+  await sees(page, /^Yesterday$/);
+  await tap(page, 'start-earlier-15');
+  await tap(page, 'back');
+  await sees(homeRows(page), '11:35 PM');
+  await sees(page, /^Last feed 3[56] m ago$/);
+});
+
+test('deleting asks first, and can be undone', async (t) => {
+  const page = await editingFeed(t);
+  await byId(page, 'note').fill('a mistake');
+  await tap(page, 'delete-entry');
+  await tap(page, 'dialog-cancel');
+  await tap(page, 'delete-entry');
+  await tap(page, 'dialog-confirm');
+  await sees(page, 'Nothing logged today');
+  await sees(page, 'Entry deleted');
+  await tap(page, 'toast-undo');
+  await waitForCount(homeRows(page), 1);
+});
+
+test('History shows days with totals, filters, jumps to a date, and swipes to edit or delete', async (t) => {
+  const page = await newParent(t, { time: '2027-01-04T21:00:00+09:00' });
+  await tap(page, 'log-diaper');
+  await tap(page, 'log-sleep');
+  await sees(page, 'Asleep for');
+  await page.clock.fastForward('06:00:00');
+  await log(page, 'sleep');
+  await log(page, 'feed');
+  await tap(page, 'tab-history');
+  await waitForCount(historyRows(page), 4);
+  await sees(page, /^1 feed · 3 h [01] m asleep$/);
+  await sees(page, /^1 diaper · (3 h 0|2 h 59) m asleep$/);
+
+  await byId(page, 'history-date').fill('2027-01-04');
+  await waitForCount(historyRows(page), 2);
+  await tap(page, 'history-latest');
+  await tap(page, 'filter-feed');
+  await waitForCount(historyRows(page), 1);
+  await sees(historyRows(page), 'Feed');
+
+  async function swipe() {
+    await historyRows(page).hover();
+    const { x, y, width } = await historyRows(page).boundingBox();
+    await page.mouse.move(x + width - 60, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x + 40, y + 20, { steps: 10 });
+    await page.mouse.up();
+  }
+  await swipe();
+  await tap(page, 'swipe-edit');
+  await tap(page, 'back');
+  await byId(page, 'swipe-edit').waitFor({ state: 'detached' });
+  await swipe();
+  await tap(page, 'swipe-delete');
+  await tap(page, 'dialog-confirm');
+  await sees(page, 'No entries here');
+});
+
+test("the profile changes the baby and this parent's badge, and asks before losing an edit", async (t) => {
+  const page = await newParent(t);
+  await tap(page, 'log-feed');
+  await tap(page, 'open-profile');
+  await byId(page, 'baby-name').fill('  Ji   woo ');
+  await byId(page, 'who-name').fill('김민지');
+  await tap(page, 'back');
+  await tap(page, 'dialog-cancel');
+  await tap(page, 'save-profile');
+  await sees(page, /^Ji woo$/);
+  await sees(homeRows(page), /^민지$/);
+  await seesNo(page, 'Your colour');
+});

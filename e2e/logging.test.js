@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { byId, newParent, onboard, openApp, sees, seesNo, serve, tap } from './support/app.js';
+import { homeRows, log, waitForCount } from './support/timeline.js';
+
+const NIGHT = '2027-01-06T03:12:00+09:00';
+
+test('acceptance 1: after onboarding, one tap logs a feed at the current time', async (t) => {
+  const page = await openApp(t, await serve(t), { time: NIGHT });
+  await byId(page, 'baby-name').waitFor();
+  await page.context().setOffline(true);
+  await onboard(page);
+  await tap(page, 'log-feed');
+  await sees(page, 'Last feed 0 m ago');
+  await sees(byId(page, 'toast'), 'Feed logged – Edit');
+  assert.match(
+    await homeRows(page).getAttribute('aria-label'),
+    /^Feed, 3:1[23] AM, Recorded by Mum$/,
+  );
+  assert.equal(await byId(page, 'dialog').count(), 0);
+
+  await page.clock.fastForward('02:14:00');
+  await sees(page, 'Last feed 2 h 14 m ago');
+  await byId(page, 'toast').waitFor({ state: 'detached' });
+});
+
+test('acceptance 12: a second tap on Sleep ends it and shows its duration', async (t) => {
+  const page = await newParent(t, { time: NIGHT });
+  await tap(page, 'log-sleep');
+  await sees(page, 'Asleep for 0 m');
+  await page.clock.fastForward('38:00');
+  await sees(page, 'Asleep for 38 m');
+  await log(page, 'sleep');
+  await sees(page, 'Sleep ended, 38 m');
+  await sees(homeRows(page), /^38 m · until 3:5\d AM$/);
+  await seesNo(page, 'Asleep for');
+});
+
+test('onboarding names what is missing, and keeps what was typed', async (t) => {
+  const page = await openApp(t, await serve(t), { time: NIGHT });
+  await byId(page, 'baby-name').fill('닭'.repeat(41));
+  await byId(page, 'birth-date').fill('2027-01-07');
+  await tap(page, 'start-log');
+  for (const message of [
+    'Use 40 characters or fewer.',
+    'This date is in the future.',
+    'Choose one.',
+  ]) {
+    await sees(page, message);
+  }
+  assert.equal(await byId(page, 'baby-name').inputValue(), '닭'.repeat(41));
+  await onboard(page, { name: '닭'.repeat(40) });
+  await sees(page, new RegExp(`^${'닭'.repeat(40)}$`));
+});
+
+test('two taps 200 ms apart are one entry, and two taps 1 s apart are two', async (t) => {
+  const page = await newParent(t, { time: NIGHT });
+  await byId(page, 'log-feed').waitFor();
+  await page.clock.pauseAt('2027-01-06T03:20:00+09:00');
+  for (const [type, gap] of [
+    ['feed', 200],
+    ['diaper', 1000],
+  ]) {
+    await byId(page, `log-${type}`).dispatchEvent('click');
+    await page.clock.runFor(gap);
+    await byId(page, `log-${type}`).dispatchEvent('click');
+  }
+  await page.clock.resume();
+  await waitForCount(homeRows(page).filter({ hasText: 'Diaper' }), 2);
+  assert.equal(await homeRows(page).filter({ hasText: 'Feed' }).count(), 1);
+});
+
+test('the toast adds a detail in one tap, remembers the bottle and undoes', async (t) => {
+  const page = await newParent(t);
+  await log(page, 'feed');
+  await tap(page, 'toast-edit');
+  await byId(page, 'amount').fill('120');
+  await tap(page, 'back');
+
+  await log(page, 'feed');
+  await sees(byId(page, 'toast'), 'Bottle 120 ml');
+  await tap(page, 'toast-bottle');
+  await sees(homeRows(page), 'Bottle · 120 ml');
+  await tap(page, 'toast-breast_left');
+  await sees(homeRows(page), /^Left breast$/);
+  await sees(page, 'Last side: left');
+
+  await tap(page, 'toast-undo');
+  await waitForCount(homeRows(page), 1);
+  await seesNo(page, 'Last side: left');
+});
+
+test('a write that fails is never shown as logged', async (t) => {
+  const page = await newParent(t);
+  await byId(page, 'log-feed').waitFor();
+  await page
+    .workers()
+    .at(-1)
+    .evaluate(() => {
+      FileSystemSyncAccessHandle.prototype.write = () => {
+        throw new DOMException('The disk is full', 'QuotaExceededError');
+      };
+    });
+  await tap(page, 'log-feed');
+  await sees(page, 'Not saved. This phone may be out of storage.');
+  assert.equal(await page.getByText(/Feed logged/).count(), 0);
+  assert.equal(await homeRows(page).count(), 0);
+});
+
+test('a sleep opened 25 hours ago needs an end time, and a new one can start', async (t) => {
+  const page = await newParent(t, { time: NIGHT });
+  await tap(page, 'log-sleep');
+  await sees(page, 'Asleep for');
+  await page.clock.fastForward('25:00:00');
+  await sees(page, 'A sleep needs an end time');
+  await log(page, 'sleep');
+  await sees(page, 'Asleep for 0 m');
+
+  await tap(page, 'fix-sleep');
+  await byId(page, 'end-time').fill('05:13');
+  await sees(page, /^Slept 2 h [01] m$/);
+  await tap(page, 'done');
+  await sees(page, 'Asleep for');
+  await seesNo(page, 'A sleep needs an end time');
+});
+
+test('Home keeps last evening after midnight, and starts the new day at 07:00', async (t) => {
+  const page = await newParent(t, { time: '2027-01-05T23:50:00+09:00' });
+  await tap(page, 'log-diaper');
+  await sees(page, /^Today$/);
+  await page.clock.fastForward('15:00');
+  await sees(page, /^Yesterday$/);
+  await sees(page, '90 days old');
+  await page.clock.fastForward('07:00:00');
+  await sees(page, 'Nothing logged today');
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 375, height: 667 },
+  { width: 390, height: 844 },
+]) {
+  test(`at ${viewport.width} px the buttons are large, stay put and are clear of the toast`, async (t) => {
+    const page = await newParent(t, { viewport });
+    const before = await byId(page, 'log-other').boundingBox();
+    await tap(page, 'log-sleep');
+    await tap(page, 'log-feed');
+    await tap(page, 'toast-breast_right');
+    await sees(page, 'Last side: right');
+    await page.context().setOffline(true);
+    await sees(page, 'offline — saved on this phone');
+    await log(page, 'feed');
+    await byId(page, 'toast-solids').hover();
+    const [button, toast] = await Promise.all(
+      ['log-other', 'toast'].map((id) => byId(page, id).boundingBox()),
+    );
+    assert.deepEqual(button, before);
+    assert.ok(button.width >= viewport.width / 4);
+    assert.ok(toast.y >= button.y + button.height);
+  });
+}

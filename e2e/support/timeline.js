@@ -1,0 +1,24 @@
+import { byId, inView, tap } from './app.js';
+
+const BOUNCE_MS = 400;
+
+export const homeRows = (page) => inView(page.getByTestId(/^entry-/));
+export const historyRows = (page) => inView(page.getByTestId(/^history-entry-/));
+
+/** Waits until a list has exactly `count` rows. */
+export async function waitForCount(rows, count) {
+  if (count > 0) await rows.nth(count - 1).waitFor();
+  await rows.nth(count).waitFor({ state: 'detached' });
+}
+
+/** Taps one of the four buttons, late enough not to count as a bounce of the tap before. */
+export async function log(page, type) {
+  await page.waitForTimeout(BOUNCE_MS);
+  await tap(page, `log-${type}`);
+}
+
+/** Opens the editor of the Home row that shows `text`. */
+export async function openEntry(page, text) {
+  await homeRows(page).filter({ hasText: text }).first().click();
+  await byId(page, 'note').waitFor();
+}

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { byId, sees, seesNo, tap } from './support/app.js';
+import { shareLog } from './support/sharing.js';
+import { homeRows, log, openEntry, waitForCount } from './support/timeline.js';
+
+/** Stops a phone's clock, so that a slow machine cannot outlast a toast or the 5 s of a stale button. */
+const stopClock = async (page) =>
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+const withClocks = () => ({ mum: { time: Date.now() }, dad: { time: Date.now() } });
+
+test('a tap just after the partner ended the sleep starts none, and a further tap does', async (t) => {
+  const { mum, dad } = await shareLog(t, withClocks());
+  await tap(mum, 'log-sleep');
+  await sees(dad, 'Asleep for');
+  await stopClock(dad);
+  await log(mum, 'sleep');
+  await seesNo(dad, 'Asleep for');
+  await byId(dad, 'log-sleep').dispatchEvent('click');
+  await dad.clock.resume();
+  await sees(dad, 'Mum just ended this sleep');
+  assert.equal(await homeRows(dad).count(), 1);
+  await log(dad, 'sleep');
+  await sees(mum, 'Asleep for');
+});
+
+test('what both parents logged is kept twice until one of them answers, and the answer syncs', async (t) => {
+  const { mum, dad } = await shareLog(t);
+  for (const [type, answer, rows] of [
+    ['feed', 'combine', 1],
+    ['diaper', 'keep-both', 3],
+  ]) {
+    await log(mum, type);
+    await log(dad, type);
+    await byId(mum, 'review-mark').waitFor();
+    await tap(dad, 'review-mark');
+    await tap(dad, answer);
+    for (const page of [dad, mum]) {
+      await byId(page, 'log-feed').waitFor();
+      await byId(page, 'review-mark').waitFor({ state: 'detached' });
+      await waitForCount(homeRows(page), rows);
+    }
+  }
+});
+
+test('Undo asks first when the partner has edited the entry since', async (t) => {
+  const { mum, dad } = await shareLog(t, withClocks());
+  await tap(mum, 'log-feed');
+  await byId(mum, 'toast-undo').waitFor();
+  await stopClock(mum);
+  await openEntry(dad, 'Feed');
+  await byId(dad, 'amount').fill('90');
+  await tap(dad, 'back');
+  await sees(mum, '90 ml');
+  await byId(mum, 'toast-undo').dispatchEvent('click');
+  await mum.clock.resume();
+  await sees(mum, 'Your partner has changed this entry');
+  await tap(mum, 'dialog-cancel');
+  assert.equal(await homeRows(mum).count(), 1);
+});
+
+test("a partner's edit that lands in the middle of a Hangul syllable disturbs nothing", async (t) => {
+  const { mum, dad } = await shareLog(t, { mum: { locale: 'ko-KR' } });
+  await tap(mum, 'log-feed');
+  await openEntry(mum, '수유');
+  const note = byId(mum, 'note');
+  await note.fill('잘 요');
+  await note.press('ArrowLeft');
+  const keyboard = await mum.context().newCDPSession(mum);
+  const compose = (text) =>
+    keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+  await compose('ㅁ');
+  await compose('머');
+
+  await openEntry(dad, 'Feed');
+  await byId(dad, 'amount').fill('90');
+  await byId(dad, 'note').fill('from Dad');
+  await tap(dad, 'back');
+  await mum.waitForFunction(() => document.querySelector('[data-testid=amount]').value === '90');
+
+  await compose('먹');
+  await keyboard.send('Input.insertText', { text: '먹' });
+  await compose('ㅇ');
+  await keyboard.send('Input.insertText', { text: '어' });
+  assert.deepEqual(await note.evaluate((input) => [input.value, input.selectionStart]), [
+    '잘 먹어요',
+    4,
+  ]);
+  await tap(mum, 'back');
+  await sees(homeRows(dad), '90 ml · 잘 먹어요');
+});
+
+test('a Korean and an English phone read one log, each in its own words', async (t) => {
+  const { mum, dad } = await shareLog(t, { mum: { locale: 'ko-KR' } });
+  await tap(dad, 'log-other');
+  await openEntry(dad, 'Other');
+  await tap(dad, 'kind-bath');
+  await byId(dad, 'note').fill('Loved it');
+  await tap(dad, 'back');
+  await sees(homeRows(mum), '목욕');
+  assert.match(
+    await homeRows(mum).getAttribute('aria-label'),
+    /^목욕, Loved it, 오[전후] \d+:\d\d, 아빠 님이 기록했어요$/,
+  );
+  await sees(homeRows(dad), 'Bath');
+});
+
+test("a parent's new name and colour reach the partner, whose own colour is not offered", async (t) => {
+  const { mum, dad } = await shareLog(t);
+  await tap(dad, 'log-feed');
+  await tap(dad, 'open-profile');
+  await byId(dad, 'who-name').fill('Tom');
+  assert.equal(await byId(dad, 'colour-rose').count(), 0);
+  await tap(dad, 'colour-forest');
+  await tap(dad, 'save-profile');
+  const badge = homeRows(mum).getByLabel('Tom', { exact: true });
+  await badge.waitFor();
+  assert.equal(
+    await badge.evaluate((view) => getComputedStyle(view).backgroundColor),
+    'rgb(4, 120, 87)',
+  );
+});
