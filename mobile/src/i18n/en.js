@@ -1,6 +1,8 @@
+// `patterns` are date-fns patterns. `counts` are read through `format.count`, since Hermes has no
+// plural rules. `errors` holds the words for each error code.
 export default {
   appName: 'Baby Log',
-  // Each language is offered under its own name.
+
   languages: { en: 'English', ko: '한국어' },
 
   common: {
@@ -31,7 +33,6 @@ export default {
     settings: 'Settings',
   },
 
-  // date-fns patterns.
   patterns: {
     time12: 'h:mm a',
     time24: 'HH:mm',
@@ -41,6 +42,7 @@ export default {
     monthAndDay: 'd MMM',
     weekday: 'EEE',
   },
+
   time: {
     minutes: '{{m}} m',
     hours: '{{h}} h 0 m',
@@ -52,13 +54,14 @@ export default {
     tomorrow: 'Tomorrow',
     dayAndTime: '{{day}}, {{time}}',
   },
+
   age: {
     born: 'Born today',
     oneDay: '1 day old',
     days: '{{n}} days old',
     months: '{{n}} months old',
   },
-  // Read through `format.count(noun, n)`, since Hermes has no plural rules.
+
   counts: {
     days: { one: '{{n}} day', other: '{{n}} days' },
     entries: { one: '{{n}} entry', other: '{{n}} entries' },
@@ -67,8 +70,11 @@ export default {
     feeds: { one: '{{n}} feed', other: '{{n}} feeds' },
     diapers: { one: '{{n}} diaper', other: '{{n}} diapers' },
   },
+
   units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', cm: 'cm', in: 'in' },
+
   quantity: '{{value}} {{unit}}',
+
   percentile: '{{rank}} percentile',
 
   members: {
@@ -115,6 +121,7 @@ export default {
   },
 
   types: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', other: 'Other' },
+
   kinds: {
     breast_left: 'Left breast',
     breast_right: 'Right breast',
@@ -126,7 +133,7 @@ export default {
     bath: 'Bath',
     medicine: 'Medicine',
   },
-  // The same kinds, short enough for a row of chips.
+
   chips: {
     breast_left: 'Left',
     breast_right: 'Right',
@@ -225,6 +232,439 @@ export default {
     emptyMessage: 'No entry looks as if it was logged twice.',
   },
 
+  sharing: {
+    title: 'Sharing',
+    members: 'Members',
+    sync: 'Sync',
+    owner: 'Owner',
+    youOwner: 'Owner · you',
+    youPartner: 'Partner · you',
+    joinedAt: 'Joined · {{when}}',
+    waiting: 'Waiting for your partner',
+    waitingDetail: 'They appear here when they join',
+    sharedWith: 'Shared with {{name}}',
+    sharedDetail: 'What one of you logs, the other sees at once.',
+    paused: 'Sharing is paused',
+    joinDetail: 'Your records can come along',
+    remove: {
+      row: 'Remove partner',
+      title: 'Remove {{name}}?',
+      message:
+        'Their entries stay in this log. Their phone keeps a copy of the log as it is now, and gets nothing new. You can invite them again.',
+      action: 'Remove',
+      done: '{{name}} was removed',
+    },
+    leave: {
+      row: 'Leave this log',
+      title: 'Leave this log?',
+      message:
+        '{{name}} keeps the whole log, with your entries. This phone keeps a copy, and the two stop syncing. To come back you need a new code.',
+      action: 'Leave',
+      done: 'You left. This phone keeps its copy.',
+    },
+  },
+
+  invite: {
+    title: 'Log together',
+    intro:
+      'Invite your partner with one code. If they have been logging too, their records can come along.',
+    expired: 'Your last code ran out before it was used. Make a new one.',
+    create: 'Create invite code',
+    needsEmail: 'First you link an email, so that the server can hold the log.',
+    enterThis: 'Your partner enters this code',
+    until: 'Works once · until {{time}} {{day}}',
+    copy: 'Copy',
+    copied: 'Copied',
+    qr: 'QR code',
+    qrLabel: 'QR code of the invite link, for your partner’s camera',
+    send: 'Send invite',
+    message:
+      'Join {{baby}}’s log on Baby Log.\n' +
+      'Invite code: {{code}}\n' +
+      '{{link}}\n' +
+      'It works once, and only for a day.',
+    messageCopied: 'Invite copied. Paste it into a message.',
+    replace: {
+      button: 'Make a new code',
+      title: 'Make a new code?',
+      message: '{{code}} will stop working, even if you have already sent it.',
+      action: 'New code',
+    },
+  },
+
+  join: {
+    title: 'Join a log',
+    intro: 'Enter the code that your partner made.',
+    code: 'Invite code',
+    hint: '6 letters and digits. You can paste the whole message.',
+    readAs: 'Read as {{code}}',
+    whyNotValid: 'A code works once, for 24 hours. Check it, or ask your partner for a new one.',
+    check: 'Continue',
+    openApp: 'Open in the phone app',
+    previewTitle: 'Join {{baby}}’s log',
+    born: 'Born {{date}}',
+    bornSharedBy: 'Born {{date}} · shared by {{name}}',
+    effect: 'You will both see every entry, and who logged it.',
+    join: 'Join',
+    merge: 'Add them and join',
+    without: 'Join without them',
+    waitingTitle: 'Finishing your join',
+  },
+
+  merge: {
+    hasRecords: 'This phone has its own records',
+    hasCopy: 'This phone has a copy of this log',
+    earlierLog: 'Your earlier log',
+    entries: { one: 'entry', other: 'entries' },
+    measurements: { one: 'measurement', other: 'measurements' },
+    span: '{{from}} – {{to}}',
+    effect:
+      'Adding them keeps your name on each. If you both logged the same thing, you can review it afterwards.',
+    rejoinEffect: 'Only what is new or changed is added. Nothing is doubled.',
+    otherName: 'The names differ. The log’s name is kept.',
+    otherBirthDate: 'The birth dates differ. Is it the same baby? The log’s date is kept.',
+    ownBaby: 'These records',
+    sharedBaby: 'The log',
+    nothingDeleted: 'Either way, nothing is deleted.',
+    add: 'Add them',
+    upload: 'Put them in this account',
+    without: 'Keep them apart',
+    proceed: 'Continue',
+    cancel: 'Don’t sign in',
+    reasons: {
+      signed_in: { title: 'Open {{baby}}’s log', message: '{{email}} already has this log.' },
+      other_account: {
+        title: 'This is another account',
+        message:
+          'This phone was signed in with a different email. {{email}} has {{baby}}’s log. Nothing has been sent to it.',
+      },
+      other_account_empty: {
+        title: 'This is another account',
+        message:
+          'This phone was signed in with a different email. {{email}} has no log yet. Nothing has been sent to it.',
+      },
+      moved: {
+        title: 'Open {{baby}}’s log',
+        message: 'You joined this log on another phone, so this one follows.',
+      },
+      previous_log: {
+        title: 'Add your earlier log?',
+        message: '{{email}} had a log of its own before {{baby}}’s shared one.',
+      },
+    },
+  },
+
+  email: {
+    purposes: {
+      link: {
+        title: 'Link an email',
+        message: 'It keeps your log on the server, and brings it to a new phone.',
+      },
+      invite: {
+        title: 'First, link an email',
+        message: 'The server holds a shared log under your email. Your invite code comes next.',
+      },
+      newPhone: {
+        title: 'Bring your log here',
+        message: 'Enter the email you linked. Your other phone stays signed in.',
+      },
+      again: {
+        title: 'Sign in again',
+        message: 'Your records are safe on this phone, and sync once you sign in.',
+      },
+    },
+    address: 'Email',
+    addressHint: 'We send a 6-digit code. There is no password.',
+    send: 'Send code',
+    codeTitle: 'Check your email',
+    sentTo: 'We sent a code to {{email}}',
+    code: '6-digit code',
+    codeHint: 'It works for 10 minutes. Not there? Look in spam.',
+    verify: 'Confirm',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    change: 'Use another email',
+    outcomes: { linked: 'Linked to {{email}}', signed_in: 'Signed in as {{email}}' },
+    noLog: {
+      title: 'No log under this email',
+      message:
+        'You are signed in as {{email}}, which has no log yet. Start one, or try the email that you linked on your other phone.',
+      start: 'Start a log',
+      other: 'Other email',
+    },
+  },
+
+  account: {
+    title: 'Account',
+    notShared: 'Invite your partner, or enter a code',
+    linkEmail: 'Link email',
+    emailLinked: 'Email linked',
+    noEmailWarning: 'With no email, this phone’s records are lost if the app is removed.',
+    signIn: 'Sign in',
+    signInAgain: 'Sign in again',
+    upload: 'Keep this log on the server',
+    uploadWarning: 'It is on this phone only, and is lost if the app is removed.',
+    export: 'Export as CSV',
+    openSharing: 'Open Sharing',
+    openSettings: 'Open Settings',
+    enterCode: 'Enter a code',
+    answer: 'Choose',
+    details: 'Details',
+    review: 'Review',
+    duplicates: {
+      one: '{{n}} event may be logged twice.',
+      other: '{{n}} events may be logged twice.',
+    },
+    tryAgainIn: 'Too many tries. Try again in {{wait}}.',
+    notices: {
+      question:
+        'Sync is waiting for you to choose whether to merge two logs. You can keep logging.',
+      signed_out: 'Sign in again to keep syncing. What you log is saved on this phone.',
+      joining: 'Your join will finish once the server answers. You can keep logging.',
+      needs_invite:
+        'The server no longer has you in this log. Ask your partner for a new invite code. Your records are safe on this phone.',
+      secret_lost:
+        'This phone can no longer sign in to the shared log. Ask your partner to remove you and send a new code. Your records are safe on this phone.',
+      removed:
+        'You were removed from the shared log. This phone keeps its copy, which no longer syncs.',
+      left: 'You left the shared log on another phone. This one keeps its copy, which no longer syncs.',
+      household_deleted:
+        'The owner deleted the shared log. This phone keeps its copy, which no longer syncs.',
+      moved:
+        'Your account is no longer in this log. This phone keeps its copy, which no longer syncs.',
+      server_restored:
+        'The server was restored from a backup. This phone sends back whatever it lost.',
+      partner_joined: '{{name}} joined. You now share this log.',
+      joined: 'You joined the shared log.',
+      join_failed: 'Your join did not go through, and nothing changed.',
+      merged: 'Your records were added.',
+      set_aside:
+        'Your earlier records are set aside. You can add, export or delete them in Settings.',
+      link_email: 'Link an email to get the log back on a new phone.',
+    },
+  },
+
+  setAside: {
+    title: 'Set aside',
+    name: '{{baby}}’s earlier log',
+    detail: '{{records}} · on this phone only',
+    message:
+      '{{records}}, kept apart from {{current}}’s log. Adding them shows them to everyone in it.',
+    messageOtherBaby:
+      '{{records}} of a baby born {{born}}, which is not {{current}}’s birth date. Add them only if it is the same baby.',
+    merge: 'Add to this log',
+    deleteTitle: 'Delete the earlier log?',
+    deleteMessage:
+      'This erases {{records}} from this phone for good. The log in use is not changed.',
+    deleted: 'The earlier log was deleted',
+  },
+
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    solo: 'The log is cleared from this phone, and stays on the server. Sign in as {{email}} to get it back.',
+    shared:
+      'The log is cleared from this phone. It stays on the server and on your partner’s phone. Sign in as {{email}} to get it back.',
+    unsentTitle: '{{records}} only on this phone',
+    unsent: 'Not on the server yet: {{records}}',
+    setAside: 'Set aside: {{records}}',
+    lost: 'Signing out erases these for good.',
+    discard: 'Discard and sign out',
+  },
+
+  deleteAccount: {
+    row: 'Delete account',
+    title: 'Delete your account?',
+    effects: {
+      phoneOnly:
+        '{{baby}}’s log and every other record are erased from this phone. With no email, nothing can bring them back.',
+      solo: 'Your email and {{baby}}’s log are erased from the server, and every record from this phone. This can’t be undone.',
+      owner:
+        'Your email and {{baby}}’s shared log are erased from the server, and every record from this phone. {{name}} is told, and keeps a copy on their phone only. This can’t be undone.',
+      partner:
+        'Your name and any email are erased from the server, and every record from this phone. {{name}} keeps the log, with your entries. This can’t be undone.',
+    },
+    done: 'Your account was deleted',
+  },
+
+  reports: {
+    period: 'Period',
+    periods: { day: 'Day', week: '7 days' },
+    steps: { earlier: 'Earlier', later: 'Later' },
+    range: '{{from}} – {{to}}',
+    figures: {
+      sleepMs: 'Total sleep',
+      longestSleepMs: 'Longest unbroken sleep',
+      nightFeeds: 'Night feeds',
+      volumeMl: 'Feed volume',
+    },
+    times: '{{n}}',
+    average: 'Daily average over {{days}}',
+    nightHours: 'Between 10 pm and 7 am',
+    withoutAmount: '{{feeds}} had no amount',
+    bar: '{{day}}: {{value}}',
+    beforeFirstEntry: 'before the first entry',
+    emptyTitle: 'Nothing to report yet',
+    emptyMessage: 'Log a feed or a sleep on Home, and its totals appear here.',
+  },
+
+  growth: {
+    add: 'Add measurement',
+    editTitle: 'Measurement',
+    measurements: 'Measurements',
+    measures: { weight: 'Weight', height: 'Height', head: 'Head circumference' },
+    values: { weight: '{{value}}', height: 'Height {{value}}', head: 'Head {{value}}' },
+    fieldLabel: '{{measure}} ({{unit}})',
+    date: 'Date',
+    formHint: 'Fill in what you measured. One is enough.',
+    reading: '{{value}} on {{date}}',
+    notMeasured: 'Not measured yet',
+    pastTables: 'WHO’s curves end at 5 years, so there is no percentile.',
+    beforeBirth: 'This is before the birth date, so there is no percentile.',
+    noTables:
+      'This copy of the app was built without WHO’s tables, so it shows no curves or percentiles.',
+    chart: '{{measure}} by age, a chart of {{measurements}}',
+    ageAxis: 'Age in months',
+    curve: 'P{{percentile}}',
+    credit: 'Curves: WHO Child Growth Standards\n© World Health Organization',
+    emptyTitle: 'No measurements yet',
+    emptyMessage: 'Add a weight, height or head size to see it on WHO’s growth curves.',
+    deleteTitle: 'Delete this measurement?',
+    deleteMessage: 'It goes from the charts, for everyone who shares this log.',
+  },
+
+  ads: { placeholder: 'Ad' },
+
+  settings: {
+    profile: 'Profile · born {{date}}',
+    display: 'Display',
+    theme: 'Theme',
+    themes: { light: 'Light', dark: 'Dark', system: 'System' },
+    export: 'Export CSV',
+    exports: { entries: 'Export entries', measurements: 'Export measurements' },
+    exportDetails: {
+      entries: 'Feeds, diapers, sleep and notes',
+      measurements: 'Height, weight and head',
+    },
+  },
+
+  sounds: {
+    names: {
+      whiteNoise: 'White noise',
+      rain: 'Rain',
+      shower: 'Shower',
+      heartbeat: 'Heartbeat',
+      fan: 'Fan',
+      ocean: 'Ocean',
+      lullaby: 'Lullaby',
+    },
+    timer: 'Sleep timer',
+    timerOff: 'Off',
+    minutes: '{{n}} min',
+    volume: 'Volume',
+    quieter: 'Quieter',
+    louder: 'Louder',
+    play: 'Play',
+    stop: 'Stop',
+    resume: 'Resume',
+    status: { stopped: 'Not playing', playing: 'Playing', paused: 'Paused' },
+    left: '{{time}} left',
+  },
+
+  widget: {
+    lastFeed: 'Last feed',
+    noFeed: 'None yet',
+    feed: 'Feed',
+    diaper: 'Diaper',
+    openApp: 'Open the app to start',
+    synced: 'Synced {{day}}, {{time}}',
+    notSynced: 'Not synced yet',
+    lastFeedHint: 'See how long ago the last feed was.',
+    quickLog: 'Quick log',
+    quickLogHint: 'Log a feed or a diaper without opening the app.',
+  },
+
+  sync: {
+    title: 'Sync',
+    offline: 'offline — saved on this phone',
+    progress: 'Getting the log… {{percent}}%',
+    titles: {
+      checking: 'Sync',
+      signedOut: 'Sign in to sync',
+      heldUp: 'Sync is held up',
+      phoneOnly: 'Saved on this phone only',
+      offline: 'Offline',
+      receiving: 'Getting the log',
+      toFix: 'Some records need fixing',
+      sending: 'Sending records',
+      saved: 'Everything is saved',
+    },
+    advice: {
+      checking: 'Checking what is on this phone.',
+      signedOut: 'Keep logging. What you add is saved here, and sent once you sign in.',
+      phoneOnly: 'Logging needs no network. Share the log to keep a copy on the server too.',
+      offline: 'Keep logging. What you add is saved here, and sent when the server is in reach.',
+      receiving: 'You can keep logging while the rest arrives.',
+      toFix: 'The server did not take the records below. Open each one to correct or delete it.',
+      sending: 'They are saved on this phone, and on their way.',
+      saved: 'Every record is on this phone and on the server.',
+    },
+    notShared: 'Not on the server yet',
+    received: '{{received}} of {{total}}',
+    wait: '{{records}} to send',
+    neverSynced: 'Not synced yet',
+    syncedJustNow: 'Last synced just now',
+    syncedAgo: 'Last synced {{ago}}',
+    waiting: 'Waiting to send',
+    none: 'None',
+    lastSynced: 'Last synced',
+    never: 'Not yet',
+    now: 'Sync now',
+    done: 'Synced',
+    failed: 'Could not sync. Your records are safe on this phone.',
+    signIn: 'Sign in',
+    share: 'Share the log',
+    toFix: 'To fix',
+    toFixNotice: '{{records}} could not be shared. Everything else still syncs.',
+    fix: 'Fix',
+    heldUpNotice: 'Sync is held up. What you log is saved on this phone.',
+    details: 'Details',
+    updateReady: 'A new version of Baby Log is ready.',
+    update: 'Update',
+    clockFast:
+      'This phone’s clock is {{duration}} fast, so new entries get the wrong time. Set the time to automatic in the phone’s settings.',
+    clockSlow:
+      'This phone’s clock is {{duration}} slow, so new entries get the wrong time. Set the time to automatic in the phone’s settings.',
+  },
+
+  stopped: {
+    otherTab: {
+      title: 'Open in another tab',
+      message: 'The log is open in one tab at a time. Close the other, and this one takes over.',
+    },
+    insecure: {
+      title: 'This address can’t store the log',
+      message:
+        'A browser keeps a log only for an address that starts with https://, or for localhost. Ask whoever runs this server for its https:// address.',
+    },
+    newer: {
+      title: 'Update Baby Log',
+      message:
+        'A newer version of the app saved this log, and this version can’t read it. Nothing was changed. Update the app to carry on.',
+    },
+    unreadable: {
+      title: 'The log would not open',
+      message:
+        'Nothing was deleted. Check that there is free storage and that this is not a private window, then try again. Don’t remove the app or clear its data: that would erase the log.',
+    },
+    crashed: {
+      title: 'This screen ran into a problem',
+      message: 'Everything you logged is saved.',
+    },
+    home: 'Back to the log',
+    cause: 'For whoever helps you: {{cause}}',
+  },
+
   errors: {
     unexpected: 'Something went wrong. Please try again.',
     not_stored: 'Not saved. This phone may be out of storage.',
@@ -247,5 +687,52 @@ export default {
     sleep_too_long: 'A sleep must be shorter than 24 hours.',
     overlaps_sleep: 'The sleep before this one had not ended by then.',
     sleep_already_open: 'A sleep is already running. End that one first.',
+    offline: 'No connection to the server. Try again when you are online.',
+    server_error: 'The server has a problem. Try again in a moment.',
+    signed_out: 'Sign in again first. Your records are safe on this phone.',
+    unauthorized: 'The server did not recognise this phone. Try again.',
+    too_many_tries: 'Too many tries. Try again later.',
+    not_copied: 'Could not copy. Select the code and copy it by hand.',
+    email_invalid: 'Enter an email such as name@example.com.',
+    email_required: 'Link an email first.',
+    mail_failed: 'The email could not be sent. Check the address, and try again.',
+    code_wrong: 'That is not the code we sent. Check the newest email.',
+    code_expired: 'This code no longer works. Send a new one.',
+    different_logs:
+      'This phone and that email are in two different shared logs. Leave one of them first. Nothing was changed.',
+    code_not_valid: 'Code not valid',
+    invite_incomplete: 'Enter all 6 letters and digits of the code.',
+    invite_lookalike: 'Code not valid. A code never has 0, 1, I, L or O.',
+    invite_ambiguous: 'This text has more than one code in it. Enter only the newest.',
+    invite_too_long: 'This text is too long. Enter only the code.',
+    own_code: 'This is your own code. Send it to your partner, to enter on their phone.',
+    has_partner:
+      'You already share a log. End that in Sharing first, then enter this code again. It still works.',
+    already_joined: 'You are already in this log.',
+    join_waiting:
+      'The server’s answer has not arrived. Your join is saved, and finishes by itself, also after you reopen the app.',
+    household_full: 'This log already has two parents.',
+    colour_taken: 'Your partner has this colour. Choose another.',
+    owner_only: 'Only the log’s owner can do this.',
+    self_only: 'You can change only your own name and colour.',
+    owner_cannot_leave: 'The owner can’t leave. Remove your partner instead.',
+    log_changed: 'This log’s sharing has just changed. See Home for what happened.',
+    unsent_records: 'A record has not reached the server yet, so you are still signed in.',
+    removed: 'You were removed from this log.',
+    left: 'You have left this log.',
+    household_deleted: 'The owner deleted this log.',
+    moved: 'Your account has moved to another log.',
+    not_member: 'This log belongs to another account.',
+    unknown_household: 'The server no longer has you in this log.',
+    reset: 'The server was restored from a backup. Try again in a moment.',
+    invalid_request: 'The server did not understand this. The app may need an update.',
+    not_found: 'The server does not offer this. It may need an update.',
+    body_too_large: 'This is too large for the server.',
+    too_many_records: 'These are too many records to send at once.',
+    date_before_birth: 'This date is before the baby’s birth.',
+    value_required: 'Enter a weight, a height or a head size.',
+    not_exported: 'The file could not be made. Check this phone’s storage, and try again.',
+    not_played: 'The sound could not be played. Please try again.',
+    sync_failed: 'Something went wrong while syncing. The app keeps trying, and loses nothing.',
   },
 };

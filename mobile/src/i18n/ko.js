@@ -1,5 +1,6 @@
 export default {
   appName: '베이비로그',
+
   languages: { en: 'English', ko: '한국어' },
 
   common: {
@@ -39,6 +40,7 @@ export default {
     monthAndDay: 'M월 d일',
     weekday: 'EEE',
   },
+
   time: {
     minutes: '{{m}}분',
     hours: '{{h}}시간',
@@ -50,12 +52,14 @@ export default {
     tomorrow: '내일',
     dayAndTime: '{{day}} {{time}}',
   },
+
   age: {
     born: '오늘 태어났어요',
     oneDay: '생후 1일',
     days: '생후 {{n}}일',
     months: '생후 {{n}}개월',
   },
+
   counts: {
     days: { one: '{{n}}일', other: '{{n}}일' },
     entries: { one: '기록 {{n}}개', other: '기록 {{n}}개' },
@@ -64,8 +68,11 @@ export default {
     feeds: { one: '수유 {{n}}회', other: '수유 {{n}}회' },
     diapers: { one: '기저귀 {{n}}회', other: '기저귀 {{n}}회' },
   },
+
   units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', cm: 'cm', in: 'in' },
+
   quantity: '{{value}} {{unit}}',
+
   percentile: '백분위 {{rank}}',
 
   members: {
@@ -112,6 +119,7 @@ export default {
   },
 
   types: { feed: '수유', diaper: '기저귀', sleep: '수면', other: '기타' },
+
   kinds: {
     breast_left: '모유 왼쪽',
     breast_right: '모유 오른쪽',
@@ -123,6 +131,7 @@ export default {
     bath: '목욕',
     medicine: '투약',
   },
+
   chips: {
     breast_left: '왼쪽',
     breast_right: '오른쪽',
@@ -220,6 +229,429 @@ export default {
     emptyMessage: '중복으로 보이는 기록이 없어요.',
   },
 
+  sharing: {
+    title: '공유',
+    members: '양육자',
+    sync: '동기화',
+    owner: '관리자',
+    youOwner: '관리자 · 나',
+    youPartner: '공동양육자 · 나',
+    joinedAt: '{{when}} 참여',
+    waiting: '공동양육자를 기다리는 중',
+    waitingDetail: '참여하면 여기에 바로 보여요',
+    sharedWith: '{{name}} 님과 함께 기록 중',
+    sharedDetail: '한 사람이 기록하면 서로의 휴대폰에 바로 보여요.',
+    paused: '공유가 멈췄어요',
+    joinDetail: '내 기록을 가지고 참여할 수 있어요',
+    remove: {
+      row: '공동양육자 연결 해제',
+      title: '{{name}} 님과 연결을 해제할까요?',
+      message:
+        '상대가 남긴 기록은 그대로 남아요. 상대 휴대폰에도 지금까지의 기록은 남지만, 새 기록은 전달되지 않아요. 나중에 다시 초대할 수 있어요.',
+      action: '연결 해제',
+      done: '{{name}} 님과 연결을 해제했어요',
+    },
+    leave: {
+      row: '공유 나가기',
+      title: '공유에서 나갈까요?',
+      message:
+        '내가 남긴 기록까지 {{name}} 님에게 그대로 남아요. 이 휴대폰에도 기록은 남지만 더 이상 동기화되지 않아요. 다시 참여하려면 새 초대 코드가 필요해요.',
+      action: '나가기',
+      done: '공유에서 나왔어요. 기록은 이 휴대폰에 남아 있어요.',
+    },
+  },
+
+  invite: {
+    title: '함께 기록해요',
+    intro: '코드 하나로 공동양육자를 초대하세요. 따로 써 온 기록도 합칠 수 있어요.',
+    expired: '지난 코드는 사용하기 전에 만료됐어요. 새로 만들어 주세요.',
+    create: '초대 코드 만들기',
+    needsEmail: '기록을 서버에 보관할 수 있게 이메일부터 연결해요.',
+    enterThis: '공동양육자가 입력할 코드예요',
+    until: '{{day}} {{time}}까지 · 한 번만 사용 가능',
+    copy: '복사',
+    copied: '복사 완료',
+    qr: 'QR 코드',
+    qrLabel: '카메라로 찍으면 열리는 초대 링크 QR 코드',
+    send: '초대 보내기',
+    message:
+      '베이비로그에서 {{baby}}의 기록을 함께 써요.\n초대 코드: {{code}}\n{{link}}\n하루 동안 한 번만 쓸 수 있어요.',
+    messageCopied: '초대 메시지를 복사했어요. 붙여 넣어 보내 주세요.',
+    replace: {
+      button: '새 코드 만들기',
+      title: '새 코드를 만들까요?',
+      message: '이미 보냈더라도 {{code}} 코드는 쓸 수 없게 돼요.',
+      action: '만들기',
+    },
+  },
+
+  join: {
+    title: '초대 코드 입력',
+    intro: '공동양육자에게 받은 코드를 입력해 주세요.',
+    code: '초대 코드',
+    hint: '영문과 숫자 6자리예요. 받은 메시지를 그대로 붙여 넣어도 돼요.',
+    readAs: '인식한 코드: {{code}}',
+    whyNotValid: '코드는 24시간 동안 한 번만 쓸 수 있어요. 다시 확인하거나 새 코드를 받아 주세요.',
+    check: '다음',
+    openApp: '휴대폰 앱에서 열기',
+    previewTitle: '{{baby}}의 기록에 참여',
+    born: '{{date}}생',
+    bornSharedBy: '{{date}}생 · {{name}} 님의 초대',
+    effect: '모든 기록을 함께 보고, 누가 남겼는지도 알 수 있어요.',
+    join: '참여하기',
+    merge: '기록 합치고 참여하기',
+    without: '합치지 않고 참여하기',
+    waitingTitle: '참여를 마무리하는 중',
+  },
+
+  merge: {
+    hasRecords: '이 휴대폰에 따로 쓴 기록이 있어요',
+    hasCopy: '이 휴대폰에 예전에 함께 쓴 기록이 있어요',
+    earlierLog: '예전에 쓰던 기록',
+    entries: { one: '기록', other: '기록' },
+    measurements: { one: '성장 기록', other: '성장 기록' },
+    span: '{{from}}~{{to}}',
+    effect: '합쳐도 누가 남긴 기록인지 그대로 보여요. 겹치는 기록은 합친 뒤에 확인할 수 있어요.',
+    rejoinEffect: '새로 쓰거나 고친 기록만 더해져요. 중복은 생기지 않아요.',
+    otherName: '이름이 달라요. 함께 쓸 기록의 이름을 따라요.',
+    otherBirthDate: '생년월일이 달라요. 같은 아기가 맞나요? 함께 쓸 기록의 날짜를 따라요.',
+    ownBaby: '가져올 기록',
+    sharedBaby: '함께 쓸 기록',
+    nothingDeleted: '어느 쪽을 골라도 기록은 지워지지 않아요.',
+    add: '기록 합치기',
+    upload: '이 계정에 기록 올리기',
+    without: '따로 보관하기',
+    proceed: '계속',
+    cancel: '로그인 취소',
+    reasons: {
+      signed_in: { title: '{{baby}}의 기록 열기', message: '{{email}} 계정에 이미 기록이 있어요.' },
+      other_account: {
+        title: '다른 계정이에요',
+        message:
+          '이 휴대폰은 다른 이메일로 쓰고 있었어요. {{email}} 계정에는 {{baby}}의 기록이 있어요. 아직 아무것도 보내지 않았어요.',
+      },
+      other_account_empty: {
+        title: '다른 계정이에요',
+        message:
+          '이 휴대폰은 다른 이메일로 쓰고 있었어요. {{email}} 계정에는 기록이 없어요. 아직 아무것도 보내지 않았어요.',
+      },
+      moved: {
+        title: '{{baby}}의 기록 열기',
+        message: '다른 휴대폰에서 이 기록에 참여했어요. 이 휴대폰도 함께 옮겨요.',
+      },
+      previous_log: {
+        title: '예전 기록도 합칠까요?',
+        message: '{{email}} 계정에 {{baby}}의 공유 기록과 따로 쓰던 기록이 있어요.',
+      },
+    },
+  },
+
+  email: {
+    purposes: {
+      link: {
+        title: '이메일 연결',
+        message: '기록을 서버에 보관하고, 새 휴대폰에서도 이어 쓸 수 있어요.',
+      },
+      invite: {
+        title: '이메일부터 연결해요',
+        message:
+          '함께 쓸 기록은 이메일 계정으로 서버에 보관해요. 연결하면 초대 코드가 바로 나와요.',
+      },
+      newPhone: {
+        title: '쓰던 기록 가져오기',
+        message: '연결해 둔 이메일을 입력해 주세요. 쓰던 휴대폰도 로그인이 유지돼요.',
+      },
+      again: {
+        title: '다시 로그인',
+        message: '기록은 이 휴대폰에 안전하게 있어요. 로그인하면 동기화돼요.',
+      },
+    },
+    address: '이메일',
+    addressHint: '6자리 인증 코드를 보내 드려요. 비밀번호는 필요 없어요.',
+    send: '인증 코드 받기',
+    codeTitle: '메일함을 확인해 주세요',
+    sentTo: '{{email}} 주소로 인증 코드를 보냈어요',
+    code: '인증 코드 6자리',
+    codeHint: '10분 동안 쓸 수 있어요. 메일이 없으면 스팸함도 확인해 주세요.',
+    verify: '확인',
+    resend: '코드 다시 받기',
+    resendIn: '{{seconds}}초 후 코드 다시 받기',
+    change: '다른 이메일 사용',
+    outcomes: {
+      linked: '{{email}} 주소를 연결했어요',
+      signed_in: '{{email}} 계정으로 로그인했어요',
+    },
+    noLog: {
+      title: '이 이메일에는 기록이 없어요',
+      message:
+        '{{email}} 계정으로 로그인했지만 아직 기록이 없어요. 새로 시작하거나, 쓰던 휴대폰에 연결한 이메일을 입력해 주세요.',
+      start: '새로 시작',
+      other: '다른 이메일',
+    },
+  },
+
+  account: {
+    title: '계정',
+    notShared: '공동양육자 초대 또는 코드 입력',
+    linkEmail: '이메일 연결',
+    emailLinked: '연결된 이메일',
+    noEmailWarning: '이메일 없이 앱을 삭제하면 이 휴대폰의 기록이 사라져요.',
+    signIn: '로그인',
+    signInAgain: '다시 로그인',
+    upload: '기록을 서버에 보관',
+    uploadWarning: '지금은 이 휴대폰에만 있어서 앱을 삭제하면 사라져요.',
+    export: 'CSV로 내보내기',
+    openSharing: '공유 화면 열기',
+    openSettings: '설정 열기',
+    enterCode: '코드 입력',
+    answer: '선택하기',
+    details: '자세히',
+    review: '중복 확인',
+    duplicates: {
+      one: '겹치는 듯한 기록이 {{n}}쌍 있어요.',
+      other: '겹치는 듯한 기록이 {{n}}쌍 있어요.',
+    },
+    tryAgainIn: '시도 횟수를 넘었어요. {{wait}} 뒤에 다시 시도해 주세요.',
+    notices: {
+      question: '두 기록을 합칠지 정해야 동기화가 이어져요. 기록은 계속할 수 있어요.',
+      signed_out: '동기화하려면 다시 로그인해 주세요. 기록은 이 휴대폰에 저장돼요.',
+      joining: '서버가 응답하면 참여가 마무리돼요. 기록은 계속할 수 있어요.',
+      needs_invite:
+        '서버에 참여 정보가 없어요. 새 초대 코드를 받아 주세요. 기록은 이 휴대폰에 안전하게 있어요.',
+      secret_lost:
+        '이 휴대폰으로는 공유 기록에 로그인할 수 없게 됐어요. 관리자에게 연결을 해제하고 새 코드를 보내 달라고 해 주세요. 기록은 이 휴대폰에 안전하게 있어요.',
+      removed: '관리자가 연결을 해제했어요. 기록은 이 휴대폰에 남지만 동기화되지 않아요.',
+      left: '다른 휴대폰에서 공유를 나갔어요. 기록은 이 휴대폰에 남지만 동기화되지 않아요.',
+      household_deleted:
+        '관리자가 공유 기록을 삭제했어요. 기록은 이 휴대폰에 남지만 동기화되지 않아요.',
+      moved:
+        '계정이 더 이상 이 기록에 연결돼 있지 않아요. 기록은 이 휴대폰에 남지만 동기화되지 않아요.',
+      server_restored: '서버가 백업에서 복구됐어요. 빠진 기록은 이 휴대폰에서 다시 보내요.',
+      partner_joined: '{{name}} 님이 참여했어요. 이제 함께 기록해요.',
+      joined: '공유 기록에 참여했어요.',
+      join_failed: '참여하지 못했어요. 바뀐 내용은 없어요.',
+      merged: '내 기록을 합쳤어요.',
+      set_aside: '예전 기록은 따로 보관했어요. 설정에서 합치거나 내보내거나 삭제할 수 있어요.',
+      link_email: '이메일을 연결하면 새 휴대폰에서도 이어 쓸 수 있어요.',
+    },
+  },
+
+  setAside: {
+    title: '따로 보관한 기록',
+    name: '{{baby}}의 예전 기록',
+    detail: '{{records}} · 이 휴대폰에만 있어요',
+    message:
+      '{{records}}를 {{current}}의 기록과 따로 보관하고 있어요. 합치면 함께 쓰는 사람에게도 보여요.',
+    messageOtherBaby:
+      '{{born}}생 아기의 {{records}}예요. {{current}}의 생년월일과 달라요. 같은 아기일 때만 합쳐 주세요.',
+    merge: '기록 합치기',
+    deleteTitle: '예전 기록을 삭제할까요?',
+    deleteMessage: '{{records}}가 이 휴대폰에서 완전히 지워져요. 지금 쓰는 기록은 그대로예요.',
+    deleted: '예전 기록을 삭제했어요',
+  },
+
+  signOut: {
+    action: '로그아웃',
+    title: '로그아웃할까요?',
+    solo: '기록은 이 휴대폰에서만 지워지고 서버에는 남아요. {{email}} 계정으로 로그인하면 다시 가져와요.',
+    shared:
+      '기록은 이 휴대폰에서만 지워지고 서버와 상대 휴대폰에는 남아요. {{email}} 계정으로 로그인하면 다시 가져와요.',
+    unsentTitle: '{{records}}가 이 휴대폰에만 있어요',
+    unsent: '아직 서버에 없는 {{records}}',
+    setAside: '따로 보관한 {{records}}',
+    lost: '로그아웃하면 완전히 지워져요.',
+    discard: '지우고 로그아웃',
+  },
+
+  deleteAccount: {
+    row: '계정 삭제',
+    title: '계정을 삭제할까요?',
+    effects: {
+      phoneOnly:
+        '{{baby}}의 기록을 포함해 이 휴대폰의 모든 기록이 지워져요. 연결한 이메일이 없어서 되살릴 수 없어요.',
+      solo: '서버에서 이메일과 {{baby}}의 기록이 지워지고, 이 휴대폰의 기록도 모두 지워져요. 되돌릴 수 없어요.',
+      owner:
+        '서버에서 이메일과 {{baby}}의 공유 기록이 지워지고, 이 휴대폰의 기록도 모두 지워져요. {{name}} 님에게는 안내가 가고, 그 휴대폰에만 기록이 남아요. 되돌릴 수 없어요.',
+      partner:
+        '서버에서 내 이름과 이메일이 지워지고, 이 휴대폰의 기록도 모두 지워져요. 내가 남긴 기록은 {{name}} 님에게 그대로 남아요. 되돌릴 수 없어요.',
+    },
+    done: '계정을 삭제했어요',
+  },
+
+  reports: {
+    period: '기간',
+    periods: { day: '하루', week: '7일' },
+    steps: { earlier: '이전', later: '다음' },
+    range: '{{from}} ~ {{to}}',
+    figures: {
+      sleepMs: '총 수면 시간',
+      longestSleepMs: '최장 연속 수면',
+      nightFeeds: '밤중 수유',
+      volumeMl: '수유량',
+    },
+    times: '{{n}}회',
+    average: '하루 평균 ({{days}} 기준)',
+    nightHours: '밤 10시 ~ 아침 7시',
+    withoutAmount: '양을 적지 않은 {{feeds}}',
+    bar: '{{day}}: {{value}}',
+    beforeFirstEntry: '기록 시작 전',
+    emptyTitle: '아직 통계가 없어요',
+    emptyMessage: '홈에서 수유나 수면을 기록하면 여기에 모아서 보여 드려요.',
+  },
+
+  growth: {
+    add: '성장 기록 추가',
+    editTitle: '성장 기록 수정',
+    measurements: '성장 기록',
+    measures: { weight: '몸무게', height: '키', head: '머리둘레' },
+    values: { weight: '{{value}}', height: '키 {{value}}', head: '머리둘레 {{value}}' },
+    fieldLabel: '{{measure}} ({{unit}})',
+    date: '측정일',
+    formHint: '잰 것만 입력하세요. 하나만 있어도 돼요.',
+    reading: '{{value}} · {{date}}',
+    notMeasured: '아직 기록이 없어요',
+    pastTables: 'WHO 성장 곡선은 만 5세까지라서 백분위가 없어요.',
+    beforeBirth: '생년월일보다 앞선 기록이라 백분위가 없어요.',
+    noTables: '이 앱에는 WHO 성장 기준표가 빠져 있어서 곡선과 백분위를 볼 수 없어요.',
+    chart: '개월 수에 따른 {{measure}} 그래프, {{measurements}}',
+    ageAxis: '개월 수',
+    curve: 'P{{percentile}}',
+    credit: '곡선 출처: WHO 아동 성장 표준 © 세계보건기구',
+    emptyTitle: '아직 성장 기록이 없어요',
+    emptyMessage: '몸무게, 키, 머리둘레를 입력하면 WHO 성장 곡선 위에 보여 드려요.',
+    deleteTitle: '이 성장 기록을 삭제할까요?',
+    deleteMessage: '함께 쓰는 모든 휴대폰의 그래프에서 사라져요.',
+  },
+
+  ads: { placeholder: '광고' },
+
+  settings: {
+    profile: '프로필 · {{date}}생',
+    display: '화면',
+    theme: '테마',
+    themes: { light: '라이트', dark: '다크', system: '시스템 설정' },
+    export: '데이터 내보내기 (CSV)',
+    exports: { entries: '기록 내보내기', measurements: '성장 기록 내보내기' },
+    exportDetails: { entries: '수유, 기저귀, 수면, 메모', measurements: '키, 몸무게, 머리둘레' },
+  },
+
+  sounds: {
+    names: {
+      whiteNoise: '백색소음',
+      rain: '빗소리',
+      shower: '샤워기 소리',
+      heartbeat: '심장박동',
+      fan: '선풍기',
+      ocean: '파도 소리',
+      lullaby: '자장가',
+    },
+    timer: '꺼짐 예약',
+    timerOff: '안 함',
+    minutes: '{{n}}분',
+    volume: '음량',
+    quieter: '소리 줄이기',
+    louder: '소리 키우기',
+    play: '재생',
+    stop: '정지',
+    resume: '이어서 재생',
+    status: { stopped: '꺼져 있어요', playing: '재생 중', paused: '일시정지' },
+    left: '{{time}} 남음',
+  },
+
+  widget: {
+    lastFeed: '마지막 수유',
+    noFeed: '기록 없음',
+    feed: '수유',
+    diaper: '기저귀',
+    openApp: '앱을 열어 시작해 주세요',
+    synced: '{{day}} {{time}} 동기화',
+    notSynced: '아직 동기화 전이에요',
+    lastFeedHint: '마지막 수유 후 얼마나 지났는지 보여 줘요.',
+    quickLog: '빠른 기록',
+    quickLogHint: '앱을 열지 않고 수유와 기저귀를 기록해요.',
+  },
+
+  sync: {
+    title: '동기화',
+    offline: '오프라인 — 이 휴대폰에 저장했어요',
+    progress: '기록을 받는 중… {{percent}}%',
+    titles: {
+      checking: '동기화',
+      signedOut: '로그인하면 동기화돼요',
+      heldUp: '동기화가 멈춰 있어요',
+      phoneOnly: '이 휴대폰에만 저장했어요',
+      offline: '오프라인',
+      receiving: '기록을 받고 있어요',
+      toFix: '수정할 기록이 있어요',
+      sending: '기록을 보내고 있어요',
+      saved: '모두 저장했어요',
+    },
+    advice: {
+      checking: '이 휴대폰의 기록을 확인하고 있어요.',
+      signedOut: '계속 기록해도 돼요. 이 휴대폰에 저장해 두었다가 로그인하면 보낼게요.',
+      phoneOnly: '인터넷 없이도 기록할 수 있어요. 기록을 공유하면 서버에도 보관돼요.',
+      offline: '계속 기록해도 돼요. 이 휴대폰에 저장해 두었다가 서버에 연결되면 보낼게요.',
+      receiving: '받는 동안에도 기록할 수 있어요.',
+      toFix: '아래 기록은 서버에 저장하지 못했어요. 눌러서 수정하거나 삭제해 주세요.',
+      sending: '이 휴대폰에 저장했고, 지금 서버로 보내고 있어요.',
+      saved: '모든 기록이 이 휴대폰과 서버에 있어요.',
+    },
+    notShared: '아직 서버에는 없어요',
+    received: '{{total}}개 중 {{received}}개',
+    wait: '보낼 {{records}}',
+    neverSynced: '아직 동기화하지 않았어요',
+    syncedJustNow: '방금 동기화했어요',
+    syncedAgo: '{{ago}}에 동기화했어요',
+    waiting: '전송 대기',
+    none: '없음',
+    lastSynced: '마지막 동기화',
+    never: '없음',
+    now: '지금 동기화',
+    done: '동기화했어요',
+    failed: '동기화하지 못했어요. 기록은 이 휴대폰에 그대로 있어요.',
+    signIn: '로그인',
+    share: '기록 공유',
+    toFix: '수정할 기록',
+    toFixNotice: '{{records}}를 공유하지 못했어요. 나머지는 계속 동기화돼요.',
+    fix: '수정',
+    heldUpNotice: '동기화가 멈춰 있어요. 기록은 이 휴대폰에 저장돼요.',
+    details: '자세히',
+    updateReady: '새 버전이 준비됐어요.',
+    update: '업데이트',
+    clockFast:
+      '휴대폰 시계가 {{duration}} 빨라서 기록 시각이 어긋나요. 휴대폰 설정에서 시간을 자동으로 맞춰 주세요.',
+    clockSlow:
+      '휴대폰 시계가 {{duration}} 느려서 기록 시각이 어긋나요. 휴대폰 설정에서 시간을 자동으로 맞춰 주세요.',
+  },
+
+  stopped: {
+    otherTab: {
+      title: '다른 탭에 열려 있어요',
+      message: '기록은 한 탭에서만 열 수 있어요. 다른 탭을 닫으면 여기서 바로 열려요.',
+    },
+    insecure: {
+      title: '이 주소에서는 저장할 수 없어요',
+      message:
+        '브라우저는 https:// 주소나 localhost에서만 기록을 저장해요. 서버 운영자에게 https:// 주소를 문의해 주세요.',
+    },
+    newer: {
+      title: '앱을 업데이트해 주세요',
+      message:
+        '더 새로운 버전에서 저장한 기록이라 지금 버전으로는 열 수 없어요. 기록은 그대로 있으니 업데이트한 뒤 다시 열어 주세요.',
+    },
+    unreadable: {
+      title: '기록을 열지 못했어요',
+      message:
+        '삭제된 기록은 없어요. 저장 공간이 남아 있는지, 시크릿 창은 아닌지 확인하고 다시 시도해 주세요. 앱이나 앱 데이터를 지우면 기록도 사라지니 지우지 마세요.',
+    },
+    crashed: {
+      title: '화면에 문제가 생겼어요',
+      message: '지금까지 남긴 기록은 모두 저장돼 있어요.',
+    },
+    home: '기록으로 돌아가기',
+    cause: '오류 내용: {{cause}}',
+  },
+
   errors: {
     unexpected: '문제가 생겼어요. 다시 시도해 주세요.',
     not_stored: '저장하지 못했어요. 휴대폰 저장 공간을 확인해 주세요.',
@@ -243,5 +675,52 @@ export default {
     sleep_too_long: '수면은 24시간보다 짧아야 해요.',
     overlaps_sleep: '앞선 수면과 시간이 겹쳐요.',
     sleep_already_open: '이미 자는 중이에요. 먼저 그 수면을 종료해 주세요.',
+    offline: '서버에 연결할 수 없어요. 인터넷이 연결되면 다시 시도해 주세요.',
+    server_error: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    signed_out: '먼저 다시 로그인해 주세요. 기록은 이 휴대폰에 안전하게 있어요.',
+    unauthorized: '서버가 이 휴대폰을 확인하지 못했어요. 다시 시도해 주세요.',
+    too_many_tries: '시도 횟수를 넘었어요. 나중에 다시 시도해 주세요.',
+    not_copied: '복사하지 못했어요. 코드를 길게 눌러 직접 복사해 주세요.',
+    email_invalid: 'name@example.com 형식으로 입력해 주세요.',
+    email_required: '먼저 이메일을 연결해 주세요.',
+    mail_failed: '메일을 보내지 못했어요. 주소를 확인하고 다시 시도해 주세요.',
+    code_wrong: '인증 코드가 맞지 않아요. 가장 최근 메일을 확인해 주세요.',
+    code_expired: '더 이상 쓸 수 없는 인증 코드예요. 코드를 다시 받아 주세요.',
+    different_logs:
+      '이 휴대폰과 입력한 이메일이 서로 다른 공유 기록에 연결돼 있어요. 먼저 한쪽에서 나와 주세요. 바뀐 내용은 없어요.',
+    code_not_valid: '사용할 수 없는 코드예요',
+    invite_incomplete: '영문과 숫자 6자리를 모두 입력해 주세요.',
+    invite_lookalike: '사용할 수 없는 코드예요. 코드에는 0, 1, I, L, O가 들어가지 않아요.',
+    invite_ambiguous: '코드가 여러 개 들어 있어요. 가장 최근 코드만 입력해 주세요.',
+    invite_too_long: '내용이 너무 길어요. 코드만 입력해 주세요.',
+    own_code: '내가 만든 코드예요. 공동양육자의 휴대폰에서 입력하도록 보내 주세요.',
+    has_partner:
+      '이미 함께 쓰는 기록이 있어요. 공유 화면에서 연결을 끝낸 뒤 다시 입력해 주세요. 코드는 그대로 쓸 수 있어요.',
+    already_joined: '이미 참여 중인 기록이에요.',
+    join_waiting:
+      '서버의 응답을 아직 받지 못했어요. 요청은 저장했고, 앱을 닫았다 열어도 자동으로 이어져요.',
+    household_full: '이미 두 사람이 함께 쓰고 있어요.',
+    colour_taken: '상대가 쓰고 있는 색이에요. 다른 색을 골라 주세요.',
+    owner_only: '관리자만 할 수 있어요.',
+    self_only: '내 이름과 색상만 바꿀 수 있어요.',
+    owner_cannot_leave: '관리자는 나갈 수 없어요. 대신 공동양육자 연결을 해제해 주세요.',
+    log_changed: '방금 공유 상태가 바뀌었어요. 홈에서 확인해 주세요.',
+    unsent_records: '아직 서버에 보내지 못한 기록이 있어서 로그아웃하지 않았어요.',
+    removed: '관리자가 연결을 해제한 기록이에요.',
+    left: '이미 공유에서 나온 기록이에요.',
+    household_deleted: '관리자가 삭제한 기록이에요.',
+    moved: '계정이 다른 기록으로 옮겨졌어요.',
+    not_member: '다른 계정의 기록이에요.',
+    unknown_household: '서버에 이 기록의 참여 정보가 없어요.',
+    reset: '서버가 백업에서 복구됐어요. 잠시 후 다시 시도해 주세요.',
+    invalid_request: '서버가 요청을 처리하지 못했어요. 앱 업데이트가 필요할 수 있어요.',
+    not_found: '서버가 지원하지 않는 기능이에요. 서버 업데이트가 필요할 수 있어요.',
+    body_too_large: '서버에 보내기에는 너무 커요.',
+    too_many_records: '한 번에 보내기에는 기록이 너무 많아요.',
+    date_before_birth: '아기가 태어나기 전 날짜예요.',
+    value_required: '몸무게, 키, 머리둘레 중 하나는 입력해 주세요.',
+    not_exported: '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+    not_played: '소리를 재생하지 못했어요. 다시 시도해 주세요.',
+    sync_failed: '동기화 중에 문제가 생겼어요. 기록은 그대로 있고, 계속 다시 시도할게요.',
   },
 };
