@@ -97,7 +97,7 @@ test('a write that fails is never shown as logged', async (t) => {
     .workers()
     .at(-1)
     .evaluate(() => {
-      FileSystemSyncAccessHandle.prototype.write = () => {
+      self.FileSystemSyncAccessHandle.prototype.write = () => {
         throw new DOMException('The disk is full', 'QuotaExceededError');
       };
     });
