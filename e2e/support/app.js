@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { startServer } from '../../backend/test/support/server.js';
 import { launchBrowser, PHONE } from './browser.js';
+import { tap } from './page.js';
+
+export * from './page.js';
 
 const WAIT_MS = 15_000;
 let browser;
@@ -56,15 +59,3 @@ export async function newParent(t, { baby, ...options } = {}) {
   await onboard(page, baby);
   return page;
 }
-
-/** Screens behind the current one stay in the page, so look only at what is in view. */
-export const inView = (locator) =>
-  locator.and(locator.page().locator(':not([aria-hidden=true] *):visible'));
-export const byId = (page, testID) => inView(page.getByTestId(testID));
-export const tap = (page, testID) => byId(page, testID).click();
-
-/** Waits until `text` (a substring or a pattern) is in view, inside a page or a locator. */
-export const sees = (scope, text, options) =>
-  inView(scope.getByText(text)).first().waitFor(options);
-export const seesNo = (scope, text) =>
-  inView(scope.getByText(text)).first().waitFor({ state: 'detached' });

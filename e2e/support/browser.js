@@ -4,18 +4,17 @@ import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchBrowser() {
+export function launchOptions() {
   const onPath = process.env.PATH.split(delimiter).flatMap((dir) =>
     NAMES.map((name) => join(dir, name)),
   );
   const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
   if (!executablePath)
     throw new Error('No Chromium on PATH. Install it, or set CHROMIUM to its path.');
-  return chromium.launch({
-    executablePath,
-    args: ['--disable-quic', '--font-render-hinting=none'],
-  });
+  return { executablePath, args: ['--disable-quic', '--font-render-hinting=none'] };
 }
+
+export const launchBrowser = () => chromium.launch(launchOptions());
 
 /** A browser context is a phone: it has its own storage, clock, language and network. */
 export const PHONE = {
