@@ -48,6 +48,9 @@ test('a full disk is reported as itself', async () => {
   const db = await openLog(connection);
   await connection.execAsync('PRAGMA max_page_count = 1');
   const longNote = { type: 'other', started_at, note: '가'.repeat(2000) };
-  await assert.rejects(addEntry(db, longNote), /disk is full/);
+  const overfill = db.write(async (sql) => {
+    for (let added = 0; added < 10; added += 1) await createRecord(sql, 'entries', longNote, now);
+  });
+  await assert.rejects(overfill, /disk is full/);
   assert.deepEqual(await stored(db), []);
 });

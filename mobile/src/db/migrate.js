@@ -2,6 +2,15 @@ import firstRelease from './migrations/001-first-release.js';
 
 const MIGRATIONS = [firstRelease];
 
+// In a browser each page read or written is a slow call to the file system, so pages are large, and
+// a long log's indexes (16 MB) stay in memory. The page size must be set before WAL fixes it.
+const SETTINGS = `
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY`;
+
 export class NewerDatabaseError extends Error {
   name = 'NewerDatabaseError';
 }
@@ -11,7 +20,7 @@ export async function migrate(connection, transact) {
   const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version', []);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database format ${version}`);
 
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.execAsync(SETTINGS);
   for (let step = version; step < MIGRATIONS.length; step += 1) {
     await transact(() =>
       connection.execAsync(`${MIGRATIONS[step]}; PRAGMA user_version = ${step + 1}`),
