@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@baby-log/core';
-import { currentMembers } from '../src/db/members.js';
+import { currentMembers } from '../src/domain/members.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { BABY } from './support/log.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { currentMembers } from '../src/db/members.js';
+import { currentMembers } from '../src/domain/members.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { loseReply, offline } from './support/network.js';

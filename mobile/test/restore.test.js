@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { currentMembers } from '../src/db/members.js';
+import { currentMembers } from '../src/domain/members.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { offline, only } from './support/network.js';
 import { never, until } from './support/until.js';

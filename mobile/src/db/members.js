@@ -2,8 +2,6 @@ import { CURRENT_LOG } from './rows.js';
 
 const COLUMNS = ['user_id', 'display_name', 'colour', 'role', 'joined_at', 'left_at'];
 
-export const currentMembers = (members) => members.filter((member) => !member.left_at);
-
 /** The current log's members, former ones included. */
 export const readMembers = (sql) =>
   sql.all(`SELECT ${COLUMNS} FROM members WHERE log_id = ${CURRENT_LOG} ORDER BY joined_at`);

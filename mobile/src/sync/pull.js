@@ -2,9 +2,10 @@ import { later } from '@baby-log/core';
 import { routes } from '../api/routes.js';
 import { foldRecords } from '../db/fold.js';
 import { PHASE, updateLog } from '../db/logs.js';
-import { currentMembers, readMembers, storeMembers } from '../db/members.js';
+import { readMembers, storeMembers } from '../db/members.js';
 import { addNotice } from '../db/notices.js';
 import { KINDS } from '../db/rows.js';
+import { currentMembers } from '../domain/members.js';
 
 const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
 

@@ -2,8 +2,9 @@ import { emailRule } from '@baby-log/core';
 import { ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { isOnServer, PHASE, updateLog } from '../../db/logs.js';
-import { currentMembers, readMembers, storeMembers } from '../../db/members.js';
+import { readMembers, storeMembers } from '../../db/members.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
+import { currentMembers } from '../../domain/members.js';
 import { HEALTHY, updateStatus } from '../status.js';
 import { askQuestion, offerLog } from './question.js';
 
