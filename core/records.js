@@ -18,6 +18,16 @@ export const instantRule = z.iso
   .refine(hasOneSpelling);
 
 export const idRule = z.guid();
+
+/**
+ * Makes a random UUID one of version 7, which starts with the time. Records then reach the end of
+ * every index on their id, and storing a page of them rewrites a few disk pages, not all.
+ */
+export function timeOrderedId(randomUuid, ms) {
+  const time = Math.max(Math.trunc(ms), 0).toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUuid.slice(15)}`;
+}
+
 export const userIdRule = z.string().regex(/^[\w-]{1,64}$/);
 
 const optional = (rule) => rule.nullable().default(null);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkField, checkRecord, emailRule } from '../index.js';
+import { checkField, checkRecord, emailRule, idRule, timeOrderedId } from '../index.js';
 
 const base = { id: '0b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', updated_at: '2027-01-06T03:00:00.000Z' };
 const entry = (fields) =>
@@ -65,4 +65,14 @@ test('a name of only spaces is refused', () => {
 test('an email address is read without case, spaces or full-width letters', () => {
   assert.equal(emailRule.parse(' Ｍum@Example.COM\n'), 'mum@example.com');
   assert.equal(emailRule.safeParse('mum@').success, false);
+});
+
+test('a time-ordered id is a valid id, and sorts by its time', () => {
+  const [low, high] = ['0', 'f'].map((digit) =>
+    'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replaceAll('x', digit),
+  );
+  const now = Date.parse('2027-01-06T03:00:00.000Z');
+  const ids = [timeOrderedId(high, -5), timeOrderedId(high, now), timeOrderedId(low, now + 1)];
+  assert.deepEqual(ids.toSorted(), ids);
+  for (const id of ids) assert.equal(idRule.parse(id), id);
 });
