@@ -421,13 +421,15 @@ export default {
         'Sync is waiting for you to choose whether to merge two logs. You can keep logging.',
       signed_out: 'Sign in again to keep syncing. What you log is saved on this phone.',
       joining: 'Your join will finish once the server answers. You can keep logging.',
+      deleting:
+        'Your account is deleted once the server answers. This phone is then cleared, with anything you log now.',
       needs_invite:
         'The server no longer has you in this log. Ask your partner for a new invite code. Your records are safe on this phone.',
       secret_lost:
-        'This phone can no longer sign in to the shared log. Ask your partner to remove you and send a new code. Your records are safe on this phone.',
+        'This phone is signed out of the shared log. Sign in if you linked an email. If not, ask your partner to remove you and send a new code. Your records are safe on this phone.',
       removed:
         'You were removed from the shared log. This phone keeps its copy, which no longer syncs.',
-      left: 'You left the shared log on another phone. This one keeps its copy, which no longer syncs.',
+      left: 'You left the shared log. This phone keeps its copy, which no longer syncs.',
       household_deleted:
         'The owner deleted the shared log. This phone keeps its copy, which no longer syncs.',
       moved:
@@ -592,6 +594,7 @@ export default {
       checking: 'Sync',
       signedOut: 'Sign in to sync',
       heldUp: 'Sync is held up',
+      paused: 'Sync is paused',
       phoneOnly: 'Saved on this phone only',
       offline: 'Offline',
       receiving: 'Getting the log',
@@ -602,6 +605,7 @@ export default {
     advice: {
       checking: 'Checking what is on this phone.',
       signedOut: 'Keep logging. What you add is saved here, and sent once you sign in.',
+      paused: 'What you log is saved on this phone.',
       phoneOnly: 'Logging needs no network. Share the log to keep a copy on the server too.',
       offline: 'Keep logging. What you add is saved here, and sent when the server is in reach.',
       receiving: 'You can keep logging while the rest arrives.',
@@ -711,6 +715,8 @@ export default {
     already_joined: 'You are already in this log.',
     join_waiting:
       'The server’s answer has not arrived. Your join is saved, and finishes by itself, also after you reopen the app.',
+    deletion_waiting:
+      'The server’s answer has not arrived. The deletion finishes by itself, and then clears this phone.',
     household_full: 'This log already has two parents.',
     colour_taken: 'Your partner has this colour. Choose another.',
     owner_only: 'Only the log’s owner can do this.',
