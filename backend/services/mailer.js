@@ -10,8 +10,8 @@ If you didn't ask for it, you can ignore this email.
 `,
   }),
   ko: (code, minutes) => ({
-    subject: `[Baby Log] 인증 코드 ${code}`,
-    text: `Baby Log 인증 코드: ${code}
+    subject: `[베이비로그] 인증 코드 ${code}`,
+    text: `베이비로그 인증 코드: ${code}
 
 ${minutes}분 안에 앱에 입력해 주세요. 다른 사람에게는 알려 주지 마세요.
 직접 요청하지 않았다면 이 메일은 무시해도 괜찮아요.

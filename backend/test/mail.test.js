@@ -47,7 +47,7 @@ for (const [language, words] of [
     assert.deepEqual([from.value[0].address, to.text], ['log@example.com', email]);
     assert.match(text, words);
     assert.ok(subject.includes(server.codeFor()));
-    assert.equal(/[가-힣]/.test(subject), language === 'ko');
+    assert.doesNotMatch(subject + text, language === 'ko' ? /[a-z]/i : /[가-힣]/);
     await ok(parent.verify(email, server.codeFor()));
   });
 }
