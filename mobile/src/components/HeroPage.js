@@ -1,15 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import usePalette from '../hooks/usePalette';
-import { DIAGONAL, radii, space, wash } from '../theme';
+import { radii, space, wash } from '../theme';
+import GradientTile from './GradientTile';
 import Header from './Header';
-import Icon from './Icon';
 import Page from './Page';
 import ThemedText from './ThemedText';
 
 /** A page for one step: a pale circle off the corner, an icon, a centred title, then the children. */
 export default function HeroPage({ icon, title, message, back = false, footer, children }) {
-  const { mainGradient, glow } = usePalette();
+  const { mainGradient } = usePalette();
   return (
     <Page
       header={back && <Header back />}
@@ -17,13 +16,7 @@ export default function HeroPage({ icon, title, message, back = false, footer, c
       backdrop={<View style={[styles.circle, { backgroundColor: wash(mainGradient[0]) }]} />}
     >
       <View style={[styles.hero, !back && styles.lowered]}>
-        <LinearGradient
-          colors={mainGradient}
-          {...DIAGONAL}
-          style={[styles.tile, { boxShadow: glow }]}
-        >
-          <Icon name={icon} tone="onFill" size={34} />
-        </LinearGradient>
+        <GradientTile icon={icon} />
         <ThemedText role="heading" variant="title" centred>
           {title}
         </ThemedText>
@@ -49,13 +42,4 @@ const styles = StyleSheet.create({
   },
   hero: { gap: space.sm, paddingBottom: space.sm },
   lowered: { paddingTop: space.xl },
-  tile: {
-    width: 68,
-    height: 68,
-    marginBottom: space.sm,
-    borderRadius: radii.xl,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { badgeText } from '../domain/members';
 import useFormat from '../hooks/useFormat';
 import usePalette from '../hooks/usePalette';
 import { radii, space } from '../theme';
@@ -8,14 +7,19 @@ import ThemedText from './ThemedText';
 
 /** A parent's initial on their colour. An author whom the log does not know has no `member`. */
 export default function MemberBadge({ member }) {
-  const name = useFormat().memberName(member);
+  const format = useFormat();
+  const text = format.badge(member);
   const { members } = usePalette();
   const backgroundColor = members[member?.colour] ?? members.slate;
   return (
-    <View role="img" aria-label={name} style={[styles.badge, { backgroundColor }]}>
-      {member?.display_name ? (
+    <View
+      role="img"
+      aria-label={format.memberName(member)}
+      style={[styles.badge, { backgroundColor }]}
+    >
+      {text ? (
         <ThemedText variant="label" tone="onFill" maxScale={1.3}>
-          {badgeText(name)}
+          {text}
         </ThemedText>
       ) : (
         <Icon name="person" tone="onFill" size={15} />

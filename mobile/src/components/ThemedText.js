@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import usePalette from '../hooks/usePalette';
 import { keepWordsWhole, scalableSize, TEXT_VARIANTS } from '../theme';
 
@@ -25,10 +25,22 @@ export default function ThemedText({
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxScale}
-      style={[textStyle(variant, maxScale), { color }, centred && { textAlign: 'center' }, style]}
+      style={[
+        styles.text,
+        textStyle(variant, maxScale),
+        { color },
+        centred && styles.centred,
+        style,
+      ]}
       {...props}
     >
       {typeof children === 'string' ? keepWordsWhole(children) : children}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // On the web, text in a row would otherwise be as wide as its longest word, such as an email.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+});

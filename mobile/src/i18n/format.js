@@ -8,7 +8,7 @@ import {
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { fromDateText } from '../domain/calendar.js';
-import { presetOf } from '../domain/members.js';
+import { badgeText, presetOf } from '../domain/members.js';
 import { inUnit, rangeInUnit, unitOf } from '../domain/units.js';
 
 const LOCALES = { en: enUS, ko };
@@ -90,6 +90,7 @@ export function createFormat({ t, language, uses24HourClock, units }) {
       ms < MINUTE_MS
         ? t('time.justNow')
         : t('time.ago', { duration: duration(ms - (ms % MINUTE_MS)) }),
+    badge: (member) => (member?.display_name ? badgeText(memberName(member)) : ''),
     date: (dateText) => by('date')(fromDateText(dateText)),
     dayAndTime: (instant, now) =>
       t('time.dayAndTime', { day: day(instant, now), time: time(instant) }),

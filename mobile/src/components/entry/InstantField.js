@@ -59,7 +59,8 @@ export default function InstantField({ name, label, value, onChange, error, atTi
           <Chip
             key={m}
             label={t('entry.earlier', { m })}
-            spokenLabel={`${label}, ${t('entry.minutesEarlier', { m })}`}
+            spokenLabel={`${label} ${t('entry.earlier', { m })}`}
+            accessibilityHint={t('entry.minutesEarlier', { m })}
             testID={`${name}-earlier-${m}`}
             onPress={() => onChange(value - m * MINUTE_MS)}
             style={styles.step}
