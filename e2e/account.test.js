@@ -240,6 +240,26 @@ test('an owner’s deletion erases the log, and the partner is told and keeps a 
   assert.doesNotMatch(JSON.stringify(await server.snapshot()), /mum@example|Jiwoo/);
 });
 
+test('a deletion whose reply is lost says so, and clears the phone after a reload', async (t) => {
+  const { server, owner, page } = await signedIn(t);
+  await page.route('**/account', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    return route.abort();
+  });
+  await openInSettings(page, 'delete-account');
+  await tap(page, 'dialog-confirm');
+  await sees(page, 'The deletion finishes by itself');
+  await tap(page, 'sync-row');
+  await sees(page, 'Sync is paused');
+  await byId(page, 'notice-deleting').waitFor();
+
+  await page.unroute('**/account');
+  await page.reload();
+  await byId(page, 'start-log').waitFor();
+  assert.ok(!JSON.stringify(await server.snapshot()).includes(owner.email));
+});
+
 test('a partner’s deletion leaves their entries in the log, without their name', async (t) => {
   const { mum, dad } = await shareLog(t);
   await tap(dad, 'log-feed');

@@ -57,15 +57,18 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   await tap(mum, 'back');
   await sees(mum, 'Dad joined');
 
-  await sees(dad, 'Your records were added. 1 event may be logged twice. Link an email');
+  await sees(dad, 'You joined the shared log. Link an email');
+  await sees(dad, 'Your records were added. 1 event may be logged twice.');
   const timeline = await timelineOf(mum, 3);
   assert.deepEqual(await timelineOf(dad, 3), timeline);
   assert.deepEqual(timeline.map(({ name }) => name).sort(), ['Dad', 'Dad', 'Mum']);
   assert.equal(new Set(timeline.map(({ colour }) => colour)).size, 2);
 
-  await tap(dad, 'review-merge');
+  await tap(dad, 'follow-merged');
   await tap(dad, 'combine');
   await homeEntries(mum, 2);
+  await tap(dad, 'review-done');
+  await sees(dad, /^Your records were added\.$/);
 });
 
 test('acceptance 5: a code that is 25 hours old is not valid, and makes no member', async (t) => {
@@ -152,7 +155,7 @@ test('a join whose reply is lost finishes after a reload, with every entry once'
 
   server.faults.clear();
   await dad.reload();
-  await sees(dad, 'You joined the shared log. Your records were added.');
+  await sees(dad, 'Your records were added.');
   await homeEntries(dad, 3);
   await serverEntries(owner, 3);
 });

@@ -50,7 +50,23 @@ test('the owner is told who joined, until the notice is dismissed', async (t) =>
   await mum.account.dismissNotice(kind);
   await dad.account.updateProfile({ displayName: 'Jun' });
   await settle(mum, dad);
-  assert.deepEqual([await mum.notices(), await dad.notices()], [[], []]);
+  assert.deepEqual([await mum.notices(), await dad.notices()], [[], ['joined']]);
+});
+
+test('a notice goes once it is no longer true, and does not come back', async (t) => {
+  const { mum, dad, code } = await twoHistories(t);
+  await dad.account.join(code, { merge: false });
+  await settle(dad, mum);
+  await mum.account.removeMember((await dad.log()).userId);
+  await settle(dad);
+  assert.deepEqual([await mum.notices(), await dad.notices()], [[], ['removed', 'set_aside']]);
+
+  await dad.account.deleteSetAside((await dad.db.read(listSetAside))[0].id);
+  await dad.signIn(DAD);
+  assert.deepEqual(await dad.notices(), []);
+  await invite(mum, dad);
+  await dad.account.leave();
+  assert.deepEqual(await dad.notices(), []);
 });
 
 test('a phone with no log joins from onboarding, with nothing to ask', async (t) => {

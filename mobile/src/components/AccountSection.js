@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useAccount from '../hooks/account/useAccount';
-import useDeleteAccount from '../hooks/account/useDeleteAccount';
 import useMembers from '../hooks/account/useMembers';
-import useSignOut from '../hooks/account/useSignOut';
 import useStep from '../hooks/account/useStep';
 import useFormat from '../hooks/useFormat';
 import useLog from '../hooks/useLog';
@@ -44,8 +42,6 @@ export default function AccountSection() {
   const name = useFormat().memberName(partner);
   const log = useLog();
   const upload = useStep(() => account.uploadLog());
-  const signOut = useSignOut();
-  const deletion = useDeleteAccount();
 
   return (
     <>
@@ -70,23 +66,6 @@ export default function AccountSection() {
             onPress={() => upload.run()}
           />
         )}
-        {email && (
-          <BusyRow
-            icon="log-out-outline"
-            title={t('signOut.action')}
-            testID="sign-out"
-            busy={signOut.isPending}
-            onPress={() => signOut.run()}
-          />
-        )}
-        <BusyRow
-          icon="trash-outline"
-          tone="danger"
-          title={t('deleteAccount.row')}
-          testID="delete-account"
-          busy={deletion.isPending}
-          onPress={deletion.start}
-        />
       </Section>
       <SetAsideLogs />
     </>

@@ -39,15 +39,17 @@ export async function describeMerge(sql, { baby, members }, ownLogId) {
  * - `moved`: another phone of this account has gone into a different log.
  * - `previous_log`: the account took this phone's seat, and `own` is the solo log it had before.
  *
- * `notices` are `{ kind, ... }`, oldest first, until `account.dismissNotice(kind)`.
+ * `notices` are `{ kind, ... }`, newest first, until `account.dismissNotice(kind)`.
  * - `removed`, `left`, `household_deleted`, `moved`: the log is now on this phone only.
  * - `server_restored`: the phone is sending back what the server lost. See also `needsInvite`.
  * - `partner_joined`, with `member`: shown to the owner.
- * - `joined`, with `merged`, or `join_failed`, with `code`: how an interrupted join ended.
+ * - `joined`, or `join_failed` with `code`: how a join ended.
+ * - `merged` or `set_aside`: what became of the records that this phone had.
  *
  * @returns {Promise<{
  *   email: ?string,
  *   joining: boolean, // a join is saved, and finishes by itself once the server answers
+ *   deleting: boolean, // the same, for the account's deletion
  *   catchingUp: boolean, // the log is still coming down; `sync.status` has the progress
  *   needsInvite: boolean, // a restored server has lost this seat: ask the owner for a new code
  *   question: ?object,
@@ -60,6 +62,7 @@ export async function readAccount(sql) {
   return {
     email,
     joining: intent?.type === 'join',
+    deleting: intent?.type === 'delete_account',
     catchingUp: phase === PHASE.catchingUp,
     needsInvite: phase === PHASE.seatLost,
     question: isAsking
@@ -69,6 +72,6 @@ export async function readAccount(sql) {
           ...(await describeMerge(sql, intent.account, intent.setAsideId ?? log_id)),
         }
       : null,
-    notices: await readNotices(sql),
+    notices: await readNotices(sql, phase),
   };
 }

@@ -2,6 +2,7 @@ import { mergeRecords } from '@baby-log/core';
 import { newId } from './edits.js';
 import { addLog, PHASE, updateLog } from './logs.js';
 import { storeMembers } from './members.js';
+import { addNotice, dropLogNotices } from './notices.js';
 import { readPhone, updateOwnMember, updatePhone } from './phone.js';
 import {
   CURRENT_LOG,
@@ -33,10 +34,13 @@ export async function detachLog(sql, phase = PHASE.deviceOnly) {
      WHERE log_id = ${CURRENT_LOG}`,
   );
   await updateOwnMember(sql, { role: 'owner', left_at: null });
+  await dropLogNotices(sql);
 }
 
 /** Moves a set-aside log's records into the current log, with their ids, stamps and tombstones. */
 export async function mergeLog(sql, logId) {
+  const { records, from, to } = await summariseLog(sql, logId);
+  if (records > 0) await addNotice(sql, 'merged', { from, to });
   for (const kind of LOGGED_KINDS) {
     await sql.run(
       `UPDATE OR IGNORE ${kind}
@@ -56,9 +60,10 @@ export async function mergeLog(sql, logId) {
   await dropLog(sql, logId);
 }
 
-/** Keeps a log that the phone no longer shows, unless it is empty. */
+/** Keeps a log that the phone no longer shows, and says so, unless it is empty. */
 export async function setAside(sql, logId) {
   if ((await summariseLog(sql, logId)).records === 0) await dropLog(sql, logId);
+  else await addNotice(sql, 'set_aside');
 }
 
 /** Makes the server's `log` the one that the phone shows, with or without the records it had. */

@@ -1,10 +1,43 @@
+import { currentMembers, findMember } from '../domain/members.js';
+import { PHASE } from './logs.js';
+import { readMembers } from './members.js';
+import { hasSetAside } from './setAside.js';
+
 /** Keeps word of something that happened, one of each kind, until the parent dismisses it. */
 export const addNotice = (sql, kind, detail = {}) =>
   sql.run('INSERT OR REPLACE INTO notices VALUES (?, ?)', [kind, JSON.stringify(detail)]);
 
 export const dropNotice = (sql, kind) => sql.run('DELETE FROM notices WHERE kind = ?', [kind]);
 
-export async function readNotices(sql) {
-  const rows = await sql.all('SELECT kind, detail FROM notices ORDER BY rowid');
-  return rows.map(({ kind, detail }) => ({ kind, ...JSON.parse(detail) }));
+/** For a phone that goes out of a log: what happened in it is no longer news. */
+export const dropLogNotices = (sql) => sql.run("DELETE FROM notices WHERE kind != 'set_aside'");
+
+async function isStillTrue(sql, { kind, member }, phase) {
+  switch (kind) {
+    case 'removed':
+    case 'left':
+    case 'household_deleted':
+    case 'moved':
+      return phase === PHASE.deviceOnly;
+    case 'partner_joined':
+      return Boolean(findMember(currentMembers(await readMembers(sql)), member.user_id));
+    case 'set_aside':
+      return hasSetAside(sql);
+    default:
+      return true;
+  }
+}
+
+/** The notices that later events have not made untrue, newest first. `phase` is the log's. */
+export async function readNotices(sql, phase) {
+  // A merge's pairs can be thousands, and are read through duplicates.js.
+  const rows = await sql.all(
+    "SELECT kind, json_remove(detail, '$.pairs') AS detail FROM notices ORDER BY rowid DESC",
+  );
+  const notices = [];
+  for (const { kind, detail } of rows) {
+    const notice = { kind, ...JSON.parse(detail) };
+    if (await isStillTrue(sql, notice, phase)) notices.push(notice);
+  }
+  return notices;
 }

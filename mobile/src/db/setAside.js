@@ -1,6 +1,8 @@
 import { readBaby } from './logs.js';
 import { CURRENT_LOG, KINDS } from './rows.js';
 
+const SET_ASIDE = `logs WHERE id IS NOT ${CURRENT_LOG}`;
+
 /**
  * What a log holds, tombstones aside.
  *
@@ -32,16 +34,16 @@ export async function summariseLog(sql, id) {
  * @returns {Promise<LogSummary[]>}
  */
 export async function listSetAside(sql) {
-  const logs = await sql.all(`SELECT id FROM logs WHERE id IS NOT ${CURRENT_LOG} ORDER BY id`);
+  const logs = await sql.all(`SELECT id FROM ${SET_ASIDE} ORDER BY id`);
   const summaries = [];
   for (const { id } of logs) summaries.push(await summariseLog(sql, id));
   return summaries;
 }
 
-export async function isSetAside(sql, id) {
-  const log = await sql.first(`SELECT 1 FROM logs WHERE id = ? AND id IS NOT ${CURRENT_LOG}`, [id]);
-  return log !== null;
-}
+export const hasSetAside = async (sql) => Boolean(await sql.first(`SELECT 1 FROM ${SET_ASIDE}`));
+
+export const isSetAside = async (sql, id) =>
+  Boolean(await sql.first(`SELECT 1 FROM ${SET_ASIDE} AND id = ?`, [id]));
 
 export async function dropLog(sql, id) {
   for (const table of [...KINDS, 'members']) {

@@ -59,10 +59,14 @@ export function readInviteCode(typed) {
   return { error: /[01OIL]/.test(code) ? 'invite_lookalike' : 'code_not_valid' };
 }
 
-/** The email code's digits once `previous` is edited to `typed`. A pasted code replaces them all. */
+/**
+ * The email code's digits once `previous` is edited to `typed`. A pasted code replaces them all, and
+ * so does typing on after a whole code, which is still there only because it failed.
+ */
 export function readEmailDigits(typed, previous) {
   const text = tidy(typed);
   const added = text.startsWith(previous) ? text.slice(previous.length) : text;
-  const [pasted] = /(?<!\d)\d{3}[ -]?\d{3}(?!\d)/.exec(added) ?? [text];
+  const isRetyping = previous.length === EMAIL_CODE_LENGTH && /\d/.test(added);
+  const [pasted] = /(?<!\d)\d{3}[ -]?\d{3}(?!\d)/.exec(added) ?? [isRetyping ? added : text];
   return pasted.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
 }

@@ -1,20 +1,18 @@
 import { useCallback } from 'react';
-import { combine, duplicatesOf, keepBoth, likelyDuplicates, readPair } from '../db/duplicates';
+import { combine, duplicatesOf, idsOf, keepBoth, listMergePairs, readPair } from '../db/duplicates';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 
 // More come into view as these are answered.
 const SHOWN_PAIRS = 20;
 
-const idsOf = (pair) => pair.map((entry) => entry.id);
-
-/** The likely duplicates to review: all of them, or with `id` only that entry's. */
+/** The likely duplicates to review: the last merge's, or with `id` only that entry's. */
 export default function useReview(id) {
   const write = useLogWrite();
   const review = useLogQuery(
     useCallback(
       async (sql) => {
-        const all = (await (id ? duplicatesOf(sql, id) : likelyDuplicates(sql))).map(idsOf);
+        const all = await (id ? duplicatesOf(sql, id) : listMergePairs(sql));
         const pairs = [];
         for (const ids of all.slice(0, SHOWN_PAIRS)) pairs.push(await readPair(sql, ids));
         return { all, pairs };

@@ -2,7 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { startClock } from '../stores/clock';
-import { startPhone } from '../stores/phone';
+import { startPhone, usePhoneStore } from '../stores/phone';
+import { forgetKept } from '../stores/queries';
 import { loadSettings } from '../stores/settings';
 import { startUpdates } from '../stores/update';
 import { FONT_FILES } from '../theme';
@@ -36,6 +37,12 @@ export default function useStartup() {
       .then(startUpdates);
     return startClock();
   }, []);
+
+  // A deletion can finish in the background, so this follows the log and not the step.
+  useEffect(
+    () => usePhoneStore.subscribe(({ log }, before) => before.log && !log && forgetKept()),
+    [],
+  );
 
   return outcome;
 }

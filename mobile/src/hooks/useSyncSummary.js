@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
+import useBlocker from './account/useBlocker';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useNow from './useNow';
@@ -9,6 +10,7 @@ import useUnsent from './useUnsent';
 const LOOKS = {
   checking: { icon: 'cloud-outline', tone: 'quiet' },
   signedOut: { icon: 'log-in-outline', tone: 'warning' },
+  paused: { icon: 'pause-circle-outline', tone: 'warning' },
   heldUp: { icon: 'alert-circle-outline', tone: 'warning' },
   phoneOnly: { icon: 'phone-portrait-outline', tone: 'accent' },
   offline: { icon: 'cloud-offline-outline', tone: 'quiet' },
@@ -18,8 +20,8 @@ const LOOKS = {
   saved: { icon: 'cloud-done-outline', tone: 'success' },
 };
 
-function stateOf(status, log, unsent) {
-  if (status.signedOut) return 'signedOut';
+function stateOf(status, log, unsent, blocker) {
+  if (blocker) return blocker === 'signed_out' ? 'signedOut' : 'paused';
   if (status.problem) return 'heldUp';
   if (!log?.onServer) return 'phoneOnly';
   if (status.offline) return 'offline';
@@ -36,7 +38,7 @@ export default function useSyncSummary() {
   const status = useSyncStatus();
   const unsent = useUnsent();
   const now = useNow();
-  const state = stateOf(status, useLog(), unsent);
+  const state = stateOf(status, useLog(), unsent, useBlocker());
 
   function detail() {
     if (state === 'phoneOnly') return t('sync.notShared');

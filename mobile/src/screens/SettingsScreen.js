@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import ExitSection from '../components/account/ExitSection';
 import AccountSection from '../components/AccountSection';
 import ExportRow from '../components/ExportRow';
 import Header from '../components/Header';
@@ -62,6 +63,7 @@ export default function SettingsScreen({ navigation }) {
         <ExportRow kind="entries" />
         <ExportRow kind="measurements" />
       </Section>
+      <ExitSection />
     </Page>
   );
 }

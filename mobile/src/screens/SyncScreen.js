@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import BlockerNotice from '../components/account/BlockerNotice';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import ClockNotice from '../components/ClockNotice';
@@ -32,13 +33,15 @@ export default function SyncScreen({ navigation }) {
     <Page header={<Header back title={t('sync.title')} />}>
       <Card>
         <ListRow icon={icon} tone={tone} title={title} detail={message} testID="sync-state" />
-        {needsEmail ? (
+        {state === 'paused' && <BlockerNotice />}
+        {needsEmail && (
           <Button
             label={t(state === 'signedOut' ? 'sync.signIn' : 'sync.share')}
             testID="sync-account"
             onPress={() => navigation.navigate(state === 'signedOut' ? 'Email' : 'Sharing')}
           />
-        ) : (
+        )}
+        {!needsEmail && state !== 'paused' && (
           <Button
             icon="sync-outline"
             label={t('sync.now')}

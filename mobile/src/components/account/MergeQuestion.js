@@ -10,7 +10,7 @@ const CAN_CANCEL = ['signed_in', 'other_account'];
 /** The `question` of `readAccount`. Going back leaves it open, and Home offers it again. */
 export default function MergeQuestion({ question }) {
   const { t } = useTranslation();
-  const { answer, cancel } = useQuestion(question);
+  const { answer, cancel } = useQuestion();
   const { reason, email, baby, own } = question;
   const words = baby ? reason : 'other_account_empty';
   const mergeLabel = baby ? t('merge.add') : t('merge.upload');

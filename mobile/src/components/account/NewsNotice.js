@@ -26,39 +26,30 @@ const LABELS = {
   Join: 'account.enterCode',
   Settings: 'account.openSettings',
   Email: 'account.linkEmail',
+  Review: 'account.review',
 };
 
-/** One of the `notices` of `readAccount`. It stays until the parent dismisses it. */
-export default function NewsNotice({ notice: { kind, member, code, merged } }) {
+/** `more` is a further sentence, and `screen` is where the parent can act on it. */
+function News({ notice: { kind, member, code }, more, screen = KINDS[kind].screen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { account } = usePhone();
-  const { email } = useAccount();
   const dismiss = useStep(() => account.dismissNotice(kind));
-
-  const pairs = useDuplicateCount(merged || kind === 'merged');
-
-  const wantsEmail = kind === 'joined' && !email;
-  const { screen = wantsEmail && 'Email', ...look } = KINDS[kind];
+  const { icon, tone } = KINDS[kind];
   const sentences = [
     t(`account.notices.${kind}`, { name: format.memberName(member) }),
     code && format.error(code),
-    merged && t('account.notices.merged'),
-    pairs > 0 &&
-      t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, { n: format.number(pairs) }),
-    wantsEmail && t('account.notices.link_email'),
+    more,
   ];
 
   return (
-    <Notice {...look} testID={`notice-${kind}`} message={sentences.filter(Boolean).join(' ')}>
-      {pairs > 0 && (
-        <Chip
-          label={t('account.review')}
-          testID="review-merge"
-          onPress={() => navigation.navigate('Review')}
-        />
-      )}
+    <Notice
+      icon={icon}
+      tone={tone}
+      testID={`notice-${kind}`}
+      message={sentences.filter(Boolean).join(' ')}
+    >
       {screen && (
         <Chip
           label={t(LABELS[screen])}
@@ -69,4 +60,26 @@ export default function NewsNotice({ notice: { kind, member, code, merged } }) {
       <Chip label={t('common.ok')} testID={`dismiss-${kind}`} onPress={() => dismiss.run()} />
     </Notice>
   );
+}
+
+function MergeNews({ notice }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const pairs = useDuplicateCount();
+  if (pairs === 0) return <News notice={notice} />;
+  const more = t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, {
+    n: format.number(pairs),
+  });
+  return <News notice={notice} more={more} screen="Review" />;
+}
+
+/** One of the `notices` of `readAccount`. It stays until the parent dismisses it. */
+export default function NewsNotice({ notice }) {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  if (notice.kind === 'merged') return <MergeNews notice={notice} />;
+  if (notice.kind === 'joined' && !email) {
+    return <News notice={notice} more={t('account.notices.link_email')} screen="Email" />;
+  }
+  return <News notice={notice} />;
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../stores/dialog';
-import { forgetKept } from '../../stores/queries';
 import { showToast } from '../../stores/toast';
 import useFormat from '../useFormat';
 import useLog from '../useLog';
@@ -20,7 +19,6 @@ export default function useDeleteAccount() {
 
   const step = useStep(async () => {
     await account.deleteAccount();
-    forgetKept();
     showToast({ message: t('deleteAccount.done') });
   });
 

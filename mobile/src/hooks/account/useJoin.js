@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { ApiError } from '../../api/errors';
-import { addNotice } from '../../db/notices';
 import { readInviteCode } from '../../domain/inviteCode';
 import { currentMembers } from '../../domain/members';
 import useLog from '../useLog';
@@ -21,7 +20,7 @@ const isAlreadyIn = (log, { members }) =>
  */
 export default function useJoin() {
   const navigation = useNavigation();
-  const { db, account } = usePhone();
+  const { account } = usePhone();
   const { joining, notices } = useAccount();
   const log = useLog();
   const goHome = useGoHome();
@@ -41,12 +40,7 @@ export default function useJoin() {
 
   const join = useStep(
     async (answer) => {
-      const { code, own } = check.data;
-      await account.join(code, answer);
-      await db.write(async (sql) => {
-        if (own && !answer.merge) await addNotice(sql, 'set_aside');
-        await addNotice(sql, 'joined', { merged: answer.merge && own !== null });
-      }, 'sync');
+      await account.join(check.data.code, answer);
       if (navigation.isFocused()) goHome();
     },
     { inline: true },

@@ -14,10 +14,12 @@ export default function useLeaving() {
   const name = useFormat().memberName(partner);
   const words = isOwner ? 'remove' : 'leave';
 
-  const step = useStep(async () => {
+  const step = useStep((end) => end());
+
+  async function end() {
     await (isOwner ? account.removeMember(partner.user_id) : account.leave());
     showToast({ message: t(`sharing.${words}.done`, { name }) });
-  });
+  }
 
   async function start() {
     const isSure = await confirm({
@@ -26,7 +28,8 @@ export default function useLeaving() {
       message: t(`sharing.${words}.message`, { name }),
       action: t(`sharing.${words}.action`),
     });
-    if (isSure) step.run();
+    // The members may have changed behind the dialog: do what it asked about.
+    if (isSure) step.run(end);
   }
   return { start, isPending: step.isPending };
 }

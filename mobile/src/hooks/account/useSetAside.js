@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { addNotice } from '../../db/notices';
-import { dropOutdatedNotices } from '../../db/outdatedNotices';
 import { listSetAside } from '../../db/setAside';
 import { ask, confirm } from '../../stores/dialog';
 import { showToast } from '../../stores/toast';
@@ -17,7 +15,7 @@ export default function useSetAside() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { db, account } = usePhone();
+  const { account } = usePhone();
   const current = useLog();
   const exportLog = useExportLog();
   const logs = useLogQuery(listSetAside) ?? [];
@@ -33,10 +31,6 @@ export default function useSetAside() {
     export: exportLog,
     async merge(log) {
       await account.mergeSetAside(log.id);
-      await db.write(async (sql) => {
-        await dropOutdatedNotices(sql);
-        await addNotice(sql, 'merged');
-      }, 'sync');
       navigation.navigate('Home');
     },
     async delete(log) {
@@ -48,7 +42,6 @@ export default function useSetAside() {
       });
       if (!isSure) return;
       await account.deleteSetAside(log.id);
-      await db.write(dropOutdatedNotices, 'sync');
       showToast({ message: t('setAside.deleted') });
     },
   };

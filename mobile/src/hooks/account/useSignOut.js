@@ -3,7 +3,6 @@ import { readPhone } from '../../db/phone';
 import { summariseLog } from '../../db/setAside';
 import { importWidgetTaps } from '../../platform/widget';
 import { ask, confirm } from '../../stores/dialog';
-import { forgetKept } from '../../stores/queries';
 import useFormat from '../useFormat';
 import usePhone from '../usePhone';
 import useAccount from './useAccount';
@@ -60,6 +59,5 @@ export default function useSignOut() {
     const discard = unsent.total > 0;
     if (!(await (discard ? agreesToLose(unsent) : agreesToGo()))) return;
     await account.signOut({ discard });
-    forgetKept();
   });
 }

@@ -40,7 +40,8 @@ async function settle(sql, account, now) {
   }
 
   await adoptAccount(sql, account);
-  if (phone.intent?.type === 'question') await saveIntent(sql, null);
+  // A waiting deletion must not take with it the account that has just been signed in to.
+  if (['question', 'delete_account'].includes(phone.intent?.type)) await saveIntent(sql, null);
   if (!phone.log_id) return 'no_log';
   if (account.household_id === phone.household_id) await storeMembers(sql, account.members);
   if (phone.email) return 'signed_in';

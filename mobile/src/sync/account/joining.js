@@ -2,27 +2,27 @@ import { allowing, ApiError, isRefusal } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { describeMerge } from '../../db/account.js';
 import { newId } from '../../db/edits.js';
+import { isOnServer } from '../../db/logs.js';
 import { detachLog, enterLog } from '../../db/moves.js';
 import { addNotice } from '../../db/notices.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
 import { checkProfile } from './profile.js';
 
 /** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
-async function finishJoin({ db, ask, now }, phone, alsoWrite) {
+async function finishJoin({ db, ask, now }, phone) {
   const { code, display_name, merge } = phone.intent;
   const log = await ask(phone, routes.redeem({ code, display_name }));
   await db.write(async (sql) => {
     await enterLog(sql, log, { merge }, now());
     await saveIntent(sql, null);
-    await alsoWrite?.(sql);
+    await addNotice(sql, 'joined');
   }, 'sync');
 }
 
-/** Finishes a join that was cut short. No one waits for it, so its outcome is left as a notice. */
+/** Finishes a join that was cut short. No one waits for it, so a refusal is left as a notice. */
 export async function resumeJoin(context, phone) {
-  const merged = phone.intent.merge && phone.log_id !== null;
   try {
-    await finishJoin(context, phone, (sql) => addNotice(sql, 'joined', { merged }));
+    await finishJoin(context, phone);
   } catch (error) {
     if (!isRefusal(error)) throw error;
     await context.db.write(async (sql) => {
@@ -34,7 +34,10 @@ export async function resumeJoin(context, phone) {
 
 /** For an anonymous parent whose secret is gone, as on a phone that was set up from a backup. */
 async function becomeNewUser(sql) {
+  const { phase } = await readPhone(sql);
   await detachLog(sql);
+  // The code may turn out to be no good, and the phone is then out of its log all the same.
+  if (isOnServer(phase)) await addNotice(sql, 'moved');
   await adoptAccount(sql, { user_id: newId(), email: null });
 }
 

@@ -3,10 +3,11 @@ import { routes } from '../../api/routes.js';
 import { isOnServer, PHASE } from '../../db/logs.js';
 import { detachLog } from '../../db/moves.js';
 import { dropNotice } from '../../db/notices.js';
-import { clearPhone, readPhone } from '../../db/phone.js';
+import { clearPhone, readPhone, saveIntent } from '../../db/phone.js';
 import { listSetAside, summariseLog } from '../../db/setAside.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
-import { HEALTHY, updateStatus } from '../status.js';
+import { HEALTHY, storedStatus, updateStatus } from '../status.js';
+import { ignoreRefusal, ignoreServerFailure } from './failures.js';
 
 /**
  * What exists only on this phone. Widget taps count once they have been imported.
@@ -27,30 +28,38 @@ async function readUnsent(sql) {
   return { records, setAside, total: setAside.reduce((sum, log) => sum + log.records, records) };
 }
 
-/** For a request that is worth one try, and that must not keep a parent from signing out. */
-function ignoreServerFailure(error) {
-  if (!(error instanceof ApiError)) throw error;
+/** The keychain goes first: a kill between the two must not leave a token behind on a clear phone. */
+async function startAfresh({ db, session, status }, check) {
+  await session.forgetAll();
+  const phone = await db.write(async (sql) => {
+    await check?.(sql);
+    await clearPhone(sql);
+    return readPhone(sql);
+  }, 'sync');
+  updateStatus(status, { ...HEALTHY, ...storedStatus(phone) });
+}
+
+/**
+ * Deletes the account, which can be repeated, and clears the phone. The token was good when the
+ * deletion was saved, so a dead one means that an earlier try got through.
+ */
+export async function finishDeletion(context, phone) {
+  await context.ask(phone, routes.deleteAccount()).catch(allowing('signed_out'));
+  await startAfresh(context);
+}
+
+async function refuseIfUnsent(sql) {
+  if ((await readUnsent(sql)).total > 0) throw new ApiError('unsent_records');
 }
 
 /** The steps that end something. */
-export function leavingSteps({ db, session, status, ask, exclusive, syncFully }) {
-  async function startAfresh(check) {
-    await db.write(async (sql) => {
-      await check?.(sql);
-      await clearPhone(sql);
-    }, 'sync');
-    await session.forgetAll();
-    updateStatus(status, HEALTHY);
-  }
-
-  async function refuseIfUnsent(sql) {
-    if ((await readUnsent(sql)).total > 0) throw new ApiError('unsent_records');
-  }
+export function leavingSteps(context) {
+  const { db, session, ask, exclusive, syncFully } = context;
 
   return {
     /**
      * The partner pushes what waits, and leaves. The phone keeps its copy as a device-only log.
-     * Fails with `owner_cannot_leave`.
+     * Fails with `owner_cannot_leave`, or `log_changed`: a question has to be answered first.
      */
     leave: () =>
       exclusive(async ({ email }) => {
@@ -59,7 +68,10 @@ export function leavingSteps({ db, session, status, ask, exclusive, syncFully })
         const phone = await syncFully().catch(allowing(...lost));
         if (phone) await ask(phone, routes.removeMember(phone, phone.user_id));
         await db.write(async (sql) => {
-          if ((await readPhone(sql)).phase !== PHASE.deviceOnly) await detachLog(sql);
+          const { intent, phase } = await readPhone(sql);
+          // Sync was waiting, so nothing was pushed and the server was not told.
+          if (intent) throw new ApiError('log_changed');
+          if (phase !== PHASE.deviceOnly) await detachLog(sql);
           // An earlier try may have got through, and come back as news.
           await dropNotice(sql, 'left');
         }, 'sync');
@@ -84,19 +96,34 @@ export function leavingSteps({ db, session, status, ask, exclusive, syncFully })
       exclusive(async (phone) => {
         if (!phone.email) throw new ApiError('email_required');
         const token = await session.tokenOf(phone);
-        await startAfresh(discard ? null : refuseIfUnsent);
+        const check = discard ? null : refuseIfUnsent;
+        // Once for the token's sake, and again with the clearing, for a tap that came between.
+        if (check) await db.read(check);
+        await startAfresh(context, check);
         if (token) await session.send(routes.signOut(), { token }).catch(ignoreServerFailure);
       }),
 
     /**
      * Erases the account, and an owner's household, on the server; then clears the phone. A parent
      * whom the server never knew needs no network.
+     *
+     * Fails with `deletion_waiting` if the server's answer did not arrive. The deletion is then
+     * saved, and finishes by itself. Any other failure leaves everything as it was.
      */
     deleteAccount: () =>
       exclusive(async (phone) => {
-        const isKnown = phone.email || isOnServer(phone.phase) || (await session.tokenOf(phone));
-        if (isKnown) await ask(phone, routes.deleteAccount());
-        await startAfresh();
+        if (phone.intent?.type !== 'delete_account') {
+          const isKnown = phone.email || isOnServer(phone.phase) || (await session.tokenOf(phone));
+          if (!isKnown) return startAfresh(context);
+          // The other parent keeps the log, so it should have all of this one's entries.
+          if (isOnServer(phone.phase)) await syncFully().catch(ignoreRefusal);
+          // Only a phone that reaches the server now may go on to delete later, unwatched.
+          await ask(phone, routes.account());
+          await db.write((sql) => saveIntent(sql, { type: 'delete_account' }), 'sync');
+        }
+        await finishDeletion(context, phone).catch((cause) => {
+          throw cause instanceof ApiError ? new ApiError('deletion_waiting', { cause }) : cause;
+        });
       }),
   };
 }

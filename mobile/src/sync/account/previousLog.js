@@ -1,9 +1,9 @@
-import { isRefusal } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { addLog, PHASE, readLog } from '../../db/logs.js';
 import { saveIntent } from '../../db/phone.js';
 import { KINDS, storeRecords } from '../../db/rows.js';
 import { dropLog, summariseLog } from '../../db/setAside.js';
+import { ignoreRefusal } from './failures.js';
 import { askQuestion } from './question.js';
 
 async function fetchPages(ask, phone) {
@@ -33,9 +33,7 @@ async function offerPages(sql, phone, pages, now) {
  * down as a set-aside log, and asks whether to merge it.
  */
 export async function fetchPreviousLog({ db, ask, now }, phone) {
-  const pages = await fetchPages(ask, phone).catch((error) => {
-    if (!isRefusal(error)) throw error;
-  });
+  const pages = await fetchPages(ask, phone).catch(ignoreRefusal);
   await db.write(async (sql) => {
     await saveIntent(sql, null);
     if (pages) await offerPages(sql, phone, pages, now());

@@ -41,42 +41,33 @@ export function questionSteps({ db, session, exclusive, now }) {
   const withQuestion = (step) =>
     exclusive(({ intent, ...phone }) => intent?.type === 'question' && step(intent, phone));
 
-  const withSetAside = (change) => (id) =>
-    exclusive(() =>
-      db.write(async (sql) => {
-        if (!(await isSetAside(sql, id))) throw new ApiError('record_gone');
-        await change(sql, id);
-      }, 'sync'),
-    );
+  /** Settles a set-aside log, and with it any question about it. */
+  const settleSetAside = (change, id, intent) =>
+    db.write(async (sql) => {
+      if (!(await isSetAside(sql, id))) throw new ApiError('record_gone');
+      await change(sql, id);
+      if (intent?.setAsideId === id) await saveIntent(sql, null);
+    }, 'sync');
 
   return {
     /** Answers the merge question. Without `merge`, the records are set aside, never deleted. */
     answerQuestion: ({ merge }) =>
-      withQuestion(({ account, setAsideId }) =>
-        db.write(async (sql) => {
-          if (!setAsideId) return follow(sql, account, { merge }, now());
-          if (merge) await mergeLog(sql, setAsideId);
-          return saveIntent(sql, null);
-        }, 'sync'),
+      withQuestion((intent) =>
+        intent.setAsideId
+          ? settleSetAside(merge ? mergeLog : setAside, intent.setAsideId, intent)
+          : db.write((sql) => follow(sql, intent.account, { merge }, now()), 'sync'),
       ),
 
-    /**
-     * Backs out of the merge question. A sign-in is given up, and the phone is as it was before.
-     * After `moved` the log stays, on this phone only; a `previous_log` stays set aside.
-     */
+    /** Gives up the sign-in that raised the merge question. The phone is as it was before. */
     cancelQuestion: () =>
-      withQuestion(async ({ reason, account }, phone) => {
-        await db.write(async (sql) => {
-          if (reason === 'moved') await detachLog(sql);
-          await saveIntent(sql, null);
-        }, 'sync');
-        if (account.user_id !== phone.user_id)
-          await session.keepToken({ user_id: account.user_id });
+      withQuestion(async ({ account: { user_id } }, phone) => {
+        await db.write((sql) => saveIntent(sql, null), 'sync');
+        if (user_id !== phone.user_id) await session.keepToken({ user_id });
       }),
 
     /** Takes the `id` of one of `listSetAside` (db/setAside.js). Fails with `record_gone`. */
-    mergeSetAside: withSetAside(mergeLog),
-    deleteSetAside: withSetAside(dropLog),
+    mergeSetAside: (id) => exclusive(({ intent }) => settleSetAside(mergeLog, id, intent)),
+    deleteSetAside: (id) => exclusive(({ intent }) => settleSetAside(dropLog, id, intent)),
 
     dismissNotice: (kind) => db.write((sql) => dropNotice(sql, kind), 'sync'),
   };

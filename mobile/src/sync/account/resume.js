@@ -1,5 +1,10 @@
 import { resumeJoin } from './joining.js';
+import { finishDeletion } from './leaving.js';
 import { fetchPreviousLog } from './previousLog.js';
 
 /** The step that finishes each kind of saved intent. A question has none: the parent answers it. */
-export const RESUMABLE = { join: resumeJoin, fetch_previous: fetchPreviousLog };
+export const RESUMABLE = {
+  join: resumeJoin,
+  fetch_previous: fetchPreviousLog,
+  delete_account: finishDeletion,
+};

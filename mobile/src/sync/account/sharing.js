@@ -2,6 +2,7 @@ import { ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { isOnServer, PHASE, updateLog } from '../../db/logs.js';
 import { updateOwnMember } from '../../db/phone.js';
+import { ignoreServerFailure } from './failures.js';
 import { checkProfile } from './profile.js';
 
 /** The steps of a parent who stays in the log. */
@@ -50,7 +51,8 @@ export function sharingSteps({ db, ask, exclusive, syncFully }) {
     removeMember: (userId) =>
       exclusive(async (phone) => {
         await ask(phone, routes.removeMember(phone, userId));
-        await syncFully();
+        // It is done, even if the new member list has to wait for the next sync.
+        await syncFully().catch(ignoreServerFailure);
       }),
   };
 }

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import useBlocker from '../../hooks/account/useBlocker';
+import Chip from '../Chip';
+import Notice from '../Notice';
+
+const SIGN_IN = { screen: 'Email', label: 'account.signIn' };
+const ENTER_CODE = { screen: 'Join', label: 'account.enterCode' };
+const WAYS_OUT = {
+  deleting: [],
+  question: [{ screen: 'Email', label: 'account.answer' }],
+  signed_out: [SIGN_IN],
+  joining: [{ screen: 'Join', label: 'account.details' }],
+  needs_invite: [ENTER_CODE],
+  secret_lost: [SIGN_IN, ENTER_CODE],
+};
+
+/** Says why sync is paused, if it is, and leads to where the parent can put it right. */
+export default function BlockerNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const kind = useBlocker();
+  if (!kind) return null;
+
+  const chips = WAYS_OUT[kind].map(({ screen, label }) => (
+    <Chip
+      key={screen}
+      label={t(label)}
+      testID={`follow-${kind}`}
+      onPress={() => navigation.navigate(screen)}
+    />
+  ));
+  return (
+    <Notice testID={`notice-${kind}`} message={t(`account.notices.${kind}`)}>
+      {chips.length > 0 ? chips : null}
+    </Notice>
+  );
+}

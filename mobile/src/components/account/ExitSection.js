@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import useAccount from '../../hooks/account/useAccount';
+import useDeleteAccount from '../../hooks/account/useDeleteAccount';
+import useSignOut from '../../hooks/account/useSignOut';
+import Section from '../Section';
+import BusyRow from './BusyRow';
+
+/** The two rows that clear the phone, for the foot of Settings. */
+export default function ExitSection() {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const signOut = useSignOut();
+  const deletion = useDeleteAccount();
+
+  return (
+    <Section>
+      {email && (
+        <BusyRow
+          icon="log-out-outline"
+          title={t('signOut.action')}
+          testID="sign-out"
+          busy={signOut.isPending}
+          onPress={() => signOut.run()}
+        />
+      )}
+      <BusyRow
+        icon="trash-outline"
+        tone="danger"
+        title={t('deleteAccount.row')}
+        testID="delete-account"
+        busy={deletion.isPending}
+        onPress={deletion.start}
+      />
+    </Section>
+  );
+}
