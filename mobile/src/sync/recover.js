@@ -2,7 +2,7 @@ import { ApiError } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { PHASE, updateLog } from '../db/logs.js';
 import { detachLog, restartSync } from '../db/moves.js';
-import { addNotice } from '../db/notices.js';
+import { addNotice, dropLogNotices } from '../db/notices.js';
 import { offerLog } from './account/question.js';
 
 const detachWithNotice = ({ db }, kind) =>
@@ -29,8 +29,12 @@ export const RECOVERIES = {
   async unknown_household({ db }, phone, error) {
     if (phone.phase === PHASE.seatLost) throw error;
     await db.write(async (sql) => {
-      if (phone.role === 'owner') await restartSync(sql, PHASE.toUpload);
-      else await updateLog(sql, { phase: PHASE.seatLost });
+      if (phone.role === 'owner') {
+        await restartSync(sql, PHASE.toUpload);
+      } else {
+        await updateLog(sql, { phase: PHASE.seatLost });
+        await dropLogNotices(sql);
+      }
       await addNotice(sql, 'server_restored');
     }, 'sync');
   },
