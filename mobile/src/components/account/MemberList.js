@@ -37,13 +37,16 @@ export default function MemberList({ isExpectingPartner }) {
   const navigation = useNavigation();
   const { me, partner, isOwner } = useMembers();
   const leaving = useLeaving();
+  const name = format.memberName(me);
+  const role = t(isOwner ? 'sharing.youOwner' : 'sharing.youPartner');
 
   return (
     <Section title={t('sharing.members')}>
       <ListRow
         leading={<Seat member={me} />}
-        title={format.memberName(me)}
-        detail={t(isOwner ? 'sharing.youOwner' : 'sharing.youPartner')}
+        title={name}
+        detail={role}
+        label={[format.badge(me), name, role].filter(Boolean).join(', ')}
         trailing={<Icon name="pencil" tone="quiet" size={18} />}
         testID="member-me"
         onPress={() => navigation.navigate('Profile')}
