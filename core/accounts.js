@@ -17,8 +17,16 @@ export const NAME_PRESETS = { mum: ':mum', dad: ':dad' };
 
 export const displayNameRule = nameText(LIMITS.displayNameCharacters);
 
+// A copied address can carry invisible marks, and a phone's keyboard adds a space after a dot or @.
 export const emailRule = z
   .string()
   .max(320, 'email_invalid')
-  .overwrite((text) => text.normalize('NFKC').trim().toLowerCase())
+  .overwrite((text) =>
+    text
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/([.@]) +/g, '$1')
+      .trim()
+      .toLowerCase(),
+  )
   .regex(z.regexes.email, 'email_invalid');

@@ -76,3 +76,13 @@ test('a time-ordered id is a valid id, and sorts by its time', () => {
   assert.deepEqual(ids.toSorted(), ids);
   for (const id of ids) assert.equal(idRule.parse(id), id);
 });
+
+test('an email is taken as it is pasted or typed, but two words are not joined into one', () => {
+  for (const typed of [
+    '\u202a mum@example.com\u202c',
+    'mum\u200b@example. com',
+    'Mum@ example.com ',
+  ])
+    assert.equal(emailRule.parse(typed), 'mum@example.com');
+  assert.equal(emailRule.safeParse('to mum@example.com').success, false);
+});

@@ -3,8 +3,7 @@ import { PHASE, readBaby, updateLog } from '../db/logs.js';
 import { markRemoved, storeMembers } from '../db/members.js';
 import { readPhone } from '../db/phone.js';
 import { readBatch } from '../db/waiting.js';
-import { resumeJoin } from './account/joining.js';
-import { fetchPreviousLog } from './account/previousLog.js';
+import { RESUMABLE } from './account/resume.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { RECOVERIES } from './recover.js';
@@ -12,8 +11,6 @@ import { noteContact } from './status.js';
 
 // A restore takes two. Past this, the server is contradicting itself, and backoff takes over.
 const MAX_RECOVERIES = 4;
-
-const RESUMABLE = { join: resumeJoin, fetch_previous: fetchPreviousLog };
 
 async function readWork(sql) {
   const phone = await readPhone(sql);
