@@ -12,7 +12,8 @@ const BREASTS = ['breast_left', 'breast_right'];
 export default function useHome() {
   const now = useNow();
   const today = dayOf(now);
-  const home = useLogQuery(useCallback((sql) => readHome(sql, today), [today]));
+  const query = useCallback((sql) => readHome(sql, today), [today]);
+  const home = useLogQuery(query, { goesFirst: true });
 
   return useMemo(() => {
     if (!home) return undefined;

@@ -9,7 +9,7 @@ import usePhone from './usePhone';
  * The result of `query(sql)`, kept current while the screen is in view, and `undefined` until the
  * first one. `query` must keep its identity between renders: a module's function, or `useCallback`.
  */
-export default function useLogQuery(query) {
+export default function useLogQuery(query, { goesFirst } = {}) {
   const { db } = usePhone();
   const [data, setData] = useState();
   useFocusEffect(
@@ -20,8 +20,9 @@ export default function useLogQuery(query) {
           query,
           (next) => setData((previous) => replaceEqualDeep(previous, next)),
           (error) => showFailure(error, 'not_read'),
+          { goesFirst },
         ),
-      [db, query],
+      [db, query, goesFirst],
     ),
   );
   return data;

@@ -10,6 +10,7 @@ import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
 import usePartnerEnding from './usePartnerEnding';
+import usePhone from './usePhone';
 import useTapToast from './useTapToast';
 
 /** Gives `tap(type)`, for Home's four buttons. `home` is what they show. */
@@ -17,6 +18,7 @@ export default function useTaps(home) {
   const { t } = useTranslation();
   const format = useFormat();
   const { userId, members } = useLog();
+  const { db } = usePhone();
   const write = useLogWrite();
   const announce = useTapToast(home.lastBottleMl);
   const takePartnerEnding = usePartnerEnding(home, userId);
@@ -56,7 +58,9 @@ export default function useTaps(home) {
     if (!stored) return;
     const [entry] = stored.entries;
     if (!entry) return tellAlreadyEnded(justEnded);
-    announce(stored, messageFor(entry));
     impactAsync();
+    // Drawing the toast would hold up the reads that draw the row, so it waits its turn behind them.
+    await db.read(() => {});
+    announce(stored, messageFor(entry));
   };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dayOf } from '../../domain/calendar';
@@ -13,7 +14,7 @@ import Row from '../Row';
 import ThemedText from '../ThemedText';
 import Touchable from '../Touchable';
 
-export default function HomeHeader() {
+function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { baby, members } = useLog();
@@ -50,6 +51,8 @@ export default function HomeHeader() {
     </Row>
   );
 }
+
+export default memo(HomeHeader);
 
 const styles = StyleSheet.create({
   baby: { flex: 1, paddingTop: space.xs },

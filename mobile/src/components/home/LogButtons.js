@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
@@ -16,32 +17,37 @@ const LAYOUT = [
 ];
 const MAX_SCALE = 1.3;
 
-function LogButton({ type, hint, isCompact, onPress }) {
-  const { t } = useTranslation();
+// A tap changes one hint, and should not redraw the other three buttons before its row shows.
+const Face = memo(function Face({ type, title, hint, isCompact }) {
   const { typeGradients, glow } = usePalette();
-  const title = t(`types.${type}`);
+  return (
+    <LinearGradient
+      colors={typeGradients[type]}
+      {...DIAGONAL}
+      style={[styles.face, isCompact && styles.compactFace, { boxShadow: glow }]}
+    >
+      <View style={isCompact ? styles.besideIcon : styles.underIcon}>
+        <Icon name={TYPE_ICONS[type]} tone="onFill" size={isCompact ? 24 : 32} />
+        <ThemedText variant="heading" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
+          {title}
+        </ThemedText>
+      </View>
+      <ThemedText variant="caption" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
+        {hint}
+      </ThemedText>
+    </LinearGradient>
+  );
+});
+
+function LogButton({ onPress, ...face }) {
   return (
     <Touchable
-      label={`${title}, ${hint}`}
-      testID={`log-${type}`}
+      label={`${face.title}, ${face.hint}`}
+      testID={`log-${face.type}`}
       onPress={onPress}
       style={styles.button}
     >
-      <LinearGradient
-        colors={typeGradients[type]}
-        {...DIAGONAL}
-        style={[styles.face, isCompact && styles.compactFace, { boxShadow: glow }]}
-      >
-        <View style={isCompact ? styles.besideIcon : styles.underIcon}>
-          <Icon name={TYPE_ICONS[type]} tone="onFill" size={isCompact ? 24 : 32} />
-          <ThemedText variant="heading" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
-            {title}
-          </ThemedText>
-        </View>
-        <ThemedText variant="caption" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
-          {hint}
-        </ThemedText>
-      </LinearGradient>
+      <Face {...face} />
     </Touchable>
   );
 }
@@ -66,6 +72,7 @@ export default function LogButtons({ home, isCompact }) {
         <LogButton
           key={type}
           type={type}
+          title={t(`types.${type}`)}
           hint={hints[type]}
           isCompact={isCompact}
           onPress={() => tap(type)}
