@@ -18,7 +18,8 @@ function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { baby, members } = useLog();
-  const age = useFormat().age(baby.birth_date, useNow(dayOf));
+  const format = useFormat();
+  const age = format.age(baby.birth_date, useNow(dayOf));
   const parents = currentMembers(members);
 
   return (
@@ -37,7 +38,9 @@ function HomeHeader() {
         </ThemedText>
       </Touchable>
       <Touchable
-        label={t(parents.length > 1 ? 'home.sharing' : 'home.invite')}
+        label={[...parents.map(format.badge), t(parents.length > 1 ? 'home.sharing' : 'home.invite')]
+          .filter(Boolean)
+          .join(', ')}
         testID="home-sharing"
         onPress={() => navigation.navigate('Sharing')}
       >

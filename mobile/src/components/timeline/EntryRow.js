@@ -23,7 +23,10 @@ export default function EntryRow({ row, ...props }) {
   const described = describeEntry(row, t, format);
   const detail = entry.sync_error ? t('entry.needsFixing') : described.detail;
   const time = format.time(entry.started_at);
-  const recordedBy = t('entry.recordedBy', { name: format.memberName(member) });
+  const name = format.memberName(member);
+  // A spoken label holds all that the row shows, so that voice control finds it.
+  const badge = format.badge(member) !== name && format.badge(member);
+  const recordedBy = t('entry.recordedBy', { name });
 
   return (
     <ListRow
@@ -32,9 +35,9 @@ export default function EntryRow({ row, ...props }) {
       title={described.title}
       detail={detail}
       detailTone={row.isStale || entry.sync_error ? 'warning' : 'quiet'}
-      detailLines={2}
+      detailLines={entry.note && !entry.sync_error ? 2 : undefined}
       value={time}
-      label={[described.title, detail, time, recordedBy, isWaiting && t('entry.waiting')]
+      label={[described.title, detail, time, badge, recordedBy, isWaiting && t('entry.waiting')]
         .filter(Boolean)
         .join(', ')}
       trailing={
