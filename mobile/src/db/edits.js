@@ -1,4 +1,4 @@
-import { applyEdit, checkRecord, toInstant } from '@baby-log/core';
+import { applyEdit, checkRecord, timeOrderedId, toInstant } from '@baby-log/core';
 import { v4 } from 'react-native-uuid/dist/v4.js';
 import { findRecord, storeRecords } from './rows.js';
 
@@ -29,7 +29,7 @@ async function storeAsPending(sql, kind, input) {
 export async function createRecord(sql, kind, values, now) {
   const { user_id, baby_id, server_offset_ms } = await readAuthor(sql);
   return storeAsPending(sql, kind, {
-    id: newId(),
+    id: timeOrderedId(newId(), now),
     ...values,
     baby_id,
     recorded_by: user_id,
