@@ -97,7 +97,7 @@ test('counts and percentiles', () => {
   );
   assert.deepEqual(
     both((f) => f.percentile(100)),
-    ['>99 percentile', '백분위 >99'],
+    ['>99 percentile', '백분위 99 초과'],
   );
 });
 
@@ -119,9 +119,28 @@ test('a preset name follows the language, and a typed one stays as typed', () =>
   );
 });
 
+test('a particle suits any name', () => {
+  const t = i18n.getFixedT('ko');
+  const sentences = {
+    아빠: ['아빠가 기록했어요', '아빠와 함께 기록 중'],
+    공동양육자: ['공동양육자가 기록했어요', '공동양육자와 함께 기록 중'],
+    이모님: ['이모님이 기록했어요', '이모님과 함께 기록 중'],
+    민수: ['민수 님이 기록했어요', '민수 님과 함께 기록 중'],
+    Tom: ['Tom 님이 기록했어요', 'Tom 님과 함께 기록 중'],
+    '🐻': ['🐻 님이 기록했어요', '🐻 님과 함께 기록 중'],
+  };
+  for (const [name, expected] of Object.entries(sentences))
+    assert.deepEqual(
+      [t('entry.recordedBy', { name }), t('sharing.sharedWith', { name })],
+      expected,
+    );
+  assert.equal(t('join.bornSharedBy', { date: '1일', name: '엄마' }), '1일생 · 엄마의 초대');
+});
+
 test('a name that looks like a template or markup stays text', () => {
   for (const name of ['{{name}}', '$t(appName)', '<b>&', '$&']) {
     assert.equal(i18n.t('entry.recordedBy', { name, lng: 'en' }), `Recorded by ${name}`);
+    assert.equal(i18n.t('entry.recordedBy', { name, lng: 'ko' }), `${name} 님이 기록했어요`);
   }
 });
 

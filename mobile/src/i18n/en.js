@@ -8,7 +8,6 @@ export default {
   common: {
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
@@ -17,7 +16,6 @@ export default {
     save: 'Save',
     undo: 'Undo',
     choose: 'Choose',
-    loading: 'Loading',
     discardTitle: 'Leave without saving?',
     discardMessage: 'What you changed here will be lost.',
     discard: 'Leave',
@@ -75,7 +73,7 @@ export default {
 
   quantity: '{{value}} {{unit}}',
 
-  percentile: '{{rank}} percentile',
+  percentile: { within: '{{rank}} percentile', lowest: '<1 percentile', highest: '>99 percentile' },
 
   members: {
     mum: 'Mum',
@@ -643,7 +641,7 @@ export default {
 
   stopped: {
     otherTab: {
-      title: 'Open in another tab',
+      title: 'Already open in another tab',
       message: 'The log is open in one tab at a time. Close the other, and this one takes over.',
     },
     insecure: {
@@ -675,6 +673,7 @@ export default {
     not_read: 'The log could not be read. Nothing was changed.',
     record_gone: 'This record is no longer in the log.',
     invalid_value: 'This value can’t be saved.',
+    unknown_baby: 'This profile belongs to another log.',
     name_required: 'Enter a name.',
     name_too_long: 'Use 40 characters or fewer.',
     display_name_too_long: 'Use 20 characters or fewer.',

@@ -53,8 +53,9 @@ export function createFormat({ t, language, uses24HourClock, units }) {
   }
 
   function percentile(value) {
-    if (value === 0 || value === 100) return t('percentile', { rank: value ? '>99' : '<1' });
-    return t('percentile', {
+    if (value === 0) return t('percentile.lowest');
+    if (value === 100) return t('percentile.highest');
+    return t('percentile.within', {
       rank: language === 'ko' ? value : locale.localize.ordinalNumber(value),
     });
   }

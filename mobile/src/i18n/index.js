@@ -1,3 +1,4 @@
+import { josa } from 'es-hangul';
 import { createInstance } from 'i18next';
 import en from './en.js';
 import ko from './ko.js';
@@ -12,5 +13,15 @@ i18n.init({
   // React shows text as text, so escaping here would print the entities.
   interpolation: { escapeValue: false },
 });
+
+// A particle follows the last sound of a name, which "Tom" does not give, so 님 goes between.
+// The app's own words for a parent take none: 아빠가, never 아빠 님이.
+const { mum, dad, former, unnamed } = ko.members;
+const OWN_WORDS = [mum, dad, former, ...Object.values(unnamed)];
+const addressed = (name) => (OWN_WORDS.includes(name) || name.endsWith('님') ? name : `${name} 님`);
+
+for (const particle of ['이/가', '와/과'])
+  i18n.services.formatter.add(particle, (name) => josa(addressed(name), particle));
+i18n.services.formatter.add('의', (name) => `${addressed(name)}의`);
 
 export default i18n;
