@@ -21,7 +21,7 @@ export default function Header({ title, back = false, children }) {
         />
       )}
       {title && (
-        <ThemedText role="heading" variant="title" style={styles.title}>
+        <ThemedText role="heading" variant="title" maxScale={1.25} style={styles.title}>
           {title}
         </ThemedText>
       )}

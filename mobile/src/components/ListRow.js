@@ -5,6 +5,9 @@ import IconTile from './IconTile';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
+// Text that is any larger needs the icon's room to keep its words whole.
+const LARGEST_WITH_ICON = 1.6;
+
 /**
  * An icon tile (or `leading`), a title over its detail, and a value. A row that can be pressed ends
  * in a chevron, unless `trailing` takes its place. The 'danger' tone also colours the title.
@@ -12,7 +15,7 @@ import Touchable from './Touchable';
 export default function ListRow({
   icon,
   tone,
-  leading = icon && <IconTile name={icon} tone={tone} />,
+  leading = icon && fontScale() <= LARGEST_WITH_ICON && <IconTile name={icon} tone={tone} />,
   title,
   detail,
   detailTone = 'quiet',

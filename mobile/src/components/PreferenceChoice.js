@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UNIT_CHOICES } from '../domain/units';
 import { useSettings } from '../stores/settings';
-import { space } from '../theme';
+import { fontScale, space } from '../theme';
 import Row from './Row';
 import Segments from './Segments';
 import ThemedText from './ThemedText';
@@ -45,5 +45,5 @@ export default function PreferenceChoice({ setting }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, rowGap: space.xs },
   label: { flexGrow: 100 },
-  segments: { flexGrow: 1, flexBasis: 148 },
+  segments: { flexGrow: 1, flexBasis: 148 * Math.min(fontScale(), 1.5) },
 });
