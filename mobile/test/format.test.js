@@ -69,6 +69,14 @@ test('durations keep the spec’s phrases, and "ago" never goes below zero', () 
     ['3 h 0 m', '3시간'],
   );
   assert.deepEqual(
+    both((f) => f.asleepFor(0)),
+    ['Asleep for 0 m', '방금 잠들었어요'],
+  );
+  assert.deepEqual(
+    both((f) => f.asleepFor(38 * MINUTE_MS)),
+    ['Asleep for 38 m', '38분째 자는 중'],
+  );
+  assert.deepEqual(
     both((f) => f.ago(75 * HOUR_MS)),
     ['3 days ago', '3일 전'],
   );

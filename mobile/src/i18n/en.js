@@ -148,6 +148,7 @@ export default {
     lastFeed: 'Last feed {{ago}}',
     noFeed: 'No feed logged yet',
     asleepFor: 'Asleep for {{duration}}',
+    justAsleep: 'Asleep for 0 m',
     lastBreast: { breast_left: 'Last side: left', breast_right: 'Last side: right' },
     feedsToday: '{{n}} today',
     tapToLog: 'Tap to log',

@@ -91,6 +91,8 @@ export function createFormat({ t, language, uses24HourClock, units }) {
       ms < MINUTE_MS
         ? t('time.justNow')
         : t('time.ago', { duration: duration(ms - (ms % MINUTE_MS)) }),
+    asleepFor: (ms) =>
+      ms < MINUTE_MS ? t('home.justAsleep') : t('home.asleepFor', { duration: duration(ms) }),
     badge: (member) => (member?.display_name ? badgeText(memberName(member)) : ''),
     date: (dateText) => by('date')(fromDateText(dateText)),
     dayAndTime: (instant, now) =>

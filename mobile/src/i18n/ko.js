@@ -147,6 +147,7 @@ export default {
     lastFeed: '마지막 수유 {{ago}}',
     noFeed: '아직 수유 기록이 없어요',
     asleepFor: '{{duration}}째 자는 중',
+    justAsleep: '방금 잠들었어요',
     lastBreast: { breast_left: '지난번 왼쪽', breast_right: '지난번 오른쪽' },
     feedsToday: '오늘 {{n}}회',
     tapToLog: '누르면 기록돼요',
