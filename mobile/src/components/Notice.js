@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import usePalette from '../hooks/usePalette';
-import { radii, space, wash } from '../theme';
+import { fontScale, radii, space, wash } from '../theme';
 import Icon from './Icon';
 import Row from './Row';
 import ThemedText from './ThemedText';
@@ -13,21 +13,34 @@ export default function Notice({
   children,
   ...props
 }) {
-  const backgroundColor = wash(usePalette().tones[tone]);
+  const { bands, tones } = usePalette();
+  const backgroundColor = bands[tone] ?? wash(tones[tone]);
   return (
-    <View style={[styles.notice, { backgroundColor }]} {...props}>
-      <Row>
+    <Row wrap style={[styles.notice, { backgroundColor }]} {...props}>
+      <Row style={styles.words}>
         <Icon name={icon} tone={tone} size={20} />
         <ThemedText variant="caption" aria-live="polite" style={styles.message}>
           {message}
         </ThemedText>
       </Row>
-      {children && <Row wrap>{children}</Row>}
-    </View>
+      {children && (
+        <Row wrap style={styles.actions}>
+          {children}
+        </Row>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: space.md, gap: space.xs, borderRadius: radii.md },
+  notice: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.md,
+  },
+  // The actions stay beside the message while that leaves it room.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * fontScale(), paddingVertical: space.sm },
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
   message: { flex: 1 },
 });

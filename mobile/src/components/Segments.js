@@ -7,10 +7,12 @@ import Touchable from './Touchable';
 /** One choice among a few, in equal parts. Each of `options` is `{ value, label, testID? }`. */
 export default function Segments({ label, options, value, onChange, style }) {
   const palette = usePalette();
-  const track = { backgroundColor: palette.field, borderColor: palette.hairline };
+  const track = { backgroundColor: palette.field, borderColor: palette.outline };
+  // With nothing chosen yet, a line shows that there are parts to choose from.
+  const divider = value === null && { ...styles.divided, borderColor: palette.outline };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, track, style]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         return (
           <Touchable
@@ -20,7 +22,11 @@ export default function Segments({ label, options, value, onChange, style }) {
             label={option.label}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && { backgroundColor: palette.mainGradient[0] }]}
+            style={[
+              styles.segment,
+              index > 0 && divider,
+              isChosen && { backgroundColor: palette.mainGradient[0] },
+            ]}
           >
             <ThemedText variant="label" tone={isChosen ? 'onFill' : 'quiet'} maxScale={1.5} centred>
               {option.label}
@@ -34,5 +40,6 @@ export default function Segments({ label, options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.md, borderWidth: 1 },
+  divided: { borderLeftWidth: 1, borderRadius: 0 },
   segment: { flex: 1, paddingHorizontal: space.xs, borderRadius: radii.md - 1 },
 });

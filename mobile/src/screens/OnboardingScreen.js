@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import BabyFields from '../components/BabyFields';
 import Button from '../components/Button';
 import Card from '../components/Card';
@@ -10,9 +10,12 @@ import Section from '../components/Section';
 import WhoField from '../components/WhoField';
 import { UNIT_CHOICES } from '../domain/units';
 import useOnboarding from '../hooks/useOnboarding';
+import usePalette from '../hooks/usePalette';
+import { space } from '../theme';
 
 export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
+  const { hairline } = usePalette();
   const { control, submit, isStarting } = useOnboarding();
 
   return (
@@ -21,7 +24,7 @@ export default function OnboardingScreen({ navigation }) {
       title={t('appName')}
       message={t('onboarding.intro')}
       footer={
-        <View>
+        <View style={[styles.footer, { borderColor: hairline }]}>
           <Button
             label={t('onboarding.start')}
             testID="start-log"
@@ -58,3 +61,14 @@ export default function OnboardingScreen({ navigation }) {
     </HeroPage>
   );
 }
+
+const styles = StyleSheet.create({
+  // The line shows that the form goes on beneath the buttons.
+  footer: {
+    marginTop: -space.sm,
+    marginHorizontal: -space.lg,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+  },
+});

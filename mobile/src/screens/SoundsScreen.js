@@ -24,6 +24,7 @@ export default function SoundsScreen() {
           {TIMER_CHOICES.map((choice) => (
             <Chip
               key={choice}
+              fill
               role="radio"
               label={choice ? t('sounds.minutes', { n: choice }) : t('sounds.timerOff')}
               selected={choice === minutes}
@@ -43,5 +44,5 @@ export default function SoundsScreen() {
 }
 
 const styles = StyleSheet.create({
-  timer: { flexGrow: 1, flexBasis: '30%' },
+  timer: { flexBasis: '30%' },
 });

@@ -37,6 +37,7 @@ export const PALETTES = {
     bar: 'rgba(11,15,26,0.94)',
     hairline: 'rgba(255,255,255,0.08)',
     outline: 'rgba(255,255,255,0.24)',
+    bands: {},
     glow: '0 6px 20px rgba(124,58,237,0.28)',
     lift: '0 8px 24px rgba(0,0,0,0.4)',
     tones: {
@@ -63,6 +64,8 @@ export const PALETTES = {
     bar: 'rgba(255,255,255,0.94)',
     hairline: 'rgba(15,23,42,0.08)',
     outline: 'rgba(15,23,42,0.24)',
+    // A wash of these two dark tones would be grey.
+    bands: { warning: '#FEF3C7', success: '#DCFCE7' },
     glow: '0 6px 18px rgba(124,58,237,0.2)',
     lift: '0 6px 22px rgba(15,23,42,0.16)',
     tones: {

@@ -58,12 +58,12 @@ export default function InstantField({ name, label, value, onChange, error, atTi
         {EARLIER_MINUTES.map((m) => (
           <Chip
             key={m}
+            fill
             label={t('entry.earlier', { m })}
             spokenLabel={`${label} ${t('entry.earlier', { m })}`}
             accessibilityHint={t('entry.minutesEarlier', { m })}
             testID={`${name}-earlier-${m}`}
             onPress={() => onChange(value - m * MINUTE_MS)}
-            style={styles.step}
           />
         ))}
       </Row>
@@ -74,5 +74,4 @@ export default function InstantField({ name, label, value, onChange, error, atTi
 const styles = StyleSheet.create({
   pickers: { rowGap: space.sm },
   picker: { flexGrow: 1, flexShrink: 1, minWidth: 122 * Math.min(fontScale(), 2) },
-  step: { flexGrow: 1 },
 });

@@ -11,10 +11,11 @@ export default function KindField({ type, form }) {
   const { value, onChange } = form.field(field);
   return (
     <Field label={t('entry.kind')}>
-      <Row wrap>
+      <Row wrap gap={6}>
         {choices.map((kind) => (
           <Chip
             key={kind}
+            fill
             label={t(`chips.${kind}`)}
             spokenLabel={t(`kinds.${kind}`)}
             testID={`kind-${kind}`}
