@@ -734,6 +734,7 @@ export default {
     invalid_request: 'The server did not understand this. The app may need an update.',
     not_found: 'The server does not offer this. It may need an update.',
     body_too_large: 'This is too large for the server.',
+    log_full: 'This log is full on the server. New entries are saved on this phone only.',
     too_many_records: 'These are too many records to send at once.',
     date_before_birth: 'This date is before the baby’s birth.',
     value_required: 'Enter a weight, a height or a head size.',

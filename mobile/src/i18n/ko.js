@@ -725,6 +725,7 @@ export default {
     invalid_request: '서버가 요청을 처리하지 못했어요. 앱 업데이트가 필요할 수 있어요.',
     not_found: '서버가 지원하지 않는 기능이에요. 서버 업데이트가 필요할 수 있어요.',
     body_too_large: '용량이 너무 커서 보낼 수 없어요.',
+    log_full: '서버의 저장 공간이 가득 찼어요. 새 기록은 이 휴대폰에만 저장돼요.',
     too_many_records: '기록이 너무 많아서 한 번에 보낼 수 없어요.',
     date_before_birth: '아기가 태어나기 전 날짜예요.',
     value_required: '몸무게, 키, 머리둘레 중 하나는 입력해 주세요.',
