@@ -5,7 +5,7 @@ export const later = (a, b) => (a > b ? a : b);
 const justAfter = (instant) => toInstant(Date.parse(instant) + 1);
 
 /** When a field was last written. A record that was never edited carries no `field_at`. */
-const stampOf = (record, field) => record.field_at?.[field] ?? record.updated_at;
+export const stampOf = (record, field) => record.field_at?.[field] ?? record.updated_at;
 const lastStamp = (record, fields) => fields.map((field) => stampOf(record, field)).reduce(later);
 
 /**

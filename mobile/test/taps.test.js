@@ -72,6 +72,20 @@ test("a partner's clock that is a little ahead neither spoils a new sleep nor bl
   assert.ok(ended.ended_at > ended.started_at);
 });
 
+test('a sleep begun just after one that a fast clock ended is running, not stale', async () => {
+  const db = await openLog();
+  const { id } = await sleepFrom(db, now - HOUR_MS);
+  const tenMinutesFast = { ended_at: toInstant(now + 9 * MINUTE_MS) };
+  await db.write((sql) => editRecord(sql, 'entries', id, tenMinutesFast, now - MINUTE_MS));
+  const [begun] = (await start(db)).entries;
+  assert.equal(begun.started_at, toInstant(now));
+  const ending = await db.write((sql) => endSleep(sql, 'mum', now + HOUR_MS));
+  assert.deepEqual(
+    ending.entries.map((entry) => entry.id),
+    [begun.id],
+  );
+});
+
 test('Undo notices a later edit, and takes back only what the tap did', async () => {
   const db = await openLog();
   const sleep = await sleepFrom(db, now - HOUR_MS);

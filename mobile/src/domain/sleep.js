@@ -1,4 +1,4 @@
-import { DAY_MS } from '@baby-log/core';
+import { DAY_MS, stampOf } from '@baby-log/core';
 
 export const isOpenSleep = (entry) => entry.type === 'sleep' && entry.ended_at === null;
 
@@ -8,8 +8,10 @@ export const isOpenSleep = (entry) => entry.type === 'sleep' && entry.ended_at =
  */
 export function isStaleSleep(entry, others, now) {
   if (!isOpenSleep(entry)) return false;
+  // An end that was logged before this sleep was opened only looks later, by a partner's fast clock.
+  const wasEndedFirst = (other) => other.field_at?.ended_at < stampOf(entry, 'type');
   const outlasts = (other) =>
-    other.type === 'sleep' && other.ended_at !== null && other.ended_at > entry.started_at;
+    other.type === 'sleep' && other.ended_at > entry.started_at && !wasEndedFirst(other);
   return now - Date.parse(entry.started_at) >= DAY_MS || others.some(outlasts);
 }
 
