@@ -15,7 +15,7 @@ test('acceptance 1: after onboarding, one tap logs a feed at the current time', 
   await sees(byId(page, 'toast'), 'Feed logged – Edit');
   assert.match(
     await homeRows(page).getAttribute('aria-label'),
-    /^Feed, 3:1[23] AM, Recorded by Mum$/,
+    /^Feed, 3:1[23] AM, M, Recorded by Mum$/,
   );
   assert.equal(await byId(page, 'dialog').count(), 0);
 
@@ -34,6 +34,15 @@ test('acceptance 12: a second tap on Sleep ends it and shows its duration', asyn
   await sees(page, 'Sleep ended, 38 m');
   await sees(homeRows(page), /^38 m · until 3:5\d AM$/);
   await seesNo(page, 'Asleep for');
+});
+
+test("a tap's toast does not follow the parent to another screen", async (t) => {
+  const page = await newParent(t, { time: NIGHT });
+  await tap(page, 'log-feed');
+  await byId(page, 'toast').waitFor();
+  await tap(page, 'open-profile');
+  await byId(page, 'baby-name').waitFor();
+  assert.equal(await byId(page, 'toast').count(), 0);
 });
 
 test('onboarding names what is missing, and keeps what was typed', async (t) => {

@@ -1,6 +1,5 @@
-import { byId, inView, tap } from './app.js';
-
-const BOUNCE_MS = 400;
+import { BOUNCE_MS } from '../../mobile/src/domain/bounce.js';
+import { byId, inView, tap } from './page.js';
 
 export const homeRows = (page) => inView(page.getByTestId(/^entry-/));
 export const historyRows = (page) => inView(page.getByTestId(/^history-entry-/));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ENTRY_TYPES, HOUR_MS, toInstant } from '@baby-log/core';
-import { readHistory, readHome } from '../src/db/timeline.js';
+import { lastBottleAmount, readHistory, readHome } from '../src/db/timeline.js';
 import { dayOf, toDateText } from '../src/domain/calendar.js';
 import { buildTimeline, homeBegins } from '../src/domain/timeline.js';
 import { addEntry, openLog } from './support/log.js';
@@ -109,8 +109,8 @@ test('Home finds the last feed and the last bottle amount from before the days i
     ['feed', '2026-12-02T08:00', null, { feed_kind: 'bottle', amount_ml: 120 }],
     ['feed', '2026-12-03T08:00', null, { feed_kind: 'solids', amount_ml: 30 }],
   );
-  const { lastFeed, lastBottleMl } = await db.read((sql) => readHome(sql, at('2027-01-05T00:00')));
-  assert.deepEqual([lastFeed.feed_kind, lastBottleMl], ['solids', 120]);
+  const { lastFeed } = await db.read((sql) => readHome(sql, at('2027-01-05T00:00')));
+  assert.deepEqual([lastFeed.feed_kind, await db.read(lastBottleAmount)], ['solids', 120]);
 });
 
 test('Home and History read entries only along an index', async () => {

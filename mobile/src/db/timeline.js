@@ -38,7 +38,6 @@ export async function readHome(sql, day) {
     openSleeps,
     lastFeed: await latest('feed'),
     lastDiaper: await latest('diaper'),
-    lastBottleMl: await lastBottleAmount(sql),
   };
 }
 

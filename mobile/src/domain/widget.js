@@ -1,11 +1,9 @@
 import { idRule } from '@baby-log/core';
 import { z } from 'zod';
+import { BOUNCE_MS } from './bounce.js';
 
 /** The entry types that the widget has buttons for. */
 export const TAP_TYPES = ['feed', 'diaper'];
-
-/** A second tap on a button within this time is the finger bouncing. */
-export const BOUNCE_MS = 400;
 
 // Whatever passes this also passes the record rules, so no tap can fail the import of the others.
 const tapRule = z.object({

@@ -1,6 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editEntry, isChangedSince, undoTap } from '../db/taps';
+import { lastBottleAmount } from '../db/timeline';
 import { KINDS_OF_TYPE } from '../domain/entryForm';
 import { confirm } from '../stores/dialog';
 import { hideToast, isShowing, showToast } from '../stores/toast';
@@ -9,12 +11,16 @@ import useLogWrite from './useLogWrite';
 import usePhone from './usePhone';
 
 /** Gives `announce(tap, message)`: the toast after a stored tap, with Edit, Undo and one-tap detail. */
-export default function useTapToast(lastBottleMl) {
+export default function useTapToast() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { db } = usePhone();
   const write = useLogWrite();
+  const latest = useRef();
+
+  // On any other screen it would cover a field or a button.
+  useFocusEffect(useCallback(() => () => isShowing(latest.current) && hideToast(), []));
 
   async function undo(tap) {
     hideToast();
@@ -28,7 +34,7 @@ export default function useTapToast(lastBottleMl) {
     if (await write((sql, now) => undoTap(sql, tap, now))) showToast({ message: t('home.undone') });
   }
 
-  function chipsFor(tap, onDetailed) {
+  function chipsFor(tap, lastBottleMl, onDetailed) {
     const [entry] = tap.entries;
     const { field, choices = [] } = KINDS_OF_TYPE[entry.type] ?? {};
     return choices.map((kind) => {
@@ -51,18 +57,23 @@ export default function useTapToast(lastBottleMl) {
     });
   }
 
-  function announce(tap, message) {
+  function show(tap, message, lastBottleMl) {
     const toast = {
       message,
-      chips: chipsFor(tap, () => isShowing(toast) && announce(tap, message)),
+      chips: chipsFor(
+        tap,
+        lastBottleMl,
+        () => isShowing(toast) && show(tap, message, lastBottleMl),
+      ),
       onUndo: () => undo(tap),
-      onEdit() {
-        hideToast();
-        navigation.navigate('Entry', { id: tap.entries[0].id });
-      },
+      onEdit: () => navigation.navigate('Entry', { id: tap.entries[0].id }),
     };
+    latest.current = toast;
     showToast(toast);
   }
 
-  return announce;
+  return async function announce(tap, message) {
+    // This read waits behind Home's own, so that drawing the toast does not hold up the row.
+    show(tap, message, await db.read(lastBottleAmount));
+  };
 }

@@ -2,15 +2,14 @@ import { impactAsync } from 'expo-haptics';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { endSleep, logEntry, startSleep } from '../db/taps';
+import { BOUNCE_MS } from '../domain/bounce';
 import { lengthOf } from '../domain/entryForm';
 import { findMember } from '../domain/members';
-import { BOUNCE_MS } from '../domain/widget';
 import { showToast } from '../stores/toast';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
 import usePartnerEnding from './usePartnerEnding';
-import usePhone from './usePhone';
 import useTapToast from './useTapToast';
 
 /** Gives `tap(type)`, for Home's four buttons. `home` is what they show. */
@@ -18,9 +17,8 @@ export default function useTaps(home) {
   const { t } = useTranslation();
   const format = useFormat();
   const { userId, members } = useLog();
-  const { db } = usePhone();
   const write = useLogWrite();
-  const announce = useTapToast(home.lastBottleMl);
+  const announce = useTapToast();
   const takePartnerEnding = usePartnerEnding(home, userId);
   const lastTap = useRef({});
 
@@ -59,8 +57,6 @@ export default function useTaps(home) {
     const [entry] = stored.entries;
     if (!entry) return tellAlreadyEnded(justEnded);
     impactAsync();
-    // Drawing the toast would hold up the reads that draw the row, so it waits its turn behind them.
-    await db.read(() => {});
     announce(stored, messageFor(entry));
   };
 }

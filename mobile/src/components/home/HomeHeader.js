@@ -38,7 +38,10 @@ function HomeHeader() {
         </ThemedText>
       </Touchable>
       <Touchable
-        label={[...parents.map(format.badge), t(parents.length > 1 ? 'home.sharing' : 'home.invite')]
+        label={[
+          ...parents.map(format.badge),
+          t(parents.length > 1 ? 'home.sharing' : 'home.invite'),
+        ]
           .filter(Boolean)
           .join(', ')}
         testID="home-sharing"
