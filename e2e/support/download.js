@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { tap } from './app.js';
+import { tap } from './page.js';
 
 /** Taps what exports a file, and gives that file's `name` and `text`. */
 export async function download(page, testID) {

@@ -1,14 +1,9 @@
 import { baby as newBaby, entries, ok, soloOwner } from '../../backend/test/support/parents.js';
 import { until } from '../../mobile/test/support/until.js';
 import { byId, inView, onboard, openApp, serve, tap } from './app.js';
+import { checkCode, enterEmail } from './entering.js';
 
-/** From the Email screen: asks for a code and types it. */
-export async function enterEmail(page, server, email) {
-  await byId(page, 'email-address').fill(email);
-  await tap(page, 'email-send');
-  await byId(page, 'email-code').waitFor();
-  await byId(page, 'email-code').fill(server.codeFor(email));
-}
+export * from './entering.js';
 
 /** From any tab: links `email`, and ends on Home. */
 export async function linkEmail(page, server, email) {
@@ -31,12 +26,6 @@ export async function createInvite(page) {
   await tap(page, 'back');
   await tap(page, 'tab-home');
   return code;
-}
-
-/** From the Join screen: types `text`, and asks for the preview. */
-export async function checkCode(page, text) {
-  await byId(page, 'invite-code').fill(text);
-  await tap(page, 'join-check');
 }
 
 /**
@@ -68,12 +57,6 @@ export async function previewFromSharing(page, code) {
   await openSharing(page);
   await tap(page, 'enter-code');
   await checkCode(page, code);
-}
-
-/** From onboarding: signs in, as on a new phone. */
-export async function signInAs(page, server, email) {
-  await tap(page, 'have-log');
-  await enterEmail(page, server, email);
 }
 
 /** A new phone on Home, which has logged one entry of each of `types`. `baby` is `onboard`'s. */
