@@ -5,8 +5,16 @@ export const later = (a, b) => (a > b ? a : b);
 const justAfter = (instant) => toInstant(Date.parse(instant) + 1);
 
 /** When a field was last written. A record that was never edited carries no `field_at`. */
-export const stampOf = (record, field) => record.field_at?.[field] ?? record.updated_at;
+export const stampOf = ({ field_at, updated_at }, field) =>
+  field_at?.[field] ?? field_at?.rest ?? updated_at;
 const lastStamp = (record, fields) => fields.map((field) => stampOf(record, field)).reduce(later);
+
+/** Makes a `field_at`. Most fields are never edited, so the oldest stamp is given once, as `rest`. */
+function listStamps(fields, stampFor) {
+  const stamps = fields.map((field) => [field, stampFor(field)]);
+  const [rest] = stamps.map(([, stamp]) => stamp).sort();
+  return { ...Object.fromEntries(stamps.filter(([, stamp]) => stamp !== rest)), rest };
+}
 
 /**
  * Applies a parent's edit at `nowMs` (server time, as far as the phone knows it). The stamp beats
@@ -16,11 +24,8 @@ export function applyEdit(kind, record, changes, nowMs) {
   const updated_at = later(toInstant(nowMs), justAfter(record.updated_at));
   // Every edit also stamps `deleted`, so that edit against delete goes to the last writer.
   const isTouched = (field) => field in changes || field === 'deleted';
-  const field_at = Object.fromEntries(
-    RECORD_KINDS[kind].fields.map((field) => [
-      field,
-      isTouched(field) ? updated_at : stampOf(record, field),
-    ]),
+  const field_at = listStamps(RECORD_KINDS[kind].fields, (field) =>
+    isTouched(field) ? updated_at : stampOf(record, field),
   );
   return { ...record, ...changes, updated_at, field_at };
 }
@@ -44,13 +49,14 @@ function laterSide(fields, local, server) {
  */
 export function mergeRecords(kind, local, server) {
   const { fields, linked, together } = RECORD_KINDS[kind];
-  const merged = { ...server, field_at: {} };
+  const merged = { ...server };
+  const stamps = {};
   const take = (group) => {
     const side = laterSide(group, local, server);
     const stamp = lastStamp(side, group);
     for (const field of group) {
       merged[field] = side[field];
-      merged.field_at[field] = stamp;
+      stamps[field] = stamp;
     }
   };
   for (const field of fields) take([field]);
@@ -58,8 +64,9 @@ export function mergeRecords(kind, local, server) {
   if (together(merged)) take(linked);
 
   const isOnServer = (field) =>
-    merged[field] === server[field] && merged.field_at[field] === stampOf(server, field);
+    merged[field] === server[field] && stamps[field] === stampOf(server, field);
   if (fields.every(isOnServer)) return { record: server, pending: false };
+  merged.field_at = listStamps(fields, (field) => stamps[field]);
   merged.updated_at = justAfter(later(local.updated_at, server.updated_at));
   return { record: merged, pending: true };
 }

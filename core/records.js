@@ -44,7 +44,10 @@ const inRange = (field) =>
  */
 function recordKind({ rules, owned, linked = [], together = () => {} }) {
   const fields = Object.keys(rules);
-  const stamps = z.object(Object.fromEntries(fields.map((name) => [name, instantRule.optional()])));
+  const stamped = [...fields, 'rest'];
+  const stamps = z.object(
+    Object.fromEntries(stamped.map((name) => [name, instantRule.optional()])),
+  );
   const schema = z.object({
     id: idRule,
     ...owned,

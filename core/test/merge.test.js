@@ -71,3 +71,14 @@ test('any two edited copies merge to one valid record, whichever phone merges', 
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test('an edit lists the stamps of what it touched, and one for all the rest', () => {
+  const edited = edit(edit(sleep, { ended_at: at('02:00') }, '02:00'), { note: 'a' }, '03:00');
+  const stamps = {
+    ended_at: at('02:00'),
+    note: at('03:00'),
+    deleted: at('03:00'),
+    rest: at('01:00'),
+  };
+  assert.deepEqual(checkRecord('entries', edited).record.field_at, stamps);
+});
