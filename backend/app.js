@@ -51,7 +51,6 @@ export async function buildApp(
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
-    zlibOptions: { level: 1 },
     globalDecompression: false,
   });
   await app.register(api);

@@ -46,10 +46,12 @@ export async function storeRecords(sql, kind, records, syncState, logId = null) 
   if (records.length === 0) return;
   const { columns } = RECORD_KINDS[kind];
   const rows = records.map((record) => columns.map((column) => record[column]));
+  // Without MATERIALIZED, SQLite would write each row out as text and parse it for every column.
   await sql.run(
-    `INSERT OR REPLACE INTO ${kind} (log_id, sync_state, ${columns})
-     SELECT coalesce(?, ${CURRENT_LOG}), ?, ${columns.map((_, index) => `value ->> ${index}`)}
-     FROM json_each(?)`,
-    [logId, syncState, JSON.stringify(rows)],
+    `WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+     INSERT OR REPLACE INTO ${kind} (log_id, sync_state, ${columns})
+     SELECT coalesce(?, ${CURRENT_LOG}), ?, ${columns.map((_, at) => `cells ->> '$[${at}]'`)}
+     FROM given`,
+    [JSON.stringify(rows), logId, syncState],
   );
 }
