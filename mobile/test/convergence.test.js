@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkRecord, DAY_MS, HOUR_MS, MINUTE_MS, RECORD_KINDS } from '@baby-log/core';
+import { checkRecord, DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, RECORD_KINDS } from '@baby-log/core';
 import fc from 'fast-check';
 import { listParked } from '../src/db/waiting.js';
 import { MUM, openWorld, settle } from './support/family.js';
@@ -78,7 +78,9 @@ test('whatever fails, every phone ends equal to the server, with nothing lost', 
   const { server } = world;
   const emptyServer = await server.snapshot();
 
-  async function survives(hasTablet, clockErrors, steps) {
+  const { pageRecords } = LIMITS;
+
+  async function survives(hasTablet, clockErrors, pageSize, steps) {
     await world.closePhones();
     await server.restore(emptyServer);
     const phones = Object.values(await world.couple());
@@ -89,7 +91,9 @@ test('whatever fails, every phone ends equal to the server, with nothing lost', 
     phones.forEach((phone, at) => (phone.clockErrorMs = clockErrors[at]));
 
     const storm = createStorm(server, phones);
-    await storm.play(steps);
+    // Tiny pages give a short story the pulls of many pages that a long log has.
+    LIMITS.pageRecords = pageSize;
+    await storm.play(steps).finally(() => (LIMITS.pageRecords = pageRecords));
     await storm.calm();
     await settle(...phones);
 
@@ -102,5 +106,7 @@ test('whatever fails, every phone ends equal to the server, with nothing lost', 
 
   const story = fc.array(anyStep, { maxLength: 80, size: 'max' });
   const clockErrors = fc.tuple(clockError, clockError, clockError);
-  await fc.assert(fc.asyncProperty(fc.boolean(), clockErrors, story, survives), { seed, numRuns });
+  const pageSize = fc.constantFrom(pageRecords, 1);
+  const property = fc.asyncProperty(fc.boolean(), clockErrors, pageSize, story, survives);
+  await fc.assert(property, { seed, numRuns });
 });

@@ -70,8 +70,8 @@ test("a long poll's late answer from before a restore does not skip records", as
   await until(async () => (await mum.waiting()) === 0);
   mum.network.requests.length = 0;
   release();
-  await until(() => mum.network.requests.length > 0);
-  assert.equal(mum.network.requests[0], 'GET /sync/pull');
+  // No timer runs, so only a refusal of that answer can lead to a pull.
+  await until(() => mum.network.requests.includes('GET /sync/pull'));
 });
 
 /** Takes a backup at `moment`, lets a couple share two entries, and restores it. */

@@ -177,6 +177,32 @@ test('a first sync shows progress, takes taps, and resumes where it stopped', as
   assert.equal((await mum.rows()).length, 3201);
 });
 
+test('a tap during a first sync goes up between pages, and an edit waits for the end', async (t) => {
+  const world = await openWorld(t);
+  const mum = await world.linked('Mum', MUM, 3200);
+  const newPhone = await world.phone();
+  await newPhone.signIn(MUM);
+  let pulls = 0;
+  let tap, edited;
+  newPhone.network.tamper = only('/sync/pull', async (request, deliver) => {
+    pulls += 1;
+    if (pulls === 2) {
+      [tap, edited] = [await newPhone.add(), await newPhone.add()];
+      await newPhone.edit(edited.id, { note: 'later' });
+    }
+    return pulls === 3 ? offline() : deliver();
+  });
+
+  await newPhone.sync.syncNow();
+  assert.equal((await newPhone.state()).catchingUp, true);
+  await mum.sync.syncNow();
+  assert.ok(await mum.find(tap.id));
+  assert.equal(await mum.find(edited.id), undefined);
+
+  await settle(newPhone, mum);
+  await assertInStep(newPhone, mum);
+});
+
 test('an idle poll is one request, and writes and redraws nothing', async (t) => {
   const { mum } = await (await openWorld(t)).couple();
   const countWrites = () => mum.db.read((sql) => sql.first('SELECT total_changes() AS writes'));

@@ -26,9 +26,8 @@ export async function listParked(sql) {
   return parked;
 }
 
-/** The next records of one kind to push, as they go on the wire. */
-export async function readBatch(sql, kind) {
-  const statement = `SELECT * FROM ${kind} WHERE ${WAITING} LIMIT ${LIMITS.pushRecords}`;
+/** The records of a query as they go on the wire, as many as suit one push. */
+async function selectBatch(sql, statement) {
   const batch = [];
   let room = NOTE_CHARACTERS_A_PUSH;
   for (const { sync_state, sync_error, ...record } of await selectRecords(sql, statement)) {
@@ -38,6 +37,18 @@ export async function readBatch(sql, kind) {
   }
   return batch;
 }
+
+/** The next records of one kind to push. */
+export const readBatch = (sql, kind) =>
+  selectBatch(sql, `SELECT * FROM ${kind} WHERE ${WAITING} LIMIT ${LIMITS.pushRecords}`);
+
+/** Of the last few entries that wait, those that were never edited, and so need no pull first. */
+export const readLatestTaps = (sql) =>
+  selectBatch(
+    sql,
+    `SELECT * FROM (SELECT * FROM entries WHERE ${WAITING} ORDER BY rowid DESC LIMIT 20)
+     WHERE field_at IS NULL`,
+  );
 
 /** Parks a record that the server rejected, unless the parent has edited it since it was sent. */
 export const parkRecord = (sql, kind, { id, updated_at }, error) =>

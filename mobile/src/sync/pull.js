@@ -4,7 +4,10 @@ import { foldRecords } from '../db/fold.js';
 import { PHASE, updateLog } from '../db/logs.js';
 import { readMembers, storeMembers } from '../db/members.js';
 import { addNotice } from '../db/notices.js';
+import { readPhone } from '../db/phone.js';
 import { KINDS } from '../db/rows.js';
+import { readLatestTaps } from '../db/waiting.js';
+import { push } from './push.js';
 import { currentMembers } from '../domain/members.js';
 
 const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
@@ -46,8 +49,20 @@ const fits = ({ from, page }, phone) =>
   from.cursor === phone.cursor &&
   (from.seen === phone.seen || page.next_since === phone.seen);
 
+/**
+ * Sends what the parent has tapped during a long pull, and gives the new `seen`. It goes as from
+ * `next`, so that the server vouches for the page in hand: a restore could have come since.
+ */
+async function pushTaps(context, next) {
+  const taps = await context.db.read(readLatestTaps);
+  // A member whom a restore has brought back is removed again before anything is pushed.
+  if (taps.length === 0 || (await context.db.read(readPhone)).to_remove) return next.seen;
+  return push(context, next, 'entries', taps);
+}
+
 /** Pulls to the end of the log, fetching each page while the one before it is being stored. */
-export async function pull({ db, status, ask }, start, offer) {
+export async function pull(context, start, offer) {
+  const { db, status, ask } = context;
   let phone = start;
   let page =
     offer && fits(offer, phone) ? offer.page : await ask(phone, routes.pull(phone, { count: 1 }));
@@ -62,13 +77,15 @@ export async function pull({ db, status, ask }, start, offer) {
       phase: page.has_more ? PHASE.catchingUp : PHASE.live,
     };
     if (next.cursor === phone.cursor && next.phase === phone.phase) return;
-    if (page.has_more)
+    if (page.has_more) {
       status.setState({ progress: { received, total: Math.max(total, received) } });
+      // Not before the first page is stored: it says who is in the log.
+      if (phone !== start) next.seen = await pushTaps(context, next);
+    }
     received += countRecords(page);
-    [page] = await Promise.all([
-      page.has_more && ask(next, routes.pull(next)),
-      commitPage(db, phone, page, next),
-    ]);
+    const fetching = page.has_more && ask(next, routes.pull(next));
+    const storing = commitPage(db, phone, page, next);
+    [page] = await Promise.all([fetching, storing]).finally(() => storing);
     phone = next;
   }
 }

@@ -6,11 +6,12 @@ import { parkRecord } from '../db/waiting.js';
 
 const byId = (list) => new Map(list.map((item) => [item.id, item]));
 
-/** Pushes one batch and commits the reply. The cursor stays: only a pull moves it. */
+/** Pushes one batch, commits the reply and gives the new `seen`. Only a pull moves the cursor. */
 export async function push({ db, ask }, phone, kind, batch) {
   const reply = await ask(phone, routes.push(phone, kind, batch));
   const rejected = byId(reply.rejected);
   const winners = byId(reply[kind]);
+  const seen = later(phone.seen ?? '', reply.changed_at);
 
   await db.write(async (sql) => {
     const serverRows = [];
@@ -20,6 +21,7 @@ export async function push({ db, ask }, phone, kind, batch) {
       else serverRows.push(winners.get(sent.id) ?? sent);
     }
     await foldRecords(sql, kind, serverRows);
-    await updateLog(sql, { seen: later(phone.seen ?? '', reply.changed_at) });
+    await updateLog(sql, { seen });
   }, 'sync');
+  return seen;
 }
