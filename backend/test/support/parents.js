@@ -41,6 +41,7 @@ export function phone(server, identity = {}) {
       headers: {
         'content-type': 'application/json',
         ...(self.token && { authorization: `Bearer ${self.token}` }),
+        ...server.headers,
         ...self.headers,
         ...headers,
       },

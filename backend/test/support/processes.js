@@ -54,5 +54,5 @@ export async function startProcess(t, env, cwd) {
     readUpTo += match.index + match[0].length;
     return match[1];
   }
-  return { url, output, stop, codeFor };
+  return { url, pid: child.pid, output, stop, codeFor };
 }
