@@ -42,11 +42,11 @@ const STORIES = {
 
   async 'a sign-out loses nothing and leaves no token on the phone'(world, breakOn) {
     const { mum, dad, feed } = await coupleWithUnsent(world);
-    async function signOut() {
+    await breakOn(dad, async () => {
       if ((await dad.account.prepareSignOut()).total === 0) await dad.account.signOut();
-    }
-    await breakOn(dad, signOut);
-    if (await dad.log()) await signOut();
+    });
+    await dad.sync.syncNow();
+    if (await dad.log()) await dad.account.signOut({ discard: true });
     await assertCleared(dad);
     await settle(mum);
     assert.deepEqual(await mum.ids(), [feed.id]);

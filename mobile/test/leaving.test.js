@@ -176,6 +176,15 @@ test('sign-out counts what exists only on this phone, and discards it only if to
   await assertCleared(dad, before);
 });
 
+test('sign-out does not trust a server that has lost the account to hold the log', async (t) => {
+  const world = await openWorld(t);
+  const emptyServer = await world.server.snapshot();
+  const mum = await world.linked('Mum', MUM, 3);
+  await world.server.restore(emptyServer);
+  assert.equal((await mum.account.prepareSignOut()).total, 3);
+  await assert.rejects(mum.account.signOut(), { code: 'unsent_records' });
+});
+
 test("deleting a member's account clears their phone, and leaves their entries unnamed", async (t) => {
   const { mum, dad, dads, shared } = await coupleWithEntries(t);
   dad.network.tamper = offline;

@@ -13,17 +13,19 @@ import { ignoreRefusal, ignoreServerFailure } from './failures.js';
  * What exists only on this phone. Widget taps count once they have been imported.
  *
  * @typedef {object} Unsent
- * @property {number} records Of the current log: pending, parked, or all if the server lacks it.
+ * @property {number} records Of the current log: pending, parked, or all if the server may lack it.
  * @property {import('../../db/setAside.js').LogSummary[]} setAside
  * @property {number} total The two together.
  *
  * @returns {Promise<Unsent>}
  */
-async function readUnsent(sql) {
+async function readUnsent(sql, token) {
   const { log_id, phase } = await readPhone(sql);
-  const records = isOnServer(phase)
-    ? (await countWaiting(sql)) + (await listParked(sql)).length
-    : (await summariseLog(sql, log_id)).records;
+  // A server that has lost the token, as in a restore, may have lost the log with it.
+  const records =
+    token && isOnServer(phase)
+      ? (await countWaiting(sql)) + (await listParked(sql)).length
+      : (await summariseLog(sql, log_id)).records;
   const setAside = await listSetAside(sql);
   return { records, setAside, total: setAside.reduce((sum, log) => sum + log.records, records) };
 }
@@ -46,10 +48,6 @@ async function startAfresh({ db, session, status }, check) {
 export async function finishDeletion(context, phone) {
   await context.ask(phone, routes.deleteAccount()).catch(allowing('signed_out'));
   await startAfresh(context);
-}
-
-async function refuseIfUnsent(sql) {
-  if ((await readUnsent(sql)).total > 0) throw new ApiError('unsent_records');
 }
 
 /** The steps that end something. */
@@ -83,9 +81,10 @@ export function leavingSteps(context) {
      * @returns {Promise<Unsent>}
      */
     prepareSignOut: () =>
-      exclusive(async () => {
+      exclusive(async (phone) => {
         await syncFully().catch(ignoreServerFailure);
-        return db.read(readUnsent);
+        const token = await session.tokenOf(phone);
+        return db.read((sql) => readUnsent(sql, token));
       }),
 
     /**
@@ -96,9 +95,12 @@ export function leavingSteps(context) {
       exclusive(async (phone) => {
         if (!phone.email) throw new ApiError('email_required');
         const token = await session.tokenOf(phone);
-        const check = discard ? null : refuseIfUnsent;
+        async function check(sql) {
+          if (!discard && (await readUnsent(sql, token)).total > 0)
+            throw new ApiError('unsent_records');
+        }
         // Once for the token's sake, and again with the clearing, for a tap that came between.
-        if (check) await db.read(check);
+        await db.read(check);
         await startAfresh(context, check);
         if (token) await session.send(routes.signOut(), { token }).catch(ignoreServerFailure);
       }),
