@@ -1,5 +1,6 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { combine, duplicatesOf, idsOf, keepBoth, listMergePairs, readPair } from '../db/duplicates';
+import { BOUNCE_MS } from '../domain/widget';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 
@@ -9,6 +10,7 @@ const SHOWN_PAIRS = 20;
 /** The likely duplicates to review: the last merge's, or with `id` only that entry's. */
 export default function useReview(id) {
   const write = useLogWrite();
+  const answeredAt = useRef(-Infinity);
   const review = useLogQuery(
     useCallback(
       async (sql) => {
@@ -21,13 +23,20 @@ export default function useReview(id) {
     ),
   );
 
+  // The next pair slides under the thumb, and a bounced tap must not answer for it.
+  function answer(job) {
+    if (performance.now() - answeredAt.current < BOUNCE_MS) return false;
+    answeredAt.current = performance.now();
+    return write(job);
+  }
+
   return {
     pairs: review?.pairs,
     total: review?.all.length,
-    combine: (pair) => write((sql, now) => combine(sql, idsOf(pair), now)),
-    keepBoth: (pair) => write((sql, now) => keepBoth(sql, idsOf(pair), now)),
+    combine: (pair) => answer((sql, now) => combine(sql, idsOf(pair), now)),
+    keepBoth: (pair) => answer((sql, now) => keepBoth(sql, idsOf(pair), now)),
     keepAll: () =>
-      write(async (sql, now) => {
+      answer(async (sql, now) => {
         for (const ids of review.all) await keepBoth(sql, ids, now);
       }),
   };
