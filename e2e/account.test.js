@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@baby-log/core';
-import { anonymous, ok } from '../backend/test/support/parents.js';
+import { anonymous, linked, ok } from '../backend/test/support/parents.js';
 import { byId, openApp, sees, seesNo, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
 import {
@@ -219,6 +219,24 @@ test('a removed partner is told and keeps a copy, and the used code does not ret
   await openInSettings(dad, 'upload-log');
   await sees(dad, 'Everything is saved');
   assert.equal((await server.snapshot()).households.length, 2);
+});
+
+test('a parent who left on another phone is told, and can put their copy on the server', async (t) => {
+  const server = await serve(t);
+  const tablet = await linked(server);
+  await tablet.join(await ownerOverHttp(server));
+  const page = await openApp(t, server);
+  await signInAs(page, server, tablet.email);
+  await homeEntries(page, 1);
+
+  await ok(tablet.remove(tablet));
+  await sees(page, 'You left the shared log');
+  await openInSettings(page, 'sync-row');
+  await tap(page, 'sync-upload');
+  await sees(page, 'Everything is saved');
+  await page.goto('/');
+  await homeEntries(page, 1);
+  await seesNo(page, 'You left the shared log');
 });
 
 test('an owner’s deletion erases the log, and the partner is told and keeps a copy', async (t) => {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { anonymous, ok } from '../backend/test/support/parents.js';
+import { toInstant } from '@baby-log/core';
+import { anonymous, entry, ok } from '../backend/test/support/parents.js';
+import { until } from '../mobile/test/support/until.js';
 import { byId, openApp, sees, seesNo, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
 import {
@@ -105,6 +107,57 @@ test('with another birth date, “without” comes first, and that log can be de
   await tap(dad, 'tab-home');
   await homeEntries(dad, 1);
   await serverEntries(owner, 1);
+});
+
+test('a merge brings measurements, and a bounced tap in its review answers for one pair', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  await ok(
+    owner.push({ entries: [entry({ type: 'diaper', started_at: toInstant(server.now()) })] }),
+  );
+  const dad = await parentWith(t, server, ['feed', 'diaper']);
+  await tap(dad, 'tab-growth');
+  await tap(dad, 'add-measurement');
+  await byId(dad, 'weight').fill('12');
+  await tap(dad, 'save-measurement');
+
+  await previewFromSharing(dad, owner.code);
+  await sees(byId(dad, 'own-records'), 'measurement');
+  await tap(dad, 'join-confirm');
+  await tap(dad, 'follow-merged');
+  // With time at a standstill the second tap is a bounce, however slow the machine.
+  await dad.evaluate(() => (performance.now = () => 0));
+  await byId(dad, 'combine').first().click();
+  await byId(dad, 'review-pair').nth(1).waitFor({ state: 'detached' });
+  await tap(dad, 'combine');
+  await tap(dad, 'back');
+  await sees(dad, '1 event may be logged twice');
+  await homeEntries(dad, 3);
+  await until(async () => (await ok(owner.pull())).measurements.length === 1);
+});
+
+test('a partner whose sign-in is gone is told so on Home and in Sharing, and can come back', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper']);
+  await previewFromSharing(dad, owner.code);
+  await tap(dad, 'join-confirm');
+  await serverEntries(owner, 2);
+  await homeEntries(dad, 2);
+
+  await dad.evaluate(() => localStorage.clear());
+  await dad.goto('/');
+  await byId(dad, 'notice-secret_lost').waitFor();
+  await seesNo(dad, 'You joined');
+  await tap(dad, 'home-sharing');
+  await seesNo(dad, 'the other sees at once');
+
+  await ok(owner.remove((await ok(owner.pull())).members[1]));
+  await byId(dad, 'follow-secret_lost').last().click();
+  await checkCode(dad, (await ok(owner.invite())).code);
+  await tap(dad, 'join-confirm');
+  await tap(dad, 'log-sleep');
+  await serverEntries(owner, 3);
 });
 
 test('the joiner’s other phone is asked the same question, and follows', async (t) => {

@@ -88,7 +88,7 @@ test('a second tab explains itself, and takes over once the first closes', async
   const first = await newParent(t);
   const second = await first.context().newPage();
   await second.goto('/');
-  await sees(second, 'Open in another tab');
+  await sees(second, 'open in another tab');
 
   await tap(first, 'log-feed');
   await seesRows(first, 1);

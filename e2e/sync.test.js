@@ -184,9 +184,10 @@ test('a first sync shows its progress, takes taps, and resumes after a reload', 
   await sees(page, /Getting the log… [1-9]\d%/);
   await tap(page, 'log-diaper');
   await row(page, 'Diaper').waitFor();
+  await openSync(page);
+  await sees(byId(page, 'sync-state'), /,000 of 3,00\d/);
 
   await page.reload();
-  await openSync(page);
   await sees(page, 'Everything is saved');
   assert.equal(cursors[STALLED_PAGE], cursors[STALLED_PAGE - 1]);
   assert.equal(await countEntries(server), 3001);

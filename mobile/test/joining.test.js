@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@baby-log/core';
 import { currentMembers } from '../src/domain/members.js';
+import { readQuestion } from '../src/db/account.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { BABY } from './support/log.js';
@@ -197,7 +198,7 @@ test("the joiner's solo log comes whole from the server, and their other phone i
   await settle(dad, mum, tablet);
   assert.ok(await mum.find(onServerOnly.id));
   await tablet.reopen();
-  const { question } = await tablet.state();
+  const question = await tablet.db.read(readQuestion);
   assert.deepEqual([question.reason, question.own.entries], ['moved', 5]);
   assert.equal(await mum.find(onTabletOnly.id), undefined);
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { readQuestion } from '../src/db/account.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { answer } from './support/network.js';
@@ -103,7 +104,7 @@ test('an account that takes the seat brings its solo log, and asks about it', as
   const { mum, dad } = await world.couple();
   await dad.signIn(DAD);
   await settle(dad, mum);
-  const { question } = await dad.state();
+  const question = await dad.db.read(readQuestion);
   assert.deepEqual([question.reason, question.own.entries], ['previous_log', 3]);
   await dad.account.answerQuestion({ merge: true });
   await settle(dad, mum);
@@ -118,9 +119,9 @@ test('the question about an earlier log ends when that log is settled from Setti
   await dad.signIn(DAD);
   await settle(dad);
   await assert.rejects(dad.account.leave(), { code: 'log_changed' });
-  await dad.account.mergeSetAside((await dad.state()).question.own.id);
+  await dad.account.mergeSetAside((await dad.db.read(readQuestion)).own.id);
   await settle(dad, mum);
-  assert.deepEqual([(await dad.state()).question, (await mum.rows()).length], [null, 3]);
+  assert.deepEqual([await dad.db.read(readQuestion), (await mum.rows()).length], [null, 3]);
 });
 
 for (const merge of [true, false]) {
@@ -131,7 +132,7 @@ for (const merge of [true, false]) {
     assert.equal(await second.signIn(MUM), 'question');
     await second.reopen();
     await settle(second, mum);
-    const { reason, email, own, baby } = (await second.state()).question;
+    const { reason, email, own, baby } = await second.db.read(readQuestion);
     assert.deepEqual([reason, email, own.entries], ['signed_in', MUM, 3]);
     assert.deepEqual([baby.id, (await mum.rows()).length], [(await mum.log()).baby.id, 2]);
 
@@ -155,6 +156,16 @@ test('backing out of the question leaves the phone as it was', async (t) => {
   await settle(second);
   assert.deepEqual([await second.log(), await second.rows(), await second.state()], before);
   assert.ok(!(await second.secrets.get('tokens')).includes((await mum.log()).userId));
+});
+
+test("a partner who enters the owner's email becomes the owner's second phone", async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  await dad.add();
+  await dad.signIn(MUM);
+  await settle(dad, mum);
+  await assertInStep(mum, dad);
+  assert.deepEqual([await dad.log(), (await mum.rows()).length], [await mum.log(), 1]);
+  assert.ok(!(await dad.notices()).includes('joined'));
 });
 
 test('nothing moves between two different shared logs', async (t) => {
@@ -202,7 +213,7 @@ for (const merge of [true, false]) {
     assert.equal(await mum.signIn(OTHER), 'question');
     await settle(mum);
     assert.deepEqual(mum.network.requests, ['POST /auth/email/start', 'POST /auth/email/verify']);
-    assert.equal((await mum.state()).question.reason, 'other_account');
+    assert.equal((await mum.db.read(readQuestion)).reason, 'other_account');
 
     await mum.account.answerQuestion({ merge });
     await settle(mum, dad);

@@ -1,15 +1,11 @@
 import useAccount from '../hooks/account/useAccount';
+import useBlocker from '../hooks/account/useBlocker';
 import BlockerNotice from './account/BlockerNotice';
 import NewsNotice from './account/NewsNotice';
 
-/** Home's word on the account: what needs the parent, then what has happened. Most days, nothing. */
+/** Home's word on the account: what needs the parent, or else what has happened. Most days, nothing. */
 export default function AccountNotices() {
-  return (
-    <>
-      <BlockerNotice />
-      {useAccount().notices.map((notice) => (
-        <NewsNotice key={notice.kind} notice={notice} />
-      ))}
-    </>
-  );
+  const { notices } = useAccount();
+  if (useBlocker()) return <BlockerNotice />;
+  return notices.map((notice) => <NewsNotice key={notice.kind} notice={notice} />);
 }

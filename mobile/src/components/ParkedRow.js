@@ -6,12 +6,12 @@ import { TYPE_ICONS } from './Icon';
 import ListRow from './ListRow';
 
 const ROWS = {
-  entries: ({ id, type, started_at }, format, now) => ({
+  entries: ({ id, type, started_at }, { t, format, now }) => ({
     icon: TYPE_ICONS[type],
-    title: format.dayAndTime(started_at, now),
+    title: `${t(`types.${type}`)} · ${format.dayAndTime(started_at, now)}`,
     route: ['Entry', { id }],
   }),
-  measurements: ({ id, measured_on }, format) => ({
+  measurements: ({ id, measured_on }, { format }) => ({
     icon: 'trending-up-outline',
     title: format.date(measured_on),
     route: ['Measurement', { id }],
@@ -23,15 +23,15 @@ const ROWS = {
 export default function ParkedRow({ kind, record }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { icon, title, route } = ROWS[kind](record, useFormat(), useNow());
-  // The server does not say which value is out of range, so that message has no range to give.
-  const code = record.sync_error === 'out_of_range' ? 'invalid_value' : record.sync_error;
+  const { icon, title, route } = ROWS[kind](record, { t, format: useFormat(), now: useNow() });
+  // The server does not say which value is out of range, so only the editor can give the range.
+  const reason = record.sync_error === 'out_of_range' ? [] : [`errors.${record.sync_error}`];
   return (
     <ListRow
       icon={icon}
       tone="warning"
       title={title}
-      detail={t([`errors.${code}`, 'errors.invalid_value'])}
+      detail={t([...reason, 'entry.needsFixing'])}
       detailTone="warning"
       testID={`parked-${record.id}`}
       onPress={() => navigation.navigate(...route)}

@@ -29,15 +29,23 @@ export async function describeMerge(sql, { baby, members }, ownLogId) {
 }
 
 /**
- * Where this phone stands with its account. It changes only with writes that the listeners hear.
- *
- * `question` is a `MergeChoice` with an `email` and a `reason`. Sync waits until the parent has
- * answered it, with `account.answerQuestion` or `account.cancelQuestion`. Logging goes on.
+ * The open merge question, or `null`: a `MergeChoice` with an `email` and a `reason`. Sync waits for
+ * `account.answerQuestion` or `account.cancelQuestion`. Logging goes on.
  * - `signed_in`: the email's account has a log of its own.
  * - `other_account`: the email is not the one that was signed out. `own` may be `null`. `baby` is
  *   `null` if that account has no log: "merge" then uploads this one, and "without" sets it aside.
  * - `moved`: another phone of this account has gone into a different log.
  * - `previous_log`: the account took this phone's seat, and `own` is the solo log it had before.
+ */
+export async function readQuestion(sql) {
+  const { intent, log_id } = await readPhone(sql);
+  if (intent?.type !== 'question') return null;
+  const { reason, account, setAsideId = log_id } = intent;
+  return { reason, email: account.email, ...(await describeMerge(sql, account, setAsideId)) };
+}
+
+/**
+ * Where this phone stands with its account. It is read after every write, so it counts no records.
  *
  * `notices` are `{ kind, ... }`, newest first, until `account.dismissNotice(kind)`.
  * - `removed`, `left`, `household_deleted`, `moved`: the log is now on this phone only.
@@ -50,28 +58,21 @@ export async function describeMerge(sql, { baby, members }, ownLogId) {
  *   email: ?string,
  *   joining: boolean, // a join is saved, and finishes by itself once the server answers
  *   deleting: boolean, // the same, for the account's deletion
+ *   hasQuestion: boolean, // see `readQuestion`
  *   catchingUp: boolean, // the log is still coming down; `sync.status` has the progress
  *   needsInvite: boolean, // a restored server has lost this seat: ask the owner for a new code
- *   question: ?object,
  *   notices: object[],
  * }>}
  */
 export async function readAccount(sql) {
-  const { email, phase, intent, log_id } = await readPhone(sql);
-  const isAsking = intent?.type === 'question';
+  const { email, phase, intent } = await readPhone(sql);
   return {
     email,
     joining: intent?.type === 'join',
     deleting: intent?.type === 'delete_account',
+    hasQuestion: intent?.type === 'question',
     catchingUp: phase === PHASE.catchingUp,
     needsInvite: phase === PHASE.seatLost,
-    question: isAsking
-      ? {
-          reason: intent.reason,
-          email: intent.account.email,
-          ...(await describeMerge(sql, intent.account, intent.setAsideId ?? log_id)),
-        }
-      : null,
     notices: await readNotices(sql, phase),
   };
 }

@@ -1,4 +1,4 @@
-import { currentMembers, findMember } from '../domain/members.js';
+import { currentMembers } from '../domain/members.js';
 import { PHASE } from './logs.js';
 import { readMembers } from './members.js';
 import { hasSetAside } from './setAside.js';
@@ -12,15 +12,16 @@ export const dropNotice = (sql, kind) => sql.run('DELETE FROM notices WHERE kind
 /** For a phone that goes out of a log: what happened in it is no longer news. */
 export const dropLogNotices = (sql) => sql.run("DELETE FROM notices WHERE kind != 'set_aside'");
 
-async function isStillTrue(sql, { kind, member }, phase) {
+async function isStillTrue(sql, kind, phase) {
   switch (kind) {
     case 'removed':
     case 'left':
     case 'household_deleted':
     case 'moved':
       return phase === PHASE.deviceOnly;
+    case 'joined':
     case 'partner_joined':
-      return Boolean(findMember(currentMembers(await readMembers(sql)), member.user_id));
+      return currentMembers(await readMembers(sql)).length > 1;
     case 'set_aside':
       return hasSetAside(sql);
     default:
@@ -36,8 +37,7 @@ export async function readNotices(sql, phase) {
   );
   const notices = [];
   for (const { kind, detail } of rows) {
-    const notice = { kind, ...JSON.parse(detail) };
-    if (await isStillTrue(sql, notice, phase)) notices.push(notice);
+    if (await isStillTrue(sql, kind, phase)) notices.push({ kind, ...JSON.parse(detail) });
   }
   return notices;
 }

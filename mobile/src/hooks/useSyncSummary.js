@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
+import useAccount from './account/useAccount';
 import useBlocker from './account/useBlocker';
 import useFormat from './useFormat';
 import useLog from './useLog';
@@ -20,12 +21,12 @@ const LOOKS = {
   saved: { icon: 'cloud-done-outline', tone: 'success' },
 };
 
-function stateOf(status, log, unsent, blocker) {
+function stateOf({ status, log, unsent, blocker, catchingUp }) {
   if (blocker) return blocker === 'signed_out' ? 'signedOut' : 'paused';
   if (status.problem) return 'heldUp';
   if (!log?.onServer) return 'phoneOnly';
   if (status.offline) return 'offline';
-  if (status.progress) return 'receiving';
+  if (catchingUp) return 'receiving';
   if (!unsent) return 'checking';
   if (unsent.parked.length > 0) return 'toFix';
   return unsent.waiting > 0 ? 'sending' : 'saved';
@@ -38,11 +39,12 @@ export default function useSyncSummary() {
   const status = useSyncStatus();
   const unsent = useUnsent();
   const now = useNow();
-  const state = stateOf(status, useLog(), unsent, useBlocker());
+  const { catchingUp } = useAccount();
+  const state = stateOf({ status, log: useLog(), unsent, blocker: useBlocker(), catchingUp });
 
   function detail() {
     if (state === 'phoneOnly') return t('sync.notShared');
-    if (state === 'receiving') {
+    if (state === 'receiving' && status.progress) {
       const { received, total } = status.progress;
       return t('sync.received', { received: format.number(received), total: format.number(total) });
     }

@@ -8,7 +8,7 @@ import useLog from '../hooks/useLog';
 
 /** Links an email, signs in on a new phone, or signs in again; and asks what follows from it. */
 export default function EmailScreen({ route }) {
-  const { email, question } = useAccount();
+  const { email, hasQuestion } = useAccount();
   const hasLog = useLog() !== null;
   const { mail, send, verify, forgetMail } = useEmailSteps();
   const [typed, setTyped] = useState();
@@ -26,7 +26,7 @@ export default function EmailScreen({ route }) {
     return route.params?.next === 'invite' ? 'invite' : 'link';
   }
 
-  if (question) return <MergeQuestion question={question} />;
+  if (hasQuestion) return <MergeQuestion />;
   if (mail) {
     const steps = { mail, send, verify };
     return <EmailCodeForm key={mail.sentAt} {...steps} onChangeAddress={changeAddress} />;

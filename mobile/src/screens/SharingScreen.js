@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import BlockerNotice from '../components/account/BlockerNotice';
 import InviteCard from '../components/account/InviteCard';
 import MemberList from '../components/account/MemberList';
 import SharingCard from '../components/account/SharingCard';
@@ -7,30 +8,31 @@ import ListRow from '../components/ListRow';
 import Page from '../components/Page';
 import Section from '../components/Section';
 import SyncRow from '../components/SyncRow';
-import useAccount from '../hooks/account/useAccount';
+import useBlocker from '../hooks/account/useBlocker';
 import useInvite from '../hooks/account/useInvite';
 import useMembers from '../hooks/account/useMembers';
 import useFormat from '../hooks/useFormat';
 
 export default function SharingScreen({ navigation }) {
   const { t } = useTranslation();
-  const { needsInvite } = useAccount();
+  const blocker = useBlocker();
   const { partner } = useMembers();
   const { canInvite, ...inviting } = useInvite();
   const name = useFormat().memberName(partner);
 
   return (
     <Page header={<Header back title={t('sharing.title')} />}>
+      <BlockerNotice />
       {canInvite && <InviteCard {...inviting} />}
-      {partner && (
+      {partner && !blocker && (
         <SharingCard
-          icon={needsInvite ? 'key' : 'people'}
-          title={needsInvite ? t('sharing.paused') : t('sharing.sharedWith', { name })}
-          message={t(needsInvite ? 'account.notices.needs_invite' : 'sharing.sharedDetail')}
+          icon="people"
+          title={t('sharing.sharedWith', { name })}
+          message={t('sharing.sharedDetail')}
         />
       )}
       <MemberList isExpectingPartner={canInvite && inviting.invite !== null} />
-      {(!partner || needsInvite) && (
+      {!partner && (
         <Section>
           <ListRow
             icon="enter-outline"

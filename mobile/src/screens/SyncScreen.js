@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import BlockerNotice from '../components/account/BlockerNotice';
 import Button from '../components/Button';
@@ -8,8 +9,11 @@ import ListRow from '../components/ListRow';
 import Page from '../components/Page';
 import ParkedRow from '../components/ParkedRow';
 import Section from '../components/Section';
+import useAccount from '../hooks/account/useAccount';
+import useStep from '../hooks/account/useStep';
 import useFormat from '../hooks/useFormat';
 import useNow from '../hooks/useNow';
+import usePhone from '../hooks/usePhone';
 import useSyncNow from '../hooks/useSyncNow';
 import useSyncStatus from '../hooks/useSyncStatus';
 import useSyncSummary from '../hooks/useSyncSummary';
@@ -17,39 +21,75 @@ import useSyncSummary from '../hooks/useSyncSummary';
 // Fixing one brings up the next, so a long list needs no more than its head.
 const PARKED_SHOWN = 50;
 
-export default function SyncScreen({ navigation }) {
+/** The one thing that the parent can do about `state`. */
+function NextStep({ state }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account } = usePhone();
+  const { email } = useAccount();
+  const { syncNow, isSyncing } = useSyncNow();
+  const upload = useStep(() => account.uploadLog());
+
+  if (state === 'paused') return <BlockerNotice />;
+  if (state === 'signedOut')
+    return (
+      <Button
+        label={t('account.signIn')}
+        testID="sync-account"
+        onPress={() => navigation.navigate('Email')}
+      />
+    );
+  if (state === 'phoneOnly' && !email)
+    return (
+      <Button
+        label={t('sync.share')}
+        testID="sync-account"
+        onPress={() => navigation.navigate('Sharing')}
+      />
+    );
+  if (state === 'phoneOnly') {
+    return (
+      <Button
+        label={t('account.upload')}
+        testID="sync-upload"
+        busy={upload.isPending}
+        onPress={() => upload.run()}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="sync-outline"
+      label={t('sync.now')}
+      testID="sync-now"
+      busy={isSyncing}
+      onPress={syncNow}
+    />
+  );
+}
+
+export default function SyncScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { state, icon, tone, title, unsent } = useSyncSummary();
-  const { lastSyncedAt, problem } = useSyncStatus();
-  const { syncNow, isSyncing } = useSyncNow();
+  const { state, icon, tone, title, detail, unsent } = useSyncSummary();
+  const { lastSyncedAt, problem, progress } = useSyncStatus();
   const message = t(
     state === 'heldUp' ? [`errors.${problem}`, 'errors.sync_failed'] : `sync.advice.${state}`,
   );
-  const needsEmail = state === 'phoneOnly' || state === 'signedOut';
+  const count = state === 'receiving' && progress ? `${detail}\n` : '';
 
   return (
     <Page header={<Header back title={t('sync.title')} />}>
       <Card>
-        <ListRow icon={icon} tone={tone} title={title} detail={message} testID="sync-state" />
-        {state === 'paused' && <BlockerNotice />}
-        {needsEmail && (
-          <Button
-            label={t(state === 'signedOut' ? 'sync.signIn' : 'sync.share')}
-            testID="sync-account"
-            onPress={() => navigation.navigate(state === 'signedOut' ? 'Email' : 'Sharing')}
-          />
-        )}
-        {!needsEmail && state !== 'paused' && (
-          <Button
-            icon="sync-outline"
-            label={t('sync.now')}
-            testID="sync-now"
-            busy={isSyncing}
-            onPress={syncNow}
-          />
-        )}
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={title}
+          detail={count + message}
+          testID="sync-state"
+        />
+        <NextStep state={state} />
       </Card>
       <ClockNotice />
       {unsent?.parked.length > 0 && (

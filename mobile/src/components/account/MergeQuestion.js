@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 import useQuestion from '../../hooks/account/useQuestion';
 import Button from '../Button';
 import HeroPage from '../HeroPage';
+import Page from '../Page';
 import MergeCard from './MergeCard';
 
 // Only these two leave a sign-in to give up. For the others, "without" is the way to say no.
 const CAN_CANCEL = ['signed_in', 'other_account'];
 
-/** The `question` of `readAccount`. Going back leaves it open, and Home offers it again. */
-export default function MergeQuestion({ question }) {
+/** What `readQuestion` gives. Going back leaves it open, and Home offers it again. */
+export default function MergeQuestion() {
   const { t } = useTranslation();
-  const { answer, cancel } = useQuestion();
+  const { question, answer, cancel } = useQuestion();
+  if (!question) return <Page />;
+
   const { reason, email, baby, own } = question;
   const words = baby ? reason : 'other_account_empty';
   const mergeLabel = baby ? t('merge.add') : t('merge.upload');

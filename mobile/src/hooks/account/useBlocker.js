@@ -3,10 +3,10 @@ import useAccount from './useAccount';
 
 /** What holds sync up on the account's side, as a key under `account.notices`. Most days, nothing. */
 export default function useBlocker() {
-  const { deleting, question, joining, needsInvite, email } = useAccount();
+  const { deleting, hasQuestion, joining, needsInvite, email } = useAccount();
   const isSignedOut = useSyncStatus((status) => status.signedOut);
   if (deleting) return 'deleting';
-  if (question) return 'question';
+  if (hasQuestion) return 'question';
   if (isSignedOut && email) return 'signed_out';
   if (joining) return 'joining';
   if (needsInvite) return 'needs_invite';

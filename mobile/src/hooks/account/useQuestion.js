@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { readQuestion } from '../../db/account';
+import useLogQuery from '../useLogQuery';
 import usePhone from '../usePhone';
 import useGoHome from './useGoHome';
 import useStep from './useStep';
 
-/** The two ways out of the merge question that a sign-in, or another phone, has raised. */
+/** The merge question that a sign-in, or another phone, has raised, and the two ways out of it. */
 export default function useQuestion() {
   const navigation = useNavigation();
   const { account } = usePhone();
@@ -17,5 +19,5 @@ export default function useQuestion() {
     await account.cancelQuestion();
     navigation.goBack();
   });
-  return { answer, cancel };
+  return { question: useLogQuery(readQuestion), answer, cancel };
 }

@@ -76,7 +76,7 @@ export function emailSteps({ db, session, status, exclusive, now }) {
      *
      * @returns {Promise<'linked' | 'signed_in' | 'no_log' | 'question'>}
      *   `linked`: this phone's log now has an email. `signed_in`: the phone shows the account's log.
-     *   `no_log`: neither has one, so go on to onboarding. `question`: see `readAccount`.
+     *   `no_log`: neither has one, so go on to onboarding. `question`: see `readQuestion`.
      */
     verifyEmail: (typedEmail, code) =>
       exclusive(async (phone) => {

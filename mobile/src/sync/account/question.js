@@ -36,7 +36,7 @@ export async function offerLog(sql, reason, account, now) {
   return hasRecords;
 }
 
-/** The steps that settle what `readAccount` shows, and the logs set aside. All work offline. */
+/** The steps that settle what `readQuestion` shows, and the logs set aside. All work offline. */
 export function questionSteps({ db, session, exclusive, now }) {
   const withQuestion = (step) =>
     exclusive(({ intent, ...phone }) => intent?.type === 'question' && step(intent, phone));
