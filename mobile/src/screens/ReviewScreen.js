@@ -12,7 +12,7 @@ import EntryRow from '../components/timeline/EntryRow';
 import useFormat from '../hooks/useFormat';
 import useNow from '../hooks/useNow';
 import useReview from '../hooks/useReview';
-import { space } from '../theme';
+import { fontScale, space } from '../theme';
 
 /** Likely duplicates: all of them after a merge, or the one whose mark was tapped. */
 export default function ReviewScreen({ route, navigation }) {
@@ -47,7 +47,7 @@ export default function ReviewScreen({ route, navigation }) {
               <EntryRow key={entry.id} row={{ entry }} />
             ))}
           </View>
-          <Row>
+          <Row wrap style={styles.answers}>
             <Button
               variant="outline"
               label={t('review.keepBoth')}
@@ -78,5 +78,6 @@ export default function ReviewScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
   pair: { gap: space.sm },
-  answer: { flex: 1 },
+  answers: { rowGap: space.sm },
+  answer: { flexGrow: 1, flexBasis: 110 * fontScale() },
 });
