@@ -23,7 +23,8 @@ Settings, from the environment or from .env in the current folder:
   PUBLIC_URL               the address in invite links
   TRUST_PROXY              the reverse proxy's addresses, such as loopback
   SECRET_KEY               keys the stored hashes of email codes
-  INVITE_GUESSES_PER_HOUR  wrong invite codes allowed overall: 1000`;
+  INVITE_GUESSES_PER_HOUR  wrong invite codes allowed overall: 1000
+  LOG_QUOTA_MB             how much may be written to one log in all: 1000`;
 
 function loadConfig() {
   if (existsSync('.env')) process.loadEnvFile();

@@ -39,6 +39,7 @@ const settings = z
       .default([]),
     SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
     INVITE_GUESSES_PER_HOUR: wholeNumber(1, 1_000_000).default(1000),
+    LOG_QUOTA_MB: wholeNumber(1, 1_000_000).default(1000),
   })
   .refine((env) => env.SMTP_URL || env.NODE_ENV !== 'production', {
     path: ['SMTP_URL'],
@@ -66,13 +67,17 @@ export function readConfig(environment) {
     // The mail password is a secret that every process has and no database or backup holds.
     secretKey: env.SECRET_KEY ?? env.SMTP_URL ?? 'development',
     webDir: path.resolve(import.meta.dirname, '../mobile/dist'),
+    logQuotaMb: env.LOG_QUOTA_MB,
     waitMs: 25_000,
     tries: {
       inviteGuesses: 10,
       allInviteGuesses: env.INVITE_GUESSES_PER_HOUR,
       emailGuesses: 10,
+      emailGuessesFromNetwork: 500,
       mailsToEmail: 5,
       mailsFromNetwork: 100,
+      anonymousFromNetwork: 1000,
+      kilobytesToLog: 200_000,
     },
   };
 }

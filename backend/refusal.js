@@ -14,7 +14,7 @@ const CODES_BY_STATUS = {
   ],
   404: ['unknown_household', 'code_not_valid', 'not_found'],
   409: ['reset', 'household_full', 'own_code', 'has_partner', 'colour_taken', 'different_logs'],
-  413: ['body_too_large', 'too_many_records'],
+  413: ['body_too_large', 'too_many_records', 'log_full'],
   429: ['too_many_tries'],
   502: ['mail_failed'],
 };

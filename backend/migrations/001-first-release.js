@@ -7,7 +7,8 @@ const SCHEMA = `
     id text primary key,
     baby_id text,
     clock bigint not null default 0,
-    members_changed_at bigint not null default 0
+    members_changed_at bigint not null default 0,
+    written_kb bigint not null default 0
   );
 
   -- household_id is the log that the account was last in. The members table says if it still is.
@@ -15,8 +16,10 @@ const SCHEMA = `
     id text primary key,
     email text unique,
     secret_hash text,
-    household_id text references households (id)
+    household_id text references households (id),
+    created_at bigint not null
   );
+  create index users_never_seated on users (created_at) where email is null and household_id is null;
 
   create table tokens (
     hash text primary key,

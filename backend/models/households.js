@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 /** Resolves to nothing when the id is taken. */
 export const addHousehold = (db, id, baby_id) =>
   db
@@ -7,13 +9,21 @@ export const addHousehold = (db, id, baby_id) =>
     .returning('id')
     .executeTakeFirst();
 
+/** Resolves to how much has been written to the log in all. */
+export async function addWritten(trx, id, kilobytes) {
+  const { rows } = await sql`
+    update households set written_kb = written_kb + ${kilobytes}
+    where id = ${id} returning written_kb`.execute(trx);
+  return rows[0].written_kb;
+}
+
 /** Leaves only the id, so that the partner can be told. */
 export async function eraseHousehold(trx, id) {
   for (const table of ['records', 'stamp_ranges', 'invites', 'members'])
     await trx.deleteFrom(table).where('household_id', '=', id).execute();
   await trx
     .updateTable('households')
-    .set({ baby_id: null, clock: 0, members_changed_at: 0 })
+    .set({ baby_id: null, clock: 0, members_changed_at: 0, written_kb: 0 })
     .where('id', '=', id)
     .execute();
 }

@@ -6,6 +6,9 @@ export const addToken = (db, hash, user_id) =>
 
 export const deleteToken = (db, hash) => db.deleteFrom('tokens').where('hash', '=', hash).execute();
 
+export const listTokensOf = (db, userId) =>
+  db.selectFrom('tokens').select('hash').where('user_id', '=', userId).execute();
+
 export const deleteTokensOf = (db, userId, { except = '' } = {}) =>
   db.deleteFrom('tokens').where('user_id', '=', userId).where('hash', '!=', except).execute();
 

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 
-/** Counts one try and locks the counter. A period starts with the first try that stays counted. */
-export async function addTry(db, subjectHash, now, periodMs) {
+/** Counts tries and locks the counter. A period starts with the first try that stays counted. */
+export async function addTries(db, subjectHash, count, now, periodMs) {
   const isRunning = sql`tries.used > 0 and tries.expires_at > ${now}`;
   const { rows } = await sql`
-    insert into tries (subject_hash, used, expires_at) values (${subjectHash}, 1, ${now + periodMs})
+    insert into tries (subject_hash, used, expires_at)
+    values (${subjectHash}, ${count}, ${now + periodMs})
     on conflict (subject_hash) do update set
-      used = case when ${isRunning} then tries.used + 1 else 1 end,
+      used = excluded.used + case when ${isRunning} then tries.used else 0 end,
       expires_at = case when ${isRunning} then tries.expires_at else excluded.expires_at end
     returning used, expires_at`.execute(db);
   return rows[0];

@@ -14,7 +14,7 @@ export function authRoutes(app, context) {
       body: z.object({ user_id: omittable(userIdRule), secret: omittable(z.string().min(16)) }),
       response: { 200: z.object({ token: z.string(), user_id: userIdRule }) },
     },
-    handler: ({ body }) => signInAnonymously(context, body),
+    handler: ({ ip, body }) => signInAnonymously(context, ip, body),
   });
 
   app.post('/auth/email/start', {
@@ -43,7 +43,8 @@ export function authRoutes(app, context) {
         }),
       },
     },
-    handler: (request) => signInByEmail(context, bearerOf(request), request.body),
+    handler: (request) =>
+      signInByEmail(context, { token: bearerOf(request), address: request.ip }, request.body),
   });
 
   app.post('/auth/sign-out', {

@@ -3,13 +3,17 @@ import { eraseHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findMembership, listMembershipsOf, updateMember } from '../models/members.js';
 import { announceChange, stampMembers } from '../models/stamps.js';
-import { addToken, deleteToken } from '../models/tokens.js';
+import { addToken, deleteToken, deleteTokensOf, listTokensOf } from '../models/tokens.js';
 import { addUser, deleteUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
 import { lockAccount } from './access.js';
 import { describeLog } from './households.js';
 import { giveUpSeat } from './members.js';
 import { hashSecret, randomToken } from './secrets.js';
+import { networkOf, spendTries } from './tries.js';
+
+// An anonymous account is one phone, which asks again only when it has lost its token or a reply.
+const MOST_ANONYMOUS_TOKENS = 10;
 
 export async function issueToken(db, userId) {
   const token = randomToken();
@@ -18,12 +22,16 @@ export async function issueToken(db, userId) {
 }
 
 /** Registers a phone's id, or signs it in again. Partners see each other's ids, hence the secret. */
-export function signInAnonymously({ db }, { user_id = randomUUID(), secret = randomToken() }) {
+export function signInAnonymously(context, address, identity) {
+  const { user_id = randomUUID(), secret = randomToken() } = identity;
   const secret_hash = hashSecret(secret);
-  return db.transaction().execute(async (trx) => {
-    await addUser(trx, { id: user_id, secret_hash });
+  return context.db.transaction().execute(async (trx) => {
+    await spendTries(context, trx, [['anonymousFromNetwork', networkOf(address)]]);
+    await addUser(trx, { id: user_id, secret_hash, created_at: context.now() });
     const user = await lockAccount(trx, user_id);
     if (user.secret_hash !== secret_hash) throw new Refusal('unauthorized');
+    const tokens = await listTokensOf(trx, user_id);
+    if (tokens.length >= MOST_ANONYMOUS_TOKENS) await deleteTokensOf(trx, user_id);
     return { token: await issueToken(trx, user_id), user_id };
   });
 }

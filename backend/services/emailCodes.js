@@ -36,10 +36,15 @@ export async function sendEmailCode(context, address, { email, language }) {
 }
 
 /** Runs `work` in the transaction that spends the code. If it throws, the code stays good. */
-export function withEmailCode(context, { email, code }, work) {
+export function withEmailCode(context, address, { email, code }, work) {
   const { config, now } = context;
   const emailHash = keyedHash(config, email);
-  return limitGuesses(context, [['emailGuesses', email]], async (trx) => {
+  // Each email that is guessed at leaves a counter, so one network may not name any number of them.
+  const budgets = [
+    ['emailGuesses', email],
+    ['emailGuessesFromNetwork', networkOf(address)],
+  ];
+  return limitGuesses(context, budgets, async (trx) => {
     const live = await tryEmailCode(trx, emailHash, now());
     if (!live) return new Refusal('code_expired');
     if (live.code_hash !== keyedHash(config, email, code)) return new Refusal('code_wrong');

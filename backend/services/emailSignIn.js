@@ -65,12 +65,12 @@ async function signIn(trx, now, email, token) {
     await replaceSecret(trx, guest, { email, keepToken: guest.token_hash });
     return { outcome: 'linked', user_id: guest.user_id, token };
   }
-  const { id } = await addUser(trx, { id: randomUUID(), email });
+  const { id } = await addUser(trx, { id: randomUUID(), email, created_at: now });
   return { outcome: 'created', user_id: id, token: await issueToken(trx, id) };
 }
 
-export function signInByEmail(context, token, { email, code }) {
-  return withEmailCode(context, { email, code }, async (trx) => {
+export function signInByEmail(context, { token, address }, { email, code }) {
+  return withEmailCode(context, address, { email, code }, async (trx) => {
     const result = await signIn(trx, context.now(), email, token);
     const account = await describeAccount(trx, { user_id: result.user_id, email });
     // Told at every sign-in, since the reply that moved the seat may have been lost.

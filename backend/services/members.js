@@ -5,6 +5,7 @@ import { stampMembers } from '../models/stamps.js';
 import { updateUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
 import { writeAsMember } from './access.js';
+import { chargeLog } from './quota.js';
 
 export const describeMember = ({ user_id, display_name, colour, role, joined_at, left_at }) => ({
   user_id,
@@ -55,6 +56,7 @@ export function editMember(context, callerId, { id, userId }, changes) {
     const { display_name = self.display_name, colour = self.colour } = changes;
     if (partner?.colour === colour) throw new Refusal('colour_taken');
 
+    await chargeLog(context, trx, id, 1);
     // The ids that this account had before are the same parent.
     for (const member of members.filter(({ account_id }) => account_id === callerId))
       await updateMember(trx, member, { display_name, colour });

@@ -3,6 +3,7 @@ import { findRecords, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, writeAsMember } from './access.js';
+import { chargeLog, kilobytesOf } from './quota.js';
 
 const KINDS = Object.keys(RECORD_KINDS);
 
@@ -59,6 +60,8 @@ export function push(context, caller, { household_id = caller.household_id, seen
       reply[kind] = kept;
       if (winners.length === 0) continue;
 
+      const kilobytes = winners.reduce((sum, record) => sum + kilobytesOf(record), 0);
+      await chargeLog(context, trx, household_id, kilobytes);
       clock = await issueStamps(trx, household_id, winners.length, context.now());
       await saveRecords(trx, household_id, kind, winners, clock - winners.length + 1);
     }

@@ -1,6 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { DAY_MS, HOUR_MS } from '#core';
-import { addTry, takeBackTry } from '../models/tries.js';
+import { addTries, takeBackTry } from '../models/tries.js';
 import { Refusal } from '../refusal.js';
 import { keyedHash } from './secrets.js';
 
@@ -9,8 +9,11 @@ const PERIODS_MS = {
   inviteGuesses: HOUR_MS,
   allInviteGuesses: HOUR_MS,
   emailGuesses: DAY_MS,
+  emailGuessesFromNetwork: HOUR_MS,
   mailsToEmail: HOUR_MS,
   mailsFromNetwork: HOUR_MS,
+  anonymousFromNetwork: HOUR_MS,
+  kilobytesToLog: HOUR_MS,
 };
 
 /** One IPv6 subscriber holds a whole /64, so its addresses count as one. */
@@ -21,10 +24,11 @@ export function networkOf(address) {
   return `${groups.slice(0, 4).map((group) => parseInt(group, 16))}`;
 }
 
-/** Counts a try against each budget. Past one it throws, so the transaction counts none. */
-export async function spendTries({ config, now }, trx, budgets) {
+/** Counts tries against each budget. Past one it throws, so the transaction counts none. */
+export async function spendTries({ config, now }, trx, budgets, count = 1) {
   for (const [name, subject] of budgets) {
-    const counter = await addTry(trx, keyedHash(config, name, subject), now(), PERIODS_MS[name]);
+    const subjectHash = keyedHash(config, name, subject);
+    const counter = await addTries(trx, subjectHash, count, now(), PERIODS_MS[name]);
     if (counter.used > config.tries[name]) {
       const retry_after = Math.ceil((counter.expires_at - now()) / 1000);
       throw new Refusal('too_many_tries', { retry_after });
