@@ -31,7 +31,7 @@ export default function Header({ title, back = false, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: space.lg },
+  header: { minHeight: 64, paddingVertical: space.xs, paddingHorizontal: space.lg },
   withBack: { paddingLeft: space.xs },
   title: { flex: 1 },
 });

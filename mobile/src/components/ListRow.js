@@ -38,7 +38,7 @@ export default function ListRow({
     <Container style={styles.row} {...(onPress && { onPress, label })} {...props}>
       {leading}
       <View style={styles.words}>
-        <ThemedText variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+        <ThemedText variant="strong" maxScale={1.8} tone={tone === 'danger' ? tone : 'text'}>
           {title}
         </ThemedText>
         {Boolean(detail) && (
