@@ -168,6 +168,18 @@ test("a partner who enters the owner's email becomes the owner's second phone", 
   assert.ok(!(await dad.notices()).includes('joined'));
 });
 
+test('a partner who signs in before hearing of their removal is not told of a restore', async (t) => {
+  const world = await openWorld(t);
+  await (await world.phone()).signIn(DAD);
+  const { mum, dad } = await world.couple();
+  await dad.add();
+  await mum.account.removeMember((await dad.log()).userId);
+  await dad.signIn(DAD);
+  await settle(dad);
+  assert.deepEqual([await dad.notices(), dad.status().problem], [['moved'], null]);
+  assert.equal((await dad.rows()).length, 1);
+});
+
 test('nothing moves between two different shared logs', async (t) => {
   const world = await openWorld(t);
   await world.couple({ email: OTHER });

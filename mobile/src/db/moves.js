@@ -37,6 +37,12 @@ export async function detachLog(sql, phase = PHASE.deviceOnly) {
   await dropLogNotices(sql);
 }
 
+/** As `detachLog`, for a parent who did not ask for it. `why` is the kind of notice that they get. */
+export async function loseLog(sql, why) {
+  await detachLog(sql);
+  await addNotice(sql, why);
+}
+
 /** Moves a set-aside log's records into the current log, with their ids, stamps and tombstones. */
 export async function mergeLog(sql, logId) {
   const { records, from, to } = await summariseLog(sql, logId);

@@ -1,17 +1,11 @@
 import { ApiError } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { PHASE, updateLog } from '../db/logs.js';
-import { detachLog, restartSync } from '../db/moves.js';
+import { detachLog, loseLog, restartSync } from '../db/moves.js';
 import { addNotice, dropLogNotices } from '../db/notices.js';
 import { offerLog } from './account/question.js';
 
-const detachWithNotice = ({ db }, kind) =>
-  db.write(async (sql) => {
-    await detachLog(sql);
-    await addNotice(sql, kind);
-  }, 'sync');
-
-const outOfLog = (context, phone, error) => detachWithNotice(context, error.code);
+const outOfLog = ({ db }, phone, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
 
 /** What a phone does about each refusal that concerns its whole log. None of them loses a record. */
 export const RECOVERIES = {
@@ -49,9 +43,12 @@ export const RECOVERIES = {
   not_member: ({ db }) => db.write((sql) => detachLog(sql, PHASE.toUpload), 'sync'),
 
   /** Another phone of this account has gone into a different log. */
-  async moved(context, phone) {
-    const account = await context.ask(phone, routes.account());
-    if (!account.household_id) return detachWithNotice(context, 'moved');
-    return context.db.write((sql) => offerLog(sql, 'moved', account, context.now()), 'sync');
+  async moved({ db, ask, now }, phone) {
+    const account = await ask(phone, routes.account());
+    await db.write(
+      (sql) =>
+        account.household_id ? offerLog(sql, 'moved', account, now()) : loseLog(sql, 'moved'),
+      'sync',
+    );
   },
 };

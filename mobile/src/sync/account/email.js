@@ -3,6 +3,7 @@ import { ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { isOnServer, PHASE, updateLog } from '../../db/logs.js';
 import { readMembers, storeMembers } from '../../db/members.js';
+import { loseLog } from '../../db/moves.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
 import { currentMembers } from '../../domain/members.js';
 import { HEALTHY, updateStatus } from '../status.js';
@@ -39,6 +40,9 @@ async function settle(sql, account, now) {
     return (await offerLog(sql, 'signed_in', account, now)) ? 'question' : 'signed_in';
   }
 
+  // The account could not take the seat: the partner has been removed, or has lost their secret.
+  const isSeatless = !account.household_id && account.user_id !== phone.user_id;
+  if (isSeatless && phone.role === 'member') await loseLog(sql, 'moved');
   await adoptAccount(sql, account);
   // A waiting deletion must not take with it the account that has just been signed in to.
   if (['question', 'delete_account'].includes(phone.intent?.type)) await saveIntent(sql, null);

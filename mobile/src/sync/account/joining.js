@@ -3,7 +3,7 @@ import { routes } from '../../api/routes.js';
 import { describeMerge } from '../../db/account.js';
 import { newId } from '../../db/edits.js';
 import { isOnServer } from '../../db/logs.js';
-import { detachLog, enterLog } from '../../db/moves.js';
+import { detachLog, enterLog, loseLog } from '../../db/moves.js';
 import { addNotice } from '../../db/notices.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
 import { checkProfile } from './profile.js';
@@ -35,9 +35,8 @@ export async function resumeJoin(context, phone) {
 /** For an anonymous parent whose secret is gone, as on a phone that was set up from a backup. */
 async function becomeNewUser(sql) {
   const { phase } = await readPhone(sql);
-  await detachLog(sql);
   // The code may turn out to be no good, and the phone is then out of its log all the same.
-  if (isOnServer(phase)) await addNotice(sql, 'moved');
+  await (isOnServer(phase) ? loseLog(sql, 'moved') : detachLog(sql));
   await adoptAccount(sql, { user_id: newId(), email: null });
 }
 
