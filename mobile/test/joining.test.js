@@ -208,6 +208,19 @@ test("the joiner's solo log comes whole from the server, and their other phone i
   assert.equal((await mum.rows()).length, 7);
 });
 
+test("a join waits for an open merge question, so the account's log is not left behind", async (t) => {
+  const world = await openWorld(t);
+  const mum = await world.linked('Mum', MUM);
+  const dad = await world.solo('Dad', 1);
+  await dad.signIn(DAD);
+  await world.linked('Dad', DAD, 2);
+  await assert.rejects(invite(mum, dad), { code: 'log_changed' });
+  await dad.account.answerQuestion({ merge: true });
+  await invite(mum, dad);
+  await settle(dad, mum);
+  assert.equal((await mum.rows()).length, 3);
+});
+
 test('a reply from the old log, still on its way at the join, is dropped', async (t) => {
   const world = await openWorld(t);
   const mum = await world.linked('Mum', MUM, 2);

@@ -47,13 +47,17 @@ export function joiningSteps(context) {
   async function fetchPreview(code) {
     // A lost seat is just what a new code is for.
     await syncFully().catch(allowing('unknown_household'));
-    return ask(await db.read(readPhone), routes.redeem({ code, preview: true }));
+    const phone = await db.read(readPhone);
+    // The account's own log may not be on this phone yet, and a join would leave it behind.
+    if (phone.intent?.type === 'question') throw new ApiError('log_changed');
+    return ask(phone, routes.redeem({ code, preview: true }));
   }
 
   return {
     /**
-     * Looks a code up without using it. Fails with `code_not_valid`, `own_code`, `has_partner` or
-     * `too_many_tries`. Ask about merging if `own` is not `null`.
+     * Looks a code up without using it. Fails with `code_not_valid`, `own_code`, `has_partner`,
+     * `too_many_tries`, or `log_changed` while a question is open. Ask about merging if `own` is
+     * not `null`.
      *
      * @returns {Promise<import('../../db/account.js').MergeChoice>}
      */
