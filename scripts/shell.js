@@ -12,9 +12,14 @@ export function run(commandLine, { cwd = ROOT, env } = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Runs Expo's command line, which needs no account and no network for what is asked of it here. */
+/** Runs Expo's command line. An export needs no account and no network, and is not signed. */
 export const expo = (args) =>
   run(`npx expo ${args}`, {
     cwd: MOBILE,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      APPLE_TEAM_ID: 'UNSIGNED',
+    },
   });
