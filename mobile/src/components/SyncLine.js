@@ -22,7 +22,13 @@ export default function SyncLine() {
         tone="quiet"
         size={15}
       />
-      <ThemedText variant="caption" tone="quiet" aria-live="polite" style={styles.words}>
+      <ThemedText
+        variant="caption"
+        tone="quiet"
+        maxScale={1.3}
+        aria-live="polite"
+        style={styles.words}
+      >
         {isOffline ? t('sync.offline') : t('sync.progress', { percent })}
       </ThemedText>
     </Row>
