@@ -243,7 +243,6 @@ export default {
     waitingDetail: 'They appear here when they join',
     sharedWith: 'Shared with {{name}}',
     sharedDetail: 'What one of you logs, the other sees at once.',
-    paused: 'Sharing is paused',
     joinDetail: 'Your records can come along',
     remove: {
       row: 'Remove partner',
@@ -625,7 +624,6 @@ export default {
     now: 'Sync now',
     done: 'Synced',
     failed: 'Could not sync. Your records are safe on this phone.',
-    signIn: 'Sign in',
     share: 'Share the log',
     toFix: 'To fix',
     toFixNotice: '{{records}} could not be shared. Everything else still syncs.',
@@ -705,7 +703,7 @@ export default {
     different_logs:
       'This phone and that email are in two different shared logs. Leave one of them first. Nothing was changed.',
     code_not_valid: 'Code not valid',
-    invite_incomplete: 'Enter all 6 letters and digits of the code.',
+    invite_incomplete: 'Enter all 6 letters and digits of the code, and no more.',
     invite_lookalike: 'Code not valid. A code never has 0, 1, I, L or O.',
     invite_ambiguous: 'This text has more than one code in it. Enter only the newest.',
     invite_too_long: 'This text is too long. Enter only the code.',

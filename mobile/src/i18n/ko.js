@@ -242,7 +242,6 @@ export default {
     waitingDetail: '참여하면 여기에 바로 보여요',
     sharedWith: '{{name, 와/과}} 함께 기록 중',
     sharedDetail: '한 사람이 기록하면 서로의 휴대폰에 바로 보여요.',
-    paused: '공유가 멈췄어요',
     joinDetail: '내 기록을 가지고 참여할 수 있어요',
     remove: {
       row: '공동양육자 연결 해제',
@@ -615,7 +614,6 @@ export default {
     now: '지금 동기화',
     done: '동기화했어요',
     failed: '동기화하지 못했어요. 기록은 이 휴대폰에 그대로 있어요.',
-    signIn: '로그인',
     share: '기록 공유',
     toFix: '수정할 기록',
     toFixNotice: '{{records}}를 공유하지 못했어요. 나머지는 계속 동기화돼요.',
@@ -696,7 +694,7 @@ export default {
     different_logs:
       '이 휴대폰과 입력한 이메일이 서로 다른 공유 기록에 연결돼 있어요. 먼저 한쪽에서 나와 주세요. 기록은 그대로예요.',
     code_not_valid: '사용할 수 없는 코드예요',
-    invite_incomplete: '영문과 숫자 6자리를 모두 입력해 주세요.',
+    invite_incomplete: '영문과 숫자 6자리를 정확히 입력해 주세요.',
     invite_lookalike: '사용할 수 없는 코드예요. 코드에는 0, 1, I, L, O가 들어가지 않아요.',
     invite_ambiguous: '코드가 여러 개 들어 있어요. 가장 최근 코드만 입력해 주세요.',
     invite_too_long: '내용이 너무 길어요. 코드만 입력해 주세요.',
