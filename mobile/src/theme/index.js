@@ -16,7 +16,8 @@ const BOLD = 'Pretendard-Bold';
 
 /** Text that is already large grows less with the system's text size, as on both platforms. */
 export const TEXT_VARIANTS = {
-  display: { fontFamily: BOLD, size: 36, maxScale: 1.2 },
+  // The widest invite code just fits the narrowest phone.
+  display: { fontFamily: BOLD, size: 30, maxScale: 1 },
   title: { fontFamily: BOLD, size: 24, maxScale: 1.5 },
   heading: { fontFamily: BOLD, size: 20, maxScale: 1.6 },
   strong: { fontFamily: BOLD, size: 16, maxScale: 2 },
