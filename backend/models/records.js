@@ -22,7 +22,7 @@ export async function findRecords(db, householdId, kind, ids) {
 
 /** Stores the records under consecutive stamps. */
 export function saveRecords(trx, householdId, kind, records, firstStamp) {
-  const pairs = records.map((record, at) => [record.id, [firstStamp + at, JSON.stringify(record)]]);
+  const pairs = records.map((record, at) => [record.id, [firstStamp + at, record]]);
   // SQLite needs the `where` to tell an upsert from a join.
   return sql`
     insert into records (household_id, kind, id, changed_at, body)
