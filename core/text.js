@@ -12,9 +12,13 @@ const atMost = (limit) => (text) => text.length <= limit || countCharacters(text
 export const freeText = (limit, error) =>
   z.string().overwrite(storable).refine(atMost(limit), error);
 
-/** A name on one line, with its spaces tidied. */
+// U+3164 is the Hangul filler, which draws nothing.
+const INVISIBLE = /^[\s\p{Cf}\u3164]+$/u;
+
+/** A name on one line, with its spaces tidied. One that would show as blank is empty. */
 export const nameText = (limit) =>
   z
     .string()
     .overwrite((text) => storable(text).normalize('NFC').replace(/\s+/g, ' ').trim())
+    .overwrite((text) => text.replace(INVISIBLE, ''))
     .refine(atMost(limit), 'name_too_long');

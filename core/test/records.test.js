@@ -86,3 +86,7 @@ test('an email is taken as it is pasted or typed, but two words are not joined i
     assert.equal(emailRule.parse(typed), 'mum@example.com');
   assert.equal(emailRule.safeParse('to mum@example.com').success, false);
 });
+
+test('a name that would show as blank is no name', () => {
+  assert.deepEqual(checkField('babies', 'name', '\u200b \u3164'), { error: 'name_required' });
+});
