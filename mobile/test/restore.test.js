@@ -74,6 +74,29 @@ test("a long poll's late answer from before a restore does not skip records", as
   await until(() => mum.network.requests.includes('GET /sync/pull'));
 });
 
+test('a tap sent between pages does not hide a restore that lost the page in hand', async (t) => {
+  const { server, linked, phone } = await openWorld(t);
+  const mum = await linked('Mum', MUM, 1500);
+  const newPhone = await phone();
+  await newPhone.signIn(MUM);
+  const backup = await server.snapshot();
+  await mum.addMany(600);
+  await mum.sync.syncNow();
+
+  let pulls = 0;
+  newPhone.network.tamper = only('/sync/pull', async (request, deliver) => {
+    const reply = await deliver();
+    pulls += 1;
+    if (pulls === 2) {
+      await server.restore(backup);
+      await newPhone.add();
+    }
+    return reply;
+  });
+  await newPhone.sync.syncNow();
+  assert.ok((await newPhone.notices()).includes('server_restored'));
+});
+
 /** Takes a backup at `moment`, lets a couple share two entries, and restores it. */
 async function restoreTo(t, moment) {
   const { server, solo } = await openWorld(t);
