@@ -688,6 +688,7 @@ export default {
     end_before_start: 'The end must be after the start.',
     sleep_too_long: 'A sleep must be shorter than 24 hours.',
     overlaps_sleep: 'The sleep before this one had not ended by then.',
+    later_sleep: 'A later sleep is in the log, so this one has ended.',
     sleep_already_open: 'A sleep is already running. End that one first.',
     offline: 'No connection to the server. Try again when you are online.',
     server_error: 'The server has a problem. Try again in a moment.',

@@ -679,6 +679,7 @@ export default {
     end_before_start: '종료 시각은 시작 시각보다 늦어야 해요.',
     sleep_too_long: '수면은 24시간 미만으로 입력해 주세요.',
     overlaps_sleep: '앞선 수면과 시간이 겹쳐요.',
+    later_sleep: '이후에 잔 기록이 있어서 자는 중으로 바꿀 수 없어요.',
     sleep_already_open: '이미 자는 중이에요. 진행 중인 수면 기록을 먼저 끝내 주세요.',
     offline: '서버에 연결할 수 없어요. 인터넷이 연결되면 다시 시도해 주세요.',
     server_error: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
