@@ -268,6 +268,7 @@ test('a deletion whose reply is lost says so, and clears the phone after a reloa
   await openInSettings(page, 'delete-account');
   await tap(page, 'dialog-confirm');
   await sees(page, 'The deletion finishes by itself');
+  await byId(page, 'sign-out').waitFor({ state: 'detached' });
   await tap(page, 'sync-row');
   await sees(page, 'Sync is paused');
   await byId(page, 'notice-deleting').waitFor();

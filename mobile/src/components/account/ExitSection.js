@@ -8,13 +8,14 @@ import BusyRow from './BusyRow';
 /** The two rows that clear the phone, for the foot of Settings. */
 export default function ExitSection() {
   const { t } = useTranslation();
-  const { email } = useAccount();
+  const { email, deleting } = useAccount();
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
 
   return (
     <Section>
-      {email && (
+      {/* Signing out would drop a deletion that the server may not have had yet. */}
+      {email && !deleting && (
         <BusyRow
           icon="log-out-outline"
           title={t('signOut.action')}
