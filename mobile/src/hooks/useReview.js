@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { combine, duplicatesOf, idsOf, keepBoth, listMergePairs, readPair } from '../db/duplicates';
-import { BOUNCE_MS } from '../domain/widget';
+import { BOUNCE_MS } from '../domain/bounce';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 
