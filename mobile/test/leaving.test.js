@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { currentMembers } from '../src/domain/members.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
-import { loseReply, offline } from './support/network.js';
+import { answer, loseReply, offline, only } from './support/network.js';
 
 async function coupleWithEntries(t) {
   const world = await openWorld(t);
@@ -80,6 +80,16 @@ test('a leave whose reply was lost can be repeated', async (t) => {
   await dad.account.leave();
   await assertKeptAsOwn(dad, shared, 2);
   assert.deepEqual(await dad.notices(), []);
+});
+
+test('a partner can leave a log that is too full to take their last entry', async (t) => {
+  const { mum, dad, shared } = await coupleWithEntries(t);
+  await dad.add();
+  dad.network.tamper = only('/sync/push', answer(413, { error: 'log_full' }));
+  await dad.account.leave();
+  await assertKeptAsOwn(dad, shared, 3);
+  await settle(mum);
+  assert.equal(currentMembers((await mum.log()).members).length, 1);
 });
 
 test('an anonymous partner whose keychain is gone can still leave', async (t) => {

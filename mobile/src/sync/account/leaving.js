@@ -63,13 +63,15 @@ export function leavingSteps(context) {
       exclusive(async ({ email }) => {
         // With the seat or the secret lost, there is no one to tell.
         const lost = email ? ['unknown_household'] : ['unknown_household', 'signed_out'];
-        const phone = await syncFully().catch(allowing(...lost));
-        if (phone) await ask(phone, routes.removeMember(phone, phone.user_id));
+        // What a full log will not take stays in this phone's copy.
+        await syncFully().catch(allowing('log_full', ...lost));
+        const phone = await db.read(readPhone);
+        if (phone.intent) throw new ApiError('log_changed');
+        if (isOnServer(phone.phase)) {
+          await ask(phone, routes.removeMember(phone, phone.user_id)).catch(allowing(...lost));
+        }
         await db.write(async (sql) => {
-          const { intent, phase } = await readPhone(sql);
-          // Sync was waiting, so nothing was pushed and the server was not told.
-          if (intent) throw new ApiError('log_changed');
-          if (phase !== PHASE.deviceOnly) await detachLog(sql);
+          if (phone.phase !== PHASE.deviceOnly) await detachLog(sql);
           // An earlier try may have got through, and come back as news.
           await dropNotice(sql, 'left');
         }, 'sync');
