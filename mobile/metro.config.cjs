@@ -13,10 +13,12 @@ if (!process.env.WHO_TABLES_TRIED) {
 const hasWhoTables = require('./assets/who/tables.json') !== null;
 
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryFiles, bundle, ...rest) => {
+config.transformer.getTransformOptions = async (entryFiles, bundle, ...rest) => {
   if (!hasWhoTables && !bundle.dev && bundle.platform !== 'web')
     throw new Error('A release for phones needs the WHO growth tables: see docs/figures.md.');
-  return getTransformOptions(entryFiles, bundle, ...rest);
+  const options = await getTransformOptions(entryFiles, bundle, ...rest);
+  // A module then runs when it is first used, so a launch pays only for Home.
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
 module.exports = config;
