@@ -28,6 +28,13 @@
       #root {
         display: flex;
       }
+      /* A screen behind another is out of sight and of the keyboard's reach, but stays laid out:
+         a list that measures its rows as 0 high draws all of them, and loses its place. */
+      [aria-hidden='true'][style*='display: none'],
+      [aria-hidden='true'] [data-page] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* The splash, until the app draws its first screen. */
       #root:empty {
         background: url('/splash.png') center / 120px no-repeat;

@@ -7,6 +7,9 @@ import usePalette from '../hooks/usePalette';
 import useTabBarSpace from '../hooks/useTabBarSpace';
 import { column, space } from '../theme';
 
+// For the web build's style sheet, in public/index.html.
+const IS_PAGE = { page: '' };
+
 /**
  * A screen's ground: clear of the status bar, the keyboard and the tab bar. `header` and `footer`
  * stay put while the children scroll. A screen with a list of its own sets `scrolls` to false.
@@ -18,7 +21,11 @@ export default function Page({ header, footer, backdrop, scrolls = true, childre
   const bottom = { paddingBottom: isTab ? clearance + space.sm : insets.bottom + space.lg };
 
   return (
-    <LinearGradient colors={usePalette().page} style={[styles.page, { paddingTop: insets.top }]}>
+    <LinearGradient
+      dataSet={IS_PAGE}
+      colors={usePalette().page}
+      style={[styles.page, { paddingTop: insets.top }]}
+    >
       {backdrop}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, column]}>
         {header}
