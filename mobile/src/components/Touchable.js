@@ -1,14 +1,39 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { isBounce } from '../domain/bounce';
 import { TARGET } from '../theme';
 
-/** The base of all that can be tapped: it has a spoken label, fits a thumb and shows the press. */
-export default function Touchable({ label, role = 'button', disabled, style, ...props }) {
+let lastTouch;
+
+/**
+ * The base of all that can be tapped: it has a spoken label, fits a thumb, shows the press and
+ * counts a finger's double tap once. One that is meant to be tapped in a run sets `repeats`.
+ */
+export default function Touchable({
+  label,
+  role = 'button',
+  disabled,
+  repeats,
+  style,
+  onPress,
+  ...props
+}) {
   if (!label) throw new Error('A Touchable needs a label.');
+
+  function press(event) {
+    // Only a browser names the pointer. A screen reader's press has no place, so it is never near.
+    const { pageX: x, pageY: y, pointerType = 'touch' } = event?.nativeEvent ?? {};
+    const touch = pointerType === 'touch' && { x, y, at: event?.timeStamp, label, repeats };
+    if (touch && isBounce(touch, lastTouch)) return;
+    lastTouch = touch;
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
       {...props}
     />

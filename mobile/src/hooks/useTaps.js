@@ -22,6 +22,7 @@ export default function useTaps(home) {
   const takePartnerEnding = usePartnerEnding(home, userId);
   const lastTap = useRef({});
 
+  // Wider than Touchable's own guard: anywhere on the button, and with a mouse too.
   function isBounce(type) {
     const previous = lastTap.current;
     if (previous.type === type && performance.now() - previous.at < BOUNCE_MS) return true;

@@ -21,6 +21,7 @@ export default function FeedFields({ form, lastBottleMl }) {
     <IconButton
       icon={icon}
       tone="accent"
+      repeats
       label={t(`entry.amount.${name}`)}
       testID={`amount-${name}`}
       onPress={() =>

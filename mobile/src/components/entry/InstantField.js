@@ -59,6 +59,7 @@ export default function InstantField({ name, label, value, onChange, error, atTi
           <Chip
             key={m}
             fill
+            repeats
             label={t('entry.earlier', { m })}
             spokenLabel={`${label} ${t('entry.earlier', { m })}`}
             accessibilityHint={t('entry.minutesEarlier', { m })}

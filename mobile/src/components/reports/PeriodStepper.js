@@ -13,6 +13,7 @@ function Arrow({ name, ...props }) {
   const tone = props.disabled ? 'quiet' : 'accent';
   return (
     <IconButton
+      repeats
       tone={tone}
       label={t(`reports.steps.${name}`)}
       testID={`report-${name}`}

@@ -14,6 +14,7 @@ export default function VolumeSlider() {
   return (
     <Row gap={0}>
       <IconButton
+        repeats
         icon="volume-low-outline"
         label={t('sounds.quieter')}
         onPress={() => chooseVolume(percent - 10)}
@@ -33,6 +34,7 @@ export default function VolumeSlider() {
         style={styles.slider}
       />
       <IconButton
+        repeats
         icon="volume-high-outline"
         label={t('sounds.louder')}
         onPress={() => chooseVolume(percent + 10)}
