@@ -82,6 +82,15 @@ test('"keep both" is remembered on both phones', async (t) => {
   assert.equal((await dad.rows()).filter((entry) => !entry.deleted).length, 2);
 });
 
+test('a combined feed is as long as it was logged', async (t) => {
+  const { mum, dad, hers, his } = await bothLogged(t);
+  await dad.edit(his.id, { started_at: at('03:02:00'), ended_at: at('03:17:00') });
+  await settle(mum, dad);
+  await answer(mum, combine, [hers.id, his.id]);
+  const kept = (await mum.rows()).find((entry) => !entry.deleted);
+  assert.deepEqual([kept.started_at, kept.ended_at], [at('03:00:00'), at('03:15:00')]);
+});
+
 test('two offline answers of "combine" leave one entry, with all that both held', async (t) => {
   const { mum, dad, hers, his } = await bothLogged(t);
   await answer(mum, combine, [hers.id, his.id]);

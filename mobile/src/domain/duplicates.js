@@ -1,4 +1,5 @@
-import { checkField, MINUTE_MS } from '@baby-log/core';
+import { checkField, MINUTE_MS, toInstant } from '@baby-log/core';
+import { lengthOf } from './entryForm.js';
 
 export const DUPLICATE_WINDOW_MS = 5 * MINUTE_MS;
 
@@ -44,6 +45,9 @@ export function combinePair(pair) {
     FILLABLE.map((field) => [field, kept[field] ?? dropped[field]]),
   );
   changes.started_at = dropped.started_at < kept.started_at ? dropped.started_at : kept.started_at;
+  // A feed is a start and a length, so its end moves with its start.
+  const length = kept.type === 'feed' && (lengthOf(kept) ?? lengthOf(dropped));
+  if (length) changes.ended_at = toInstant(Date.parse(changes.started_at) + length);
   if (kept.note && dropped.note && !kept.note.includes(dropped.note)) {
     changes.note =
       checkField('entries', 'note', `${kept.note}\n${dropped.note}`).value ?? kept.note;
