@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { holdUnsaved } from '../platform/unsaved';
 import { confirm } from '../stores/dialog';
 
 /**
@@ -24,6 +25,7 @@ export default function useLeaveGuard(isDirty, save) {
     });
   }
 
+  useEffect(() => (isDirty ? holdUnsaved() : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action);
   });

@@ -18,7 +18,8 @@ export default function DatePicker(props) {
 
   const read = (spelt) => (spelt ? parse(spelt, PATTERNS[mode], new Date()) : undefined);
   const choose = (date) => onChange(format(date, PATTERNS[mode]));
-  const limits = { mode, minimumDate: read(min), maximumDate: read(max) };
+  // The picker throws if they cross, as they do west of a partner who entered today's birth.
+  const limits = { mode, minimumDate: read(min > max ? max : min), maximumDate: read(max) };
   const close = () => setTurnedTo(null);
 
   function open() {

@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { followTimeZone } from '../platform/timeZone';
+import { isStopped } from './sound';
 
 const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
 
@@ -15,9 +17,11 @@ export function startClock() {
     if (minuteOf(Date.now()) !== minuteOf(useClock.getState().now)) tick();
   }, 1000);
   const foreground = AppState.addEventListener('change', tick);
+  const stopFollowing = followTimeZone(() => !isStopped());
   tick();
   return () => {
     clearInterval(timer);
     foreground.remove();
+    stopFollowing();
   };
 }

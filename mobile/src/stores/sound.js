@@ -25,7 +25,7 @@ let player;
 let deadline;
 let ticker;
 
-const isStopped = () => usePlayback.getState().status === 'stopped';
+export const isStopped = () => usePlayback.getState().status === 'stopped';
 const volumeNow = () =>
   (useSoundChoice.getState().volumePercent / 100) * fadeShare(deadline, Date.now());
 

@@ -1,0 +1,19 @@
+import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
+import { restart } from './restart';
+import { hasUnsaved } from './unsaved';
+
+const systemZone = () => getCalendars()[0].timeZone;
+const launchZone = systemZone();
+
+/**
+ * Hermes keeps the time zone that it started in, and React Native never resets it
+ * (facebook/hermes#1751). So after travel the app restarts as it returns to the foreground, unless
+ * that would lose typing or `isBusy()`. Returns the function that stops watching.
+ */
+export function followTimeZone(isBusy) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && systemZone() !== launchZone && !hasUnsaved() && !isBusy()) restart();
+  });
+  return () => subscription.remove();
+}
