@@ -70,6 +70,36 @@ test("the browser's back button and going to the background both save", async (t
   await sees(homeRows(page), 'half asleep');
 });
 
+test('the browser asks before a reload that would lose typing, and not otherwise', async (t) => {
+  const page = await editingFeed(t);
+  const asked = [];
+  page.on('dialog', (dialog) => {
+    asked.push(dialog.type());
+    return dialog.dismiss();
+  });
+  await byId(page, 'note').fill('half a thought');
+  await page.evaluate(() => location.reload());
+  await tap(page, 'done');
+  await sees(homeRows(page), 'half a thought');
+  await page.reload();
+  assert.deepEqual(asked, ['beforeunload']);
+});
+
+test('"Still asleep" beside a running sleep is refused in place, and the note is kept', async (t) => {
+  const page = await newParent(t);
+  for (const shown of ['Tap to end', 'Tap to start', 'Tap to end']) {
+    await log(page, 'sleep');
+    await sees(page, shown);
+  }
+  await openEntry(page, 'until');
+  await byId(page, 'note').fill('in the pram');
+  await tap(page, 'still-asleep');
+  await sees(page, 'A sleep is already running.');
+  await tap(page, 'done');
+  await tap(page, 'dialog-confirm');
+  await sees(homeRows(page), /until .* · in the pram$/);
+});
+
 test('at 00:10, a feed moved to 23:50 is yesterday, and the quick steps go back from there', async (t) => {
   const page = await editingFeed(t, { time: '2027-01-05T00:10:00+09:00' });
   await byId(page, 'start-time').fill('23:50');

@@ -17,8 +17,16 @@ const stored = (values) =>
 const feed = stored({ type: 'feed', amount_ml: 120, ended_at: at('03:15:40') });
 const sleep = stored({ type: 'sleep', ended_at: at('04:00:00'), ended_by: 'dad' });
 const running = stored({ type: 'sleep' });
+const sleepFrom = (start, end) =>
+  stored({ type: 'sleep', started_at: at(start), ended_at: end && at(end) });
 const read = (entry, touched, context) =>
-  readEntryForm(entry, touched, { units: ML, now: ms('06:00:00'), userId: 'mum', ...context });
+  readEntryForm(entry, touched, {
+    units: ML,
+    now: ms('06:00:00'),
+    userId: 'mum',
+    otherSleeps: [],
+    ...context,
+  });
 
 test('120 ml shown as 4.1 fl oz is not written back', () => {
   assert.deepEqual(read(feed, { amount_ml: '4.1', duration: '15' }, { units: FLOZ }), {
@@ -87,9 +95,29 @@ test('a running sleep cannot be moved back into the sleep before it', () => {
   const { errors } = read(
     running,
     { started_at: ms('02:45:00') },
-    { lastSleepEnd: at('02:55:00') },
+    { otherSleeps: [sleepFrom('02:00:00', '02:55:00')] },
   );
   assert.deepEqual(errors, { started_at: 'overlaps_sleep' });
+});
+
+test('a sleep that cannot be running says why, and the edits beside it are kept', () => {
+  const reopen = (other) => read(sleep, { ended_at: null, note: 'ok' }, { otherSleeps: [other] });
+  assert.deepEqual(reopen(sleepFrom('05:00:00')), {
+    changes: { note: 'ok' },
+    errors: { ended_at: 'sleep_already_open' },
+  });
+  assert.deepEqual(reopen(sleepFrom('05:00:00', '05:30:00')), {
+    changes: { note: 'ok' },
+    errors: { ended_at: 'later_sleep' },
+  });
+  assert.deepEqual(reopen(sleepFrom('01:00:00', '02:00:00')).errors, {});
+});
+
+test('a forgotten sleep moved to today needs its end, while another sleep runs', () => {
+  const forgotten = stored({ type: 'sleep', started_at: '2027-01-04T03:00:00.000Z' });
+  const move = (touched) => read(forgotten, touched, { otherSleeps: [running] }).errors;
+  assert.deepEqual(move({ started_at: ms('01:00:00') }), { started_at: 'sleep_already_open' });
+  assert.deepEqual(move({ started_at: ms('01:00:00'), ended_at: ms('02:00:00') }), {});
 });
 
 test('steppers land on round amounts, start from the usual one and stop at the limits', () => {
@@ -100,4 +128,6 @@ test('steppers land on round amounts, start from the usual one and stop at the l
   assert.equal(stepAmount('', 1, ML, null), '10');
   assert.equal(stepAmount('0', -1, ML), '0');
   assert.equal(stepAmount('16.5', 1, FLOZ), '16.9');
+  assert.equal(stepAmount('600', -1, ML), '500');
+  assert.equal(stepAmount('17', -1, FLOZ), '16.9');
 });

@@ -46,6 +46,17 @@ test('a second open sleep is refused, by a tap or by an edit, and closes nothing
   assert.equal((await find(db, open)).ended_at, null);
 });
 
+test('a forgotten sleep cannot be moved into running beside another', async () => {
+  const db = await openLog();
+  const forgotten = await sleepFrom(db, now - 25 * HOUR_MS);
+  await start(db);
+  const moved = { started_at: toInstant(now - HOUR_MS) };
+  await assert.rejects(
+    db.write((sql) => editEntry(sql, forgotten.id, moved, now)),
+    { code: 'sleep_already_open' },
+  );
+});
+
 test('a sleep opened 25 hours ago blocks nothing, and is never given an end', async () => {
   const db = await openLog();
   const forgotten = await sleepFrom(db, now - 25 * HOUR_MS);

@@ -22,13 +22,11 @@ export function entriesBetween(sql, from, to, types = ENTRY_TYPES) {
 export const entriesAround = (sql, from, to, types) =>
   entriesBetween(sql, from - DAY_MS, to, types);
 
-/** The newest entry of a type that starts before `before` and meets the SQL `condition`. */
-export async function latestEntry(sql, type, { before = '9', condition = 'TRUE' } = {}) {
+export async function latestEntry(sql, type) {
   const [entry] = await selectRecords(
     sql,
-    `SELECT * FROM ${LIVE_ENTRIES} AND type = ? AND started_at < ? AND ${condition}
-     ORDER BY started_at DESC LIMIT 1`,
-    [type, before],
+    `SELECT * FROM ${LIVE_ENTRIES} AND type = ? ORDER BY started_at DESC LIMIT 1`,
+    [type],
   );
   return entry ?? null;
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
 import { FUTURE_ALLOWANCE_MS } from '../domain/entryForm.js';
-import { isOpenSleep, runningSleeps } from '../domain/sleep.js';
+import { isOpenSleep, opensSecondSleep, runningSleeps } from '../domain/sleep.js';
 import { createRecord, editRecord, RuleError } from './edits.js';
 import { END_OF_TIME, entriesAround } from './entries.js';
 import { findRecord, findRecords } from './rows.js';
@@ -9,8 +9,14 @@ import { findRecord, findRecords } from './rows.js';
 
 const recentSleeps = (sql, now) => entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
 
+/** The sleeps that the rules compare the entry `id` with. */
+export const otherSleeps = async (sql, id, now) =>
+  (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id);
+
+const secondSleep = () => new RuleError({ error: 'sleep_already_open' });
+
 function refuseSecondSleep(sleeps, now) {
-  if (runningSleeps(sleeps, now).length > 0) throw new RuleError({ error: 'sleep_already_open' });
+  if (runningSleeps(sleeps, now).length > 0) throw secondSleep();
 }
 
 export async function logEntry(sql, type, now, startedAt = now) {
@@ -41,10 +47,8 @@ export async function endSleep(sql, userId, now) {
 export async function editEntry(sql, id, changes, now) {
   const stored = await findRecord(sql, 'entries', id);
   const edited = { ...stored, ...changes };
-  const isOpen = (entry) => isOpenSleep(entry) && !entry.deleted;
-  if (stored && isOpen(edited) && !isOpen(stored)) {
-    const others = (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id);
-    if (runningSleeps([edited, ...others], now).includes(edited)) refuseSecondSleep(others, now);
+  if (stored && isOpenSleep(edited)) {
+    if (opensSecondSleep(stored, edited, await otherSleeps(sql, id, now), now)) throw secondSleep();
   }
   return editRecord(sql, 'entries', id, changes, now);
 }

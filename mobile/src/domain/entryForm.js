@@ -8,6 +8,7 @@ import {
   RECORD_KINDS,
   toInstant,
 } from '@baby-log/core';
+import { isOpenSleep, isStaleSleep, opensSecondSleep } from './sleep.js';
 import { inUnit, rangeInUnit, readNumber, readQuantity, unitOf, UNITS } from './units.js';
 
 export const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
@@ -42,10 +43,11 @@ export function toEntryForm(entry, units) {
 /** The amount's text after one press of a stepper. An empty field starts from `usualMl`. */
 export function stepAmount(text, direction, units, usualMl) {
   const unit = unitOf('amount_ml', units);
-  const { value } = readQuantity('amount_ml', text, units);
+  const { value, error } = readQuantity('amount_ml', text, units);
   if (value === null && usualMl) return String(inUnit(usualMl, unit));
   const { step } = UNITS[unit];
   const { min, max } = rangeInUnit('amount_ml', unit);
+  if (error === 'out_of_range') return String(readNumber(text).value < 0 ? min : max);
   const round = direction > 0 ? Math.floor : Math.ceil;
   const stepped = (round(inUnit(value ?? 0, unit) / step) + direction) * step;
   return String(Math.min(max, Math.max(min, stepped)));
@@ -86,22 +88,32 @@ function followFeedEnd(entry, changes) {
   delete changes.duration;
 }
 
-/** Refuses a sleep's new end, and then its new start, until the two fit together. */
-function fitSleepTimes(entry, changes, errors, { lastSleepEnd, userId }) {
-  for (const field of ['ended_at', 'started_at']) {
-    const problem = RECORD_KINDS.entries.together({ ...entry, ...changes });
-    if (!problem || !(field in changes)) continue;
-    errors[field] = problem.error;
+/** Why an edit may not leave a sleep open, if it may not. */
+function openSleepProblem(entry, edited, { otherSleeps, now }) {
+  // Saving also brings back an entry that the partner has deleted.
+  if (opensSecondSleep(entry, { ...edited, deleted: false }, otherSleeps, now)) {
+    return 'sleep_already_open';
+  }
+  // Either of these would leave it stale, under the parent's eyes.
+  const isMovedInto = ({ ended_at }) =>
+    ended_at > edited.started_at && ended_at <= entry.started_at;
+  if (otherSleeps.some(isMovedInto)) return 'overlaps_sleep';
+  return entry.ended_at && isStaleSleep(edited, otherSleeps, now) ? 'later_sleep' : undefined;
+}
+
+/** Refuses a sleep's new end, and then its new start, until they fit each other and the log. */
+function fitSleepTimes(entry, changes, errors, context) {
+  for (const field of ['ended_at', 'started_at'].filter((name) => name in changes)) {
+    const edited = { ...entry, ...changes };
+    const problem = isOpenSleep(edited)
+      ? openSleepProblem(entry, edited, context)
+      : RECORD_KINDS.entries.together(edited)?.error;
+    if (!problem) continue;
+    errors[field] = problem;
     delete changes[field];
   }
   if ('ended_at' in changes && !(entry.ended_at && changes.ended_at)) {
-    changes.ended_by = changes.ended_at && userId;
-  }
-  // An open sleep that began before another one's end would turn stale under the parent's eyes.
-  const staysOpen = { ...entry, ...changes }.ended_at === null;
-  if (staysOpen && changes.started_at < lastSleepEnd && entry.started_at >= lastSleepEnd) {
-    errors.started_at = 'overlaps_sleep';
-    delete changes.started_at;
+    changes.ended_by = changes.ended_at && context.userId;
   }
 }
 

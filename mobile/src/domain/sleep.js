@@ -21,6 +21,13 @@ export const runningSleeps = (entries, now) =>
     .filter((entry) => isOpenSleep(entry) && !isStaleSleep(entry, entries, now))
     .sort((a, b) => Date.parse(a.started_at) - Date.parse(b.started_at));
 
+/** Whether an edit from `before` to `after` sets a sleep running while one of the `others` runs. */
+export function opensSecondSleep(before, after, others, now) {
+  const runningWith = (entry) => runningSleeps(entry.deleted ? others : [entry, ...others], now);
+  const running = runningWith(before);
+  return running.length > 0 && !running.includes(before) && runningWith(after).includes(after);
+}
+
 /** When an entry began and ended, in milliseconds. A running sleep reaches to now; others end at once. */
 export function spanOf(entry, others, now) {
   const start = Date.parse(entry.started_at);

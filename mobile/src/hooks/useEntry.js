@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { latestEntry } from '../db/entries';
 import { findRecord } from '../db/rows';
+import { otherSleeps } from '../db/taps';
 import { lastBottleAmount } from '../db/timeline';
 import useLogQuery from './useLogQuery';
 
@@ -8,14 +8,11 @@ import useLogQuery from './useLogQuery';
 export default function useEntry(id) {
   return useLogQuery(
     useCallback(
-      async (sql) => {
-        const lastSleep = await latestEntry(sql, 'sleep', { condition: 'ended_at IS NOT NULL' });
-        return {
-          entry: await findRecord(sql, 'entries', id),
-          lastSleepEnd: lastSleep?.ended_at,
-          lastBottleMl: await lastBottleAmount(sql),
-        };
-      },
+      async (sql) => ({
+        entry: await findRecord(sql, 'entries', id),
+        otherSleeps: await otherSleeps(sql, id, Date.now()),
+        lastBottleMl: await lastBottleAmount(sql),
+      }),
       [id],
     ),
   );

@@ -14,7 +14,7 @@ import useNow from './useNow';
  * The editor's state. The form holds only what the parent has touched, laid over the live entry, so
  * that a partner's change shows in the other fields and is never written back over.
  */
-export default function useEntryForm({ entry, lastSleepEnd }) {
+export default function useEntryForm({ entry, otherSleeps }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { userId } = useLog();
@@ -24,7 +24,7 @@ export default function useEntryForm({ entry, lastSleepEnd }) {
   const now = useNow();
 
   const read = (values, at) =>
-    readEntryForm(entry, values, { units: format.units, now: at, lastSleepEnd, userId });
+    readEntryForm(entry, values, { units: format.units, now: at, otherSleeps, userId });
   const { changes, errors } = read(touched, now);
   const shown = toEntryForm(entry, format.units);
 

@@ -74,6 +74,7 @@ export default function useTapToast() {
 
   return async function announce(tap, message) {
     // This read waits behind Home's own, so that drawing the toast does not hold up the row.
-    show(tap, message, await db.read(lastBottleAmount));
+    const lastBottleMl = await db.read(lastBottleAmount);
+    if (navigation.isFocused()) show(tap, message, lastBottleMl);
   };
 }

@@ -25,12 +25,12 @@ import SleepEndField from './SleepEndField';
 const atTime = (instant, timeText) => withTime(instant, timeText, Date.now());
 
 /** Has no Save: every way of leaving saves. Done is there for the thumb that can't reach Back. */
-export default function EntryEditor({ entry, lastSleepEnd, lastBottleMl }) {
+export default function EntryEditor({ entry, otherSleeps, lastBottleMl }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const member = findMember(useLog().members, entry.recorded_by);
-  const form = useEntryForm({ entry, lastSleepEnd });
+  const form = useEntryForm({ entry, otherSleeps });
   const deleteEntry = useDeleteEntry();
   const { type } = entry;
 

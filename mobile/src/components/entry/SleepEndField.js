@@ -24,7 +24,7 @@ export default function SleepEndField({ form }) {
 
   if (end.value === null) {
     return (
-      <Field label={label}>
+      <Field label={label} error={end.error}>
         <PickerBox
           mode="time"
           label={t('entry.timeOf', { label })}

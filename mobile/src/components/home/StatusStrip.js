@@ -16,7 +16,7 @@ export default function StatusStrip({ home, isCompact }) {
   const since = (entry) => now - Date.parse(entry.started_at);
   const { lastFeed, runningSleep, lastBreast } = home;
   const details = [
-    runningSleep && t('home.asleepFor', { duration: format.duration(since(runningSleep)) }),
+    runningSleep && format.asleepFor(since(runningSleep)),
     lastBreast && t(`home.lastBreast.${lastBreast}`),
   ].filter(Boolean);
 
