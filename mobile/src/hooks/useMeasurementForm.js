@@ -51,6 +51,7 @@ export default function useMeasurementForm(stored) {
 
   async function remove() {
     const isSure = await confirm({
+      icon: 'trash-outline',
       title: t('growth.deleteTitle'),
       message: t('growth.deleteMessage'),
       action: t('common.delete'),

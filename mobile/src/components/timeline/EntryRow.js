@@ -25,8 +25,8 @@ export default function EntryRow({ row, ...props }) {
   const time = format.time(entry.started_at);
   const name = format.memberName(member);
   // A spoken label holds all that the row shows, so that voice control finds it.
-  const badge = format.badge(member) !== name && format.badge(member);
-  const recordedBy = t('entry.recordedBy', { name });
+  const badge = format.badge(member);
+  const recordedBy = badge !== name && t('entry.recordedBy', { name });
 
   return (
     <ListRow
