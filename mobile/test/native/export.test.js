@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { newParent, settle } from './support/phone';
+import { clearPhone } from '../../src/db/phone';
+import { newParent, settle, write } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -24,6 +25,14 @@ test('each export writes its file afresh, and opens the share sheet on it', asyn
     expect.stringContaining('id,started_at,'),
     expect.stringContaining(',feed,'),
   ]);
+});
+
+test('an exported file goes with the log', async () => {
+  await press('log-feed', 'tab-settings', 'export-entries');
+  const [uri] = shareAsync.mock.lastCall;
+  expect(new File(uri).exists).toBe(true);
+  await write(clearPhone, 'sync');
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('an export that fails says so', async () => {
