@@ -66,6 +66,19 @@ test('a sleep opened 25 hours ago blocks nothing, and is never given an end', as
   assert.equal((await find(db, forgotten)).ended_at, null);
 });
 
+test('an end set in the editor also ends the sleep that was shown with it', async () => {
+  const db = await openLog();
+  const sleeps = [];
+  for (const ago of [60, 58, 5]) sleeps.push(await sleepFrom(db, now - ago * MINUTE_MS));
+  const ended_at = toInstant(now - 15 * MINUTE_MS);
+  await db.write((sql) => editEntry(sql, sleeps[0].id, { ended_at, ended_by: 'mum' }, now));
+  const stored = await Promise.all(sleeps.map((sleep) => find(db, sleep)));
+  assert.deepEqual(
+    stored.map((sleep) => sleep.ended_at),
+    [ended_at, ended_at, null],
+  );
+});
+
 test('one tap ends the sleeps that two offline phones started, and Undo reopens both', async () => {
   const db = await openLog();
   const sleeps = [await sleepFrom(db, now - HOUR_MS), await sleepFrom(db, now - 50 * MINUTE_MS)];

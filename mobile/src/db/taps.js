@@ -1,6 +1,6 @@
 import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
 import { FUTURE_ALLOWANCE_MS } from '../domain/entryForm.js';
-import { isOpenSleep, opensSecondSleep, runningSleeps } from '../domain/sleep.js';
+import { opensSecondSleep, runningSleeps } from '../domain/sleep.js';
 import { createRecord, editRecord, RuleError } from './edits.js';
 import { END_OF_TIME, entriesAround } from './entries.js';
 import { findRecord, findRecords } from './rows.js';
@@ -43,12 +43,24 @@ export async function endSleep(sql, userId, now) {
   return { entries, undo: { ended_at: null, ended_by: null } };
 }
 
+/** Sleeps that run side by side show as one, so an end given to that one is theirs too. */
+async function endAlongside(sql, sleeps, { ended_at, ended_by }, now) {
+  for (const { id, started_at } of sleeps) {
+    if (started_at < ended_at) await editRecord(sql, 'entries', id, { ended_at, ended_by }, now);
+  }
+}
+
 /** Edits an entry, but never into a second open sleep. */
 export async function editEntry(sql, id, changes, now) {
   const stored = await findRecord(sql, 'entries', id);
-  const edited = { ...stored, ...changes };
-  if (stored && isOpenSleep(edited)) {
-    if (opensSecondSleep(stored, edited, await otherSleeps(sql, id, now), now)) throw secondSleep();
+  if (stored?.type === 'sleep') {
+    const edited = { ...stored, ...changes };
+    const others = await otherSleeps(sql, id, now);
+    if (opensSecondSleep(stored, edited, others, now)) throw secondSleep();
+    const [shown, ...alongside] = runningSleeps([stored, ...others], now);
+    if (shown === stored && edited.ended_at && !edited.deleted) {
+      await endAlongside(sql, alongside, edited, now);
+    }
   }
   return editRecord(sql, 'entries', id, changes, now);
 }
