@@ -30,6 +30,8 @@ test('in the hour that a clock change repeats, a correction stays in its own pas
   assert.equal(withTime(at('2026-11-01T01:30-04:00'), '01:20', now), at('2026-11-01T01:20-04:00'));
   assert.equal(withDate(at('2026-11-01T01:30-05:00'), '2026-11-01'), at('2026-11-01T01:30-05:00'));
   assert.equal(endAtTime(at('2026-11-01T01:40-04:00'), '01:10'), at('2026-11-01T01:10-05:00'));
+  const [start, end] = [at('2026-10-31T22:00'), at('2026-11-01T01:30-05:00')];
+  assert.equal(endAtTime(start, '01:20', end), at('2026-11-01T01:20-05:00'));
 });
 
 test('another date keeps the clock time across a clock change', () => {

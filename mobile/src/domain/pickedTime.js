@@ -7,13 +7,15 @@ const NEARBY_MS = 3 * HOUR_MS;
 
 export const toTimeText = (instant) => format(instant, 'HH:mm');
 
-function occurrence(timeText, instant, daysLater) {
-  const time = parse(timeText, 'HH:mm', addDays(instant, daysLater)).getTime();
-  // In the hour that a clock change repeats, take the pass that is nearer.
+/** In the hour that a clock change repeats, the pass of `time` that is nearer to `instant`. */
+function nearerPass(time, instant) {
   const secondPass = time + HOUR_MS;
-  const isSecond = toTimeText(secondPass) === timeText && secondPass - instant < instant - time;
-  return isSecond ? secondPass : time;
+  const isRepeated = toTimeText(secondPass) === toTimeText(time);
+  return isRepeated && secondPass - instant < instant - time ? secondPass : time;
 }
+
+const occurrence = (timeText, instant, daysLater) =>
+  nearerPass(parse(timeText, 'HH:mm', addDays(instant, daysLater)).getTime(), instant);
 
 /**
  * The instant that a parent means by picking a clock time for `instant`. At 00:10, 23:50 is
@@ -27,10 +29,11 @@ export function withTime(instant, timeText, now) {
 }
 
 /** The instant meant by picking a clock time for a sleep's end: the first one after its start. */
-export function endAtTime(start, timeText) {
+export function endAtTime(start, timeText, endSoFar = start) {
   const same = occurrence(timeText, start, 0);
   const candidates = [same, same + HOUR_MS, occurrence(timeText, start, 1)];
-  return candidates.find((end) => end > start && toTimeText(end) === timeText) ?? same;
+  const first = candidates.find((end) => end > start && toTimeText(end) === timeText) ?? same;
+  return nearerPass(first, endSoFar);
 }
 
 /** The same clock time on another date. */

@@ -50,7 +50,7 @@ export default function SleepEndField({ form }) {
       <InstantField
         name="end"
         label={label}
-        atTime={(_end, timeText) => endAtTime(start, timeText)}
+        atTime={(endSoFar, timeText) => endAtTime(start, timeText, endSoFar)}
         {...end}
       />
       <Row wrap style={styles.summary}>
