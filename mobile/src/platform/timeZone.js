@@ -12,8 +12,11 @@ const launchZone = systemZone();
  * that would lose typing or `isBusy()`. Returns the function that stops watching.
  */
 export function followTimeZone(isBusy) {
-  const subscription = AppState.addEventListener('change', (state) => {
+  function check(state) {
     if (state === 'active' && systemZone() !== launchZone && !hasUnsaved() && !isBusy()) restart();
-  });
+  }
+  // On Android the JavaScript can be older than the screen.
+  check('active');
+  const subscription = AppState.addEventListener('change', check);
   return () => subscription.remove();
 }

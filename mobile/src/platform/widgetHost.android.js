@@ -3,6 +3,8 @@ import { newId } from '../db/edits';
 import { TAP_TYPES } from '../domain/widget';
 import { PALETTES } from '../theme';
 import AndroidWidget from './AndroidWidget';
+// Notes the time zone now, since a widget can start the JavaScript long before the app opens.
+import './timeZone';
 import { queueTap, readSnapshot, readTaps } from './widgetFolder';
 
 // As named in app.config.js.
