@@ -6,14 +6,17 @@ import { hideToast, showToast } from '../stores/toast';
 import useFormat from './useFormat';
 import useLogWrite from './useLogWrite';
 
-/** Gives `deleteEntry(entry)`, which asks first, and resolves with whether it was deleted. */
+/**
+ * Gives `deleteEntry(entry, changes?)`, which asks first, and resolves with whether it was deleted.
+ * An editor's unsaved `changes` are stored too, so that Undo brings back what the parent last saw.
+ */
 export default function useDeleteEntry() {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useLogWrite();
 
-  return async function deleteEntry(entry) {
-    const setDeleted = (deleted) => write((sql, now) => editEntry(sql, entry.id, { deleted }, now));
+  return async function deleteEntry(entry, changes) {
+    const edit = (fields) => write((sql, now) => editEntry(sql, entry.id, fields, now));
     const { title } = describeEntry({ entry }, t, format);
     const isWanted = await confirm({
       icon: 'trash-outline',
@@ -21,12 +24,12 @@ export default function useDeleteEntry() {
       message: `${title} · ${format.dayAndTime(entry.started_at, Date.now())}`,
       action: t('common.delete'),
     });
-    if (!isWanted || !(await setDeleted(true))) return false;
+    if (!isWanted || !(await edit({ ...changes, deleted: true }))) return false;
     showToast({
       message: t('entry.deleted'),
       onUndo() {
         hideToast();
-        setDeleted(false);
+        edit({ deleted: false });
       },
     });
     return true;

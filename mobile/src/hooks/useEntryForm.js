@@ -28,13 +28,21 @@ export default function useEntryForm({ entry, otherSleeps }) {
   const { changes, errors } = read(touched, now);
   const shown = toEntryForm(entry, format.units);
 
-  /** Stores all that is valid. Resolves with `true`, or with the reason why something is left. */
-  async function save() {
-    const { changes, errors } = read(getValues(), Date.now());
+  /**
+   * Stores all that is valid. Resolves with `true`, or with the reason why something is left.
+   * `staysOpen` says that the editor is not about to close.
+   */
+  async function save({ staysOpen } = {}) {
+    const typed = { ...getValues() };
+    const { changes, errors } = read(typed, Date.now());
     // Editing what the partner has just deleted brings it back: the last writer wins.
     const store = (sql, at) => editEntry(sql, entry.id, { ...changes, deleted: false }, at);
     if (Object.keys(changes).length > 0 && !(await write(store))) return t('entry.notSaved');
     const [refused] = Object.keys(errors);
+    // What is stored is the partner's to change again, unless the parent has typed on since.
+    for (const name of staysOpen || refused ? Object.keys(typed) : []) {
+      if (!errors[name] && getValues(name) === typed[name]) setValue(name, undefined);
+    }
     if (!refused) return true;
     return t('entry.restIsSaved', {
       field: t(`entry.fields.${refused}`),
@@ -43,13 +51,9 @@ export default function useEntryForm({ entry, otherSleeps }) {
   }
 
   // The system may end the app at any time once it is out of view.
-  const saveInBackground = useEffectEvent(async (state) => {
-    if (state === 'active') return;
-    const saved = { ...getValues() };
-    if ((await save()) !== true) return;
-    // What is stored is the partner's to change again, unless the parent has typed on since.
-    for (const name in saved) if (getValues(name) === saved[name]) setValue(name, undefined);
-  });
+  const saveInBackground = useEffectEvent(
+    (state) => state !== 'active' && save({ staysOpen: true }),
+  );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveInBackground);
     return () => subscription.remove();
@@ -58,6 +62,7 @@ export default function useEntryForm({ entry, otherSleeps }) {
   const leave = useLeaveGuard(Object.keys({ ...changes, ...errors }).length > 0, save);
 
   return {
+    changes,
     leave,
     field: (name) => ({
       value: touched[name] === undefined ? shown[name] : touched[name],

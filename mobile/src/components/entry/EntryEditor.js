@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { findMember } from '../../domain/members';
 import { withTime } from '../../domain/pickedTime';
 import useDeleteEntry from '../../hooks/useDeleteEntry';
 import useEntryForm from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
+import { space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import Header from '../Header';
@@ -43,11 +44,17 @@ export default function EntryEditor({ entry, otherSleeps, lastBottleMl }) {
             tone="danger"
             label={t('common.delete')}
             testID="delete-entry"
-            onPress={async () => (await deleteEntry(entry)) && form.leave()}
+            onPress={async () => (await deleteEntry(entry, form.changes)) && form.leave()}
           />
         </Header>
       }
-      footer={<Button label={t('common.done')} testID="done" onPress={() => navigation.goBack()} />}
+      footer={
+        <View style={styles.footer}>
+          {/* Here it is always in view, and moves no field. */}
+          {entry.deleted && <Notice message={t('entry.deletedMeanwhile')} />}
+          <Button label={t('common.done')} testID="done" onPress={() => navigation.goBack()} />
+        </View>
+      }
     >
       {entry.sync_error && <Notice message={format.error(entry.sync_error, 'amount_ml')} />}
       {type !== 'sleep' && (
@@ -80,12 +87,12 @@ export default function EntryEditor({ entry, otherSleeps, lastBottleMl }) {
           {t('entry.recordedBy', { name: format.memberName(member) })}
         </ThemedText>
       </Row>
-      {entry.deleted && <Notice message={t('entry.deletedMeanwhile')} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: space.sm },
   note: { minHeight: 76, textAlignVertical: 'top' },
   recorder: { flex: 1 },
 });

@@ -33,10 +33,13 @@ export async function closeApp() {
 
 afterEach(closeApp);
 
-export async function comeToForeground() {
-  await act(async () => stateListeners.forEach((listener) => listener('active')));
+async function enter(state) {
+  await act(async () => stateListeners.forEach((listener) => listener(state)));
   await settle();
 }
+
+export const comeToForeground = () => enter('active');
+export const goToBackground = () => enter('background');
 
 /** A phone with nothing on it, whose clock stands at `time` until a test moves it. */
 export function newPhone(time) {
