@@ -19,11 +19,14 @@ export default defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    // A name is looked up in the phone's file and not in its web twin, which the browser tests run.
+    settings: { 'import/resolver': { node: { extensions: ['.js', '.android.js', '.cjs'] } } },
     rules: {
       eqeqeq: ['error', 'smart'],
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'import/named': 'error',
       // These parse every imported package, and misread those that ship as CommonJS.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
@@ -31,7 +34,12 @@ export default defineConfig([
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     },
   },
-  { files: ['mobile/test/native/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['mobile/test/native/**'],
+    languageOptions: { globals: globals.jest },
+    // Jest puts stand-ins, with exports of their own, in the place of some packages.
+    settings: { 'import/ignore': ['node_modules/(?!@baby-log)'] },
+  },
 
   // Imports run one way: screens → hooks → db, sync, api, platform → domain → core.
   refuseImports(inApp('screens'), EDGES, 'Reach these through a hook.'),
