@@ -4,7 +4,8 @@ import { INVITE_ALPHABET, INVITE_LENGTH, LANGUAGES } from '@baby-log/core';
 import { convertQwertyToHangul } from 'es-hangul';
 import fc from 'fast-check';
 import { REFUSAL_STATUS } from '../../backend/refusal.js';
-import { readEmailDigits, readInviteCode } from '../src/domain/inviteCode.js';
+import { readEmailDigits } from '../src/domain/emailCode.js';
+import { readInviteCode } from '../src/domain/inviteCode.js';
 import i18n from '../src/i18n/index.js';
 
 const anyCode = fc.string({

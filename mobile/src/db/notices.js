@@ -1,4 +1,4 @@
-import { currentMembers } from '../domain/members.js';
+import { isShared } from '../domain/members.js';
 import { PHASE } from './logs.js';
 import { readMembers } from './members.js';
 import { hasSetAside } from './setAside.js';
@@ -21,7 +21,7 @@ async function isStillTrue(sql, kind, phase) {
       return phase === PHASE.deviceOnly;
     case 'joined':
     case 'partner_joined':
-      return currentMembers(await readMembers(sql)).length > 1;
+      return isShared(await readMembers(sql));
     case 'set_aside':
       return hasSetAside(sql);
     default:

@@ -1,5 +1,6 @@
-import { EMAIL_CODE_LENGTH, INVITE_ALPHABET, INVITE_LENGTH } from '@baby-log/core';
+import { INVITE_ALPHABET, INVITE_LENGTH } from '@baby-log/core';
 import { convertHangulToQwerty } from 'es-hangul';
+import { tidy } from './typedText.js';
 
 const LONGEST_MESSAGE = 2000;
 const HALF = `[a-z\\d]{${INVITE_LENGTH / 2}}`;
@@ -7,15 +8,6 @@ const IN_LINK = new RegExp(`join/(${HALF}${HALF})(?![a-z\\d])`, 'gi');
 // A lookahead, so that in "use K7M 4QX" the first two words do not hide the last two.
 const IN_MESSAGE = new RegExp(`(?<![a-z\\d])(?=(${HALF}[ -]?${HALF})(?![a-z\\d]))`, 'gi');
 const AFTER_LABEL = /(code|코드)(\s+is|는)?[\s:"'“‘]*$/i;
-
-/** NFKC on all of it would fuse the lone Hangul letters that a Korean keyboard types. */
-const tidy = (text) =>
-  text
-    .normalize('NFC')
-    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/\s+/g, ' ');
 
 const bare = (text) => text.replace(/[ .,:!"'“”‘’()[\]-]/g, '').toUpperCase();
 const isCode = (code) =>
@@ -57,16 +49,4 @@ export function readInviteCode(typed) {
   if (another) return { error: 'invite_ambiguous' };
   if (isCode(code)) return { code };
   return { error: /[01OIL]/.test(code) ? 'invite_lookalike' : 'code_not_valid' };
-}
-
-/**
- * The email code's digits once `previous` is edited to `typed`. A pasted code replaces them all, and
- * so does typing on after a whole code, which is still there only because it failed.
- */
-export function readEmailDigits(typed, previous) {
-  const text = tidy(typed);
-  const added = text.startsWith(previous) ? text.slice(previous.length) : text;
-  const isRetyping = previous.length === EMAIL_CODE_LENGTH && /\d/.test(added);
-  const [pasted] = /(?<!\d)\d{3}[ -]?\d{3}(?!\d)/.exec(added) ?? [isRetyping ? added : text];
-  return pasted.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
 }

@@ -3,6 +3,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export const currentMembers = (members) => members.filter((member) => !member.left_at);
 
+export const isShared = (members) => currentMembers(members).length > 1;
+
 export const findMember = (members, userId) => members.find((member) => member.user_id === userId);
 
 /** 'mum' or 'dad' if the name is one of the presets. */

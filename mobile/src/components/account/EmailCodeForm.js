@@ -2,7 +2,7 @@ import { EMAIL_CODE_LENGTH } from '@baby-log/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { readEmailDigits } from '../../domain/inviteCode';
+import { readEmailDigits } from '../../domain/emailCode';
 import useCountdown from '../../hooks/account/useCountdown';
 import useFormat from '../../hooks/useFormat';
 import Button from '../Button';

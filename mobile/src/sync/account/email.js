@@ -5,11 +5,9 @@ import { isOnServer, PHASE, updateLog } from '../../db/logs.js';
 import { readMembers, storeMembers } from '../../db/members.js';
 import { loseLog } from '../../db/moves.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
-import { currentMembers } from '../../domain/members.js';
+import { isShared } from '../../domain/members.js';
 import { HEALTHY, updateStatus } from '../status.js';
 import { askQuestion, offerLog } from './question.js';
-
-const isShared = (members) => currentMembers(members).length > 1;
 
 function cleanEmail(typed) {
   const { data } = emailRule.safeParse(typed);
