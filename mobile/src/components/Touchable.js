@@ -20,9 +20,10 @@ export default function Touchable({
   if (!label) throw new Error('A Touchable needs a label.');
 
   function press(event) {
-    // Only a browser names the pointer. A screen reader's press has no place, so it is never near.
-    const { pageX: x, pageY: y, pointerType = 'touch' } = event?.nativeEvent ?? {};
-    const touch = pointerType === 'touch' && { x, y, at: event?.timeStamp, label, repeats };
+    // Only a browser names the pointer. A screen reader's press has a `detail` of 0, or no place.
+    const { pageX: x, pageY: y, pointerType = 'touch', detail } = event?.nativeEvent ?? {};
+    const isFinger = pointerType === 'touch' && detail !== 0;
+    const touch = isFinger && { x, y, at: event?.timeStamp, label, repeats };
     if (touch && isBounce(touch, lastTouch)) return;
     lastTouch = touch;
     onPress?.(event);
