@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, toInstant } from '@baby-log/core';
 import { listParked } from '../src/db/waiting.js';
 import { assertInStep, MUM, openWorld, settle } from './support/family.js';
-import { loseReply, offline, only } from './support/network.js';
+import { answer, loseReply, offline, only } from './support/network.js';
 
 test('nothing leaves a phone that has no email and has entered no code', async (t) => {
   const mum = await (await openWorld(t)).solo('Mum', 3);
@@ -201,6 +201,30 @@ test('a tap during a first sync goes up between pages, and an edit waits for the
 
   await settle(newPhone, mum);
   await assertInStep(newPhone, mum);
+});
+
+const logIsFull = answer(413, { error: 'log_full' });
+
+test('a full log is still read by a phone whose own entry waits', async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const last = await mum.add();
+  await mum.sync.syncNow();
+  await dad.add();
+  dad.network.tamper = only('/sync/push', logIsFull);
+  await dad.sync.syncNow();
+  assert.ok(await dad.find(last.id));
+  assert.deepEqual([dad.status().problem, await dad.waiting()], ['log_full', 1]);
+});
+
+test('a tap does not stop the first sync of a full log', async (t) => {
+  const world = await openWorld(t);
+  await world.linked('Mum', MUM, 3200);
+  const newPhone = await world.phone();
+  await newPhone.signIn(MUM);
+  await newPhone.add();
+  newPhone.network.tamper = only('/sync/push', logIsFull);
+  await newPhone.sync.syncNow();
+  assert.deepEqual([(await newPhone.ids()).length, newPhone.status().problem], [3201, 'log_full']);
 });
 
 test('an idle poll is one request, and writes and redraws nothing', async (t) => {

@@ -1,4 +1,5 @@
 import { later } from '@baby-log/core';
+import { allowing } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { foldRecords } from '../db/fold.js';
 import { PHASE, updateLog } from '../db/logs.js';
@@ -57,7 +58,7 @@ async function pushTaps(context, next) {
   const taps = await context.db.read(readLatestTaps);
   // A member whom a restore has brought back is removed again before anything is pushed.
   if (taps.length === 0 || (await context.db.read(readPhone)).to_remove) return next.seen;
-  return push(context, next, 'entries', taps);
+  return (await push(context, next, 'entries', taps).catch(allowing('log_full'))) ?? next.seen;
 }
 
 /** Pulls to the end of the log, fetching each page while the one before it is being stored. */

@@ -4,6 +4,7 @@ import { PHASE, updateLog } from '../db/logs.js';
 import { detachLog, loseLog, restartSync } from '../db/moves.js';
 import { addNotice, dropLogNotices } from '../db/notices.js';
 import { offerLog } from './account/question.js';
+import { pull } from './pull.js';
 
 const outOfLog = ({ db }, phone, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
 
@@ -41,6 +42,12 @@ export const RECOVERIES = {
 
   /** The household's id belongs to an account that this parent no longer has. */
   not_member: ({ db }) => db.write((sql) => detachLog(sql, PHASE.toUpload), 'sync'),
+
+  /** New entries go up before any pull, so those that a full log refuses would stop it being read. */
+  async log_full(context, phone, error) {
+    await pull(context, phone);
+    throw error;
+  },
 
   /** Another phone of this account has gone into a different log. */
   async moved({ db, ask, now }, phone) {
