@@ -291,6 +291,9 @@ test('a partner’s deletion leaves their entries in the log, without their name
   await byId(dad, 'start-log').waitFor();
   const [row] = await homeEntries(mum, 1);
   await row.getByRole('img', { name: 'Former member' }).waitFor();
+  await sees(mum, 'Your partner left this log. Their entries stay in it.');
+  await tap(mum, 'follow-partner_left');
+  await byId(mum, 'create-invite').waitFor();
 });
 
 test('a parent whom the server never knew deletes everything with no network', async (t) => {

@@ -35,6 +35,7 @@ export const member = z.object({
   role: z.enum(['owner', 'member']),
   joined_at: instant,
   left_at: instant.nullable(),
+  left_reason: z.enum(['left', 'removed', 'moved']).nullable(),
 });
 
 export const log = z.object({

@@ -7,13 +7,14 @@ import { Refusal } from '../refusal.js';
 import { writeAsMember } from './access.js';
 import { chargeLog } from './quota.js';
 
-export const describeMember = ({ user_id, display_name, colour, role, joined_at, left_at }) => ({
-  user_id,
-  display_name,
-  colour,
-  role,
-  joined_at: toInstant(joined_at),
-  left_at: left_at && toInstant(left_at),
+export const describeMember = (member) => ({
+  user_id: member.user_id,
+  display_name: member.display_name,
+  colour: member.colour,
+  role: member.role,
+  joined_at: toInstant(member.joined_at),
+  left_at: member.left_at && toInstant(member.left_at),
+  left_reason: member.left_reason,
 });
 
 /** Seats a user in a locked household. Someone who comes back keeps their name and colour. */

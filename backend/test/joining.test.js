@@ -131,11 +131,13 @@ test('leaving and rejoining keeps the name and colour, and makes no duplicates',
   await refused(partner.pull(), '403 left');
   const [, former] = await membersOf(owner);
   assert.ok(former.left_at > former.joined_at);
+  assert.equal(former.left_reason, 'left');
 
   await partner.join(owner);
   await ok(partner.push({ entries: logged }));
   const [, back, ...others] = await membersOf(owner);
-  assert.deepEqual([back, others], [{ ...former, joined_at: back.joined_at, left_at: null }, []]);
+  const seated = { joined_at: back.joined_at, left_at: null, left_reason: null };
+  assert.deepEqual([back, others], [{ ...former, ...seated }, []]);
   assert.deepEqual(idsOf(await owner.pullEntries()), idsOf(logged));
 });
 

@@ -50,7 +50,7 @@ export async function readQuestion(sql) {
  * `notices` are `{ kind, ... }`, newest first, until `account.dismissNotice(kind)`.
  * - `removed`, `left`, `household_deleted`, `moved`: the log is now on this phone only.
  * - `server_restored`: the phone is sending back what the server lost. See also `needsInvite`.
- * - `partner_joined`, with `member`: shown to the owner.
+ * - `partner_joined` with `member`, or `partner_left`: shown to the owner.
  * - `joined`, or `join_failed` with `code`: how a join ended.
  * - `merged` or `set_aside`: what became of the records that this phone had.
  *

@@ -435,6 +435,7 @@ export default {
       server_restored:
         'The server was restored from a backup. This phone sends back whatever it lost.',
       partner_joined: '{{name}} joined. You now share this log.',
+      partner_left: 'Your partner left this log. Their entries stay in it.',
       joined: 'You joined the shared log.',
       join_failed: 'Your join did not go through, and nothing changed.',
       merged: 'Your records were added.',

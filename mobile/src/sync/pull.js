@@ -3,32 +3,18 @@ import { allowing } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { foldRecords } from '../db/fold.js';
 import { PHASE, updateLog } from '../db/logs.js';
-import { readMembers, storeMembers } from '../db/members.js';
-import { addNotice } from '../db/notices.js';
+import { followMembers } from '../db/partner.js';
 import { readPhone } from '../db/phone.js';
 import { KINDS } from '../db/rows.js';
 import { readLatestTaps } from '../db/waiting.js';
 import { push } from './push.js';
-import { currentMembers } from '../domain/members.js';
 
 const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
-
-/** Tells the owner who has taken the free seat. */
-async function noticeNewPartner(sql, phone, members) {
-  if (phone.role !== 'owner' || phone.phase !== PHASE.live) return;
-  const partnerIn = (list) => currentMembers(list).find(({ role }) => role !== 'owner');
-  const partner = partnerIn(members);
-  if (!partner || partnerIn(await readMembers(sql))) return;
-  await addNotice(sql, 'partner_joined', { member: partner });
-}
 
 /** Says whether a screen could tell the difference. */
 async function storePage(sql, phone, page, next) {
   let hasChanged = page.members.length > 0;
-  if (hasChanged) {
-    await noticeNewPartner(sql, phone, page.members);
-    await storeMembers(sql, page.members);
-  }
+  if (hasChanged) await followMembers(sql, phone, page.members);
   for (const kind of KINDS) hasChanged = (await foldRecords(sql, kind, page[kind])) || hasChanged;
   await updateLog(sql, { cursor: next.cursor, seen: next.seen, phase: next.phase });
   return hasChanged || next.phase !== phone.phase;

@@ -16,6 +16,7 @@ const KINDS = {
   moved: OUT_OF_LOG,
   server_restored: { icon: 'server-outline', tone: 'quiet' },
   partner_joined: { icon: 'people-outline', tone: 'success' },
+  partner_left: { icon: 'person-outline', tone: 'quiet', screen: 'Sharing' },
   joined: { icon: 'people-outline', tone: 'success' },
   join_failed: { tone: 'warning', screen: 'Join' },
   merged: { icon: 'git-merge-outline', tone: 'success' },

@@ -2,8 +2,9 @@ import { emailRule } from '@baby-log/core';
 import { ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { isOnServer, PHASE, updateLog } from '../../db/logs.js';
-import { readMembers, storeMembers } from '../../db/members.js';
+import { readMembers } from '../../db/members.js';
 import { loseLog } from '../../db/moves.js';
+import { followMembers } from '../../db/partner.js';
 import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
 import { isShared } from '../../domain/members.js';
 import { HEALTHY, updateStatus } from '../status.js';
@@ -45,7 +46,7 @@ async function settle(sql, account, now) {
   // A waiting deletion must not take with it the account that has just been signed in to.
   if (['question', 'delete_account'].includes(phone.intent?.type)) await saveIntent(sql, null);
   if (!phone.log_id) return 'no_log';
-  if (account.household_id === phone.household_id) await storeMembers(sql, account.members);
+  if (account.household_id === phone.household_id) await followMembers(sql, phone, account.members);
   if (phone.email) return 'signed_in';
   if (account.previous_household_id && account.household_id) {
     await saveIntent(sql, { type: 'fetch_previous', householdId: account.previous_household_id });
