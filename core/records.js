@@ -12,7 +12,7 @@ export const toInstant = (ms) => new Date(ms).toISOString();
 
 // Instants have one spelling, UTC with milliseconds, so that they compare as text.
 const hasOneSpelling = (text) => text.length === 24 && text.endsWith('Z');
-export const instantRule = z.iso
+const instantRule = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((text) => (hasOneSpelling(text) ? text : toInstant(text)))
   .refine(hasOneSpelling);
@@ -112,6 +112,8 @@ export const RECORD_KINDS = {
     },
   }),
 };
+
+export const KINDS = Object.keys(RECORD_KINDS);
 
 const asCodes = { error: () => 'invalid_value' };
 

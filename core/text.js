@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Counts as a reader does: a Hangul syllable is one character however it was composed. */
-export const countCharacters = (text) => [...text.normalize('NFC')].length;
+const countCharacters = (text) => [...text.normalize('NFC')].length;
 
 // A NUL or half a surrogate pair comes back changed from a database, and phones would never agree.
 const storable = (text) => text.replace(/[\0\ud800-\udfff]/gu, '');

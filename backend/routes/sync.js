@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS, RECORD_KINDS, idRule } from '#core';
+import { KINDS, LIMITS, RECORD_KINDS, idRule } from '#core';
 import { pull, pullWhenChanged } from '../services/pull.js';
 import { push } from '../services/push.js';
 import { instant, member, omittable } from './schemas.js';
@@ -29,7 +29,7 @@ const page = records.extend({
   remaining: z.int().optional(),
 });
 const rejection = z.object({
-  kind: z.enum(Object.keys(RECORD_KINDS)),
+  kind: z.enum(KINDS),
   id: z.string().nullable(),
   field: z.string().nullable(),
   error: z.string(),

@@ -46,7 +46,7 @@ export async function describeAccount(db, { user_id, email }) {
   return { user_id, email, ...log };
 }
 
-/** Locks every log that the accounts have been in, and then lists the first one's memberships. */
+/** Locks every log that the account has been in, and one other if given. Lists its memberships. */
 export async function lockLogsOf(trx, userId, otherHouseholdId) {
   const memberships = await listMembershipsOf(trx, userId);
   await lockHouseholds(trx, otherHouseholdId, ...memberships.map((row) => row.household_id));

@@ -1,12 +1,10 @@
-import { LIMITS, RECORD_KINDS, toInstant } from '#core';
+import { KINDS, LIMITS, toInstant } from '#core';
 import { findSeat, listMembers } from '../models/members.js';
 import { countChanges, listChanges } from '../models/records.js';
 import { findCaller } from '../models/tokens.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, requireSeat } from './access.js';
 import { describeMember } from './members.js';
-
-const KINDS = Object.keys(RECORD_KINDS);
 
 async function seatToRead(db, caller, { household_id = caller.household_id, seen, previous }) {
   // The caller comes with their usual seat, so an idle poll asks the database nothing more.

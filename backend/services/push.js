@@ -1,11 +1,9 @@
-import { LIMITS, RECORD_KINDS, checkRecord, toInstant } from '#core';
+import { KINDS, LIMITS, checkRecord, toInstant } from '#core';
 import { findRecords, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, writeAsMember } from './access.js';
 import { chargeLog, kilobytesOf } from './quota.js';
-
-const KINDS = Object.keys(RECORD_KINDS);
 
 /** Splits a list into the invalid records and the newest version of each valid one. */
 function checkRecords(kind, inputs, { baby_id }) {

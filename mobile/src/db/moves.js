@@ -1,17 +1,10 @@
-import { mergeRecords } from '@baby-log/core';
+import { KINDS, mergeRecords } from '@baby-log/core';
 import { newId } from './edits.js';
 import { addLog, PHASE, updateLog } from './logs.js';
 import { storeMembers } from './members.js';
 import { addNotice, dropLogNotices } from './notices.js';
 import { readPhone, updateOwnMember, updatePhone } from './phone.js';
-import {
-  CURRENT_LOG,
-  findRecords,
-  KINDS,
-  LOGGED_KINDS,
-  selectRecords,
-  storeRecords,
-} from './rows.js';
+import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords, storeRecords } from './rows.js';
 import { dropLog, summariseLog } from './setAside.js';
 
 /** Forgets all that the server is known to have: everything is pulled, and pushed, again. */

@@ -1,5 +1,6 @@
+import { KINDS } from '@baby-log/core';
 import { ensurePhone } from './logs.js';
-import { CURRENT_LOG, KINDS, LOGGED_KINDS, updateRows } from './rows.js';
+import { CURRENT_LOG, LOGGED_KINDS, updateRows } from './rows.js';
 import { WAITING } from './waiting.js';
 
 /**

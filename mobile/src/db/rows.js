@@ -3,8 +3,6 @@ import { RECORD_KINDS } from '@baby-log/core';
 /** The log that the phone shows, looked up inside the statement so that a join cannot outrun it. */
 export const CURRENT_LOG = '(SELECT log_id FROM phone)';
 
-export const KINDS = Object.keys(RECORD_KINDS);
-
 /** The kinds that move from log to log. A baby belongs to its own. */
 export const LOGGED_KINDS = ['entries', 'measurements'];
 

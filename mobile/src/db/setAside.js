@@ -1,5 +1,6 @@
+import { KINDS } from '@baby-log/core';
 import { readBaby } from './logs.js';
-import { CURRENT_LOG, KINDS } from './rows.js';
+import { CURRENT_LOG } from './rows.js';
 
 const SET_ASIDE = `logs WHERE id IS NOT ${CURRENT_LOG}`;
 

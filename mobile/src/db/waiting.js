@@ -1,5 +1,5 @@
-import { LIMITS } from '@baby-log/core';
-import { CURRENT_LOG, KINDS, selectRecords } from './rows.js';
+import { KINDS, LIMITS } from '@baby-log/core';
+import { CURRENT_LOG, selectRecords } from './rows.js';
 
 const PENDING = `log_id = ${CURRENT_LOG} AND sync_state = 'pending'`;
 export const WAITING = `${PENDING} AND sync_error IS NULL`;

@@ -1,11 +1,10 @@
-import { later } from '@baby-log/core';
+import { KINDS, later } from '@baby-log/core';
 import { allowing } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { foldRecords } from '../db/fold.js';
 import { PHASE, updateLog } from '../db/logs.js';
 import { followMembers } from '../db/partner.js';
 import { readPhone } from '../db/phone.js';
-import { KINDS } from '../db/rows.js';
 import { readLatestTaps } from '../db/waiting.js';
 import { push } from './push.js';
 

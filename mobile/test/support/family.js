@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
+import { KINDS } from '@baby-log/core';
 import { startServer } from '../../../backend/test/support/server.js';
-import { KINDS } from '../../src/db/rows.js';
 import { openDevice } from './device.js';
 
 export const MUM = 'mum@example.com';

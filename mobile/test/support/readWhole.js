@@ -1,4 +1,4 @@
-import { KINDS } from '../../src/db/rows.js';
+import { KINDS } from '@baby-log/core';
 import { listSetAside } from '../../src/db/setAside.js';
 
 /** All that the app can read from a phone's database, as the fixtures record it. */

@@ -1,7 +1,8 @@
+import { KINDS } from '@baby-log/core';
 import { routes } from '../../api/routes.js';
 import { addLog, PHASE, readLog } from '../../db/logs.js';
 import { saveIntent } from '../../db/phone.js';
-import { KINDS, storeRecords } from '../../db/rows.js';
+import { storeRecords } from '../../db/rows.js';
 import { dropLog, summariseLog } from '../../db/setAside.js';
 import { ignoreRefusal } from './failures.js';
 import { askQuestion } from './question.js';
