@@ -3,9 +3,9 @@ import { createSession } from '../api/session.js';
 import { openDatabase } from '../db/database.js';
 import { ensurePhone } from '../db/logs.js';
 import { readPhone } from '../db/phone.js';
+import { clearingSteps } from './account/clearing.js';
 import { emailSteps } from './account/email.js';
 import { joiningSteps } from './account/joining.js';
-import { leavingSteps } from './account/leaving.js';
 import { questionSteps } from './account/question.js';
 import { sharingSteps } from './account/sharing.js';
 import { exchange } from './exchange.js';
@@ -54,6 +54,6 @@ export async function openPhone({
   const parts = { db, session, now, status: createStatus(phone) };
   const { sync, exclusive } = createScheduler(parts, notifiers);
   const context = { ...parts, exclusive, ask: session.call, syncFully: () => exchange(parts) };
-  const steps = [emailSteps, joiningSteps, questionSteps, sharingSteps, leavingSteps];
+  const steps = [emailSteps, joiningSteps, questionSteps, sharingSteps, clearingSteps];
   return { db, sync, account: Object.assign({}, ...steps.map((group) => group(context))) };
 }

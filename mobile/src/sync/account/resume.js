@@ -1,5 +1,5 @@
+import { finishDeletion } from './clearing.js';
 import { resumeJoin } from './joining.js';
-import { finishDeletion } from './leaving.js';
 import { fetchPreviousLog } from './previousLog.js';
 
 /** The step that finishes each kind of saved intent. A question has none: the parent answers it. */

@@ -1,11 +1,13 @@
-import { ApiError } from '../../api/errors.js';
+import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { isOnServer, PHASE, updateLog } from '../../db/logs.js';
-import { updateOwnMember } from '../../db/phone.js';
+import { detachLog } from '../../db/moves.js';
+import { dropNotice } from '../../db/notices.js';
+import { readPhone, updateOwnMember } from '../../db/phone.js';
 import { ignoreServerFailure } from './failures.js';
 import { checkProfile } from './profile.js';
 
-/** The steps of a parent who stays in the log. */
+/** The steps behind Sharing and the profile: they change who is in the log, and how they appear. */
 export function sharingSteps({ db, ask, exclusive, syncFully }) {
   async function upload({ email, phase }) {
     if (!email) throw new ApiError('email_required');
@@ -53,6 +55,28 @@ export function sharingSteps({ db, ask, exclusive, syncFully }) {
         await ask(phone, routes.removeMember(phone, userId));
         // It is done, even if the new member list has to wait for the next sync.
         await syncFully().catch(ignoreServerFailure);
+      }),
+
+    /**
+     * The partner pushes what waits, and leaves. The phone keeps its copy as a device-only log.
+     * Fails with `owner_cannot_leave`, or `log_changed`: a question has to be answered first.
+     */
+    leave: () =>
+      exclusive(async ({ email }) => {
+        // With the seat or the secret lost, there is no one to tell.
+        const lost = email ? ['unknown_household'] : ['unknown_household', 'signed_out'];
+        // What a full log will not take stays in this phone's copy.
+        await syncFully().catch(allowing('log_full', ...lost));
+        const phone = await db.read(readPhone);
+        if (phone.intent) throw new ApiError('log_changed');
+        if (isOnServer(phone.phase)) {
+          await ask(phone, routes.removeMember(phone, phone.user_id)).catch(allowing(...lost));
+        }
+        await db.write(async (sql) => {
+          if (phone.phase !== PHASE.deviceOnly) await detachLog(sql);
+          // An earlier try may have got through, and come back as news.
+          await dropNotice(sql, 'left');
+        }, 'sync');
       }),
   };
 }

@@ -1,8 +1,6 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { isOnServer, PHASE } from '../../db/logs.js';
-import { detachLog } from '../../db/moves.js';
-import { dropNotice } from '../../db/notices.js';
+import { isOnServer } from '../../db/logs.js';
 import { clearPhone, readPhone, saveIntent } from '../../db/phone.js';
 import { listSetAside, summariseLog } from '../../db/setAside.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
@@ -50,33 +48,11 @@ export async function finishDeletion(context, phone) {
   await startAfresh(context);
 }
 
-/** The steps that end something. */
-export function leavingSteps(context) {
+/** The two ways to clear the phone: signing out, and deleting the account. */
+export function clearingSteps(context) {
   const { db, session, ask, exclusive, syncFully } = context;
 
   return {
-    /**
-     * The partner pushes what waits, and leaves. The phone keeps its copy as a device-only log.
-     * Fails with `owner_cannot_leave`, or `log_changed`: a question has to be answered first.
-     */
-    leave: () =>
-      exclusive(async ({ email }) => {
-        // With the seat or the secret lost, there is no one to tell.
-        const lost = email ? ['unknown_household'] : ['unknown_household', 'signed_out'];
-        // What a full log will not take stays in this phone's copy.
-        await syncFully().catch(allowing('log_full', ...lost));
-        const phone = await db.read(readPhone);
-        if (phone.intent) throw new ApiError('log_changed');
-        if (isOnServer(phone.phase)) {
-          await ask(phone, routes.removeMember(phone, phone.user_id)).catch(allowing(...lost));
-        }
-        await db.write(async (sql) => {
-          if (phone.phase !== PHASE.deviceOnly) await detachLog(sql);
-          // An earlier try may have got through, and come back as news.
-          await dropNotice(sql, 'left');
-        }, 'sync');
-      }),
-
     /**
      * Pushes what it can, and says what signing out would still lose. It works offline.
      *
