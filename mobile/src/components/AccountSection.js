@@ -7,7 +7,7 @@ import useFormat from '../hooks/useFormat';
 import useLog from '../hooks/useLog';
 import usePhone from '../hooks/usePhone';
 import useSyncStatus from '../hooks/useSyncStatus';
-import BusyRow from './account/BusyRow';
+import BusyRow from './BusyRow';
 import SetAsideLogs from './account/SetAsideLogs';
 import ListRow from './ListRow';
 import Section from './Section';

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import usePalette from '../hooks/usePalette';
-import { DIAGONAL, radii, space } from '../theme';
+import { DIAGONAL, radii, space, toneColour } from '../theme';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
@@ -30,7 +30,7 @@ export default function Button({ label, variant = 'main', icon, busy, disabled, 
         <LinearGradient colors={palette.mainGradient} {...DIAGONAL} style={styles.gradient} />
       )}
       <View style={styles.face}>
-        {busy && <ActivityIndicator aria-hidden color={palette.tones[tone] ?? palette[tone]} />}
+        {busy && <ActivityIndicator aria-hidden color={toneColour(palette, tone)} />}
         {icon && !busy && <Icon name={icon} tone={tone} size={20} />}
         <ThemedText variant="strong" tone={tone} centred style={styles.label}>
           {label}

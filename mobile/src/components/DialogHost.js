@@ -15,12 +15,11 @@ export default function DialogHost() {
   const { question } = useDialog();
   if (!question) return null;
 
-  const { title, message, icon = 'help', choices = [], answer } = question;
-  const { cancelLabel = t('common.cancel') } = question;
+  const { title, message, icon = 'help', choices, answer } = question;
   const tone = choices.some((choice) => choice.variant === 'danger') ? 'danger' : 'accent';
   const isSideBySide = choices.length === 1 && fontScale() <= 1.3;
-  const cancel = cancelLabel ? [{ label: cancelLabel, variant: 'outline' }] : [];
-  const buttons = isSideBySide ? [...cancel, ...choices] : [...choices, ...cancel];
+  const cancel = { label: question.cancelLabel ?? t('common.cancel'), variant: 'outline' };
+  const buttons = isSideBySide ? [cancel, ...choices] : [...choices, cancel];
 
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer()}>

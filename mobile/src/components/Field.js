@@ -11,9 +11,9 @@ export function useFieldBox({ error, isFocused }) {
 }
 
 /** A label above an input, and its error or hint below. */
-export default function Field({ label, error, hint, style, children }) {
+export default function Field({ label, error, hint, children }) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <ThemedText variant="label" tone="quiet">
         {label}
       </ThemedText>

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import Svg, { G, Path } from 'react-native-svg';
 import usePalette from '../hooks/usePalette';
+import { toneColour } from '../theme';
 
 export const TYPE_ICONS = {
   feed: 'bottle',
@@ -16,8 +17,7 @@ const BOTTLE =
 
 /** A decorative icon, by its Ionicons name. The words beside it carry the meaning. */
 export default function Icon({ name, size = 22, tone = 'text' }) {
-  const palette = usePalette();
-  const color = palette.tones[tone] ?? palette[tone];
+  const color = toneColour(usePalette(), tone);
   if (name !== TYPE_ICONS.feed)
     return (
       <Ionicons aria-hidden name={name} size={size} color={color} style={{ lineHeight: size }} />

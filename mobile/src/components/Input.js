@@ -10,15 +10,7 @@ import { textStyle } from './ThemedText';
  * Never give it `maxLength` or rewrite its text while the parent types: either
  * breaks a Hangul syllable that is still being composed.
  */
-export default function Input({
-  label,
-  error,
-  variant = 'body',
-  style,
-  onChange,
-  onBlur,
-  ...props
-}) {
+export default function Input({ label, error, variant = 'body', style, onChange, ...props }) {
   const { tones } = usePalette();
   const [isFocused, setFocused] = useState(false);
   const box = useFieldBox({ error, isFocused });
@@ -30,10 +22,7 @@ export default function Input({
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       onChangeText={onChange}
       onFocus={() => setFocused(true)}
-      onBlur={(event) => {
-        setFocused(false);
-        onBlur?.(event);
-      }}
+      onBlur={() => setFocused(false)}
       style={[box, textStyle(variant), styles.input, { color: tones.text }, style]}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import usePalette from '../hooks/usePalette';
-import { keepWordsWhole, scalableSize, TEXT_VARIANTS } from '../theme';
+import { keepWordsWhole, scalableSize, TEXT_VARIANTS, toneColour } from '../theme';
 
 /** The font and size of a variant, for the inputs that cannot be a `ThemedText`. */
 export function textStyle(variant, maxScale = TEXT_VARIANTS[variant].maxScale) {
@@ -19,8 +19,7 @@ export default function ThemedText({
   children,
   ...props
 }) {
-  const palette = usePalette();
-  const color = palette.tones[tone] ?? palette[tone];
+  const color = toneColour(usePalette(), tone);
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"

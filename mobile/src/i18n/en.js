@@ -62,7 +62,6 @@ export default {
 
   counts: {
     days: { one: '{{n}} day', other: '{{n}} days' },
-    entries: { one: '{{n}} entry', other: '{{n}} entries' },
     records: { one: '{{n}} record', other: '{{n}} records' },
     measurements: { one: '{{n}} measurement', other: '{{n}} measurements' },
     feeds: { one: '{{n}} feed', other: '{{n}} feeds' },

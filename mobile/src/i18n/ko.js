@@ -61,7 +61,6 @@ export default {
 
   counts: {
     days: { one: '{{n}}일', other: '{{n}}일' },
-    entries: { one: '기록 {{n}}개', other: '기록 {{n}}개' },
     records: { one: '기록 {{n}}개', other: '기록 {{n}}개' },
     measurements: { one: '성장 기록 {{n}}개', other: '성장 기록 {{n}}개' },
     feeds: { one: '수유 {{n}}회', other: '수유 {{n}}회' },

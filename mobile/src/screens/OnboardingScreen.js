@@ -7,8 +7,8 @@ import HeroPage from '../components/HeroPage';
 import { TYPE_ICONS } from '../components/Icon';
 import PreferenceChoice from '../components/PreferenceChoice';
 import Section from '../components/Section';
+import UnitsSection from '../components/UnitsSection';
 import WhoField from '../components/WhoField';
-import { UNIT_CHOICES } from '../domain/units';
 import useOnboarding from '../hooks/useOnboarding';
 import usePalette from '../hooks/usePalette';
 import { space } from '../theme';
@@ -47,11 +47,7 @@ export default function OnboardingScreen({ navigation }) {
         <BabyFields control={control} />
         <WhoField control={control} />
       </Card>
-      <Section title={t('preferences.units')}>
-        {Object.keys(UNIT_CHOICES).map((setting) => (
-          <PreferenceChoice key={setting} setting={setting} />
-        ))}
-      </Section>
+      <UnitsSection />
       <Button
         variant="outline"
         label={t('onboarding.haveLog')}

@@ -11,7 +11,7 @@ import Section from '../components/Section';
 import Segments from '../components/Segments';
 import SyncRow from '../components/SyncRow';
 import ThemedText from '../components/ThemedText';
-import { UNIT_CHOICES } from '../domain/units';
+import UnitsSection from '../components/UnitsSection';
 import useFormat from '../hooks/useFormat';
 import useLog from '../hooks/useLog';
 import { THEMES, useSettings } from '../stores/settings';
@@ -54,11 +54,7 @@ export default function SettingsScreen({ navigation }) {
           />
         </View>
       </Section>
-      <Section title={t('preferences.units')}>
-        {Object.keys(UNIT_CHOICES).map((setting) => (
-          <PreferenceChoice key={setting} setting={setting} />
-        ))}
-      </Section>
+      <UnitsSection />
       <Section title={t('settings.export')}>
         <ExportRow kind="entries" />
         <ExportRow kind="measurements" />

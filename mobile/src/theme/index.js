@@ -1,8 +1,8 @@
-export { PALETTES, wash } from './palettes';
+export { PALETTES, toneColour, wash } from './palettes';
 export { FONT_FILES, fontScale, keepWordsWhole, scalableSize } from './typography';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
-export const radii = { sm: 10, md: 14, lg: 18, xl: 24, bar: 28, pill: 999 };
+export const radii = { md: 14, lg: 18, xl: 24, bar: 28, pill: 999 };
 
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 48;

@@ -83,5 +83,8 @@ export const PALETTES = {
   },
 };
 
+/** The colour of text or an icon: one of `tones`, or 'onFill'. */
+export const toneColour = (palette, tone) => palette.tones[tone] ?? palette[tone];
+
 /** A tone at 14%, for the tile or band behind it. */
 export const wash = (tone) => `${tone}24`;

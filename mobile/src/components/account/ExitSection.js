@@ -3,7 +3,7 @@ import useAccount from '../../hooks/account/useAccount';
 import useDeleteAccount from '../../hooks/account/useDeleteAccount';
 import useSignOut from '../../hooks/account/useSignOut';
 import Section from '../Section';
-import BusyRow from './BusyRow';
+import BusyRow from '../BusyRow';
 
 /** The two rows that clear the phone, for the foot of Settings. */
 export default function ExitSection() {

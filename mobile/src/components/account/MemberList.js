@@ -11,7 +11,7 @@ import Icon from '../Icon';
 import ListRow from '../ListRow';
 import MemberBadge from '../MemberBadge';
 import Section from '../Section';
-import BusyRow from './BusyRow';
+import BusyRow from '../BusyRow';
 
 /** A badge, or an empty ring, as wide as an icon tile so that the rows line up. */
 function Seat({ member }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import useSetAside from '../../hooks/account/useSetAside';
 import useFormat from '../../hooks/useFormat';
 import Section from '../Section';
-import BusyRow from './BusyRow';
+import BusyRow from '../BusyRow';
 
 /** The logs that a declined merge left on this phone. With none it draws nothing. */
 export default function SetAsideLogs() {
