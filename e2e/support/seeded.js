@@ -1,4 +1,3 @@
-import { LIMITS } from '#core';
 import { baby, ok, soloOwner } from '../../backend/test/support/parents.js';
 import { openApp, serve, tap } from './app.js';
 import { checkCode } from './sharing.js';
@@ -11,8 +10,7 @@ export async function joinFilledLog(t, { born, entries = [], measurements = [], 
   const server = await serve(t);
   const owner = await soloOwner(server, { baby: baby(born && { birth_date: born }) });
   await ok(owner.push({ measurements }));
-  for (let start = 0; start < entries.length; start += LIMITS.pushRecords)
-    await ok(owner.push({ entries: entries.slice(start, start + LIMITS.pushRecords) }));
+  await owner.pushEntries(entries);
 
   const page = await openApp(t, server, options);
   await tap(page, 'have-code');

@@ -2,6 +2,7 @@ import { baby as newBaby, entries, ok, soloOwner } from '../../backend/test/supp
 import { until } from '../../mobile/test/support/until.js';
 import { byId, inView, onboard, openApp, serve, tap } from './app.js';
 import { checkCode, enterEmail } from './entering.js';
+import { waitForCount } from './timeline.js';
 
 export * from './entering.js';
 
@@ -81,8 +82,7 @@ export async function ownerOverHttp(server, fields) {
 export async function homeEntries(page, count) {
   await byId(page, 'log-feed').waitFor();
   const rows = inView(page.getByTestId(/^entry-[\da-f-]{36}$/));
-  if (count > 0) await rows.nth(count - 1).waitFor();
-  await rows.nth(count).waitFor({ state: 'detached' });
+  await waitForCount(rows, count);
   return rows.all();
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '#core';
 
 export const AT = '2027-01-01T03:00:00.000Z';
 export const later = (instant, ms) => new Date(Date.parse(instant) + ms).toISOString();
@@ -86,6 +87,12 @@ export function phone(server, identity = {}) {
       self.household_id = (await ok(self.redeem(code, fields))).household_id;
       return code;
     },
+    /** Pushes any number of entries, in as many requests as that takes. */
+    async pushEntries(list) {
+      for (let from = 0; from < list.length; from += LIMITS.pushRecords)
+        await ok(self.push({ entries: list.slice(from, from + LIMITS.pushRecords) }));
+    },
+
     /** Follows the cursor to the end, and returns every entry on the way. */
     async pullEntries(query) {
       const page = await ok(self.pull(query));
