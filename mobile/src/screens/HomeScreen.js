@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AccountNotices from '../components/AccountNotices';
+import AccountNotices from '../components/account/AccountNotices';
 import AdBanner from '../components/AdBanner';
 import EmptyState from '../components/EmptyState';
 import HomeHeader from '../components/home/HomeHeader';
@@ -8,7 +8,7 @@ import LogButtons from '../components/home/LogButtons';
 import StaleSleepNotice from '../components/home/StaleSleepNotice';
 import StatusStrip from '../components/home/StatusStrip';
 import Page from '../components/Page';
-import SyncNotices from '../components/SyncNotices';
+import SyncNotices from '../components/sync/SyncNotices';
 import Timeline from '../components/timeline/Timeline';
 import useHome from '../hooks/useHome';
 import useTabBarSpace from '../hooks/useTabBarSpace';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AccountSection from '../components/account/AccountSection';
 import ExitSection from '../components/account/ExitSection';
-import AccountSection from '../components/AccountSection';
 import ExportRow from '../components/ExportRow';
 import Header from '../components/Header';
 import ListRow from '../components/ListRow';
@@ -9,7 +9,7 @@ import Page from '../components/Page';
 import PreferenceChoice from '../components/PreferenceChoice';
 import Section from '../components/Section';
 import Segments from '../components/Segments';
-import SyncRow from '../components/SyncRow';
+import SyncRow from '../components/sync/SyncRow';
 import ThemedText from '../components/ThemedText';
 import UnitsSection from '../components/UnitsSection';
 import useFormat from '../hooks/useFormat';

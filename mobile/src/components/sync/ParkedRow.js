@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useFormat from '../hooks/useFormat';
-import useNow from '../hooks/useNow';
-import { TYPE_ICONS } from './Icon';
-import ListRow from './ListRow';
+import useFormat from '../../hooks/useFormat';
+import useNow from '../../hooks/useNow';
+import { TYPE_ICONS } from '../Icon';
+import ListRow from '../ListRow';
 
 const ROWS = {
   entries: ({ id, type, started_at }, { t, format, now }) => ({

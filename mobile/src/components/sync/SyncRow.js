@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import useSyncSummary from '../hooks/useSyncSummary';
-import ListRow from './ListRow';
+import useSyncSummary from '../../hooks/useSyncSummary';
+import ListRow from '../ListRow';
 
 export default function SyncRow() {
   const navigation = useNavigation();

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useFormat from '../hooks/useFormat';
-import useLogQuery from '../hooks/useLogQuery';
-import useSyncStatus from '../hooks/useSyncStatus';
-import { listToFix } from '../hooks/useUnsent';
-import { restart } from '../platform/restart';
-import { useUpdate } from '../stores/update';
-import Chip from './Chip';
+import useFormat from '../../hooks/useFormat';
+import useLogQuery from '../../hooks/useLogQuery';
+import useSyncStatus from '../../hooks/useSyncStatus';
+import { listToFix } from '../../hooks/useUnsent';
+import { restart } from '../../platform/restart';
+import { useUpdate } from '../../stores/update';
+import Chip from '../Chip';
+import Notice from '../Notice';
 import ClockNotice from './ClockNotice';
-import Notice from './Notice';
 
 /** What only the parent can put right about sync and the app's version. Most days it draws nothing. */
 export default function SyncNotices() {

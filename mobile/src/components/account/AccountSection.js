@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useAccount from '../hooks/account/useAccount';
-import useMembers from '../hooks/account/useMembers';
-import useStep from '../hooks/account/useStep';
-import useFormat from '../hooks/useFormat';
-import useLog from '../hooks/useLog';
-import usePhone from '../hooks/usePhone';
-import useSyncStatus from '../hooks/useSyncStatus';
-import BusyRow from './BusyRow';
-import SetAsideLogs from './account/SetAsideLogs';
-import ListRow from './ListRow';
-import Section from './Section';
+import useAccount from '../../hooks/account/useAccount';
+import useMembers from '../../hooks/account/useMembers';
+import useStep from '../../hooks/account/useStep';
+import useFormat from '../../hooks/useFormat';
+import useLog from '../../hooks/useLog';
+import usePhone from '../../hooks/usePhone';
+import useSyncStatus from '../../hooks/useSyncStatus';
+import BusyRow from '../BusyRow';
+import ListRow from '../ListRow';
+import Section from '../Section';
+import SetAsideLogs from './SetAsideLogs';
 
 function EmailRow({ email }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import useAccount from '../hooks/account/useAccount';
-import useBlocker from '../hooks/account/useBlocker';
-import BlockerNotice from './account/BlockerNotice';
-import NewsNotice from './account/NewsNotice';
+import useAccount from '../../hooks/account/useAccount';
+import useBlocker from '../../hooks/account/useBlocker';
+import BlockerNotice from './BlockerNotice';
+import NewsNotice from './NewsNotice';
 
 /** Home's word on the account: what needs the parent, or else what has happened. Most days, nothing. */
 export default function AccountNotices() {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import useSyncStatus from '../hooks/useSyncStatus';
-import { space } from '../theme';
-import Icon from './Icon';
-import Row from './Row';
-import ThemedText from './ThemedText';
+import useSyncStatus from '../../hooks/useSyncStatus';
+import { space } from '../../theme';
+import Icon from '../Icon';
+import Row from '../Row';
+import ThemedText from '../ThemedText';
 
 /** One small line while the phone is offline or fetching a long log, and nothing otherwise. */
 export default function SyncLine() {

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
-import useFormat from '../hooks/useFormat';
-import useSyncStatus from '../hooks/useSyncStatus';
-import Notice from './Notice';
+import useFormat from '../../hooks/useFormat';
+import useSyncStatus from '../../hooks/useSyncStatus';
+import Notice from '../Notice';
 
 /** Says so when this phone's clock is over 5 minutes off. Children are the notice's chips. */
 export default function ClockNotice({ children }) {
