@@ -1,7 +1,7 @@
 import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
 import { combinePair, DUPLICATE_WINDOW_MS, pairDuplicates } from '../domain/duplicates.js';
 import { editRecord } from './edits.js';
-import { entriesAround, LIVE_ENTRIES } from './entries.js';
+import { entriesAround, LIVE_ENTRIES, OF_TYPES } from './entries.js';
 import { CURRENT_LOG, findRecord, findRecords } from './rows.js';
 
 const WINDOW_SECONDS = DUPLICATE_WINDOW_MS / 1000;
@@ -17,7 +17,7 @@ async function pairsAround(sql, { from, to }) {
          coalesce(unixepoch(started_at) - unixepoch(lag(started_at) OVER ofType), 1e9),
          coalesce(unixepoch(lead(started_at) OVER ofType) - unixepoch(started_at), 1e9)
        ) AS gap
-       FROM ${LIVE_ENTRIES} AND type IN (SELECT value FROM json_each(?))
+       FROM ${LIVE_ENTRIES} AND ${OF_TYPES}
          AND started_at BETWEEN ? AND ?
        WINDOW ofType AS (PARTITION BY type ORDER BY started_at)
      ) WHERE gap <= ${WINDOW_SECONDS} ORDER BY started_at DESC, id`,

@@ -6,7 +6,7 @@ export const LIVE_ENTRIES = `entries WHERE log_id = ${CURRENT_LOG} AND deleted =
 /** An upper bound that also takes in what a partner's fast clock has put in the future. */
 export const END_OF_TIME = Date.UTC(9999, 0, 1);
 
-const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
+export const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
 
 /** Entries that start from `from` until before `to` (milliseconds), newest first. */
 export function entriesBetween(sql, from, to, types = ENTRY_TYPES) {

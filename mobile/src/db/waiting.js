@@ -26,6 +26,10 @@ export async function listParked(sql) {
   return parked;
 }
 
+/** The rejected records that the parent can open, which a deleted one is not. */
+export const listToFix = async (sql) =>
+  (await listParked(sql)).filter(({ record }) => !record.deleted);
+
 /** The records of a query as they go on the wire, as many as suit one push. */
 async function selectBatch(sql, statement) {
   const batch = [];

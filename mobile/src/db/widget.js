@@ -1,5 +1,5 @@
 import { toInstant } from '@baby-log/core';
-import { currentMembers } from '../domain/members.js';
+import { isShared } from '../domain/members.js';
 import { TAP_TYPES, withoutBounces } from '../domain/widget.js';
 import { createRecord } from './edits.js';
 import { latestEntry } from './entries.js';
@@ -14,7 +14,7 @@ export async function readWidgetFacts(sql) {
     const entry = await latestEntry(sql, type);
     if (entry) latest[type] = Date.parse(entry.started_at);
   }
-  return { hasLog: log !== null, isShared: currentMembers(log?.members ?? []).length > 1, latest };
+  return { hasLog: log !== null, isShared: isShared(log?.members ?? []), latest };
 }
 
 /**

@@ -10,7 +10,7 @@ export const MEASURES = [
 ];
 
 /** WHO counts the day of birth as day 0. */
-export const ageInDays = (birthDate, date) =>
+const ageInDays = (birthDate, date) =>
   differenceInCalendarDays(fromDateText(date), fromDateText(birthDate));
 
 /**

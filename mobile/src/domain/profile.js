@@ -4,6 +4,13 @@ import { toDateText } from './calendar.js';
 // A date before this is a slip in the year.
 export const EARLIEST_BIRTH_DATE = '2000-01-01';
 
+/** Reads a form's `displayName` into `{ values, errors }`. */
+export function readDisplayName({ displayName }) {
+  const { data, error } = displayNameRule.safeParse(displayName);
+  const errors = error ? { displayName: 'display_name_too_long' } : {};
+  return { values: { displayName: data }, errors };
+}
+
 /** Reads the profile form into `{ values, errors }`, with an error code for each refused field. */
 export function readProfile({ displayName, ...form }, now) {
   const values = { ...form };
@@ -16,7 +23,6 @@ export function readProfile({ displayName, ...form }, now) {
   if (form.birth_date < EARLIEST_BIRTH_DATE) errors.birth_date = 'date_invalid';
   if (form.birth_date > toDateText(now)) errors.birth_date = 'date_in_future';
 
-  values.displayName = displayNameRule.safeParse(displayName).data;
-  if (values.displayName === undefined) errors.displayName = 'display_name_too_long';
-  return { values, errors };
+  const own = readDisplayName({ displayName });
+  return { values: { ...values, ...own.values }, errors: { ...errors, ...own.errors } };
 }

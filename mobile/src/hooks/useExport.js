@@ -7,7 +7,7 @@ import usePhone from './usePhone';
 
 /**
  * Gives `exportCsv(kind, { logId })`, which shares the 'entries' or 'measurements' of a log, the
- * current one by default. If no file was made it tells the parent, and resolves with `false`.
+ * current one by default. If no file was made it tells the parent.
  */
 export default function useExport() {
   const { db } = usePhone();
@@ -17,10 +17,8 @@ export default function useExport() {
     try {
       const parts = await buildCsv(db, kind, { logId, format });
       await shareCsv(`baby-log-${kind}-${toDateText(Date.now())}.csv`, parts);
-      return true;
     } catch (error) {
       showFailure(error, 'not_exported');
-      return false;
     }
   };
 }

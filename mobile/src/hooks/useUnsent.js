@@ -1,11 +1,7 @@
 import { PHASE } from '../db/logs';
 import { readPhone } from '../db/phone';
-import { countWaiting, listParked } from '../db/waiting';
+import { countWaiting, listToFix } from '../db/waiting';
 import useLogQuery from './useLogQuery';
-
-/** The rejected records that the parent can open, which a deleted one is not. */
-export const listToFix = async (sql) =>
-  (await listParked(sql)).filter(({ record }) => !record.deleted);
 
 async function readUnsent(sql) {
   // Every record of a device-only log is pending, and none of them is waiting for anything.
@@ -17,3 +13,6 @@ async function readUnsent(sql) {
 export default function useUnsent() {
   return useLogQuery(readUnsent);
 }
+
+/** How many records the server rejected. It counts no waiting ones, so Home can afford it. */
+export const useToFixCount = () => useLogQuery(listToFix)?.length ?? 0;

@@ -8,7 +8,7 @@ import LogButtons from '../components/home/LogButtons';
 import StaleSleepNotice from '../components/home/StaleSleepNotice';
 import StatusStrip from '../components/home/StatusStrip';
 import Page from '../components/Page';
-import SyncNotices from '../components/sync/SyncNotices';
+import SyncNotices from '../components/status/SyncNotices';
 import Timeline from '../components/timeline/Timeline';
 import useHome from '../hooks/useHome';
 import useTabBarSpace from '../hooks/useTabBarSpace';

@@ -9,7 +9,7 @@ import Page from '../components/Page';
 import PreferenceChoice from '../components/PreferenceChoice';
 import Section from '../components/Section';
 import Segments from '../components/Segments';
-import SyncRow from '../components/sync/SyncRow';
+import SyncRow from '../components/status/SyncRow';
 import ThemedText from '../components/ThemedText';
 import UnitsSection from '../components/UnitsSection';
 import useFormat from '../hooks/useFormat';

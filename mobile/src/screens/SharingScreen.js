@@ -7,7 +7,7 @@ import Header from '../components/Header';
 import ListRow from '../components/ListRow';
 import Page from '../components/Page';
 import Section from '../components/Section';
-import SyncRow from '../components/sync/SyncRow';
+import SyncRow from '../components/status/SyncRow';
 import useBlocker from '../hooks/account/useBlocker';
 import useInvite from '../hooks/account/useInvite';
 import useMembers from '../hooks/account/useMembers';

@@ -14,7 +14,11 @@ export default function JoinPreview({ choice, join, nameForm }) {
   const { me } = useMembers();
   const { baby, members, own } = choice;
   const owner = currentMembers(members).find(({ role }) => role === 'owner');
-  const answer = (merge) => nameForm.handleSubmit((name) => join.run({ merge, ...name }))();
+  // With nothing typed, the join keeps the name that is in use.
+  const answer = (merge) =>
+    nameForm.handleSubmit(({ displayName }) =>
+      join.run({ merge, displayName: displayName || undefined }),
+    )();
 
   return (
     <HeroPage

@@ -4,7 +4,7 @@ import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import { fontScale, space } from '../../theme';
 import Card from '../Card';
-import SyncLine from '../sync/SyncLine';
+import SyncLine from '../status/SyncLine';
 import ThemedText from '../ThemedText';
 
 const MAX_SCALE = 1.3;

@@ -1,13 +1,8 @@
-import { displayNameRule } from '@baby-log/core';
 import { useForm } from 'react-hook-form';
+import { readDisplayName } from '../../domain/profile';
 import resolverFor from '../resolverFor';
 
-const resolver = resolverFor((form) => {
-  const { data, error } = displayNameRule.safeParse(form.displayName);
-  // With nothing typed, the join keeps the name that is in use.
-  const values = { displayName: data || undefined };
-  return { values, errors: error ? { displayName: 'display_name_too_long' } : {} };
-});
+const resolver = resolverFor(readDisplayName);
 
 /** The form behind `WhoField`, for a joiner who has no name yet. */
 export default function useJoinerName() {

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
-import useLogQuery from '../../hooks/useLogQuery';
 import useSyncStatus from '../../hooks/useSyncStatus';
-import { listToFix } from '../../hooks/useUnsent';
+import { useToFixCount } from '../../hooks/useUnsent';
 import { restart } from '../../platform/restart';
 import { useUpdate } from '../../stores/update';
 import Chip from '../Chip';
@@ -16,7 +15,7 @@ export default function SyncNotices() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const toFix = useLogQuery(listToFix)?.length ?? 0;
+  const toFix = useToFixCount();
   const isHeldUp = useSyncStatus(({ problem }) => problem !== null);
   const hasUpdate = useUpdate(({ isReady }) => isReady);
   // Some people keep their clock fast on purpose. The notice returns at the next launch.
