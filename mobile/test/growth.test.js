@@ -39,7 +39,7 @@ test('the normal distribution has its textbook values', () => {
 
 test(
   'our curves are within 0.001 of the percentiles that WHO publishes',
-  { skip: !existsSync(PUBLISHED) && 'no published_percentiles.csv at WHO_TABLES_DIR' },
+  existsSync(PUBLISHED) ? needsTables : { skip: 'no published_percentiles.csv at WHO_TABLES_DIR' },
   () => {
     const options = { header: true, dynamicTyping: true, skipEmptyLines: true };
     const { data: rows } = Papa.parse(readFileSync(PUBLISHED, 'utf8'), options);
