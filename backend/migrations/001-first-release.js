@@ -41,6 +41,7 @@ const SCHEMA = `
     primary key (household_id, user_id)
   );
   create index members_by_account on members (account_id);
+  create index members_passed_on on members (user_id) where account_id != user_id;
   create unique index members_one_seat on members (user_id) where left_at is null;
 
   -- body is the record's JSON, as phones receive it.

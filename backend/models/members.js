@@ -43,9 +43,17 @@ export const listMembers = (db, householdId) =>
 export const listCurrentMembers = async (db, householdId) =>
   (await listMembers(db, householdId)).filter((member) => member.left_at === null);
 
-/** Every membership that an account has had, under its own id or an earlier one. */
-export const listMembershipsOf = (db, accountId) =>
-  db.selectFrom('members').selectAll().where('account_id', '=', accountId).execute();
+/**
+ * Every membership that an account has had, under its own id or an earlier one. One that a sign-in
+ * passed on to another account stays this one's too, since the phone can back out of that sign-in.
+ */
+export async function listMembershipsOf(db, accountId) {
+  const { rows } = await sql`
+    select * from members where account_id = ${accountId}
+    union all
+    select * from members where user_id = ${accountId} and account_id != user_id`.execute(db);
+  return rows;
+}
 
 export const saveMember = (db, member) =>
   db

@@ -57,6 +57,20 @@ test("a member's deletion erases their email, tokens, name and solo log, and kee
   await ok(owner.invite());
 });
 
+test('a former member who backs out of a sign-in can still erase their name', async () => {
+  const [owner, account, member] = [
+    await soloOwner(server),
+    await soloOwner(server),
+    await anonymous(server),
+  ];
+  await member.join(owner, { display_name: 'Cornelius' });
+  await ok(member.remove(member));
+  // The phone is asked about merging, says no to the sign-in, and keeps its own token.
+  await ok(member.tryEmail(account.email));
+  await ok(member.call('DELETE', '/account'));
+  assert.deepEqual(await stillStored('Cornelius'), []);
+});
+
 test("an owner's deletion erases the log down to its id, and the partner is told", async () => {
   const owner = await soloOwner(server, {
     baby: baby({ name: 'Persephone' }),
