@@ -16,7 +16,7 @@ import {
 import { enterEmail, linkEmail, shareLog } from './support/sharing.js';
 
 const OFFLINE = 'offline — saved on this phone';
-const SPEC_LIMIT = { timeout: 10_000 };
+const TEN_SECONDS = { timeout: 10_000 };
 // Long enough for the backoff that a busy machine runs up.
 const AFTER_BACKOFF = { timeout: 45_000 };
 
@@ -52,7 +52,7 @@ test('acceptance 3: a diaper logged in airplane mode reaches the partner within 
   assert.equal(await row(dad, 'Diaper').count(), 0);
 
   await mum.context().setOffline(false);
-  await row(dad, 'Diaper').waitFor(SPEC_LIMIT);
+  await row(dad, 'Diaper').waitFor(TEN_SECONDS);
   await seesNo(mum, OFFLINE);
 });
 
@@ -62,7 +62,7 @@ test('with the long poll broken, the poll alone meets the 10 s check', async (t)
   await dad.route('**/sync/wait*', () => {});
   await Promise.all([dad.waitForRequest('**/sync/wait*'), dad.reload()]);
   await tap(mum, 'log-feed');
-  await row(dad, 'Feed').waitFor(SPEC_LIMIT);
+  await row(dad, 'Feed').waitFor(TEN_SECONDS);
 });
 
 test('entries survive a reload and a server restart', async (t) => {

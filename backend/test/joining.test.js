@@ -136,8 +136,8 @@ test('leaving and rejoining keeps the name and colour, and makes no duplicates',
   await partner.join(owner);
   await ok(partner.push({ entries: logged }));
   const [, back, ...others] = await membersOf(owner);
-  const seated = { joined_at: back.joined_at, left_at: null, left_reason: null };
-  assert.deepEqual([back, others], [{ ...former, ...seated }, []]);
+  const rejoined = { joined_at: back.joined_at, left_at: null, left_reason: null };
+  assert.deepEqual([back, others], [{ ...former, ...rejoined }, []]);
   assert.deepEqual(idsOf(await owner.pullEntries()), idsOf(logged));
 });
 

@@ -182,7 +182,7 @@ test('either parent can edit the baby, and each can have a sleep open', async ()
   assert.deepEqual([page.babies, page.entries.length], [[renamed], 2]);
 });
 
-test("a client that sends only the spec's fields gets the spec's behaviour", async () => {
+test('a client that sends no field stamps gets plain last-writer-wins', async () => {
   const { owner, partner } = await family(server);
   const feed = {
     id: randomUUID(),
@@ -201,15 +201,15 @@ test("a client that sends only the spec's fields gets the spec's behaviour", asy
   const send = (parent, row) =>
     ok(parent.call('POST', '/sync/push', { entries: [{ ...row, sync_state: 'pending' }] }));
   const read = (since) => ok(partner.call('GET', `/sync/pull?since=${since}`));
-  const specFields = (row) => Object.fromEntries(Object.keys(feed).map((key) => [key, row[key]]));
+  const basicFields = (row) => Object.fromEntries(Object.keys(feed).map((key) => [key, row[key]]));
 
   await send(owner, feed);
   const page = await read('');
-  assert.deepEqual(page.entries.map(specFields), [feed]);
+  assert.deepEqual(page.entries.map(basicFields), [feed]);
 
   // The whole record goes to the last writer: the earlier edit's note does not survive.
   const last = { ...feed, amount_ml: 60, updated_at: later(AT, 2) };
   await send(owner, { ...feed, note: 'sleepy', updated_at: later(AT, 1) });
   await send(partner, last);
-  assert.deepEqual((await read(page.next_since)).entries.map(specFields), [last]);
+  assert.deepEqual((await read(page.next_since)).entries.map(basicFields), [last]);
 });

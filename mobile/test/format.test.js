@@ -55,7 +55,7 @@ test('dates name nearby days, and give the year only when it is another', () => 
   );
 });
 
-test('durations keep the spec’s phrases, and "ago" never goes below zero', () => {
+test('durations keep their short English forms, and "ago" never goes below zero', () => {
   assert.deepEqual(
     both((f) => f.ago(134.9 * MINUTE_MS)),
     ['2 h 14 m ago', '2시간 14분 전'],

@@ -9,6 +9,7 @@ import { reportOf } from '../src/domain/report.js';
 import { totalsOfDay } from '../src/domain/totals.js';
 import { inUnit, readQuantity } from '../src/domain/units.js';
 import { addEntry, openLog } from './support/log.js';
+import { readsOfEntries } from './support/plans.js';
 
 process.env.TZ = 'America/New_York';
 
@@ -155,16 +156,9 @@ test('a log whose only entry was deleted has no report', async () => {
 
 test('a report reaches the entries only through their index', async () => {
   const db = await logOf([feed('2027-01-05 09:00')]);
-  const steps = [];
-  await db.read((sql) => {
-    const explained = (method) => async (statement, params) => {
-      steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, params)));
-      return sql[method](statement, params);
-    };
-    const watched = { all: explained('all'), first: explained('first') };
-    return readReportSource(watched, fromDateText('2027-01-05'), 7);
-  });
-  const reads = steps.map(({ detail }) => detail).filter((detail) => / entries\b/.test(detail));
+  const reads = await readsOfEntries(db, (sql) =>
+    readReportSource(sql, fromDateText('2027-01-05'), 7),
+  );
   assert.equal(reads.length, 2);
   for (const read of reads) assert.match(read, /INDEX entries_by_type \(log_id=\? AND type=\?/);
 });

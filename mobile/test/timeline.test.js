@@ -5,6 +5,7 @@ import { lastBottleAmount, readHistory, readHome } from '../src/db/timeline.js';
 import { dayOf, toDateText } from '../src/domain/calendar.js';
 import { buildTimeline, homeBegins } from '../src/domain/timeline.js';
 import { addEntry, openLog } from './support/log.js';
+import { readsOfEntries } from './support/plans.js';
 
 process.env.TZ = 'America/New_York';
 const at = (text) => Date.parse(text);
@@ -115,17 +116,10 @@ test('Home finds the last feed and the last bottle amount from before the days i
 
 test('Home and History read entries only along an index', async () => {
   const db = await logOf();
-  const plans = [];
-  await db.read(async (sql) => {
-    const explained = (run) => async (statement, params) => {
-      plans.push(...(await sql.all(`EXPLAIN QUERY PLAN ${statement}`, params)));
-      return run(statement, params);
-    };
-    const spy = { all: explained(sql.all), first: explained(sql.first) };
-    await readHome(spy, at('2027-01-05T00:00'));
-    await readHistory(spy, { count: 60, types: ENTRY_TYPES });
+  const reads = await readsOfEntries(db, async (sql) => {
+    await readHome(sql, at('2027-01-05T00:00'));
+    await readHistory(sql, { count: 60, types: ENTRY_TYPES });
   });
-  const reads = plans.map((step) => step.detail).filter((detail) => / entries\b/.test(detail));
   assert.ok(reads.length > 5);
   for (const read of reads)
     assert.match(read, /^SEARCH .* entries_(by_type \(log_id=\? AND type=\?|open_sleeps)/);

@@ -12,6 +12,8 @@ import {
   phone,
   readEntries,
   settle,
+  tap as press,
+  type,
 } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -25,14 +27,8 @@ const strayText = (node) =>
       : (node.children ?? []).flatMap(strayText);
 
 async function tap(testID) {
-  fireEvent.press(screen.getByTestId(testID));
-  await settle(500);
+  await press(testID);
   expect(strayText(screen.toJSON())).toEqual([]);
-}
-
-async function type(testID, text) {
-  fireEvent.changeText(screen.getByTestId(testID), text);
-  await settle();
 }
 
 /** Answers the platform's own picker: a dialog on Android, and a wheel in a sheet on iOS. */

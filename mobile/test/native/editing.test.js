@@ -8,15 +8,11 @@ import {
   newParent,
   readEntries,
   settle,
+  type,
   write,
 } from './support/phone';
 
 const press = (testID) => fireEvent.press(screen.getByTestId(testID));
-
-async function type(testID, text) {
-  fireEvent.changeText(screen.getByTestId(testID), text);
-  await settle();
-}
 
 async function editNewFeed() {
   await newParent('2027-01-06T03:00');

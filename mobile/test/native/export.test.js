@@ -1,22 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { clearPhone } from '../../src/db/phone';
-import { newParent, settle, write } from './support/phone';
+import { newParent, tap, write } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-async function press(...testIDs) {
-  for (const testID of testIDs) {
-    fireEvent.press(screen.getByTestId(testID));
-    await settle();
-  }
-}
 
 beforeEach(() => newParent('2027-01-06T12:00:00'));
 
 test('each export writes its file afresh, and opens the share sheet on it', async () => {
-  await press('log-feed', 'tab-settings', 'export-entries', 'export-entries');
+  await tap('log-feed', 'tab-settings', 'export-entries', 'export-entries');
 
   const [uri, { mimeType }] = shareAsync.mock.calls[1];
   expect(uri).toMatch(/\/baby-log-entries-2027-01-06\.csv$/);
@@ -28,7 +21,7 @@ test('each export writes its file afresh, and opens the share sheet on it', asyn
 });
 
 test('an exported file goes with the log', async () => {
-  await press('log-feed', 'tab-settings', 'export-entries');
+  await tap('log-feed', 'tab-settings', 'export-entries');
   const [uri] = shareAsync.mock.lastCall;
   expect(new File(uri).exists).toBe(true);
   await write(clearPhone, 'sync');
@@ -38,6 +31,6 @@ test('an exported file goes with the log', async () => {
 test('an export that fails says so', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   shareAsync.mockRejectedValueOnce(new Error('No space left on device'));
-  await press('tab-settings', 'export-measurements');
+  await tap('tab-settings', 'export-measurements');
   expect(screen.getByText(/The file could not be made/)).toBeOnTheScreen();
 });

@@ -1,16 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { newParent, phone, settle } from './support/phone';
-
-async function tap(testID) {
-  fireEvent.press(screen.getByTestId(testID));
-  await settle(500);
-}
-
-async function type(testID, text) {
-  fireEvent.changeText(screen.getByTestId(testID), text);
-  await settle(500);
-}
+import { newParent, phone, tap, type } from './support/phone';
 
 // The browser tests run these steps against the server. This one is about the phone's own parts.
 test('linking an email leads to the code, its QR code and the share sheet', async () => {

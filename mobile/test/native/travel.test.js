@@ -6,7 +6,7 @@ import { editRecord } from '../../src/db/edits';
 import { restart } from '../../src/platform/restart';
 import { playSound, stopSound } from '../../src/stores/sound';
 import { usePhoneStore } from '../../src/stores/phone';
-import { comeToForeground, newParent, settle, write } from './support/phone';
+import { comeToForeground, newParent, settle, tap, write } from './support/phone';
 
 jest.mock('../../src/platform/restart', () => ({ restart: jest.fn() }));
 jest.mock('expo-localization', () => ({
@@ -15,11 +15,6 @@ jest.mock('expo-localization', () => ({
 }));
 
 const beIn = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
-
-async function tap(testID) {
-  fireEvent.press(screen.getByTestId(testID));
-  await settle();
-}
 
 beforeEach(async () => {
   restart.mockClear();

@@ -1,4 +1,4 @@
-import { act, cleanupAsync, render } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { disk, openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
 import App from '../../../App';
@@ -18,6 +18,19 @@ export const phone = () => usePhoneStore.getState().phone;
 
 /** Lets everything that is under way finish. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Presses each in turn. */
+export async function tap(...testIDs) {
+  for (const testID of testIDs) {
+    fireEvent.press(screen.getByTestId(testID));
+    await settle(500);
+  }
+}
+
+export async function type(testID, text) {
+  fireEvent.changeText(screen.getByTestId(testID), text);
+  await settle(500);
+}
 
 export async function openApp() {
   render(<App />);
