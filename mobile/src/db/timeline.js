@@ -24,7 +24,7 @@ export async function lastBottleAmount(sql) {
 
 /** All that Home shows on `day`. `entries` reach two days back, as the sleep rules need. */
 export async function readHome(sql, day) {
-  const entries = await entriesAround(sql, day - 2 * DAY_MS, END_OF_TIME);
+  const entries = await entriesAround(sql, day - DAY_MS, END_OF_TIME);
   const latest = async (type) =>
     entries.find((entry) => entry.type === type) ?? latestEntry(sql, type);
   const openSleeps = await selectRecords(

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, memo, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,11 +9,33 @@ import IconButton from '../IconButton';
 
 const WIDTH = 136;
 
+// Swipeable is dear to draw, so what it holds reaches it by context, and it is drawn only once.
+const Parts = createContext(null);
+const Part = ({ name }) => use(Parts)[name];
+
 // The row is see-through, so the buttons slide in with it instead of lying beneath it.
-function SlidingIn({ drag, children }) {
+function SlidingButtons({ drag }) {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: drag.value + WIDTH }] }));
-  return <Animated.View style={[styles.actions, slide]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.actions, slide]}>
+      <Part name="buttons" />
+    </Animated.View>
+  );
 }
+
+const Frame = memo(function Frame({ ref, setOpen }) {
+  return (
+    <Swipeable
+      ref={ref}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setOpen(true)}
+      onSwipeableClose={() => setOpen(false)}
+      renderRightActions={(_progress, drag) => <SlidingButtons drag={drag} />}
+    >
+      <Part name="row" />
+    </Swipeable>
+  );
+});
 
 /**
  * Shows Edit and Delete on a swipe to the left. `children` is a function of the props that its row
@@ -23,18 +45,20 @@ export default function SwipeActions({ id, onEdit, onDelete, children }) {
   const { t } = useTranslation();
   const { mainGradient, dangerFill } = usePalette();
   const swipeable = useRef(null);
-  const [openId, setOpenId] = useState(null);
+  const [isOpen, setOpen] = useState(false);
   const actions = [
     { name: 'edit', icon: 'pencil', label: t('common.edit'), fill: mainGradient[0], run: onEdit },
     { name: 'delete', icon: 'trash', label: t('common.delete'), fill: dangerFill, run: onDelete },
   ];
 
   // The list reuses a row for another entry.
+  const closeIfOpen = useEffectEvent(() => isOpen && swipeable.current.close());
   useEffect(() => {
-    if (openId && openId !== id) swipeable.current.close();
-  }, [id, openId]);
+    closeIfOpen();
+  }, [id]);
 
-  const buttons = () =>
+  const buttons =
+    isOpen &&
     actions.map(({ name, icon, label, fill, run }) => (
       <IconButton
         key={name}
@@ -50,24 +74,18 @@ export default function SwipeActions({ id, onEdit, onDelete, children }) {
       />
     ));
 
+  const row = children({
+    // With a mouse, the end of a swipe is also a click.
+    onPress: () => isOpen || onEdit(),
+    accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+  });
+
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenId(id)}
-      onSwipeableClose={() => setOpenId(null)}
-      renderRightActions={(_progress, drag) => (
-        <SlidingIn drag={drag}>{openId && buttons()}</SlidingIn>
-      )}
-    >
-      {children({
-        // With a mouse, the end of a swipe is also a click.
-        onPress: () => openId || onEdit(),
-        accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
-        onAccessibilityAction: ({ nativeEvent }) =>
-          actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
-      })}
-    </Swipeable>
+    <Parts value={{ row, buttons }}>
+      <Frame ref={swipeable} setOpen={setOpen} />
+    </Parts>
   );
 }
 

@@ -6,6 +6,8 @@ import TimelineRow from './TimelineRow';
 
 const keyOf = (item) => item.key;
 const typeOf = (item) => (item.entry ? 'entry' : 'day');
+// FlashList's own distance on a phone. Its web default is twice that, and each row slows a tap.
+const DRAW_DISTANCE = 250;
 // Otherwise a new entry arrives above the top edge, out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 
@@ -19,6 +21,7 @@ export default function Timeline({ items, showsTotals = false, testPrefix, ...pr
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       renderItem={({ item }) =>
         item.entry ? (
