@@ -45,6 +45,22 @@ test("a tap's toast does not follow the parent to another screen", async (t) => 
   assert.equal(await byId(page, 'toast').count(), 0);
 });
 
+test('a toast on its way in takes no touch that was meant for a tab', async (t) => {
+  const page = await newParent(t, { time: NIGHT });
+  await byId(page, 'log-feed').waitFor();
+  await page.clock.pauseAt('2027-01-06T03:20:00+09:00');
+  await tap(page, 'log-feed');
+  await page.getByTestId('toast').waitFor({ state: 'attached' });
+  const isReachable = (tab) => {
+    const { x, y, width, height } = tab.getBoundingClientRect();
+    return tab.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  };
+  for (let frame = 0; frame < 10; frame += 1) {
+    assert.ok(await byId(page, 'tab-settings').evaluate(isReachable), `covered in frame ${frame}`);
+    await page.clock.runFor(16);
+  }
+});
+
 test('onboarding names what is missing, and keeps what was typed', async (t) => {
   const page = await openApp(t, await serve(t), { time: NIGHT });
   await byId(page, 'baby-name').fill('닭'.repeat(41));

@@ -82,20 +82,32 @@ const config = {
 
 /** Draws what `showToast` asks for, in thumb reach above the tab bar. */
 export default function ToastHost() {
+  const bottom = useTabBarSpace().clearance - space.sm;
   return (
-    <Toast
-      config={config}
-      type="card"
-      position="bottom"
-      bottomOffset={useTabBarSpace().clearance}
-      visibilityTime={VISIBLE_MS}
-      animationConfig={QUICK}
-      swipeable={false}
-    />
+    <View style={[styles.stage, { bottom }]}>
+      <Toast
+        config={config}
+        type="card"
+        position="bottom"
+        bottomOffset={space.sm}
+        visibilityTime={VISIBLE_MS}
+        animationConfig={QUICK}
+        swipeable={false}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // It ends at the tab bar, so that a toast sliding in takes no touch that was meant for a tab.
+  stage: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   frame: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   card: { padding: 0, gap: 0 },
   line: { minHeight: 50, paddingHorizontal: space.md },
