@@ -1,4 +1,4 @@
-import { RECORD_KINDS, toInstant } from './records.js';
+import { lengthOf, RECORD_KINDS, toInstant } from './records.js';
 
 /** The later of two instants. */
 export const later = (a, b) => (a > b ? a : b);
@@ -8,6 +8,18 @@ const justAfter = (instant) => toInstant(Date.parse(instant) + 1);
 export const stampOf = ({ field_at, updated_at }, field) =>
   field_at?.[field] ?? field_at?.rest ?? updated_at;
 const lastStamp = (record, fields) => fields.map((field) => stampOf(record, field)).reduce(later);
+
+/**
+ * A record in the terms that a parent edits. A feed is a start and a length, so its `ended_at` stands
+ * for that length: one parent can move it while the other says how long it took.
+ */
+const asEdited = (record) =>
+  record.type === 'feed' ? { ...record, ended_at: lengthOf(record) } : record;
+
+const asStored = (record) =>
+  typeof record.ended_at === 'number'
+    ? { ...record, ended_at: toInstant(Date.parse(record.started_at) + record.ended_at) }
+    : record;
 
 /** Makes a `field_at`. Most fields are never edited, so the oldest stamp is given once, as `rest`. */
 function listStamps(fields, stampFor) {
@@ -22,8 +34,9 @@ function listStamps(fields, stampFor) {
  */
 export function applyEdit(kind, record, changes, nowMs) {
   const updated_at = later(toInstant(nowMs), justAfter(record.updated_at));
+  const [before, after] = [record, { ...record, ...changes }].map(asEdited);
   // Every edit also stamps `deleted`, so that edit against delete goes to the last writer.
-  const isTouched = (field) => field in changes || field === 'deleted';
+  const isTouched = (field) => before[field] !== after[field] || field === 'deleted';
   const field_at = listStamps(RECORD_KINDS[kind].fields, (field) =>
     isTouched(field) ? updated_at : stampOf(record, field),
   );
@@ -47,8 +60,9 @@ function laterSide(fields, local, server) {
  * Folds the server's row into the phone's, field by field. `pending` says that the result holds
  * something the server lacks; it is then stamped above both, to win the server's last-writer-wins.
  */
-export function mergeRecords(kind, local, server) {
+export function mergeRecords(kind, localRow, serverRow) {
   const { fields, linked, together } = RECORD_KINDS[kind];
+  const [local, server] = [localRow, serverRow].map(asEdited);
   const merged = { ...server };
   const stamps = {};
   const take = (group) => {
@@ -61,12 +75,12 @@ export function mergeRecords(kind, local, server) {
   };
   for (const field of fields) take([field]);
   // Two valid edits can make an invalid pair, such as an end before its start.
-  if (together(merged)) take(linked);
+  if (together(asStored(merged))) take(linked);
 
   const isOnServer = (field) =>
     merged[field] === server[field] && stamps[field] === stampOf(server, field);
-  if (fields.every(isOnServer)) return { record: server, pending: false };
+  if (fields.every(isOnServer)) return { record: serverRow, pending: false };
   merged.field_at = listStamps(fields, (field) => stamps[field]);
   merged.updated_at = justAfter(later(local.updated_at, server.updated_at));
-  return { record: merged, pending: true };
+  return { record: asStored(merged), pending: true };
 }

@@ -10,6 +10,9 @@ export const SEXES = ['female', 'male'];
 
 export const toInstant = (ms) => new Date(ms).toISOString();
 
+export const lengthOf = ({ started_at, ended_at }) =>
+  ended_at === null ? null : Date.parse(ended_at) - Date.parse(started_at);
+
 // Instants have one spelling, UTC with milliseconds, so that they compare as text.
 const hasOneSpelling = (text) => text.length === 24 && text.endsWith('Z');
 const instantRule = z.iso
@@ -80,11 +83,11 @@ export const RECORD_KINDS = {
       deleted: flag,
     },
     linked: ['type', 'started_at', 'ended_at', 'ended_by'],
-    together({ type, started_at, ended_at }) {
-      if (ended_at === null) return undefined;
-      const length = Date.parse(ended_at) - Date.parse(started_at);
+    together(entry) {
+      const length = lengthOf(entry);
+      if (length === null) return undefined;
       if (length <= 0) return { field: 'ended_at', error: 'end_before_start' };
-      if (type === 'sleep' && length >= DAY_MS)
+      if (entry.type === 'sleep' && length >= DAY_MS)
         return { field: 'ended_at', error: 'sleep_too_long' };
       return undefined;
     },

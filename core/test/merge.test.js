@@ -43,6 +43,35 @@ test('an end before the start is settled by taking both from the later side', ()
   assert.deepEqual([record.started_at, record.ended_at], [at('03:00'), null]);
 });
 
+test('a feed that one parent moves keeps the duration that the other gives it', () => {
+  const untimed = { ...sleep, type: 'feed' };
+  const timed = edit(untimed, { ended_at: at('01:10') }, '01:10');
+  for (const [feed, move] of [
+    [untimed, { started_at: at('00:45') }],
+    [timed, { started_at: at('00:45'), ended_at: at('00:55') }],
+  ]) {
+    for (const movedAt of ['02:00', '04:00']) {
+      const lengthened = edit(feed, { ended_at: at('01:20') }, '03:00');
+      const { record } = merge(edit(feed, move, movedAt), lengthened);
+      assert.deepEqual([record.started_at, record.ended_at], [at('00:45'), at('01:05')]);
+    }
+  }
+});
+
+test("a feed's new duration counts as an edit even where its end stays put", () => {
+  const feed = edit({ ...sleep, type: 'feed' }, { ended_at: at('01:10') }, '01:10');
+  const lengthened = edit(feed, { started_at: at('00:50') }, '02:00');
+  const moved = edit(feed, { started_at: at('00:30'), ended_at: at('00:40') }, '03:00');
+  const { record } = merge(lengthened, moved);
+  assert.deepEqual([record.started_at, record.ended_at], [at('00:30'), at('00:50')]);
+});
+
+test('a sleep that one parent moves keeps the end that the other gives it', () => {
+  const ended = edit(sleep, { ended_at: at('02:00') }, '02:00');
+  const { record } = merge(edit(sleep, { started_at: at('00:45') }, '03:00'), ended);
+  assert.deepEqual([record.started_at, record.ended_at], [at('00:45'), at('02:00')]);
+});
+
 test('any two edited copies merge to one valid record, whichever phone merges', () => {
   const time = fc.constantFrom('01:00', '02:00', '03:00', '04:00');
   const change = fc.record(
@@ -54,14 +83,17 @@ test('any two edited copies merge to one valid record, whichever phone merges', 
     },
     { requiredKeys: [] },
   );
-  const copy = fc.array(fc.tuple(change, time), { maxLength: 3 }).map((edits) =>
-    edits.reduce((record, [changes, when]) => {
-      return checkRecord('entries', edit(record, changes, when)).record ?? record;
-    }, sleep),
-  );
+  const history = fc.array(fc.tuple(change, time), { maxLength: 3 });
+  const copyAfter = (edits, type) =>
+    edits.reduce(
+      (record, [changes, when]) =>
+        checkRecord('entries', edit(record, changes, when)).record ?? record,
+      { ...sleep, type },
+    );
   const values = (record) => RECORD_KINDS.entries.fields.map((field) => record[field]);
   fc.assert(
-    fc.property(copy, copy, (a, b) => {
+    fc.property(fc.constantFrom('sleep', 'feed'), history, history, (type, ...histories) => {
+      const [a, b] = histories.map((edits) => copyAfter(edits, type));
       const { record } = merge(a, b);
       assert.ok(checkRecord('entries', record).record);
       assert.deepEqual(values(merge(b, a).record), values(record));

@@ -4,7 +4,7 @@ import { checkRecord, DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, RECORD_KINDS } from '@
 import fc from 'fast-check';
 import { listParked } from '../src/db/waiting.js';
 import { MUM, openWorld, settle } from './support/family.js';
-import { createStorm } from './support/storm.js';
+import { asShown, createStorm } from './support/storm.js';
 
 // The long mode: SYNC_RUNS=10000 SYNC_SEED=2 node --test mobile/test/convergence.test.js
 const numRuns = Number(process.env.SYNC_RUNS ?? 100);
@@ -17,11 +17,16 @@ const step = (weight, kind, details = {}) => ({
   arbitrary: fc.record({ kind: fc.constant(kind), phone: fc.nat(5), ...details }),
 });
 const pick = fc.nat(2);
+const shape = fc.constantFrom(
+  { type: 'feed' },
+  { type: 'sleep' },
+  { type: 'sleep', clashing: true },
+);
 const mishap = fc.constantFrom('lost', 'replyLost', 'late', 'repeated', 'slowRequest', 'slowReply');
 const clockError = fc.constantFrom(0, DAY_MS, -DAY_MS, 10 * MINUTE_MS, -3000);
 
 const anyStep = fc.oneof(
-  step(4, 'create', { isInvalid: rarely(fc.constant(true), false, 8), clashing: fc.boolean() }),
+  step(4, 'create', { isInvalid: rarely(fc.constant(true), false, 8), shape }),
   step(12, 'edit', {
     pick,
     field: fc.oneof(
@@ -60,9 +65,10 @@ async function assertEqualToServer(phone, stored, ledger) {
 }
 
 /** An edit may lose only to one of the same field, and never to the value that it replaced. */
-function assertNothingLost({ edits, deletions, clashing }, entry) {
-  assert.ok(entry, 'an entry is missing');
-  assert.ok(checkRecord('entries', entry).record);
+function assertNothingLost({ edits, deletions, clashing }, stored) {
+  assert.ok(stored, 'an entry is missing');
+  assert.ok(checkRecord('entries', stored).record);
+  const entry = asShown(stored);
   for (const { field, replaced } of edits) {
     if (clashing && RECORD_KINDS.entries.linked.includes(field)) continue;
     const rivals = edits.filter((edit) => edit.field === field).map((edit) => edit.value);

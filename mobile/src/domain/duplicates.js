@@ -1,5 +1,4 @@
-import { checkField, MINUTE_MS, toInstant } from '@baby-log/core';
-import { lengthOf } from './entryForm.js';
+import { checkField, lengthOf, MINUTE_MS, toInstant } from '@baby-log/core';
 
 export const DUPLICATE_WINDOW_MS = 5 * MINUTE_MS;
 

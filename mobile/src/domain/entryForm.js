@@ -3,6 +3,7 @@ import {
   DAY_MS,
   DIAPER_KINDS,
   FEED_KINDS,
+  lengthOf,
   MINUTE_MS,
   OTHER_KINDS,
   RECORD_KINDS,
@@ -21,9 +22,6 @@ export const KINDS_OF_TYPE = {
   diaper: { field: 'diaper_kind', choices: DIAPER_KINDS },
   other: { field: 'other_kind', choices: OTHER_KINDS },
 };
-
-export const lengthOf = ({ started_at, ended_at }) =>
-  ended_at === null ? null : Date.parse(ended_at) - Date.parse(started_at);
 
 /** An entry as the editor shows it: text for what is typed, and milliseconds for its times. */
 export function toEntryForm(entry, units) {

@@ -1,9 +1,9 @@
+import { lengthOf } from '@baby-log/core';
 import { impactAsync } from 'expo-haptics';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { endSleep, logEntry, startSleep } from '../db/taps';
 import { BOUNCE_MS } from '../domain/bounce';
-import { lengthOf } from '../domain/entryForm';
 import { findMember } from '../domain/members';
 import { showToast } from '../stores/toast';
 import useFormat from './useFormat';

@@ -1,4 +1,5 @@
-import { KINDS_OF_TYPE, lengthOf } from '../domain/entryForm.js';
+import { lengthOf } from '@baby-log/core';
+import { KINDS_OF_TYPE } from '../domain/entryForm.js';
 
 function sleepDetails({ entry, isStale, beganEarlier }, t, format) {
   if (!entry.ended_at) return [t(isStale ? 'entry.needsEnd' : 'entry.asleep')];

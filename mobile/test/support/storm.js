@@ -1,7 +1,18 @@
-import { toInstant } from '@baby-log/core';
+import { lengthOf, toInstant } from '@baby-log/core';
 import { allowing } from '../../src/api/errors.js';
 import { KILLED } from './device.js';
 import { offline } from './network.js';
+
+/** An entry as its editor has it: a feed has a length where a sleep has an end. */
+export const asShown = (entry) =>
+  entry.type === 'feed' ? { ...entry, ended_at: lengthOf(entry) } : entry;
+
+/** What the editor stores when a parent gives `field` that value. */
+function changesFor(shown, field, value) {
+  if (shown.type !== 'feed' || !field.endsWith('_at')) return { [field]: value };
+  const { started_at, ended_at: length } = { ...shown, [field]: value };
+  return { started_at, ended_at: length && toInstant(Date.parse(started_at) + length) };
+}
 
 /**
  * Plays one random story on some phones, and keeps the ledger that its end is checked against.
@@ -14,14 +25,15 @@ export function createStorm(server, phones) {
   let backup;
   let serial = 0;
 
-  // Starts and ends come from ranges that do not meet, except on a `clashing` record: there two
+  // Starts and ends come from ranges that do not meet, except on a `clashing` sleep: there two
   // valid edits can make an invalid pair, and only convergence is asked.
   const NOON = Date.parse('2027-01-06T12:00:00Z');
   const VALUES = {
     note: () => `note ${serial}`,
     amount_ml: () => serial + 0.1,
     started_at: ({ clashing }) => toInstant(NOON + (clashing ? serial * 7 : -serial) * 1000),
-    ended_at: ({ clashing }) => toInstant(NOON + (clashing ? serial * 9 : serial) * 1000),
+    ended_at: ({ type, clashing }) =>
+      type === 'feed' ? serial * 1000 : toInstant(NOON + (clashing ? serial * 9 : serial) * 1000),
     deleted: () => true,
   };
 
@@ -56,9 +68,10 @@ export function createStorm(server, phones) {
   }
 
   const STEPS = {
-    async create(phone, { isInvalid, clashing }) {
-      const entry = await phone[isInvalid ? 'addInvalid' : 'add']({ started_at: toInstant(NOON) });
-      ledger.set(entry.id, { author: phone, clashing, isInvalid, edits: [], deletions: [] });
+    async create(phone, { isInvalid, shape }) {
+      const values = { type: shape.type, started_at: toInstant(NOON) };
+      const entry = await phone[isInvalid ? 'addInvalid' : 'add'](values);
+      ledger.set(entry.id, { ...shape, author: phone, isInvalid, edits: [], deletions: [] });
     },
 
     async edit(phone, { pick, field, killAfter }) {
@@ -67,11 +80,12 @@ export function createStorm(server, phones) {
       if (ids.length === 0) return;
       const id = ids[pick % ids.length];
       const record = ledger.get(id);
-      const before = await phone.find(id);
+      const before = asShown(await phone.find(id));
       serial += 1;
       const changed = record.isInvalid ? 'amount_ml' : field;
       const value = VALUES[changed](record);
-      const write = () => phone.edit(id, { [changed]: value }).catch(allowing('end_before_start'));
+      const changes = changesFor(before, changed, value);
+      const write = () => phone.edit(id, changes).catch(allowing('end_before_start'));
       if (killAfter !== null) stalled.delete(phone);
       const outcome = await (killAfter === null ? write() : phone.killDuring(killAfter, write));
       if (!outcome || outcome === KILLED) return;
