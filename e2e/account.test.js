@@ -202,6 +202,32 @@ test('signing out offline says what would be lost, and offers cancel, export or 
   await byId(page, 'start-log').waitFor();
 });
 
+test('a partner who links the owner’s email is asked first, and keeps their name', async (t) => {
+  const { server, mum, dad } = await shareLog(t);
+  await tap(dad, 'tab-settings');
+  await tap(dad, 'link-email');
+  await enterEmail(dad, server, 'mum@example.com');
+  await sees(dad, 'This is the owner’s email');
+  await tap(dad, 'dialog-cancel');
+  await enterEmail(dad, server, 'dad@example.com');
+  await tap(dad, 'tab-home');
+  await tap(dad, 'log-feed');
+  const [row] = await homeEntries(mum, 1);
+  await row.getByRole('img', { name: 'Dad' }).waitFor();
+});
+
+test('an owner who joined their own log from a second phone can sign in on it', async (t) => {
+  const { server, mum, dad: second } = await shareLog(t);
+  await tap(second, 'tab-settings');
+  await tap(second, 'link-email');
+  await enterEmail(second, server, 'mum@example.com');
+  await tap(second, 'dialog-confirm');
+  await tap(second, 'tab-home');
+  await tap(second, 'log-feed');
+  const [row] = await homeEntries(mum, 1);
+  await row.getByRole('img', { name: 'Mum' }).waitFor();
+});
+
 test('a removed partner is told and keeps a copy, and the used code does not return', async (t) => {
   const { server, mum, dad } = await shareLog(t);
   await linkEmail(dad, server, 'dad@example.com');

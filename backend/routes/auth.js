@@ -34,7 +34,7 @@ export function authRoutes(app, context) {
     schema: {
       summary: 'Signs in with a mailed code, or links the email to an anonymous bearer',
       security: BEARER_OPTIONAL,
-      body: z.object({ email: emailRule, code: typedCode }),
+      body: z.object({ email: emailRule, code: typedCode, keep_seat: omittable(z.boolean()) }),
       response: {
         200: account.extend({
           token: z.string(),

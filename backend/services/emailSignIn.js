@@ -16,7 +16,7 @@ async function replaceSecret(trx, guest, { email = null, keepToken } = {}) {
 }
 
 /** The email's account takes over what the phone's anonymous one had. Tells if a seat moved. */
-async function absorbGuest(trx, now, guest, account) {
+async function absorbGuest(trx, now, { guest, account, keep_seat }) {
   const memberships = await lockLogsOf(trx, guest.user_id, account.household_id);
   for (const member of memberships) await updateMember(trx, member, { account_id: account.id });
   const seat = memberships.find((member) => !member.left_at);
@@ -25,6 +25,7 @@ async function absorbGuest(trx, now, guest, account) {
   const own = await findMembership(trx, account.id);
   const isElsewhere = own && own.household_id !== seat.household_id;
   if (isElsewhere && (await isShared(trx, own.household_id))) throw new Refusal('different_logs');
+  if (own && !isElsewhere && keep_seat) throw new Refusal('owners_email');
 
   await giveUpSeat(trx, now, seat, 'left');
   await replaceSecret(trx, guest);
@@ -47,13 +48,13 @@ async function lockBoth(trx, email, token) {
   return read();
 }
 
-async function signIn(trx, now, email, token) {
+async function signIn(trx, now, token, { email, keep_seat }) {
   const { account, caller } = await lockBoth(trx, email, token);
   const guest = caller && !caller.email ? caller : undefined;
 
   if (account) {
     const user_id = account.id;
-    const hasSeatMoved = guest && (await absorbGuest(trx, now, guest, account));
+    const hasSeatMoved = guest && (await absorbGuest(trx, now, { guest, account, keep_seat }));
     return {
       outcome: hasSeatMoved ? 'seat_moved' : 'signed_in',
       user_id,
@@ -69,10 +70,10 @@ async function signIn(trx, now, email, token) {
   return { outcome: 'created', user_id: id, token: await issueToken(trx, id) };
 }
 
-export function signInByEmail(context, { token, address }, { email, code }) {
-  return withEmailCode(context, address, { email, code }, async (trx) => {
-    const result = await signIn(trx, context.now(), email, token);
-    const account = await describeAccount(trx, { user_id: result.user_id, email });
+export function signInByEmail(context, { token, address }, body) {
+  return withEmailCode(context, address, body, async (trx) => {
+    const result = await signIn(trx, context.now(), token, body);
+    const account = await describeAccount(trx, { user_id: result.user_id, email: body.email });
     // Told at every sign-in, since the reply that moved the seat may have been lost.
     const previous = await findLastMove(trx, result.user_id);
     return { ...result, ...account, previous_household_id: previous?.household_id ?? null };

@@ -147,6 +147,15 @@ test('nothing moves between two shared logs, and the code works after leaving', 
   assert.deepEqual([reply.outcome, reply.household_id], ['signed_in', account.household_id]);
 });
 
+test("with keep_seat, the owner's email costs a partner neither the seat nor the code", async () => {
+  const { owner, partner } = await family(server);
+  await ok(partner.askForCode(owner.email));
+  const code = server.codeFor(owner.email);
+  await refused(partner.verify(owner.email, code, { keep_seat: true }), '409 owners_email');
+  await ok(partner.pull());
+  assert.equal((await ok(partner.verify(owner.email, code))).user_id, owner.user_id);
+});
+
 test("a phone that joined its own parent's log frees the seat when it signs in", async () => {
   const { owner, partner } = await family(server);
   const reply = await partner.signIn(owner.email);

@@ -158,10 +158,16 @@ test('backing out of the question leaves the phone as it was', async (t) => {
   assert.ok(!(await second.secrets.get('tokens')).includes((await mum.log()).userId));
 });
 
-test("a partner who enters the owner's email becomes the owner's second phone", async (t) => {
-  const { mum, dad } = await (await openWorld(t)).couple();
-  await dad.add();
-  await dad.signIn(MUM);
+test("the owner's email makes a partner's phone the owner's only once they say so", async (t) => {
+  const world = await openWorld(t);
+  const { mum, dad } = await world.couple();
+  const before = await dad.log();
+  await assert.rejects(dad.signIn(MUM), { code: 'owners_email' });
+  const feed = await dad.add();
+  await settle(dad, mum);
+  assert.deepEqual([await dad.log(), await authorsIn(mum)], [before, [feed.recorded_by]]);
+
+  await dad.account.verifyEmail(MUM, await world.server.codeFor(MUM), { asOwner: true });
   await settle(dad, mum);
   await assertInStep(mum, dad);
   assert.deepEqual([await dad.log(), (await mum.rows()).length], [await mum.log(), 1]);

@@ -71,7 +71,7 @@ export function phone(server, identity = {}) {
     edit: (changes) => call('PATCH', memberPath(self.user_id), changes),
     remove: (other) => call('DELETE', memberPath(other.user_id)),
     askForCode: (email, language) => call('POST', '/auth/email/start', { email, language }),
-    verify: (email, code) => call('POST', '/auth/email/verify', { email, code }),
+    verify: (email, code, rest) => call('POST', '/auth/email/verify', { email, code, ...rest }),
 
     async tryEmail(email) {
       await ok(self.askForCode(email));

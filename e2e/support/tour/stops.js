@@ -225,6 +225,8 @@ async function* merging({ page, server, typed, shows }) {
   await tap(page, 'review-done');
 
   await tap(page, 'follow-joined');
+  yield* signIn(page, 'dialog-owners-email', server, owner.email, 'dialog');
+  await tap(page, 'dialog-cancel');
   await enterEmail(page, server, earlier.email);
   yield* visit(page, 'question-earlier-log', 'follow-question', 'join-confirm');
 }

@@ -12,7 +12,7 @@ const position = ({ household_id, cursor, seen }) => ({ household_id, since: cur
 export const routes = {
   anonymous: (user_id, secret) => post('/auth/anonymous', { user_id, secret }, 'token'),
   startEmail: (email, language) => post('/auth/email/start', { email, language }),
-  verifyEmail: (email, code) => post('/auth/email/verify', { email, code }, 'token'),
+  verifyEmail: (data) => post('/auth/email/verify', data, 'token'),
   signOut: () => post('/auth/sign-out', {}),
   account: () => get('/account', {}, 'user_id'),
   deleteAccount: () => ({ method: 'delete', url: '/account' }),

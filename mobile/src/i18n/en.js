@@ -387,8 +387,14 @@ export default {
       message:
         'You are signed in as {{email}}, which has no log yet. Start one, or try the email that you linked on your other phone.',
       start: 'Start a log',
-      other: 'Other email',
     },
+    ownersEmail: {
+      title: 'This is the owner’s email',
+      message:
+        'With it, this phone would log under the owner’s name and no longer under yours. To keep your name, link an email of your own.',
+      proceed: 'I’m the owner',
+    },
+    other: 'Other email',
   },
 
   account: {
@@ -703,6 +709,7 @@ export default {
     code_expired: 'This code no longer works. Send a new one.',
     different_logs:
       'This phone and that email are in two different shared logs. Leave one of them first. Nothing was changed.',
+    owners_email: 'This is the owner’s email. Link an email of your own.',
     code_not_valid: 'Code not valid',
     invite_incomplete: 'Enter all 6 letters and digits of the code, and no more.',
     invite_lookalike: 'Code not valid. A code never has 0, 1, I, L or O.',

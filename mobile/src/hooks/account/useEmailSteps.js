@@ -33,9 +33,26 @@ export default function useEmailSteps() {
       message: t('email.noLog.message', { email }),
       action: t('email.noLog.start'),
       variant: 'main',
-      cancelLabel: t('email.noLog.other'),
+      cancelLabel: t('email.other'),
     });
     if (isStarting) navigation.goBack();
+  }
+
+  /** Couples share addresses, and the owner's would put both parents' entries under one name. */
+  async function checkCode(email, code) {
+    try {
+      return await account.verifyEmail(email, code);
+    } catch (error) {
+      if (error.code !== 'owners_email') throw error;
+      const asOwner = await confirm({
+        icon: 'people-outline',
+        title: t('email.ownersEmail.title'),
+        message: t('email.ownersEmail.message'),
+        action: t('email.ownersEmail.proceed'),
+        cancelLabel: t('email.other'),
+      });
+      return asOwner && account.verifyEmail(email, code, { asOwner });
+    }
   }
 
   const send = useStep(
@@ -49,8 +66,9 @@ export default function useEmailSteps() {
   const verify = useStep(
     async (code) => {
       const { email } = mail;
-      const outcome = await account.verifyEmail(email, code);
+      const outcome = await checkCode(email, code);
       forgetMail();
+      if (!outcome) return;
       if (outcome === 'no_log') return explainNoLog(email);
       // A question takes over this screen, and a first log closes it.
       if (outcome === 'question' || !hasLog || !navigation.isFocused()) return;

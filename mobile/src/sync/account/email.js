@@ -76,16 +76,18 @@ export function emailSteps({ db, session, status, exclusive, now }) {
     /**
      * Fails with `code_wrong`, `code_expired`, `too_many_tries`, or `different_logs` (this phone and
      * the account are in two shared logs: leave one first). Records then move in the background.
+     * A partner who gives the owner's email gets `owners_email`, until `asOwner` says that they are.
      *
      * @returns {Promise<'linked' | 'signed_in' | 'no_log' | 'question'>}
      *   `linked`: this phone's log now has an email. `signed_in`: the phone shows the account's log.
      *   `no_log`: neither has one, so go on to onboarding. `question`: see `readQuestion`.
      */
-    verifyEmail: (typedEmail, code) =>
+    verifyEmail: (typedEmail, code, { asOwner = false } = {}) =>
       exclusive(async (phone) => {
         const email = cleanEmail(typedEmail);
         const token = await bearerFor(phone, email);
-        const account = await session.send(routes.verifyEmail(email, code), { token });
+        const request = routes.verifyEmail({ email, code, keep_seat: !asOwner });
+        const account = await session.send(request, { token });
         await db.read((sql) => refuseTwoSharedLogs(sql, phone, account));
         await session.keepToken(account);
         const outcome = await db.write((sql) => settle(sql, account, now()), 'sync');
