@@ -58,6 +58,21 @@ test('a unit typed after the number wins over the setting', () => {
   assert.deepEqual(readQuantity('amount_ml', '120ml', US), { value: 120 });
 });
 
+test('a weight in grams, or in pounds and ounces, reads the same under either setting', () => {
+  for (const settings of [METRIC, US]) {
+    const read = (typed) => readQuantity('weight_kg', typed, settings);
+    for (const typed of ['3330g', ' 3330 G', '３３３０ｇ', '3330그램']) {
+      assert.deepEqual(read(typed), { value: 3.33 }, typed);
+    }
+    for (const typed of ['7 lb 4 oz', '7lbs4oz', '7 LBS., 4 OZ.', '7 lb 4.0 oz']) {
+      assert.deepEqual(read(typed), { value: 3.288542 }, typed);
+    }
+    for (const typed of ['7 4', '7 lb 4', '7.5 lb 4 oz', '3.330 g']) {
+      assert.deepEqual(read(typed), { error: 'not_a_number' }, typed);
+    }
+  }
+});
+
 test('16.9 fl oz is accepted and 17 is not; grams are not taken for kilograms', () => {
   assert.equal(readQuantity('amount_ml', '16.9', US).value, 499.79215);
   assert.equal(readQuantity('amount_ml', '17', US).error, 'out_of_range');

@@ -60,9 +60,20 @@ export function readNumber(typed) {
   return { value: Number(`${whole}.${fraction ?? ''}0`), suffix: suffix.replace(/[\s.]/g, '') };
 }
 
+/** Rewrites a weight as hospitals give it, "3330 g" or "7 lb 4 oz", in a unit that can be chosen. */
+const inWeightUnit = (typed) =>
+  typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/^(\d+)\s*(?:g|그램)$/i, (_, grams) => `${grams / 1000} kg`)
+    .replace(
+      /^(\d+)\s*lbs?[\s.,]*(\d+(?:\.\d+)?)\s*oz\.?$/i,
+      (_, pounds, ounces) => `${Number(pounds) + ounces / 16} lb`,
+    );
+
 /** Reads a typed quantity into stored units. A unit typed after the number wins over the setting. */
 export function readQuantity(field, typed, settings) {
-  const { value, suffix, error } = readNumber(typed);
+  const { value, suffix, error } = readNumber(field === 'weight_kg' ? inWeightUnit(typed) : typed);
   if (error) return { error };
   if (value === null) return { value };
   const unit = suffix
