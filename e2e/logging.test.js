@@ -69,13 +69,29 @@ test('onboarding names what is missing, and keeps what was typed', async (t) => 
   for (const message of [
     'Use 40 characters or fewer.',
     'This date is in the future.',
-    'Choose one.',
+    'Choose girl or boy.',
   ]) {
     await sees(page, message);
   }
   assert.equal(await byId(page, 'baby-name').inputValue(), '닭'.repeat(41));
   await onboard(page, { name: '닭'.repeat(40) });
   await sees(page, new RegExp(`^${'닭'.repeat(40)}$`));
+});
+
+test('onboarding says above Start what is still missing, and never covers it', async (t) => {
+  const page = await openApp(t, await serve(t), { time: NIGHT });
+  const problem = byId(page, 'start-problem');
+  await byId(page, 'birth-date').fill('2026-10-08');
+  await tap(page, 'start-log');
+  await problem.getByText('Enter a name.').waitFor();
+  const [above, start] = [await problem.boundingBox(), await byId(page, 'start-log').boundingBox()];
+  assert.ok(above.y + above.height <= start.y);
+  assert.equal(await byId(page, 'toast').count(), 0);
+
+  await byId(page, 'baby-name').fill('Jiwoo');
+  await problem.getByText('Choose girl or boy.').waitFor();
+  await tap(page, 'sex-female');
+  await problem.waitFor({ state: 'detached' });
 });
 
 test('two taps 200 ms apart are one entry, and two taps 1 s apart are two', async (t) => {

@@ -46,7 +46,7 @@ test('a change of language rewords a form in place, and keeps a half-typed sylla
   await byId(page, 'birth-date').fill('2026-10-08');
   await byId(page, 'baby-name').fill('닭'.repeat(39));
   await tap(page, 'start-log');
-  await sees(page, 'Choose one.');
+  await sees(page, 'Choose girl or boy.');
 
   // The fortieth syllable, which a length limit on the field would cut short.
   await byId(page, 'baby-name').press('End');

@@ -17,7 +17,6 @@ async function* firstDay({ page, typed, t, shows }) {
   await tap(page, 'start-log');
   await shows('errors.sex_required');
   yield 'onboarding-errors';
-  await dropToast(page);
   await onboard(page, { name: typed.baby });
   await byId(page, 'log-feed').waitFor();
   yield 'home-empty';

@@ -682,7 +682,7 @@ export default {
     name_required: 'Enter a name.',
     name_too_long: 'Use 40 characters or fewer.',
     display_name_too_long: 'Use 20 characters or fewer.',
-    sex_required: 'Choose one.',
+    sex_required: 'Choose girl or boy.',
     date_invalid: 'Choose a date.',
     date_in_future: 'This date is in the future.',
     not_a_number: 'Enter one number, such as 12 or 4.5.',

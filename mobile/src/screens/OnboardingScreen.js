@@ -5,6 +5,7 @@ import Button from '../components/Button';
 import Card from '../components/Card';
 import HeroPage from '../components/HeroPage';
 import { TYPE_ICONS } from '../components/Icon';
+import Notice from '../components/Notice';
 import PreferenceChoice from '../components/PreferenceChoice';
 import Section from '../components/Section';
 import UnitsSection from '../components/UnitsSection';
@@ -16,7 +17,7 @@ import { space } from '../theme';
 export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const { hairline } = usePalette();
-  const { control, submit, isStarting } = useOnboarding();
+  const { control, submit, problem, isStarting } = useOnboarding();
 
   return (
     <HeroPage
@@ -25,6 +26,11 @@ export default function OnboardingScreen({ navigation }) {
       message={t('onboarding.intro')}
       footer={
         <View style={[styles.footer, { borderColor: hairline }]}>
+          {problem && (
+            <View style={styles.problem}>
+              <Notice testID="start-problem" message={problem} />
+            </View>
+          )}
           <Button
             label={t('onboarding.start')}
             testID="start-log"
@@ -67,4 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderTopWidth: 1,
   },
+  problem: { marginBottom: space.sm },
 });
