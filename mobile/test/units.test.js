@@ -61,13 +61,21 @@ test('a unit typed after the number wins over the setting', () => {
 test('a weight in grams, or in pounds and ounces, reads the same under either setting', () => {
   for (const settings of [METRIC, US]) {
     const read = (typed) => readQuantity('weight_kg', typed, settings);
-    for (const typed of ['3330g', ' 3330 G', '３３３０ｇ', '3330그램']) {
+    for (const typed of [
+      '3330g',
+      ' 3330 G',
+      '３３３０ｇ',
+      '3330그램',
+      '3,330 g',
+      '\u200e3330 grams',
+    ]) {
       assert.deepEqual(read(typed), { value: 3.33 }, typed);
     }
     for (const typed of ['7 lb 4 oz', '7lbs4oz', '7 LBS., 4 OZ.', '7 lb 4.0 oz']) {
       assert.deepEqual(read(typed), { value: 3.288542 }, typed);
     }
-    for (const typed of ['7 4', '7 lb 4', '7.5 lb 4 oz', '3.330 g']) {
+    assert.deepEqual(read('7 lb .5 oz'), { value: 3.189319 });
+    for (const typed of ['7 4', '7 lb 4', '7 lb 45 oz', '7.5 lb 4 oz', '3.330 g']) {
       assert.deepEqual(read(typed), { error: 'not_a_number' }, typed);
     }
   }

@@ -17,6 +17,8 @@ export const UNIT_CHOICES = {
   length_unit: ['cm', 'in'],
 };
 
+const OUNCES_A_POUND = 16;
+
 const SETTING_OF_FIELD = {
   amount_ml: 'volume_unit',
   weight_kg: 'weight_unit',
@@ -42,16 +44,19 @@ export function rangeInUnit(field, unit) {
   };
 }
 
+const plain = (typed) =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+
 /**
  * Reads a number as people type it: with a decimal comma, spaces, full-width digits or a word after
  * it. Returns `{ value, suffix }`, with `null` for an empty field, or `{ error }`.
  */
 export function readNumber(typed) {
-  const text = typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .toLowerCase();
+  const text = plain(typed);
   if (text === '') return { value: null, suffix: '' };
   // "1,000" is a thousand in Seoul and one in Berlin.
   if (/^[1-9]\d{0,2},\d{3}(?!\d)/.test(text)) return { error: 'number_ambiguous' };
@@ -61,15 +66,14 @@ export function readNumber(typed) {
 }
 
 /** Rewrites a weight as hospitals give it, "3330 g" or "7 lb 4 oz", in a unit that can be chosen. */
-const inWeightUnit = (typed) =>
-  typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/^(\d+)\s*(?:g|그램)$/i, (_, grams) => `${grams / 1000} kg`)
-    .replace(
-      /^(\d+)\s*lbs?[\s.,]*(\d+(?:\.\d+)?)\s*oz\.?$/i,
-      (_, pounds, ounces) => `${Number(pounds) + ounces / 16} lb`,
-    );
+function inWeightUnit(typed) {
+  const text = plain(typed);
+  const [, grams] = /^(\d+|\d\d?,\d{3})\s*(?:g|grams?|그램)$/.exec(text) ?? [];
+  if (grams) return `${grams.replace(',', '') / 1000} kg`;
+  const [, pounds, ounces] = /^(\d+)\s*lbs?\.?[\s,]*(\d{0,2}\.\d+|\d+)\s*oz\.?$/.exec(text) ?? [];
+  // More than a pound of ounces is a slip, such as 45 for 4.5.
+  return ounces < OUNCES_A_POUND ? `${Number(pounds) + ounces / OUNCES_A_POUND} lb` : text;
+}
 
 /** Reads a typed quantity into stored units. A unit typed after the number wins over the setting. */
 export function readQuantity(field, typed, settings) {
