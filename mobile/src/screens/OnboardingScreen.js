@@ -28,7 +28,7 @@ export default function OnboardingScreen({ navigation }) {
         <View style={[styles.footer, { borderColor: hairline }]}>
           {problem && (
             <View style={styles.problem}>
-              <Notice testID="start-problem" message={problem} />
+              <Notice role="alert" testID="start-problem" message={problem} />
             </View>
           )}
           <Button
