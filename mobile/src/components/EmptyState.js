@@ -3,8 +3,8 @@ import { space } from '../theme';
 import IconTile from './IconTile';
 import ThemedText from './ThemedText';
 
-/** What stands in for an empty list: one sentence on what to do next, and perhaps its button. */
-export default function EmptyState({ icon, title, message, children }) {
+/** What stands in for an empty list: one sentence on what to do next. */
+export default function EmptyState({ icon, title, message }) {
   return (
     <View style={styles.empty}>
       <IconTile name={icon} size={56} round />
@@ -14,7 +14,6 @@ export default function EmptyState({ icon, title, message, children }) {
       <ThemedText variant="caption" tone="quiet" centred>
         {message}
       </ThemedText>
-      {children}
     </View>
   );
 }

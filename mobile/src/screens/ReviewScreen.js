@@ -30,13 +30,10 @@ export default function ReviewScreen({ route, navigation }) {
           icon="checkmark-done"
           title={t('review.emptyTitle')}
           message={t('review.emptyMessage')}
-        >
-          <Button
-            label={t('common.done')}
-            testID="review-done"
-            onPress={() => navigation.goBack()}
-          />
-        </EmptyState>
+        />
+      )}
+      {total === 0 && (
+        <Button label={t('common.done')} testID="review-done" onPress={() => navigation.goBack()} />
       )}
       {total > 0 && <ThemedText tone="quiet">{t('review.intro')}</ThemedText>}
       {pairs?.map((pair) => (
