@@ -45,6 +45,20 @@ test("a tap's toast does not follow the parent to another screen", async (t) => 
   assert.equal(await byId(page, 'toast').count(), 0);
 });
 
+test("a tap's toast outlasts a change of the window's height", async (t) => {
+  const page = await newParent(t, { time: NIGHT, viewport: { width: 375, height: 667 } });
+  await byId(page, 'log-feed').waitFor();
+  await page.clock.pauseAt('2027-01-06T03:20:00+09:00');
+  await byId(page, 'log-feed').dispatchEvent('click');
+  await byId(page, 'toast').waitFor({ state: 'attached' });
+  const pinned = await byId(page, 'log-feed').elementHandle();
+  // As when a browser's address bar slides in.
+  await page.setViewportSize({ width: 375, height: 560 });
+  await pinned.waitForElementState('hidden');
+  await page.clock.runFor(1000);
+  assert.equal(await byId(page, 'toast-undo').count(), 1);
+});
+
 test('a toast on its way in takes no touch that was meant for a tab', async (t) => {
   const page = await newParent(t, { time: NIGHT });
   await byId(page, 'log-feed').waitFor();

@@ -12,25 +12,26 @@ import SyncNotices from '../components/status/SyncNotices';
 import Timeline from '../components/timeline/Timeline';
 import useHome from '../hooks/useHome';
 import useTabBarSpace from '../hooks/useTabBarSpace';
+import useTaps from '../hooks/useTaps';
 import { fontScale, space } from '../theme';
 
 // Heights, at the usual text size, under which the buttons shrink and then scroll with the list.
 const ROOMY = 760;
 const PINNED = 620;
 
-export default function HomeScreen() {
+function Home({ home }) {
   const { t } = useTranslation();
-  const home = useHome();
+  // Not in the buttons, which mount afresh when a change of height moves them.
+  const tap = useTaps(home);
   const { clearance } = useTabBarSpace();
   const room = useWindowDimensions().height / Math.min(fontScale(), 1.3);
-  if (!home) return <Page />;
 
   const isCompact = room < ROOMY;
   const controls = (
     <View style={[styles.controls, isCompact && styles.compact]}>
       <HomeHeader />
       <StatusStrip home={home} isCompact={isCompact} />
-      <LogButtons home={home} isCompact={isCompact} />
+      <LogButtons home={home} isCompact={isCompact} onTap={tap} />
     </View>
   );
 
@@ -62,6 +63,11 @@ export default function HomeScreen() {
       </View>
     </Page>
   );
+}
+
+export default function HomeScreen() {
+  const home = useHome();
+  return home ? <Home home={home} /> : <Page />;
 }
 
 const styles = StyleSheet.create({

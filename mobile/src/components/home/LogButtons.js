@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import usePalette from '../../hooks/usePalette';
-import useTaps from '../../hooks/useTaps';
 import { DIAGONAL, radii, space } from '../../theme';
 import Icon, { TYPE_ICONS } from '../Icon';
 import ThemedText from '../ThemedText';
@@ -53,11 +52,10 @@ function LogButton({ onPress, ...face }) {
 }
 
 /** The four buttons. One tap stores an entry; nothing asks, and nothing waits for the network. */
-export default function LogButtons({ home, isCompact }) {
+export default function LogButtons({ home, isCompact, onTap }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const tap = useTaps(home);
   const { feedsToday, lastDiaper, runningSleep } = home;
   const hints = {
     feed: feedsToday ? t('home.feedsToday', { n: feedsToday }) : t('home.tapToLog'),
@@ -75,7 +73,7 @@ export default function LogButtons({ home, isCompact }) {
           title={t(`types.${type}`)}
           hint={hints[type]}
           isCompact={isCompact}
-          onPress={() => tap(type)}
+          onPress={() => onTap(type)}
         />
       ))}
     </View>
