@@ -16,6 +16,7 @@ if (env.npm_config_global && !env.npm_config_install_links && isInstallHere) {
 if (env.npm_config_global || !isInstallHere) {
   // These say where the package is going. The tools that build it belong in the clone.
   for (const name of ['global', 'prefix', 'install_links']) delete env[`npm_config_${name}`];
-  env.RELEASE = '1';
+  // A tarball is passed on to others. An install can do without growth curves, and be repeated.
+  if (['pack', 'publish'].includes(env.npm_command)) env.RELEASE = '1';
   await import('./build.js');
 }

@@ -107,6 +107,13 @@ test('with no tables, set-up says so in one line and goes on, unless it is for a
   assert.deepEqual(await run(SET_UP, { RELEASE: '1' }), { failed: true, said });
 });
 
+test('with no tables, npm cannot pack a tarball', async (t) => {
+  const { run } = await newCheckout(t);
+  const { failed, said } = await run(['scripts/prepare.js'], { npm_command: 'pack' });
+  assert.match(said, /^No WHO growth tables [^\n]*\n$/);
+  assert.equal(failed, true);
+});
+
 test('with no tables, Metro refuses only a release for phones', async (t) => {
   const { run } = await newCheckout(t);
   assert.equal((await run(bundle({ platform: 'web', dev: false }))).failed, false);
