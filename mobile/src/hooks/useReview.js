@@ -1,6 +1,6 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { combine, duplicatesOf, idsOf, keepBoth, listMergePairs, readPair } from '../db/duplicates';
-import { BOUNCE_MS } from '../domain/bounce';
+import useBounceGuard from './useBounceGuard';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 
@@ -10,7 +10,7 @@ const SHOWN_PAIRS = 20;
 /** The likely duplicates to review: the last merge's, or with `id` only that entry's. */
 export default function useReview(id) {
   const write = useLogWrite();
-  const answeredAt = useRef(-Infinity);
+  const isBounce = useBounceGuard();
   const review = useLogQuery(
     useCallback(
       async (sql) => {
@@ -24,11 +24,7 @@ export default function useReview(id) {
   );
 
   // The next pair slides under the thumb, and a bounced tap must not answer for it.
-  function answer(job) {
-    if (performance.now() - answeredAt.current < BOUNCE_MS) return false;
-    answeredAt.current = performance.now();
-    return write(job);
-  }
+  const answer = (job) => !isBounce() && write(job);
 
   return {
     pairs: review?.pairs,

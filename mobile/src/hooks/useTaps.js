@@ -1,11 +1,10 @@
 import { lengthOf } from '@baby-log/core';
 import { impactAsync } from 'expo-haptics';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { endSleep, logEntry, startSleep } from '../db/taps';
-import { BOUNCE_MS } from '../domain/bounce';
 import { findMember } from '../domain/members';
 import { showToast } from '../stores/toast';
+import useBounceGuard from './useBounceGuard';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
@@ -20,15 +19,7 @@ export default function useTaps(home) {
   const write = useLogWrite();
   const announce = useTapToast();
   const takePartnerEnding = usePartnerEnding(home, userId);
-  const lastTap = useRef({});
-
-  // Wider than Touchable's own guard: anywhere on the button, and with a mouse too.
-  function isBounce(type) {
-    const previous = lastTap.current;
-    if (previous.type === type && performance.now() - previous.at < BOUNCE_MS) return true;
-    lastTap.current = { type, at: performance.now() };
-    return false;
-  }
+  const isBounce = useBounceGuard();
 
   function tellAlreadyEnded(sleep) {
     const member = findMember(members, sleep?.ended_by);
