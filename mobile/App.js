@@ -10,6 +10,7 @@ import ServerQueries from './src/components/ServerQueries';
 import StoppedPage from './src/components/StoppedPage';
 import ToastHost from './src/components/ToastHost';
 import useAppearance from './src/hooks/useAppearance';
+import useExportCleanup from './src/hooks/useExportCleanup';
 import { FormatContext } from './src/hooks/useFormat';
 import { PaletteContext } from './src/hooks/usePalette';
 import useStartup from './src/hooks/useStartup';
@@ -21,6 +22,7 @@ SplashScreen.preventAutoHideAsync();
 
 function OpenApp() {
   useWidget();
+  useExportCleanup();
   return (
     <ServerQueries>
       <Navigation />

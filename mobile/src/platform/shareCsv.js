@@ -12,6 +12,6 @@ export async function shareCsv(name, parts) {
 }
 
 /** A file outlives its share sheet, since the other app may read it later. It must not outlive the log. */
-export function discardExports() {
+export async function discardExports() {
   if (exportsFolder().exists) exportsFolder().delete();
 }

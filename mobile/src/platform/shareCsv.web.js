@@ -7,3 +7,6 @@ export async function shareCsv(name, parts) {
   // Safari reads the file only after the parent has answered its prompt.
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
 }
+
+/** A download is the parent's own file, and out of the app's reach. */
+export async function discardExports() {}

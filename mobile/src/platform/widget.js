@@ -1,16 +1,12 @@
 import { storeTaps } from '../db/widget';
-import { discardExports } from './shareCsv';
 import { discardTaps, readSnapshot, readTaps, writeSnapshot } from './widgetFolder';
 import { redrawWidgets } from './widgetHost';
 
 export { listenToWidgets } from './widgetHost';
 
-/** Hands the widgets a snapshot. Without a log, their queue and the exported files go too. */
+/** Hands the widgets a snapshot. Without a log, what they have queued goes too. */
 export async function showOnWidgets(snapshot) {
-  if (!snapshot.hasLog) {
-    discardTaps();
-    discardExports();
-  }
+  if (!snapshot.hasLog) discardTaps();
   // Most writes change nothing that a widget shows, and iOS rations redraws.
   if (JSON.stringify(snapshot) === JSON.stringify(readSnapshot())) return;
   writeSnapshot(snapshot);
