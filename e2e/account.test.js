@@ -204,8 +204,7 @@ test('signing out offline says what would be lost, and offers cancel, export or 
 
 test('a partner who links the owner’s email is asked first, and keeps their name', async (t) => {
   const { server, mum, dad } = await shareLog(t);
-  await tap(dad, 'tab-settings');
-  await tap(dad, 'link-email');
+  await openInSettings(dad, 'link-email');
   await enterEmail(dad, server, 'mum@example.com');
   await sees(dad, 'This is the owner’s email');
   await tap(dad, 'dialog-cancel');
@@ -218,8 +217,7 @@ test('a partner who links the owner’s email is asked first, and keeps their na
 
 test('an owner who joined their own log from a second phone can sign in on it', async (t) => {
   const { server, mum, dad: second } = await shareLog(t);
-  await tap(second, 'tab-settings');
-  await tap(second, 'link-email');
+  await openInSettings(second, 'link-email');
   await enterEmail(second, server, 'mum@example.com');
   await tap(second, 'dialog-confirm');
   await tap(second, 'tab-home');

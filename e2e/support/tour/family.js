@@ -34,7 +34,7 @@ const dayOfEntries = (back, note) => [
   logged(back + 20 * HOUR_MS, 0, { feed_kind: 'bottle', amount_ml: 240 }),
 ];
 
-/** An owner with long names, a week of entries, a forgotten sleep and a live `code`. */
+/** An owner with long names, six days of entries, three measurements and a live `code`. */
 export async function ownerOfFullLog(server, { longBaby, longParent, note }) {
   const owner = await soloOwner(server, {
     baby: baby({ name: longBaby, birth_date: '2026-10-08' }),
