@@ -1,4 +1,5 @@
 export * from './accounts.js';
+export * from './entryTypes.js';
 export * from './limits.js';
 export * from './merge.js';
 export * from './records.js';

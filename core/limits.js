@@ -5,6 +5,7 @@ export const LIMITS = {
   bodyBytes: 16 * 1024,
   pageRecords: 1000,
   noteCharacters: 2000,
+  medicineCharacters: 80,
   babyNameCharacters: 40,
   displayNameCharacters: 20,
   members: 2,
@@ -13,6 +14,10 @@ export const LIMITS = {
 /** Accepted values, in the metric units that are stored. */
 export const RANGES = {
   amount_ml: { min: 0, max: 500 },
+  amount_g: { min: 0, max: 1000 },
+  temperature_c: { min: 30, max: 45 },
+  left_seconds: { min: 0, max: 86_399 },
+  right_seconds: { min: 0, max: 86_399 },
   height_cm: { min: 30, max: 130 },
   weight_kg: { min: 0.5, max: 30 },
   head_cm: { min: 25, max: 60 },

@@ -1,3 +1,4 @@
+import { endIsLength } from './entryTypes.js';
 import { lengthOf, RECORD_KINDS, toInstant } from './records.js';
 
 /** The later of two instants. */
@@ -14,7 +15,7 @@ const lastStamp = (record, fields) => fields.map((field) => stampOf(record, fiel
  * for that length: one parent can move it while the other says how long it took.
  */
 const asEdited = (record) =>
-  record.type === 'feed' ? { ...record, ended_at: lengthOf(record) } : record;
+  record.started_at && endIsLength(record) ? { ...record, ended_at: lengthOf(record) } : record;
 
 const asStored = (record) =>
   typeof record.ended_at === 'number'

@@ -1,11 +1,8 @@
 import { z } from 'zod';
+import { DIAPER_KINDS, ENTRY_TYPES, FEED_KINDS, MILKS, OTHER_KINDS } from './entryTypes.js';
 import { DAY_MS, LIMITS, RANGES } from './limits.js';
 import { freeText, nameText } from './text.js';
 
-export const ENTRY_TYPES = ['feed', 'diaper', 'sleep', 'other'];
-export const FEED_KINDS = ['breast_left', 'breast_right', 'bottle', 'solids'];
-export const DIAPER_KINDS = ['wet', 'dirty', 'both'];
-export const OTHER_KINDS = ['bath', 'medicine'];
 export const SEXES = ['female', 'male'];
 
 export const toInstant = (ms) => new Date(ms).toISOString();
@@ -77,6 +74,13 @@ export const RECORD_KINDS = {
       amount_ml: inRange('amount_ml'),
       diaper_kind: optional(z.enum(DIAPER_KINDS)),
       other_kind: optional(z.enum(OTHER_KINDS)),
+      left_seconds: inRange('left_seconds'),
+      right_seconds: inRange('right_seconds'),
+      milk: optional(z.enum(MILKS)),
+      amount_g: inRange('amount_g'),
+      medicine_name: optional(freeText(LIMITS.medicineCharacters, 'medicine_too_long')),
+      dose: optional(freeText(LIMITS.medicineCharacters, 'medicine_too_long')),
+      temperature_c: inRange('temperature_c'),
       note: optional(freeText(LIMITS.noteCharacters, 'note_too_long')),
       // Set when a parent has answered "keep both" to a likely duplicate.
       kept_both: flag,

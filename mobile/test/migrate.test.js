@@ -18,6 +18,9 @@ function tempFile(t) {
 
 const fixture = (name) => new URL(`fixtures/${name}`, import.meta.url);
 
+// A field that was added since a fixture was made is empty in its records.
+const withoutEmpty = (whole) => JSON.parse(JSON.stringify(whole, (_, value) => value ?? undefined));
+
 function openFixture(t) {
   const file = tempFile(t);
   copyFileSync(fixture('phone-1.db'), file);
@@ -73,7 +76,8 @@ test('a tap is stored whole or not at all, wherever the app is killed', async (t
 // Never regenerate a fixture. A schema change is a new migration, and a new fixture beside this one.
 test('a database of the first release opens whole, and takes a tap', async (t) => {
   const phone = await openDevice(NO_SERVER, { connection: openFixture(t) });
-  assert.deepEqual(await readWhole(phone), JSON.parse(readFileSync(fixture('phone-1.json'))));
+  const recorded = JSON.parse(readFileSync(fixture('phone-1.json')));
+  assert.deepEqual(withoutEmpty(await readWhole(phone)), withoutEmpty(recorded));
   assert.ok(await phone.find((await phone.add()).id));
 });
 

@@ -1,39 +1,60 @@
+import { TYPES } from '@baby-log/core';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import usePalette from '../hooks/usePalette';
 import { toneColour } from '../theme';
 
-export const TYPE_ICONS = {
-  feed: 'bottle',
-  diaper: 'water-outline',
-  sleep: 'moon-outline',
-  other: 'create-outline',
-};
+export const TYPE_ICONS = Object.fromEntries(
+  Object.entries(TYPES).map(([type, { icon }]) => [type, icon]),
+);
 
-// Ionicons has no baby bottle, so this one is drawn in its line weight.
-const BOTTLE =
-  'M9.5 6c0-1.3 1.3-1.5 1.3-2.8a1.2 1.2 0 0 1 2.4 0c0 1.3 1.3 1.5 1.3 2.8' +
-  'M7.5 6h9v3h-9zM8 9v11a2 2 0 0 0 2 2h4a2 2 0 0 0 2-2V9M8 13h3M8 17h3';
+const RING = 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0';
+
+// What Ionicons lacks is drawn in its line weight.
+const DRAWN = {
+  bottle: {
+    d:
+      'M9.5 6c0-1.3 1.3-1.5 1.3-2.8a1.2 1.2 0 0 1 2.4 0c0 1.3 1.3 1.5 1.3 2.8' +
+      'M7.5 6h9v3h-9zM8 9v11a2 2 0 0 0 2 2h4a2 2 0 0 0 2-2V9M8 13h3M8 17h3',
+    transform: 'rotate(35 12 12)',
+  },
+  'breast-left': { d: `${RING}M10 8v8h5` },
+  'breast-right': { d: `${RING}M9.5 16V8h3a2.3 2.3 0 0 1 0 4.6h-3M12.5 12.6l2.3 3.4` },
+  dirty: {
+    d:
+      'M6 15.5h12a2.5 2.5 0 0 1 0 5H6a2.5 2.5 0 0 1 0-5M8 15.5a2.5 2.5 0 0 1 0-5h8a2.5 2.5 0 0 1 0 5' +
+      'M9 10.5c-1.5-3.5 3.5-3 2.5-7c3 1 5 4 3.5 7',
+  },
+  'wet-and-dirty': {
+    d:
+      'M4 17h10a2 2 0 0 1 0 4H4a2 2 0 0 1 0-4M6 17a2 2 0 0 1 0-4h6a2 2 0 0 1 0 4' +
+      'M6.7 13c-1.2-2.8 2.8-2.4 2-5.5c2.4.8 3.8 3.2 2.6 5.5' +
+      'M18.5 2.5c1.5 2 3.2 4 3.2 6a3.2 3.2 0 0 1-6.4 0c0-2 1.7-4 3.2-6',
+  },
+  bath: {
+    d:
+      'M2 12h20M3.5 12v2.5a4.5 4.5 0 0 0 4.5 4.5h8a4.5 4.5 0 0 0 4.5-4.5V12' +
+      'M7 19l-1 2M17 19l1 2M6 12V5.5a2.3 2.3 0 0 1 4.6 0M9 7h3.2',
+  },
+};
 
 /** A decorative icon, by its Ionicons name. The words beside it carry the meaning. */
 export default function Icon({ name, size = 22, tone = 'text' }) {
   const color = toneColour(usePalette(), tone);
-  if (name !== TYPE_ICONS.feed)
+  if (!DRAWN[name])
     return (
       <Ionicons aria-hidden name={name} size={size} color={color} style={{ lineHeight: size }} />
     );
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
-      <G transform="rotate(35 12 12)">
-        <Path
-          d={BOTTLE}
-          fill="none"
-          stroke={color}
-          strokeWidth={1.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </G>
+      <Path
+        {...DRAWN[name]}
+        fill="none"
+        stroke={color}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

@@ -1,6 +1,7 @@
 import firstRelease from './migrations/001-first-release.js';
+import entryDetails from './migrations/002-entry-details.js';
 
-const MIGRATIONS = [firstRelease];
+const MIGRATIONS = [firstRelease, entryDetails];
 
 // In a browser each page read or written is a slow call to the file system, so pages are large, and
 // a long log's indexes (16 MB) stay in memory. The page size must be set before WAL fixes it.

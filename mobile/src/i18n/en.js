@@ -117,18 +117,23 @@ export default {
     colour: 'Your colour',
   },
 
-  types: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', other: 'Other' },
+  types: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', other: 'Other', unknown: 'Entry' },
 
   kinds: {
     breast_left: 'Left breast',
     breast_right: 'Right breast',
     bottle: 'Bottle',
+    formula: 'Formula',
+    breast_milk: 'Breast milk',
     solids: 'Solids',
     wet: 'Wet',
     dirty: 'Dirty',
     both: 'Wet and dirty',
     bath: 'Bath',
     medicine: 'Medicine',
+    temperature: 'Temperature',
+    pump: 'Pumping',
+    tummy_time: 'Tummy time',
   },
 
   chips: {
@@ -141,6 +146,9 @@ export default {
     both: 'Both',
     bath: 'Bath',
     medicine: 'Medicine',
+    temperature: 'Temperature',
+    pump: 'Pumping',
+    tummy_time: 'Tummy time',
   },
 
   home: {
@@ -689,6 +697,7 @@ export default {
     number_ambiguous: 'That comma could mean thousands or decimals. Use a point, or leave it out.',
     out_of_range: 'Enter {{min}} to {{max}} {{unit}}.',
     duration_out_of_range: 'Enter 0 to 1439 minutes.',
+    medicine_too_long: 'Use 80 characters or fewer.',
     note_too_long: 'Use 2,000 characters or fewer.',
     time_in_future: 'This time is in the future.',
     end_before_start: 'The end must be after the start.',

@@ -116,18 +116,23 @@ export default {
     colour: '내 색상',
   },
 
-  types: { feed: '수유', diaper: '기저귀', sleep: '수면', other: '기타' },
+  types: { feed: '수유', diaper: '기저귀', sleep: '수면', other: '기타', unknown: '기록' },
 
   kinds: {
     breast_left: '모유 왼쪽',
     breast_right: '모유 오른쪽',
     bottle: '젖병',
+    formula: '분유',
+    breast_milk: '유축 수유',
     solids: '이유식',
     wet: '소변',
     dirty: '대변',
     both: '소변 + 대변',
     bath: '목욕',
     medicine: '투약',
+    temperature: '체온',
+    pump: '유축',
+    tummy_time: '터미타임',
   },
 
   chips: {
@@ -140,6 +145,9 @@ export default {
     both: '둘 다',
     bath: '목욕',
     medicine: '투약',
+    temperature: '체온',
+    pump: '유축',
+    tummy_time: '터미타임',
   },
 
   home: {
@@ -680,6 +688,7 @@ export default {
       '쉼표가 천 단위인지 소수점인지 알 수 없어요. 쉼표를 빼거나 점으로 바꿔 주세요.',
     out_of_range: '{{min}}~{{max}} {{unit}} 사이로 입력해 주세요.',
     duration_out_of_range: '0~1439분 사이로 입력해 주세요.',
+    medicine_too_long: '80자까지 입력할 수 있어요.',
     note_too_long: '2,000자까지 입력할 수 있어요.',
     time_in_future: '미래 시각은 선택할 수 없어요.',
     end_before_start: '종료 시각은 시작 시각보다 늦어야 해요.',

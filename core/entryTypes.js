@@ -1,0 +1,112 @@
+const NURSING = {
+  details: ['left_seconds', 'right_seconds', 'amount_ml'],
+  labels: { amount_ml: 'top_up' },
+};
+
+/**
+ * Each type and kind of entry, described once. A kind takes from its type what it does not say.
+ *
+ * - `details` are the fields that it may carry besides its start and note, in the order shown.
+ * - `endIsLength`: a parent gives a start and how long it took, so the end moves with the start.
+ * - `isTitle`: the kind is a better title than the type. A bath is a bath, not an "other".
+ * - `labels` name a field that has another word here. `side` is the field that times this breast.
+ *
+ * A new kind needs a line here, and its words under `kinds` and `chips` in each language.
+ */
+export const TYPES = {
+  feed: {
+    icon: 'bottle',
+    details: ['amount_ml', 'ended_at'],
+    kindField: 'feed_kind',
+    kinds: {
+      breast_left: { ...NURSING, icon: 'breast-left', side: 'left_seconds' },
+      breast_right: { ...NURSING, icon: 'breast-right', side: 'right_seconds' },
+      bottle: { details: ['milk', 'amount_ml', 'ended_at'] },
+      // Korean has no word that covers both milk and solids.
+      solids: { icon: 'restaurant-outline', details: ['amount_g', 'ended_at'], isTitle: true },
+    },
+  },
+  diaper: {
+    icon: 'water-outline',
+    kindField: 'diaper_kind',
+    kinds: { wet: { icon: 'water' }, dirty: { icon: 'dirty' }, both: { icon: 'wet-and-dirty' } },
+  },
+  sleep: { icon: 'moon-outline', details: ['ended_at'], endIsLength: false },
+  other: {
+    icon: 'create-outline',
+    isTitle: true,
+    kindField: 'other_kind',
+    kinds: {
+      medicine: { icon: 'medkit-outline', details: ['medicine_name', 'dose'] },
+      temperature: { icon: 'thermometer-outline', details: ['temperature_c'] },
+      pump: { icon: 'funnel-outline', details: ['amount_ml', 'ended_at'] },
+      bath: { icon: 'bath' },
+      tummy_time: { icon: 'body-outline', details: ['ended_at'] },
+    },
+  },
+};
+
+// What every description starts from, and all that is known of a type from a newer version.
+const PLAIN = {
+  icon: 'help-circle-outline',
+  details: [],
+  labels: {},
+  endIsLength: true,
+  isTitle: false,
+  kindField: null,
+  kinds: {},
+};
+
+const own = (object, key) => (Object.hasOwn(object, key) ? object[key] : undefined);
+
+/**
+ * The description of an entry, or of just `{ type }`. `kind` is `null` if it has none or one that
+ * this version does not know, and `isKnown` is then false. `titleKey` is the key of its words.
+ */
+export function descriptionOf(entry) {
+  const ofType = own(TYPES, entry.type);
+  const { kinds, ...type } = { ...PLAIN, ...ofType };
+  const stated = (type.kindField && entry[type.kindField]) ?? null;
+  const ofKind = own(kinds, stated);
+  const description = { ...type, ...ofKind };
+  const typeKey = ofType ? `types.${entry.type}` : 'types.unknown';
+  return {
+    ...description,
+    kind: ofKind ? stated : null,
+    choices: Object.keys(kinds),
+    isKnown: Boolean(ofType && (ofKind || stated === null)),
+    isTitle: Boolean(ofKind && description.isTitle),
+    titleKey: ofKind && description.isTitle ? `kinds.${stated}` : typeKey,
+    tone: ofType ? entry.type : 'other',
+  };
+}
+
+/** Whether an entry's end stands for a length. It follows the type alone, which no edit changes. */
+export const endIsLength = ({ type }) => own(TYPES, type)?.endIsLength ?? PLAIN.endIsLength;
+
+export const ENTRY_TYPES = Object.keys(TYPES);
+export const [FEED_KINDS, DIAPER_KINDS, OTHER_KINDS] = ['feed', 'diaper', 'other'].map((type) =>
+  Object.keys(TYPES[type].kinds),
+);
+export const MILKS = ['formula', 'breast_milk'];
+
+const DESCRIPTIONS = Object.values(TYPES).flatMap((type) => [
+  type,
+  ...Object.values(type.kinds ?? {}),
+]);
+
+/** Every field that some type or kind has as a detail. */
+export const DETAIL_FIELDS = [...new Set(DESCRIPTIONS.flatMap(({ details = [] }) => details))];
+
+/**
+ * The changes that give an entry another kind. Details that the new kind has no place for are
+ * cleared, so that a bottle's 120 ml does not stay behind in the volume as solids.
+ */
+export function changeOfKind(entry, kind) {
+  const before = descriptionOf(entry);
+  const after = descriptionOf({ ...entry, [before.kindField]: kind });
+  // A nursing's length is kept beside its sides.
+  const stays = (field) => after.details.includes(field) || (field === 'ended_at' && after.side);
+  const cleared = before.details.filter((field) => !stays(field) && entry[field] !== null);
+  return { [before.kindField]: kind, ...Object.fromEntries(cleared.map((field) => [field, null])) };
+}
