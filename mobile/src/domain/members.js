@@ -1,11 +1,17 @@
 import { NAME_PRESETS } from '@baby-log/core';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { nameInId } from './authors.js';
 
 export const currentMembers = (members) => members.filter((member) => !member.left_at);
 
 export const isShared = (members) => currentMembers(members).length > 1;
 
-export const findMember = (members, userId) => members.find((member) => member.user_id === userId);
+/** Who an id stands for. An imported record's author is the member of that name, or else just a name. */
+export function findMember(members, userId) {
+  const name = nameInId(userId);
+  if (!name) return members.find((member) => member.user_id === userId);
+  return members.find((member) => member.display_name === name) ?? { display_name: name };
+}
 
 /** 'mum' or 'dad' if the name is one of the presets. */
 export const presetOf = (displayName) =>
