@@ -66,6 +66,33 @@ test('the form says what it refuses, and loses nothing without asking', async (t
   assert.equal(await rows(page).count(), 1);
 });
 
+test('a US phone weighs in pounds and ounces, and the later of a day’s two is current', async (t) => {
+  const page = await newParent(t, { ...PHONE, locale: 'en-US', timezoneId: 'America/Chicago' });
+  await openForm(page);
+  await save(page, { weight: '7.11' });
+  await sees(page, 'Enter whole pounds here');
+  await save(page, { weight: '7', 'weight-oz': '11' });
+  await sees(byId(page, 'growth-weight'), '7 lb 11 oz on Jan 5, 2027');
+
+  await tap(page, 'add-measurement');
+  await save(page, { weight: '15', 'weight-oz': '6' });
+  await rows(page).filter({ hasText: /7\slb/ }).click();
+  await save(page, { height: '23' });
+  await sees(byId(page, 'growth-height'), '23 in');
+  await sees(byId(page, 'growth-weight'), '15 lb 6 oz on Jan 5, 2027');
+});
+
+test('a point from before the birth date is said to be off the chart', async (t) => {
+  const measurements = ['2026-10-01', '2026-12-01'].map((measured_on) =>
+    measurement({ measured_on }),
+  );
+  const { page } = await joinFilledLog(t, { ...PHONE, born: '2026-10-08', measurements });
+  await tap(page, 'tab-growth');
+  await sees(byId(page, 'growth-weight'), 'Not on the chart: 1 measurement from before the birth');
+  await sees(rows(page).last(), 'Before the birth date');
+  assert.equal(await byId(page, 'chart-weight').locator('circle').count(), 1);
+});
+
 test('both parents edit one measurement, in different units, and one deletes it', async (t) => {
   const { mum, dad } = await shareLog(t, { mum: PHONE, dad: PHONE });
   await openForm(mum);
@@ -73,7 +100,8 @@ test('both parents edit one measurement, in different units, and one deletes it'
 
   for (const testID of ['tab-settings', 'unit-lb', 'unit-in', 'tab-growth']) await tap(dad, testID);
   await rows(dad).click();
-  assert.equal(await byId(dad, 'weight').inputValue(), '12.79');
+  assert.equal(await byId(dad, 'weight').inputValue(), '12');
+  assert.equal(await byId(dad, 'weight-oz').inputValue(), '12.6');
   await byId(dad, 'head').fill('15');
   await rows(mum).click();
   await save(mum, { height: '61' });
@@ -102,8 +130,8 @@ test(
     ];
     const { page, owner } = await joinFilledLog(t, { ...PHONE, born: '2021-01-01', measurements });
     await tap(page, 'tab-growth');
-    await sees(byId(page, 'percentile-height'), '<1 percentile');
-    await sees(byId(page, 'percentile-head'), '>99 percentile');
+    await sees(byId(page, 'percentile-height'), '<1st percentile');
+    await sees(byId(page, 'percentile-head'), '>99th percentile');
 
     await ok(owner.push({ measurements: [measurement({ weight_kg: 20 })] }));
     await sees(byId(page, 'growth-weight'), 'WHO’s curves end at 5 years');

@@ -35,15 +35,19 @@ test('acceptance 9: a night’s sleep is split between its days, and is whole as
   await tap(page, 'report-earlier');
   await sees(byId(page, 'report-period'), 'Yesterday');
   await shows(page, 'sleepMs', '3 h 0 m');
+  await shows(page, 'longestSleepMs', '–');
+  await shows(page, 'longestSleepMs', 'A sleep counts on the day it ends');
   assert.equal(await byId(page, 'report-earlier').isDisabled(), true);
 
   await tap(page, 'report-later');
   await tap(page, 'report-week');
   await shows(page, 'sleepMs', '4 h 0 m');
-  await shows(page, 'sleepMs', 'Daily average over 2 days');
+  await shows(page, 'sleepMs', 'Daily average over 2 days, with today so far');
+  await shows(page, 'longestSleepMs', 'Daily average over 1 day, with today so far');
+  await hasBar(page, 'longestSleepMs', '5 Jan: no sleep ended');
   await hasBar(page, 'sleepMs', '4 Jan: before the first entry');
   await hasBar(page, 'sleepMs', '5 Jan: 3 h 0 m');
-  await hasBar(page, 'sleepMs', '6 Jan: 5 h 0 m');
+  await hasBar(page, 'sleepMs', '6 Jan: 5 h 0 m so far');
 });
 
 test('an open report follows a running sleep, and turns to the new day at midnight', async (t) => {
@@ -60,6 +64,35 @@ test('an open report follows a running sleep, and turns to the new day at midnig
   await sees(byId(page, 'report-period'), 'Today');
 });
 
+test('Reports jumps to a date, stops at the first entry, and opens on today', async (t) => {
+  const entries = [feed('03T12:00', 210), feed('05T12:00', 90)];
+  const { page } = await joinFilledLog(t, { time: inSeoul('09T12:00'), entries });
+  const isOn = (text) => sees(byId(page, 'report-period'), text);
+  await tap(page, 'tab-reports');
+  await byId(page, 'report-date').fill('2027-01-05');
+  await shows(page, 'volumeMl', '90 ml');
+
+  // Each tap is drawn, but the database has no turn to answer between them.
+  await byId(page, 'report-earlier').evaluate(async (arrow) => {
+    for (let taps = 0; taps < 6; taps += 1) await arrow.click();
+  });
+  await isOn('Sun 3 Jan');
+  await shows(page, 'volumeMl', '210 ml');
+  await tap(page, 'report-later');
+  await isOn('Mon 4 Jan');
+
+  await tap(page, 'tab-home');
+  await tap(page, 'tab-reports');
+  await isOn('Today so far');
+  await tap(page, 'report-earlier');
+  await isOn('Yesterday');
+  await page.clock.setSystemTime(new Date(inSeoul('12T09:00')));
+  await isOn('Today so far');
+  await tap(page, 'report-earlier');
+  await tap(page, 'report-week');
+  await isOn('6 Jan – 12 Jan');
+});
+
 test('feed figures take in the partner’s feeds at once, in this phone’s unit and language', async (t) => {
   const entries = [feed('01T12:00', 210), feed('09T03:00', 120), feed('09T09:00', null)];
   const { page, owner } = await joinFilledLog(t, {
@@ -69,7 +102,7 @@ test('feed figures take in the partner’s feeds at once, in this phone’s unit
   });
   await tap(page, 'tab-reports');
   await shows(page, 'volumeMl', '120 ml');
-  await shows(page, 'volumeMl', '양을 적지 않은 수유 1회');
+  await shows(page, 'volumeMl', '양을 적지 않은 수유 1회 제외');
   await shows(page, 'nightFeeds', '1회');
 
   await ok(owner.push({ entries: [feed('09T06:59', 118.294)] }));
@@ -82,7 +115,7 @@ test('feed figures take in the partner’s feeds at once, in this phone’s unit
   await shows(page, 'volumeMl', '8.1 fl oz');
 
   await tap(page, 'report-week');
-  await shows(page, 'volumeMl', '하루 평균 \\(7일 기준\\)');
+  await shows(page, 'volumeMl', '하루 평균 \\(7일 기준, 오늘은 지금까지\\)');
   await tap(page, 'report-earlier');
   await sees(byId(page, 'report-period'), '12월 27일 ~ 1월 2일');
   await hasBar(page, 'volumeMl', '1월 1일: 7.1 fl oz');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { byId, newParent, sees, tap } from './support/app.js';
+import { byId, newParent, sees, seesNo, tap } from './support/app.js';
 
 const START = new Date('2027-01-06T21:00:00+09:00');
 const after = (seconds) => new Date(START.getTime() + seconds * 1000);
@@ -97,4 +97,9 @@ test('a pause from outside shows and can be resumed, and the choices outlive a r
   await sees(page, 'Not playing');
   for (const id of ['sound-fan', 'timer-90']) assert.ok(await byId(page, id).isChecked());
   assert.equal(await byId(page, 'volume').getAttribute('aria-valuenow'), '40');
+
+  await seesNo(page, 'Silent');
+  await page.getByRole('button', { name: 'Quieter' }).click({ clickCount: 4 });
+  await tap(page, 'sound-play');
+  await sees(page, 'Silent: the volume is at zero');
 });

@@ -12,12 +12,12 @@ import { LEGS } from './support/tour/stops.js';
 const SMALL = { width: 320, height: 568 };
 const USUAL = { width: 390, height: 844 };
 
-// Colours do not move text, so the two languages share out the two themes.
+// Colours do not move text, so the phones share out the two themes.
 const TOURS = [
-  { language: 'en', textPercent: 100, colorScheme: 'dark', viewports: [SMALL, USUAL] },
-  { language: 'ko', textPercent: 100, colorScheme: 'light', viewports: [SMALL, USUAL] },
-  { language: 'en', textPercent: 200, colorScheme: 'light', viewports: [SMALL] },
-  { language: 'ko', textPercent: 200, colorScheme: 'dark', viewports: [SMALL] },
+  { locale: 'en-GB', textPercent: 100, colorScheme: 'dark', viewports: [SMALL, USUAL] },
+  { locale: 'ko-KR', textPercent: 100, colorScheme: 'light', viewports: [SMALL, USUAL] },
+  { locale: 'en-US', textPercent: 200, colorScheme: 'light', viewports: [SMALL] },
+  { locale: 'ko-KR', textPercent: 200, colorScheme: 'dark', viewports: [SMALL] },
 ];
 const SETTLE_TRIES = 4;
 
@@ -59,10 +59,10 @@ async function saveShots(page, name) {
   await page.setViewportSize({ width, height });
 }
 
-async function newPhone(t, { language, textPercent, colorScheme }) {
+async function newPhone(t, { locale, textPercent, colorScheme }) {
   const offset = START - Date.now();
   const server = await serve(t, { now: () => Date.now() + offset });
-  const options = { time: START, locale: language, colorScheme, viewport: SMALL };
+  const options = { time: START, locale, colorScheme, viewport: SMALL };
   // Not the app yet, since it reads the text size as it loads.
   const page = await openApp(t, server, { ...options, path: 'about:blank' });
   // As the browser's own text size setting does.
@@ -76,9 +76,10 @@ async function newPhone(t, { language, textPercent, colorScheme }) {
 }
 
 async function walk(context, leg, tour) {
-  const { language, textPercent } = tour;
+  const { locale, textPercent } = tour;
+  const [language] = locale.split('-');
   const { server, page } = await newPhone(context, tour);
-  const t = i18n.getFixedT(language);
+  const t = i18n.getFixedT(locale);
   const typed = TYPED[language];
   const shows = (key) => sees(page, t(key));
   const options = { language, typed: Object.values(typed) };
@@ -89,7 +90,7 @@ async function walk(context, leg, tour) {
     // Each stop starts at the width where the last one ended.
     for (const [index, viewport] of viewports.reverse().entries()) {
       await page.setViewportSize(viewport);
-      const name = `${language}-${textPercent}-${viewport.width}-${stop}`;
+      const name = `${locale}-${textPercent}-${viewport.width}-${stop}`;
       const withAxe = textPercent === 100 && index === 0;
       const found = await inspectSettled(page, { ...options, withAxe });
       for (const text of found.words) wordsSeen.add(text);
@@ -103,7 +104,7 @@ async function walk(context, leg, tour) {
 describe('the tour', { concurrency: 2 }, () => {
   for (const tour of TOURS) {
     for (const [name, leg] of Object.entries(LEGS)) {
-      test(`${name} in ${tour.language} at ${tour.textPercent}% text`, (t) => walk(t, leg, tour));
+      test(`${name} in ${tour.locale} at ${tour.textPercent}% text`, (t) => walk(t, leg, tour));
     }
   }
 });

@@ -20,7 +20,8 @@ export const launchBrowser = () => chromium.launch(launchOptions());
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
-  locale: 'en-US',
+  // British wording, with a 12-hour clock.
+  locale: 'en-AU',
   timezoneId: 'Asia/Seoul',
   serviceWorkers: 'block',
 };

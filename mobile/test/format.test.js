@@ -8,6 +8,7 @@ delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 process.env.TZ = 'Asia/Seoul';
 const { default: i18n } = await import('../src/i18n/index.js');
+const { US } = await import('./support/strings.js');
 const { createFormat } = await import('../src/i18n/format.js');
 
 const formatIn = (language, settings) =>
@@ -86,8 +87,46 @@ test('Korean counts the day of birth as the first day, and English does not', ()
   const age = (today) => both((f) => f.age('2026-01-01', at(`${today}T12:00`)));
   assert.deepEqual(age('2026-01-01'), ['Born today', '생후 1일']);
   assert.deepEqual(age('2026-01-02'), ['1 day old', '생후 2일']);
-  assert.deepEqual(age('2026-04-10'), ['99 days old', '생후 100일']);
+  assert.deepEqual(age('2026-04-10'), ['3 months 9 days', '생후 100일']);
   assert.deepEqual(age('2027-03-01'), ['14 months old', '생후 14개월']);
+});
+
+test('an English age is in days, then weeks, then months, then years', () => {
+  const age = (born, today) => formatIn('en').age(born, at(`${today}T00:10`));
+  const ages = {
+    '2025-12-31': 'Born today',
+    '2026-01-14': '13 days old',
+    '2026-01-15': '2 weeks old',
+    '2026-01-16': '2 weeks 1 day',
+    '2026-03-31': '12 weeks 5 days',
+    '2026-04-01': '3 months old',
+    '2026-06-10': '5 months 9 days',
+    '2027-12-31': '23 months 30 days',
+    '2028-01-01': '2 years old',
+    '2028-02-20': '2 years 1 month',
+  };
+  for (const [today, words] of Object.entries(ages)) assert.equal(age('2026-01-01', today), words);
+  assert.equal(age('2026-01-31', '2026-04-30'), '3 months old');
+  assert.equal(age('2026-01-31', '2026-05-30'), '3 months 30 days');
+});
+
+test('a US phone has its own order of dates, and Mom', () => {
+  const format = createFormat({ t: i18n.getFixedT(US), language: 'en' });
+  assert.equal(format.date('2027-01-07'), 'Jan 7, 2027');
+  assert.equal(format.day(at('2026-03-08T12:00'), at('2026-03-20T12:00')), 'Sun, Mar 8');
+  assert.equal(format.memberName({ display_name: ':mum' }), 'Mom');
+});
+
+test('a weight is in pounds and ounces, or in kilograms to the gram', () => {
+  const weight = (kg, weight_unit) =>
+    formatIn('en', { units: { weight_unit } }).quantity('weight_kg', kg);
+  assert.equal(weight(6.973977, 'lb'), '15 lb 6 oz');
+  assert.equal(weight(5.8, 'lb'), '12 lb 12.6 oz');
+  assert.equal(weight(3.628, 'lb'), '8 lb 0 oz');
+  assert.deepEqual(
+    [3.402, 3.404, 3.4].map((kg) => weight(kg, 'kg')),
+    ['3.402 kg', '3.404 kg', '3.4 kg'],
+  );
 });
 
 test('counts and percentiles', () => {
@@ -105,7 +144,7 @@ test('counts and percentiles', () => {
   );
   assert.deepEqual(
     both((f) => f.percentile(100)),
-    ['>99 percentile', '백분위 99 초과'],
+    ['>99th percentile', '백분위 99 초과'],
   );
 });
 

@@ -29,6 +29,41 @@ test('values typed in pounds and inches are stored metric', () => {
   assert.deepEqual([values.weight_kg, values.head_cm], [4.53592, 38.1]);
 });
 
+const inPounds = (weight_kg, ounces = '', stored) =>
+  read({ weight_kg, ounces }, { units: US, stored });
+
+test('pounds and ounces have a box each, and either box changes the weight', () => {
+  for (const typed of [['7', '11'], ['7 lb', '11 oz'], ['7.0', '11,0'], ['7 lb 11 oz']])
+    assert.equal(inPounds(...typed).values.weight_kg, 3.486989, `${typed}`);
+  assert.equal(inPounds('3.4 kg').values.weight_kg, 3.4);
+  assert.deepEqual(inPounds('12', '0', STORED).values, { weight_kg: 5.443104 });
+  assert.deepEqual(inPounds('', '', STORED).values, { weight_kg: null });
+});
+
+test('7.11 is never stored as pounds, and each box says what it takes', () => {
+  for (const typed of [['7.11'], ['7,11'], ['7.11 lb'], ['7.5', '4'], ['3.4 kg', '4']])
+    assert.deepEqual(inPounds(...typed).errors, { weight_kg: 'pounds_not_whole' }, `${typed}`);
+  assert.deepEqual(inPounds('7', '16').errors, { ounces: 'ounces_out_of_range' });
+  assert.deepEqual(inPounds('7', '4 g').errors, { ounces: 'not_a_number' });
+  for (const typed of [
+    ['', '11'],
+    ['1', '1'],
+    ['66', '3'],
+  ])
+    assert.deepEqual(inPounds(...typed).errors, { weight_kg: 'pounds_out_of_range' }, `${typed}`);
+  for (const typed of [
+    ['1', '2'],
+    ['66', '2'],
+  ])
+    assert.deepEqual(inPounds(...typed).errors, {});
+});
+
+test('kilograms keep their grams, with a decimal comma too', () => {
+  for (const weight_kg of ['3.402', '3,402', '3,402 kg', '3402 g'])
+    assert.equal(read({ weight_kg }).values.weight_kg, 3.402, weight_kg);
+  assert.equal(measurementForm({ ...STORED, weight_kg: 3.402 }, METRIC, NOW).weight_kg, '3.402');
+});
+
 test('each refused field has its own error', () => {
   assert.deepEqual(read({ weight_kg: '3330', height_cm: 'tall', head_cm: '38' }).errors, {
     weight_kg: 'out_of_range',
@@ -56,7 +91,8 @@ test('the date is from the day of birth to today', () => {
 });
 
 test('an edit holds only what was touched, so no rounding is written back', () => {
-  assert.equal(measurementForm(STORED, US, NOW).weight_kg, '12.79');
+  const { weight_kg, ounces } = measurementForm(STORED, US, NOW);
+  assert.deepEqual([weight_kg, ounces], ['12', '12.6']);
   assert.deepEqual(read({}, { stored: STORED, units: US }).values, {});
   assert.deepEqual(read({ head_cm: '15' }, { stored: STORED, units: US }).values, {
     head_cm: 38.1,

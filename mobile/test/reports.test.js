@@ -25,7 +25,7 @@ const feed = (time, amount_ml = null) => ({
   started_at: toInstant(at(time)),
   amount_ml,
 });
-const hoursOf = ({ days }, figure) => days.map((day) => day[figure] / HOUR_MS);
+const hoursOf = ({ days }, figure) => days.map((day) => day[figure] && day[figure] / HOUR_MS);
 
 async function logOf(entries) {
   const db = await openLog();
@@ -44,7 +44,9 @@ test('a sleep over midnight is split, and counts whole as the longest on the day
   const sleeps = [sleep('2027-01-04 21:00', '2027-01-05 03:00')];
   const both = await report(sleeps, '2027-01-05 12:00', { length: 2 });
   assert.deepEqual(hoursOf(both, 'sleepMs'), [3, 3]);
-  assert.deepEqual(hoursOf(both, 'longestSleepMs'), [0, 6]);
+  assert.deepEqual(hoursOf(both, 'longestSleepMs'), [null, 6]);
+  assert.equal(both.average.longestSleepMs, 6 * HOUR_MS);
+  assert.equal(both.countedDays.longestSleepMs, 1);
   assert.deepEqual(hoursOf(await report(sleeps, '2027-01-05 12:00'), 'sleepMs'), [3]);
 });
 
@@ -52,14 +54,14 @@ test('a sleep that ends at midnight leaves nothing to the next day', async () =>
   const sleeps = [sleep('2027-01-04 21:00', '2027-01-05 00:00')];
   const both = await report(sleeps, '2027-01-05 12:00', { length: 2 });
   assert.deepEqual(hoursOf(both, 'sleepMs'), [3, 0]);
-  assert.deepEqual(hoursOf(both, 'longestSleepMs'), [3, 0]);
+  assert.deepEqual(hoursOf(both, 'longestSleepMs'), [3, null]);
 });
 
 test('a night when the clocks change counts the hours that passed', async () => {
   const autumn = [sleep('2026-10-31 22:00', '2026-11-01 06:00'), feed('2026-11-01 23:30')];
   const longer = await report(autumn, '2026-11-02 12:00', { length: 3 });
   assert.deepEqual(hoursOf(longer, 'sleepMs'), [2, 7, 0]);
-  assert.deepEqual(hoursOf(longer, 'longestSleepMs'), [0, 9, 0]);
+  assert.deepEqual(hoursOf(longer, 'longestSleepMs'), [null, 9, null]);
   assert.deepEqual(
     longer.days.map((day) => day.nightFeeds),
     [0, 1, 0],
@@ -77,7 +79,7 @@ test('a night when the clocks change counts the hours that passed', async () => 
 test('a running sleep counts up to now', async () => {
   const both = await report([sleep('2027-01-04 23:00')], '2027-01-05 01:30', { length: 2 });
   assert.deepEqual(hoursOf(both, 'sleepMs'), [1, 1.5]);
-  assert.deepEqual(hoursOf(both, 'longestSleepMs'), [0, 2.5]);
+  assert.deepEqual(hoursOf(both, 'longestSleepMs'), [null, 2.5]);
 });
 
 test('a forgotten sleep counts nowhere', async () => {
@@ -136,12 +138,12 @@ test('the average leaves out the days before the first entry, and keeps an empty
   ];
   const week = await report(entries, '2027-01-05 12:00', { length: 7 });
   assert.equal(week.days.length, 7);
-  assert.equal(week.countedDays, 3);
+  assert.equal(week.countedDays.volumeMl, 3);
   assert.equal(week.average.volumeMl, 100);
   assert.equal(week.hasEarlier, false);
 
   const later = await report(entries, '2027-01-10 12:00', { length: 7 });
-  assert.equal(later.countedDays, 7);
+  assert.equal(later.countedDays.volumeMl, 7);
   assert.equal(later.hasEarlier, true);
 });
 

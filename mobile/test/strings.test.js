@@ -5,7 +5,7 @@ import { DIAPER_KINDS, ENTRY_TYPES, FEED_KINDS, MEMBER_COLOURS, OTHER_KINDS } fr
 import { REFUSAL_STATUS } from '../../backend/refusal.js';
 import { SOUNDS } from '../src/domain/sounds.js';
 import { UNIT_CHOICES } from '../src/domain/units.js';
-import { stringsOf } from './support/strings.js';
+import { stringsOf, US } from './support/strings.js';
 import { APP_TEXTS, CALLS, CODE_WORDS, ERROR_CODES } from './support/stringUses.js';
 
 const [en, ko] = ['en', 'ko'].map(stringsOf);
@@ -30,6 +30,17 @@ const USES = [...CALLS.flatMap(({ keys }) => keys), ...APP_TEXTS.filter(looksLik
 
 test('both languages have the same keys', () => {
   assert.deepEqual(Object.keys(ko).sort(), KEYS.toSorted());
+});
+
+test('US English holds only what differs, and leaves no British word', () => {
+  const differences = stringsOf(US);
+  const isSound = ([key, text]) =>
+    key in en && text !== en[key] && `${placeholdersOf(text)}` === `${placeholdersOf(en[key])}`;
+  none(Object.entries(differences).filter((string) => !isSound(string)));
+  const BRITISH =
+    /\bmum|colour|favour|behaviour|grey|napp(y|ie)|centre|cancell[ei]|(gn|an|or)is[ei]/i;
+  const texts = Object.values({ ...en, ...differences });
+  none(texts.filter((text) => BRITISH.test(text.replace(PLACEHOLDER, ''))));
 });
 
 test('no key that the code uses is missing', () => {

@@ -26,6 +26,7 @@ export function totalsOfDay(entries, day, now) {
   const sleeps = ofType('sleep').map((sleep) => spanOf(sleep, entries, now));
   // A sleep counts whole as "longest" on the day that holds its last minute.
   const endedToday = sleeps.filter(({ end }) => end > day && end <= nextDay);
+  const lengths = endedToday.map(({ start, end }) => end - start).filter((length) => length > 0);
 
   return {
     feeds: feeds.length,
@@ -34,6 +35,6 @@ export function totalsOfDay(entries, day, now) {
     volumeMl: feeds.reduce((sum, feed) => sum + feed.amount_ml, 0),
     diapers: ofType('diaper').filter(isOfDay).length,
     sleepMs: covered(sleeps, day, nextDay),
-    longestSleepMs: Math.max(0, ...endedToday.map(({ start, end }) => end - start)),
+    longestSleepMs: lengths.length > 0 ? Math.max(...lengths) : null,
   };
 }

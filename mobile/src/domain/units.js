@@ -4,7 +4,7 @@ import { RANGES } from '@baby-log/core';
 export const UNITS = {
   ml: { metric: 1, decimals: 0, step: 10, spellings: ['ml', 'cc', '미리', '밀리'] },
   floz: { metric: 29.5735, decimals: 1, step: 0.5, spellings: ['floz', 'oz', '온스'] },
-  kg: { metric: 1, decimals: 2, spellings: ['kg', '킬로'] },
+  kg: { metric: 1, decimals: 3, spellings: ['kg', '킬로'] },
   lb: { metric: 0.453592, decimals: 2, spellings: ['lb', 'lbs'] },
   cm: { metric: 1, decimals: 1, spellings: ['cm', '센티'] },
   in: { metric: 2.54, decimals: 1, spellings: ['in', 'inch', 'inches', '"'] },
@@ -17,7 +17,7 @@ export const UNIT_CHOICES = {
   length_unit: ['cm', 'in'],
 };
 
-const OUNCES_A_POUND = 16;
+export const OUNCES_A_POUND = 16;
 
 const SETTING_OF_FIELD = {
   amount_ml: 'volume_unit',
@@ -34,6 +34,13 @@ const toDecimals = (value, decimals, round = Math.round) =>
 /** A stored value as the parent sees it. */
 export const inUnit = (metric, unit) =>
   toDecimals(metric / UNITS[unit].metric, UNITS[unit].decimals);
+
+/** A stored value as it is written, by unit: pounds come with their ounces, `{ lb: 7, oz: 11 }`. */
+export function partsInUnit(metric, unit) {
+  if (unit !== 'lb') return { [unit]: inUnit(metric, unit) };
+  const ounces = toDecimals((metric / UNITS.lb.metric) * OUNCES_A_POUND, 1);
+  return { lb: Math.floor(ounces / OUNCES_A_POUND), oz: toDecimals(ounces % OUNCES_A_POUND, 1) };
+}
 
 /** A field's limits in a unit, rounded inwards so that both can be typed. */
 export function rangeInUnit(field, unit) {
@@ -66,8 +73,11 @@ export function readNumber(typed) {
 }
 
 /** Rewrites a weight as hospitals give it, "3330 g" or "7 lb 4 oz", in a unit that can be chosen. */
-function inWeightUnit(typed) {
+function inWeightUnit(typed, unit) {
   const text = plain(typed);
+  // As kilograms with a decimal comma, or as grams, "3,402" is the same weight.
+  const [, kilograms, named] = /^(\d\d?,\d{3})\s*(kg)?$/.exec(text) ?? [];
+  if (kilograms && (named || unit === 'kg')) return `${kilograms.replace(',', '.')} kg`;
   const [, grams] = /^(\d+|\d\d?,\d{3})\s*(?:g|grams?|그램)$/.exec(text) ?? [];
   if (grams) return `${grams.replace(',', '') / 1000} kg`;
   const [, pounds, ounces] = /^(\d+)\s*lbs?\.?[\s,]*(\d{0,2}\.\d+|\d+)\s*oz\.?$/.exec(text) ?? [];
@@ -77,7 +87,9 @@ function inWeightUnit(typed) {
 
 /** Reads a typed quantity into stored units. A unit typed after the number wins over the setting. */
 export function readQuantity(field, typed, settings) {
-  const { value, suffix, error } = readNumber(field === 'weight_kg' ? inWeightUnit(typed) : typed);
+  const { value, suffix, error } = readNumber(
+    field === 'weight_kg' ? inWeightUnit(typed, settings.weight_unit) : typed,
+  );
   if (error) return { error };
   if (value === null) return { value };
   const unit = suffix

@@ -17,6 +17,6 @@ export default function useGrowth() {
       ...measure,
       ...growthOf(measure, measurements, baby, tables),
     }));
-    return { measurements, charts, hasTables: tables !== null };
+    return { measurements, charts, birthDate: baby.birth_date, hasTables: tables !== null };
   }, [baby, measurements]);
 }

@@ -1,20 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { readReportSource } from '../db/reports';
-import { dayOf, fromDateText, shiftDay, toDateText } from '../domain/calendar';
-import { reportOf } from '../domain/report';
+import { dayOf, fromDateText, shiftDay } from '../domain/calendar';
+import { PERIODS, reportOf } from '../domain/report';
 import useLogQuery from './useLogQuery';
 import useNow from './useNow';
 
 /**
- * The `report` (see `reportOf`) on `length` days: `undefined` while it loads, `null` with no entries.
- * It ends today, until `step(-1)` and `step(1)` move it by its length.
+ * The `report` (see `reportOf`) on a `period`: `undefined` while it loads, `null` with no entries.
+ * It ends today, until `step(-1)` and `step(1)` move it by its length, or `jump` ends it on a date.
  */
-export default function useReport(length) {
+export default function useReport() {
   const now = useNow();
   const today = dayOf(now);
-  // A date, since a day's first instant changes with the time zone. With none, it follows today.
-  const [lastDate, setLastDate] = useState(null);
-  const lastDay = lastDate ? Math.min(fromDateText(lastDate), today) : today;
+  const [period, setPeriod] = useState('day');
+  const length = PERIODS[period];
+  const [chosen, setChosen] = useState(null);
+  // Whoever comes back, on another day or from another screen, starts from today.
+  const lastDay = chosen?.on === today ? Math.min(chosen.day, today) : today;
+  useFocusEffect(useCallback(() => () => setChosen(null), []));
+  const endOn = (day) => setChosen({ day, on: today });
 
   const source = useLogQuery(
     useCallback((sql) => readReportSource(sql, lastDay, length), [lastDay, length]),
@@ -23,8 +28,15 @@ export default function useReport(length) {
 
   function step(direction) {
     const day = shiftDay(lastDay, direction * length);
-    setLastDate(day < today ? toDateText(day) : null);
+    // The arrow is disabled only once a report has loaded, and quick taps come before that.
+    if (day >= report.firstDay) endOn(day);
   }
 
-  return { report, step, hasLater: lastDay < today };
+  function choosePeriod(name) {
+    setPeriod(name);
+    setChosen(null);
+  }
+
+  const jump = (date) => endOn(Math.max(fromDateText(date), report.firstDay));
+  return { report, period, choosePeriod, step, jump };
 }

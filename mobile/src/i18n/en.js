@@ -32,6 +32,7 @@ export default {
   },
 
   patterns: {
+    locale: 'en-GB',
     time12: 'h:mm a',
     time24: 'HH:mm',
     date: 'd MMM yyyy',
@@ -55,24 +56,29 @@ export default {
 
   age: {
     born: 'Born today',
-    oneDay: '1 day old',
-    days: '{{n}} days old',
-    months: '{{n}} months old',
+    inOneUnit: '{{age}} old',
   },
 
   counts: {
     days: { one: '{{n}} day', other: '{{n}} days' },
+    weeks: { one: '{{n}} week', other: '{{n}} weeks' },
+    months: { one: '{{n}} month', other: '{{n}} months' },
+    years: { one: '{{n}} year', other: '{{n}} years' },
     records: { one: '{{n}} record', other: '{{n}} records' },
     measurements: { one: '{{n}} measurement', other: '{{n}} measurements' },
     feeds: { one: '{{n}} feed', other: '{{n}} feeds' },
     diapers: { one: '{{n}} diaper', other: '{{n}} diapers' },
   },
 
-  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', cm: 'cm', in: 'in' },
+  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', oz: 'oz', cm: 'cm', in: 'in' },
 
   quantity: '{{value}} {{unit}}',
 
-  percentile: { within: '{{rank}} percentile', lowest: '<1 percentile', highest: '>99 percentile' },
+  percentile: {
+    within: '{{rank}} percentile',
+    lowest: '<1st percentile',
+    highest: '>99th percentile',
+  },
 
   members: {
     mum: 'Mum',
@@ -514,8 +520,15 @@ export default {
     },
     times: '{{n}}',
     average: 'Daily average over {{days}}',
+    averageSoFar: 'Daily average over {{days}}, with today so far',
+    todaySoFar: 'Today so far',
+    soFar: 'so far',
+    valueSoFar: '{{value}} so far',
+    jump: 'Jump to a date',
+    countsAtEnd: 'A sleep counts on the day it ends',
+    noSleepEnded: 'no sleep ended',
     nightHours: 'Between 10 pm and 7 am',
-    withoutAmount: '{{feeds}} had no amount',
+    withoutAmount: 'Not counting {{feeds}} with no amount',
     bar: '{{day}}: {{value}}',
     beforeFirstEntry: 'before the first entry',
     emptyTitle: 'Nothing to report yet',
@@ -534,7 +547,8 @@ export default {
     reading: '{{value}} on {{date}}',
     notMeasured: 'Not measured yet',
     pastTables: 'WHO’s curves end at 5 years, so there is no percentile.',
-    beforeBirth: 'This is before the birth date, so there is no percentile.',
+    beforeBirth: 'Not on the chart: {{measurements}} from before the birth date. Check the dates.',
+    beforeBirthMark: 'Before the birth date',
     noTables:
       'This copy of the app was built without WHO’s tables, so it shows no curves or percentiles.',
     chart: '{{measure}} by age, a chart of {{measurements}}',
@@ -583,6 +597,7 @@ export default {
     resume: 'Resume',
     status: { stopped: 'Not playing', playing: 'Playing', paused: 'Paused' },
     left: '{{time}} left',
+    silent: 'Silent: the volume is at zero',
   },
 
   widget: {
@@ -752,6 +767,9 @@ export default {
     log_full: 'This log is full on the server. New entries are saved on this phone only.',
     too_many_records: 'These are too many records to send at once.',
     date_before_birth: 'This date is before the baby’s birth.',
+    pounds_not_whole: 'Enter whole pounds here, and the ounces in their own box.',
+    ounces_out_of_range: 'Enter less than 16 oz, which is a pound.',
+    pounds_out_of_range: 'Enter 1 lb 2 oz to 66 lb 2 oz.',
     value_required: 'Enter a weight, a height or a head size.',
     not_exported: 'The file could not be made. Check this phone’s storage, and try again.',
     not_played: 'The sound could not be played. Please try again.',

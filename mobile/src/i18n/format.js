@@ -1,18 +1,13 @@
 import { MINUTE_MS } from '@baby-log/core';
-import {
-  differenceInCalendarDays,
-  differenceInMonths,
-  format as formatDate,
-  isSameYear,
-} from 'date-fns';
+import { differenceInCalendarDays, format as formatDate, isSameYear } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
+import { ageAt, koreanAge, spokenAge } from '../domain/age.js';
 import { fromDateText } from '../domain/calendar.js';
 import { badgeText, presetOf } from '../domain/members.js';
-import { inUnit, rangeInUnit, unitOf } from '../domain/units.js';
+import { partsInUnit, rangeInUnit, unitOf } from '../domain/units.js';
 
 const LOCALES = { en: enUS, ko };
-const DAYS_IN_A_YEAR = 365;
 
 /**
  * Every date, time, duration and quantity that a parent reads. It uses no `Intl`, because Hermes
@@ -44,12 +39,20 @@ export function createFormat({ t, language, uses24HourClock, units }) {
   }
 
   function age(birthDate, now) {
-    const born = fromDateText(birthDate);
-    const days = Math.max(0, differenceInCalendarDays(now, born));
-    if (days > DAYS_IN_A_YEAR) return t('age.months', { n: differenceInMonths(now, born) });
-    // Korean counts the day of birth as the first day; English counts it as none.
-    if (language === 'ko') return t('age.days', { n: days + 1 });
-    return t(['age.born', 'age.oneDay'][days] ?? 'age.days', { n: days });
+    const reached = ageAt(fromDateText(birthDate), now);
+    const counted = language === 'ko' ? koreanAge(reached) : spokenAge(reached);
+    const parts = Object.entries(counted)
+      .filter(([, n]) => n > 0)
+      .map(([noun, n]) => count(noun, n));
+    if (parts.length === 0) return t('age.born');
+    return parts.length === 1 ? t('age.inOneUnit', { age: parts[0] }) : parts.join(' ');
+  }
+
+  function quantity(field, metric) {
+    const parts = partsInUnit(metric, unitOf(field, units));
+    return Object.entries(parts)
+      .map(([name, value]) => t('quantity', { value: number(value), unit: t(`units.${name}`) }))
+      .join(' ');
   }
 
   function percentile(value) {
@@ -84,6 +87,7 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     memberName,
     number,
     percentile,
+    quantity,
     time,
     unit,
     units,
@@ -97,9 +101,8 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     date: (dateText) => by('date')(fromDateText(dateText)),
     dayAndTime: (instant, now) =>
       t('time.dayAndTime', { day: day(instant, now), time: time(instant) }),
+    locale: t('patterns.locale'),
     monthAndDay: by('monthAndDay'),
     weekday: by('weekday'),
-    quantity: (field, metric) =>
-      t('quantity', { value: number(inUnit(metric, unitOf(field, units))), unit: unit(field) }),
   };
 }

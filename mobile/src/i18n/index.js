@@ -1,6 +1,7 @@
 import { josa } from 'es-hangul';
 import { createInstance } from 'i18next';
 import en from './en.js';
+import enUS from './en-US.js';
 import ko from './ko.js';
 
 const i18n = createInstance();
@@ -23,5 +24,10 @@ const addressed = (name) => (OWN_WORDS.includes(name) || name.endsWith('님') ? 
 for (const particle of ['이/가', '와/과'])
   i18n.services.formatter.add(particle, (name) => josa(addressed(name), particle));
 i18n.services.formatter.add('의', (name) => `${addressed(name)}의`);
+
+/** English is British, until a launch says that the phone's region is the United States. */
+export function followRegion(regionCode) {
+  if (regionCode === 'US') i18n.addResourceBundle('en', 'translation', enUS, true, true);
+}
 
 export default i18n;

@@ -31,6 +31,7 @@ export default {
   },
 
   patterns: {
+    locale: 'ko-KR',
     time12: 'a h:mm',
     time24: 'HH:mm',
     date: 'yyyy년 M월 d일',
@@ -54,20 +55,21 @@ export default {
 
   age: {
     born: '오늘 태어났어요',
-    oneDay: '생후 1일',
-    days: '생후 {{n}}일',
-    months: '생후 {{n}}개월',
+    inOneUnit: '생후 {{age}}',
   },
 
   counts: {
     days: { one: '{{n}}일', other: '{{n}}일' },
+    weeks: { one: '{{n}}주', other: '{{n}}주' },
+    months: { one: '{{n}}개월', other: '{{n}}개월' },
+    years: { one: '{{n}}년', other: '{{n}}년' },
     records: { one: '기록 {{n}}개', other: '기록 {{n}}개' },
     measurements: { one: '성장 기록 {{n}}개', other: '성장 기록 {{n}}개' },
     feeds: { one: '수유 {{n}}회', other: '수유 {{n}}회' },
     diapers: { one: '기저귀 {{n}}회', other: '기저귀 {{n}}회' },
   },
 
-  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', cm: 'cm', in: 'in' },
+  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', oz: 'oz', cm: 'cm', in: 'in' },
 
   quantity: '{{value}} {{unit}}',
 
@@ -508,8 +510,15 @@ export default {
     },
     times: '{{n}}회',
     average: '하루 평균 ({{days}} 기준)',
+    averageSoFar: '하루 평균 ({{days}} 기준, 오늘은 지금까지)',
+    todaySoFar: '오늘 지금까지',
+    soFar: '현재',
+    valueSoFar: '지금까지 {{value}}',
+    jump: '날짜로 이동',
+    countsAtEnd: '수면은 깬 날에 넣어요',
+    noSleepEnded: '끝난 수면 없음',
     nightHours: '밤 10시부터 아침 7시까지',
-    withoutAmount: '양을 적지 않은 {{feeds}}',
+    withoutAmount: '양을 적지 않은 {{feeds}} 제외',
     bar: '{{day}}: {{value}}',
     beforeFirstEntry: '기록 시작 전',
     emptyTitle: '아직 통계가 없어요',
@@ -528,7 +537,9 @@ export default {
     reading: '{{value}} · {{date}}',
     notMeasured: '아직 기록이 없어요',
     pastTables: 'WHO 성장 곡선은 만 5세까지라서 백분위가 없어요.',
-    beforeBirth: '생년월일보다 앞선 기록이라 백분위가 없어요.',
+    beforeBirth:
+      '생년월일보다 앞선 {{measurements}}, 그래프에서 빠져 있어요. 날짜를 확인해 주세요.',
+    beforeBirthMark: '생년월일보다 앞선 날짜',
     noTables: '이 앱에는 WHO 성장 기준표가 빠져 있어서 곡선과 백분위를 볼 수 없어요.',
     chart: '월령별 {{measure}} 그래프, {{measurements}}',
     ageAxis: '월령 (개월)',
@@ -548,8 +559,11 @@ export default {
     theme: '테마',
     themes: { light: '라이트', dark: '다크', system: '시스템 설정' },
     export: '데이터 내보내기 (CSV)',
-    exports: { entries: '기록 내보내기', measurements: '성장 기록 내보내기' },
-    exportDetails: { entries: '수유, 기저귀, 수면, 메모', measurements: '키, 몸무게, 머리둘레' },
+    exports: { entries: '육아 기록 내보내기', measurements: '성장 기록 내보내기' },
+    exportDetails: {
+      entries: '수유, 기저귀, 수면, 메모 (성장 기록은 별도 파일)',
+      measurements: '키, 몸무게, 머리둘레',
+    },
   },
 
   sounds: {
@@ -573,6 +587,7 @@ export default {
     resume: '이어서 재생',
     status: { stopped: '꺼져 있어요', playing: '재생 중', paused: '일시정지' },
     left: '{{time}} 남음',
+    silent: '음량이 0이라 소리가 안 나요',
   },
 
   widget: {
@@ -743,6 +758,9 @@ export default {
     log_full: '서버의 저장 공간이 가득 찼어요. 새 기록은 이 휴대폰에만 저장돼요.',
     too_many_records: '기록이 너무 많아서 한 번에 보낼 수 없어요.',
     date_before_birth: '아기가 태어나기 전 날짜예요.',
+    pounds_not_whole: '파운드는 소수점 없이 적고, 온스는 온스 칸에 적어 주세요.',
+    ounces_out_of_range: '16온스는 1파운드예요. 16보다 작게 입력해 주세요.',
+    pounds_out_of_range: '1파운드 2온스부터 66파운드 2온스까지 입력해 주세요.',
     value_required: '몸무게, 키, 머리둘레 중 하나는 입력해 주세요.',
     not_exported: '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
     not_played: '소리를 재생하지 못했어요. 다시 시도해 주세요.',

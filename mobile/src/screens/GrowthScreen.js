@@ -40,7 +40,11 @@ export default function GrowthScreen({ navigation }) {
           ))}
           <Section title={t('growth.measurements')}>
             {growth.measurements.map((measurement) => (
-              <MeasurementRow key={measurement.id} measurement={measurement} />
+              <MeasurementRow
+                key={measurement.id}
+                measurement={measurement}
+                isBeforeBirth={measurement.measured_on < growth.birthDate}
+              />
             ))}
           </Section>
           {growth.hasTables && (

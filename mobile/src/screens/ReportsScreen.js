@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
@@ -7,16 +6,13 @@ import Page from '../components/Page';
 import PeriodStepper from '../components/reports/PeriodStepper';
 import ReportCard from '../components/reports/ReportCard';
 import Segments from '../components/Segments';
-import { FIGURES } from '../domain/report';
+import { FIGURES, PERIODS } from '../domain/report';
 import useReport from '../hooks/useReport';
 import { space } from '../theme';
 
-const PERIODS = { day: 1, week: 7 };
-
 export default function ReportsScreen() {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState('day');
-  const { report, step, hasLater } = useReport(PERIODS[period]);
+  const { report, period, choosePeriod, step, jump } = useReport();
 
   return (
     <Page header={<Header title={t('tabs.reports')} />}>
@@ -29,13 +25,15 @@ export default function ReportsScreen() {
             testID: `report-${value}`,
           }))}
           value={period}
-          onChange={setPeriod}
+          onChange={choosePeriod}
         />
         {report && (
           <PeriodStepper
             days={report.days}
             hasEarlier={report.hasEarlier}
-            hasLater={hasLater}
+            hasLater={report.hasLater}
+            firstDay={report.firstDay}
+            onJump={jump}
             onStep={step}
           />
         )}
@@ -53,6 +51,5 @@ export default function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  // The arrows' touch targets already leave room below them.
-  controls: { gap: space.sm, marginBottom: -space.sm },
+  controls: { gap: space.sm },
 });

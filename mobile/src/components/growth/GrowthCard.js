@@ -24,14 +24,17 @@ export default function GrowthCard({ chart }) {
         date: format.date(latest.date),
       })
     : t('growth.notMeasured');
-  const isOffTable = latest !== undefined && !hasPercentile && table.length > 0;
+  const isPastTable = table.length > 0 && latest?.ageDays >= table.length;
+  const beforeBirth = points.filter(({ ageDays }) => ageDays < 0).length;
   const details = [
     reading,
-    isOffTable && t(latest.ageDays < 0 ? 'growth.beforeBirth' : 'growth.pastTables'),
+    isPastTable && t('growth.pastTables'),
+    beforeBirth > 0 &&
+      t('growth.beforeBirth', { measurements: format.count('measurements', beforeBirth) }),
   ];
   const summary = t('growth.chart', {
     measure,
-    measurements: format.count('measurements', points.length),
+    measurements: format.count('measurements', points.length - beforeBirth),
   });
 
   return (

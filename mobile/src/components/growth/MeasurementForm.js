@@ -1,30 +1,49 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { toDateText } from '../../domain/calendar';
 import { MEASURES } from '../../domain/growth';
+import { unitOf } from '../../domain/units';
 import useField from '../../hooks/useField';
 import useFormat from '../../hooks/useFormat';
 import useMeasurementForm from '../../hooks/useMeasurementForm';
 import useNow from '../../hooks/useNow';
+import { space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import DateField from '../DateField';
 import Header from '../Header';
 import IconButton from '../IconButton';
 import Page from '../Page';
+import Row from '../Row';
 import TextField from '../TextField';
 import ThemedText from '../ThemedText';
 
-function MeasureField({ control, name, field }) {
+function MeasureBox({ control, name, field, unit, testID = name }) {
   const { t } = useTranslation();
-  const unit = useFormat().unit(field);
+  const words = { measure: t(`growth.measures.${name}`), unit: t(`units.${unit}`) };
   return (
     <TextField
-      label={t('growth.fieldLabel', { measure: t(`growth.measures.${name}`), unit })}
-      testID={name}
+      label={t('growth.fieldLabel', words)}
+      testID={testID}
       inputMode="decimal"
       autoComplete="off"
       {...useField(control, field)}
     />
+  );
+}
+
+function MeasureField(props) {
+  const unit = unitOf(props.field, useFormat().units);
+  if (unit !== 'lb') return <MeasureBox {...props} unit={unit} />;
+  return (
+    <Row gap={space.md} style={styles.boxes}>
+      <View style={styles.box}>
+        <MeasureBox {...props} unit="lb" />
+      </View>
+      <View style={styles.box}>
+        <MeasureBox {...props} field="ounces" unit="oz" testID="weight-oz" />
+      </View>
+    </Row>
   );
 }
 
@@ -73,3 +92,8 @@ export default function MeasurementForm({ stored }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  boxes: { alignItems: 'flex-start' },
+  box: { flex: 1 },
+});

@@ -6,7 +6,7 @@ import ListRow from '../ListRow';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-export default function MeasurementRow({ measurement }) {
+export default function MeasurementRow({ measurement, isBeforeBirth }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -14,6 +14,7 @@ export default function MeasurementRow({ measurement }) {
     ({ name, field }) =>
       t(`growth.values.${name}`, { value: format.quantity(field, measurement[field]) }),
   );
+  const marks = isBeforeBirth ? [t('growth.beforeBirthMark')] : [];
 
   return (
     <ListRow
@@ -22,6 +23,7 @@ export default function MeasurementRow({ measurement }) {
       // A line may break between two values, and never inside one.
       detail={values
         .map((value) => value.replaceAll(' ', NO_BREAK_SPACE))
+        .concat(marks)
         .join(`${NO_BREAK_SPACE}· `)}
       onPress={() => navigation.navigate('Measurement', { id: measurement.id })}
     />

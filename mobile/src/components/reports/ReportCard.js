@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasFigure } from '../../domain/report';
 import { inUnit, unitOf } from '../../domain/units';
 import useFormat from '../../hooks/useFormat';
 import FigureCard from '../FigureCard';
@@ -40,21 +41,30 @@ export default function ReportCard({ figure, report }) {
   const isOneDay = days.length === 1;
 
   const notes = {
+    longestSleepMs: t('reports.countsAtEnd'),
     nightFeeds: t('reports.nightHours'),
     volumeMl:
       feedsWithoutAmount > 0 &&
       t('reports.withoutAmount', { feeds: format.count('feeds', feedsWithoutAmount) }),
   };
-  const averageNote = t('reports.average', { days: format.count('days', countedDays) });
+  const hasAverage = average[figure] !== null;
+  const hasToday = days.some((day) => day.isToday && hasFigure(day, figure));
+  const averageNote = t(hasToday ? 'reports.averageSoFar' : 'reports.average', {
+    days: format.count('days', countedDays[figure]),
+  });
 
-  const toBar = ({ day, isCounted, [figure]: value }) => ({
-    value,
-    text: isCounted ? brief(value, format) : NO_VALUE,
-    label: format.weekday(day),
-    spoken: t('reports.bar', {
-      day: format.monthAndDay(day),
-      value: isCounted ? word(value, format, t) : t('reports.beforeFirstEntry'),
-    }),
+  function spokenValue(day) {
+    if (!day.isCounted) return t('reports.beforeFirstEntry');
+    const value = day[figure] === null ? t('reports.noSleepEnded') : word(day[figure], format, t);
+    return day.isToday ? t('reports.valueSoFar', { value }) : value;
+  }
+
+  const toBar = (day) => ({
+    value: day[figure] ?? 0,
+    text: hasFigure(day, figure) ? brief(day[figure], format) : NO_VALUE,
+    label: format.weekday(day.day),
+    mark: day.isToday && t('reports.soFar'),
+    spoken: t('reports.bar', { day: format.monthAndDay(day.day), value: spokenValue(day) }),
   });
 
   return (
@@ -63,9 +73,9 @@ export default function ReportCard({ figure, report }) {
       icon={icon}
       tone={tone}
       label={t(`reports.figures.${figure}`)}
-      value={countedDays > 0 ? word(average[figure], format, t) : NO_VALUE}
+      value={hasAverage ? word(average[figure], format, t) : NO_VALUE}
       valueID={`figure-${figure}`}
-      details={[!isOneDay && countedDays > 0 && averageNote, notes[figure]]}
+      details={[!isOneDay && hasAverage && averageNote, notes[figure]]}
     >
       {!isOneDay && <BarChart tone={tone} bars={days.map(toBar)} />}
     </FigureCard>

@@ -12,6 +12,7 @@ import ThemedText from '../ThemedText';
 export default function PlayerBar() {
   const { t } = useTranslation();
   const sound = useSoundChoice((choice) => choice.sound);
+  const isSilent = useSoundChoice((choice) => choice.volumePercent === 0);
   const { status, secondsLeft } = usePlayback();
   const play = () => playSound(sound);
   const button =
@@ -36,6 +37,11 @@ export default function PlayerBar() {
             ? t('sounds.left', { time: countdownText(secondsLeft) })
             : t(`sounds.status.${status}`)}
         </ThemedText>
+        {isSilent && (
+          <ThemedText variant="caption" tone="danger" maxScale={1.4} aria-live="polite">
+            {t('sounds.silent')}
+          </ThemedText>
+        )}
       </View>
       {status === 'paused' && (
         <IconButton icon="play" label={t('sounds.resume')} testID="sound-resume" onPress={play} />
