@@ -61,6 +61,9 @@ function recordKind({ rules, owned, linked = [], together = () => {} }) {
 // The server sets these two, so they take no part in a merge.
 const authorship = { baby_id: optional(idRule), recorded_by: optional(userIdRule) };
 
+// `undone` marks a deletion that only took back a tap, a merge or an import.
+const deletion = { deleted: flag, undone: optional(z.boolean()) };
+
 /** The synced records, under the names that their tables and their lists on the wire share. */
 export const RECORD_KINDS = {
   entries: recordKind({
@@ -84,7 +87,11 @@ export const RECORD_KINDS = {
       note: optional(freeText(LIMITS.noteCharacters, 'note_too_long')),
       // Set when a parent has answered "keep both" to a likely duplicate.
       kept_both: flag,
-      deleted: flag,
+      // Two entries that name each other are shown as one. `yields` lists, with commas, the details
+      // for which the parent chose the other's value.
+      combined_with: optional(idRule),
+      yields: optional(z.string().max(200)),
+      ...deletion,
     },
     linked: ['type', 'started_at', 'ended_at', 'ended_by'],
     together(entry) {
@@ -103,7 +110,7 @@ export const RECORD_KINDS = {
       height_cm: inRange('height_cm'),
       weight_kg: inRange('weight_kg'),
       head_cm: inRange('head_cm'),
-      deleted: flag,
+      ...deletion,
     },
     linked: ['height_cm', 'weight_kg', 'head_cm'],
     together: ({ height_cm, weight_kg, head_cm }) =>

@@ -12,11 +12,11 @@ export function updateRows(sql, table, values, condition = 'TRUE') {
   return sql.run(`UPDATE ${table} SET ${assignments} WHERE ${condition}`, Object.values(values));
 }
 
-const FLAGS = ['deleted', 'kept_both'];
+const FLAGS = ['deleted', 'kept_both', 'undone'];
 
 function toRecord({ log_id, ...record }) {
   record.field_at &&= JSON.parse(record.field_at);
-  for (const flag of FLAGS) if (flag in record) record[flag] = record[flag] === 1;
+  for (const flag of FLAGS) if (typeof record[flag] === 'number') record[flag] = record[flag] === 1;
   return record;
 }
 
