@@ -1,5 +1,6 @@
 import { applyEdit, checkRecord, timeOrderedId, toInstant } from '@baby-log/core';
 import { v4 } from 'react-native-uuid/dist/v4.js';
+import { combinedEntry, isCombined, shareChanges } from '../domain/combined.js';
 import { findRecord, storeRecords } from './rows.js';
 
 /** A write that the record rules refuse. `code` is the key of its message under `errors`. */
@@ -37,14 +38,27 @@ export async function createRecord(sql, kind, values, now) {
   });
 }
 
-/** Writes the fields of `changes` that differ, and nothing if none does. Returns the record. */
-export async function editRecord(sql, kind, id, changes, now) {
-  const stored = await findRecord(sql, kind, id);
-  if (!stored) throw new RuleError({ error: 'record_gone' });
+/** Writes to one `stored` row the fields of `changes` that differ, and nothing if none does. */
+export async function editRow(sql, kind, stored, changes, now) {
   const differing = Object.entries(changes).filter(([field, value]) => stored[field] !== value);
   if (differing.length === 0) return stored;
 
   const { server_offset_ms } = await readAuthor(sql);
-  const edited = applyEdit(kind, stored, Object.fromEntries(differing), now + server_offset_ms);
-  return storeAsPending(sql, kind, edited);
+  // A record that is edited is wanted after all, so deleting it later is no undo.
+  const fields = { ...(stored.undone && { undone: null }), ...changes };
+  return storeAsPending(sql, kind, applyEdit(kind, stored, fields, now + server_offset_ms));
+}
+
+/** Edits a record as the parent sees it, which for a combined entry is two rows. Returns it. */
+export async function editRecord(sql, kind, id, changes, now) {
+  const stored = await findRecord(sql, kind, id);
+  if (!stored) throw new RuleError({ error: 'record_gone' });
+  const twin = stored.combined_with && (await findRecord(sql, kind, stored.combined_with));
+  if (!twin || !isCombined(stored, twin)) return editRow(sql, kind, stored, changes, now);
+
+  const edited = [];
+  for (const [row, share] of shareChanges([stored, twin], changes)) {
+    edited.push(await editRow(sql, kind, row, share, now));
+  }
+  return combinedEntry(edited);
 }

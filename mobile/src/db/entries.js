@@ -1,5 +1,6 @@
 import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
-import { CURRENT_LOG, selectRecords } from './rows.js';
+import { withPairsCombined } from '../domain/combined.js';
+import { CURRENT_LOG, findRecords, selectRecords } from './rows.js';
 
 export const LIVE_ENTRIES = `entries WHERE log_id = ${CURRENT_LOG} AND deleted = 0`;
 
@@ -8,9 +9,28 @@ export const END_OF_TIME = Date.UTC(9999, 0, 1);
 
 export const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
 
+/** Costs nothing unless a row is linked, and then one look-up by id. */
+async function asShown(sql, rows) {
+  const twinIds = rows.map((row) => row.combined_with).filter(Boolean);
+  if (twinIds.length === 0) return rows;
+  return withPairsCombined(rows, await findRecords(sql, 'entries', twinIds));
+}
+
+/**
+ * Runs a query over whole rows of the current log's entries, and gives them as a parent sees them,
+ * with each combined pair as one. All that shows or counts entries reads through here.
+ */
+export const selectEntries = async (sql, statement, params) =>
+  asShown(sql, await selectRecords(sql, statement, params));
+
+/** Entries by id, deleted ones too. Either id of a combined pair finds the one entry. */
+export const findEntries = async (sql, ids) => asShown(sql, await findRecords(sql, 'entries', ids));
+
+export const findEntry = async (sql, id) => (await findEntries(sql, [id]))[0];
+
 /** Entries that start from `from` until before `to` (milliseconds), newest first. */
 export function entriesBetween(sql, from, to, types = ENTRY_TYPES) {
-  return selectRecords(
+  return selectEntries(
     sql,
     `SELECT * FROM ${LIVE_ENTRIES} AND ${OF_TYPES} AND started_at >= ? AND started_at < ?
      ORDER BY started_at DESC, id`,
@@ -23,7 +43,7 @@ export const entriesAround = (sql, from, to, types) =>
   entriesBetween(sql, from - DAY_MS, to, types);
 
 export async function latestEntry(sql, type) {
-  const [entry] = await selectRecords(
+  const [entry] = await selectEntries(
     sql,
     `SELECT * FROM ${LIVE_ENTRIES} AND type = ? ORDER BY started_at DESC LIMIT 1`,
     [type],

@@ -2,8 +2,7 @@ import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
 import { FUTURE_ALLOWANCE_MS } from '../domain/entryForm.js';
 import { opensSecondSleep, runningSleeps } from '../domain/sleep.js';
 import { createRecord, editRecord, RuleError } from './edits.js';
-import { END_OF_TIME, entriesAround } from './entries.js';
-import { findRecord, findRecords } from './rows.js';
+import { END_OF_TIME, entriesAround, findEntries, findEntry } from './entries.js';
 
 // A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back.
 
@@ -11,7 +10,7 @@ const recentSleeps = (sql, now) => entriesAround(sql, now - DAY_MS, END_OF_TIME,
 
 /** The sleeps that the rules compare the entry `id` with. */
 export const otherSleeps = async (sql, id, now) =>
-  (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id);
+  (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id && sleep.twin?.id !== id);
 
 const secondSleep = () => new RuleError({ error: 'sleep_already_open' });
 
@@ -21,7 +20,7 @@ function refuseSecondSleep(sleeps, now) {
 
 export async function logEntry(sql, type, now, startedAt = now) {
   const entry = await createRecord(sql, 'entries', { type, started_at: toInstant(startedAt) }, now);
-  return { entries: [entry], undo: { deleted: true } };
+  return { entries: [entry], undo: { deleted: true, undone: true } };
 }
 
 export async function startSleep(sql, now) {
@@ -52,7 +51,7 @@ async function endAlongside(sql, sleeps, { ended_at, ended_by }, now) {
 
 /** Edits an entry, but never into a second open sleep. */
 export async function editEntry(sql, id, changes, now) {
-  const stored = await findRecord(sql, 'entries', id);
+  const stored = await findEntry(sql, id);
   if (stored?.type === 'sleep') {
     const edited = { ...stored, ...changes };
     const others = await otherSleeps(sql, id, now);
@@ -67,9 +66,8 @@ export async function editEntry(sql, id, changes, now) {
 
 /** Whether anything that a tap wrote has been changed since. */
 export async function isChangedSince(sql, { entries }) {
-  const stored = await findRecords(
+  const stored = await findEntries(
     sql,
-    'entries',
     entries.map((entry) => entry.id),
   );
   const differ = (a, b) =>

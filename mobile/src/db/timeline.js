@@ -5,9 +5,10 @@ import {
   entriesAround,
   latestEntry,
   LIVE_ENTRIES,
+  selectEntries,
   startOfLastEntries,
 } from './entries.js';
-import { CURRENT_LOG, selectRecords } from './rows.js';
+import { CURRENT_LOG } from './rows.js';
 
 // A bottle amount from further back than this many feeds is no guide to the next one.
 const RECENT_FEEDS = 200;
@@ -27,7 +28,7 @@ export async function readHome(sql, day) {
   const entries = await entriesAround(sql, day - DAY_MS, END_OF_TIME);
   const latest = async (type) =>
     entries.find((entry) => entry.type === type) ?? latestEntry(sql, type);
-  const openSleeps = await selectRecords(
+  const openSleeps = await selectEntries(
     sql,
     `SELECT * FROM entries INDEXED BY entries_open_sleeps
      WHERE log_id = ${CURRENT_LOG} AND deleted = 0 AND type = 'sleep' AND ended_at IS NULL

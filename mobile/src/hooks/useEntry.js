@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { findRecord } from '../db/rows';
+import { findEntry } from '../db/entries';
 import { otherSleeps } from '../db/taps';
 import { lastBottleAmount } from '../db/timeline';
 import useLogQuery from './useLogQuery';
@@ -9,7 +9,7 @@ export default function useEntry(id) {
   return useLogQuery(
     useCallback(
       async (sql) => ({
-        entry: await findRecord(sql, 'entries', id),
+        entry: await findEntry(sql, id),
         otherSleeps: await otherSleeps(sql, id, Date.now()),
         lastBottleMl: await lastBottleAmount(sql),
       }),
