@@ -1,7 +1,8 @@
 // npm runs this after an install in a clone, and before it packs the project: for `npm pack`, and
-// for an install from a git URL. Only a package needs the app built.
+// for an install from a git URL. Only a package needs the app built, and only a clone, which can
+// build for phones, needs the patches to the libraries' native code.
 import { relative } from 'node:path';
-import { ROOT } from './shell.js';
+import { ROOT, run } from './shell.js';
 
 const { env } = process;
 const isInstallHere =
@@ -19,4 +20,6 @@ if (env.npm_config_global || !isInstallHere) {
   // A tarball is passed on to others. An install can do without growth curves, and be repeated.
   if (['pack', 'publish'].includes(env.npm_command)) env.RELEASE = '1';
   await import('./build.js');
+} else {
+  run('patch-package --patch-dir mobile/patches --error-on-fail');
 }

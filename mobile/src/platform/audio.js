@@ -21,13 +21,19 @@ export async function openPlayer(onStatus) {
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMix',
   });
-  const player = createAudioPlayer(null, { updateInterval: 200 });
+  // If iOS got the session back at a pause, the podcast that the sound interrupted would go on.
+  const player = createAudioPlayer(null, { updateInterval: 200, keepAudioSessionActive: true });
   let onLockScreen = false;
+  let wasPaused = false;
 
-  player.addListener('playbackStatusUpdate', ({ playing, isBuffering, error }) =>
+  player.addListener('playbackStatusUpdate', ({ playing, isBuffering, error }) => {
     // `playing` is also false for a moment while a sound loads or starts its next turn.
-    onStatus({ paused: !playing && !isBuffering && player.paused, error }),
-  );
+    const paused = !playing && !isBuffering && player.paused;
+    onStatus({ paused, error });
+    // Android's lock screen resumes without the audio focus, and a call then pauses nothing.
+    if (wasPaused && playing && !player.paused) player.play();
+    if (paused || playing) wasPaused = paused;
+  });
 
   return {
     play(sound, volume) {

@@ -88,6 +88,17 @@ test('a call pauses the sound, and it goes on afterwards', () => {
   expect(usePlayback.getState()).toEqual({ status: 'playing', secondsLeft: 840 });
 });
 
+test('a sound that is resumed from the lock screen asks for the focus again, so a call pauses it', () => {
+  audio.player.pause();
+  audio.player.report();
+  systemSets(false);
+  expect(audio.player).toMatchObject({ paused: false, hasFocus: true });
+});
+
+test('the player keeps the audio session when it stops, so the app that it interrupted stays silent', () => {
+  expect(audio.player.options.keepAudioSessionActive).toBe(true);
+});
+
 test.each([
   ['was stopped', stopSound],
   ['ran out of time', () => pass(20 * MINUTE)],

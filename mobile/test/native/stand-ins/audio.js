@@ -5,10 +5,12 @@ export async function setAudioModeAsync(mode) {
   audio.mode = mode;
 }
 
-export function createAudioPlayer() {
+export function createAudioPlayer(source, options) {
   const listeners = [];
   audio.player = {
+    options,
     paused: true,
+    hasFocus: false,
     volume: 1,
     lockScreen: null,
     addListener: (event, listener) => event === 'playbackStatusUpdate' && listeners.push(listener),
@@ -17,9 +19,11 @@ export function createAudioPlayer() {
     },
     play() {
       this.paused = false;
+      this.hasFocus = true;
     },
     pause() {
       this.paused = true;
+      this.hasFocus = false;
     },
     setActiveForLockScreen(active, names) {
       this.lockScreen = active ? names : null;
