@@ -17,6 +17,7 @@ import useStartup from './src/hooks/useStartup';
 import useWidget from './src/hooks/useWidget';
 import i18n from './src/i18n';
 import Navigation from './src/navigation/Navigation';
+import { KeyboardProvider } from './src/platform/keyboard';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -40,18 +41,20 @@ export default function App() {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
-          <PaletteContext value={palette}>
-            <FormatContext value={format}>
-              <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-              <View style={styles.app} onLayout={SplashScreen.hide}>
-                <CrashGuard>
-                  {startup.stopped ? <StoppedPage {...startup.stopped} /> : <OpenApp />}
-                </CrashGuard>
-              </View>
-            </FormatContext>
-          </PaletteContext>
-        </I18nextProvider>
+        <KeyboardProvider preload={false}>
+          <I18nextProvider i18n={i18n}>
+            <PaletteContext value={palette}>
+              <FormatContext value={format}>
+                <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+                <View style={styles.app} onLayout={SplashScreen.hide}>
+                  <CrashGuard>
+                    {startup.stopped ? <StoppedPage {...startup.stopped} /> : <OpenApp />}
+                  </CrashGuard>
+                </View>
+              </FormatContext>
+            </PaletteContext>
+          </I18nextProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import usePalette from '../hooks/usePalette';
 import useTabBarSpace from '../hooks/useTabBarSpace';
+import { FormScrollView } from '../platform/keyboard';
 import { column, space } from '../theme';
 
 // For the web build's style sheet, in public/index.html.
@@ -15,32 +16,38 @@ const IS_PAGE = { page: '' };
  * stay put while the children scroll. A screen with a list of its own sets `scrolls` to false.
  */
 export default function Page({ header, footer, backdrop, scrolls = true, children }) {
+  const { page } = usePalette();
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarSpace();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottom = { paddingBottom: isTab ? clearance + space.sm : insets.bottom + space.lg };
+  const foot = footer && <View style={[styles.footer, bottom]}>{footer}</View>;
 
   return (
     <LinearGradient
       dataSet={IS_PAGE}
-      colors={usePalette().page}
+      colors={page}
       style={[styles.page, { paddingTop: insets.top }]}
     >
       {backdrop}
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, column]}>
+      <View style={[styles.fill, column]}>
         {header}
         {scrolls ? (
-          <ScrollView
+          <FormScrollView
+            footer={foot}
+            ground={page.at(-1)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, !footer && bottom]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
-          children
+          <>
+            {children}
+            {foot}
+          </>
         )}
-        {footer && <View style={[styles.footer, bottom]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </View>
     </LinearGradient>
   );
 }
