@@ -1,8 +1,18 @@
 import i18n from './src/i18n/index.js';
 import { PALETTES } from './src/theme/palettes.js';
 
+// Expo reads these from mobile/.env, also in a build that Xcode or Android Studio starts.
+const setting = (name) => process.env[name]?.trim() || undefined;
+
 // Apple signs an id for one team only, so a build for your own phone sets its own.
-const appId = process.env.APP_ID ?? 'app.babylog';
+const appId = setting('APP_ID') ?? 'app.babylog';
+
+const serverUrl = setting('SERVER_URL')?.replace(/\/+$/, '');
+if (serverUrl && !(/^https?:\/\//i.test(serverUrl) && URL.canParse(serverUrl)))
+  throw new Error('SERVER_URL must look like https://log.example.org');
+
+// Both systems hand a link to the app only over HTTPS, once its host has vouched for the app.
+const linkHosts = /^https:/i.test(serverUrl) ? [new URL(serverUrl).hostname] : [];
 
 /** What the system itself shows: the app's name, and Android's list of widgets. */
 const systemStrings = (t) => ({
@@ -44,8 +54,9 @@ export default {
   locales,
   ios: {
     bundleIdentifier: appId,
-    appleTeamId: process.env.APPLE_TEAM_ID,
-    // The folder that the app shares with its widget, which finds it by this name.
+    appleTeamId: setting('APPLE_TEAM_ID'),
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // The folder and the keychain group that the app shares with its widget, which derives the name.
     entitlements: { 'com.apple.security.application-groups': [`group.${appId}`] },
   },
   android: {
@@ -55,6 +66,12 @@ export default {
       monochromeImage: './assets/icon-foreground.png',
       backgroundImage: './assets/icon-background.png',
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/join/' }],
+    })),
     // Expo's template and libraries ask for these, and the app uses none.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -65,8 +82,11 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    'expo-background-task',
+    // Built with Xcode 27 or later, an app that has no scenes closes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {
@@ -86,8 +106,9 @@ export default {
         ],
       },
     ],
+    './plugins/withBackupRules.cjs',
     ['./plugins/withDefaultStrings.cjs', locales.en.android],
   ],
   // The web build talks to the server that served it; a phone build needs the address.
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl },
 };

@@ -12,10 +12,17 @@ if (!process.env.WHO_TABLES_TRIED) {
 }
 const hasWhoTables = require('./assets/who/tables.json') !== null;
 
+/** A phone's release cannot be mended from outside, so one that could never work is not made. */
+function checkRelease() {
+  if (!hasWhoTables)
+    throw new Error('A release for phones needs the WHO growth tables: see docs/figures.md.');
+  if (!/^\s*https:\/\//i.test(process.env.SERVER_URL))
+    throw new Error('A release for phones needs an https:// SERVER_URL in mobile/.env.');
+}
+
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (entryFiles, bundle, ...rest) => {
-  if (!hasWhoTables && !bundle.dev && bundle.platform !== 'web')
-    throw new Error('A release for phones needs the WHO growth tables: see docs/figures.md.');
+  if (!bundle.dev && bundle.platform !== 'web') checkRelease();
   const options = await getTransformOptions(entryFiles, bundle, ...rest);
   // A module then runs when it is first used, so a launch pays only for Home.
   return { ...options, transform: { ...options.transform, inlineRequires: true } };

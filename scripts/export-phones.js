@@ -4,4 +4,7 @@ import { expo } from './shell.js';
 
 // Hermes' compiler ships for Linux on x64 only.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
-expo(`export --platform ios --platform android --output-dir .expo/bundles ${bytecode}`);
+// These bundles go to no phone, so any address will do.
+expo(`export --platform ios --platform android --output-dir .expo/bundles ${bytecode}`, {
+  SERVER_URL: 'https://log.example.org',
+});

@@ -13,7 +13,7 @@ export function run(commandLine, { cwd = ROOT, env } = {}) {
 }
 
 /** Runs Expo's command line. An export needs no account and no network, and is not signed. */
-export const expo = (args) =>
+export const expo = (args, env) =>
   run(`npx expo ${args}`, {
     cwd: MOBILE,
     env: {
@@ -21,5 +21,6 @@ export const expo = (args) =>
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       APPLE_TEAM_ID: 'UNSIGNED',
+      ...env,
     },
   });

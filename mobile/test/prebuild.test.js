@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -17,18 +17,14 @@ const copy = mkdtempSync(join(tmpdir(), 'baby-log-prebuild-'));
 const read = (path) => readFileSync(join(copy, path), 'utf8');
 const readPlist = (path) => plist.parse(read(`ios/${path}`));
 const readResource = (path) => read(`android/app/src/main/res/${path}`);
-const expo = (...args) =>
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: copy,
+// As in Xcode's Archive, nothing that a shell has exported is there: the settings come from .env.
+const node = (args, { cwd = copy, env } = {}) =>
+  execFileSync(process.execPath, args, {
+    cwd,
     stdio: 'pipe',
-    env: {
-      ...process.env,
-      APP_ID,
-      SERVER_URL: 'https://log.example.org',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
+    env: { PATH: process.env.PATH, HOME: copy, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
+const expo = (args, options) => node([require.resolve('expo/bin/cli'), ...args], options);
 let manifest;
 
 before(async () => {
@@ -36,7 +32,8 @@ before(async () => {
     cpSync(join(mobile, part), join(copy, part), { recursive: true });
   }
   symlinkSync(join(mobile, '../node_modules'), join(copy, 'node_modules'));
-  expo('prebuild', '--no-install');
+  writeFileSync(join(copy, '.env'), `APP_ID=${APP_ID}\nSERVER_URL=https://log.example.org/\n`);
+  expo(['prebuild', '--no-install']);
   ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     join(copy, 'android/app/src/main/AndroidManifest.xml'),
   ));
@@ -44,8 +41,69 @@ before(async () => {
 after(() => rmSync(copy, { recursive: true }));
 
 test("a phone build carries the server's address", () => {
-  const { extra } = JSON.parse(expo('config', '--json', '--type', 'public'));
-  assert.equal(extra.serverUrl, 'https://log.example.org');
+  // What Xcode and Gradle run to put the config into the app.
+  node(['node_modules/expo-constants/scripts/getAppConfig.js', copy, copy]);
+  assert.equal(JSON.parse(read('app.config')).extra.serverUrl, 'https://log.example.org');
+});
+
+test('an address that is not one is refused by name', () => {
+  const env = { SERVER_URL: 'log.example.org' };
+  assert.throws(() => expo(['config'], { env }), /SERVER_URL must look like/);
+});
+
+test('a release for phones refuses to be bundled without an HTTPS address', () => {
+  const bundle = (platform, dev, SERVER_URL) => () => {
+    const ask = `require('./metro.config.cjs').transformer.getTransformOptions([], ${JSON.stringify({ platform, dev })})`;
+    node(['-e', ask], { cwd: mobile, env: { SERVER_URL, WHO_TABLES_TRIED: '1' } });
+  };
+  assert.throws(bundle('ios', false), /needs an https:\/\/ SERVER_URL/);
+  assert.throws(bundle('android', false, 'http://10.0.0.2:3000'), /needs an https:/);
+  assert.doesNotThrow(bundle('android', true));
+  assert.doesNotThrow(bundle('web', false));
+});
+
+test("invite links on the server's host open the app", () => {
+  const domains = readPlist('BabyLog/BabyLog.entitlements')[
+    'com.apple.developer.associated-domains'
+  ];
+  assert.deepEqual(domains, ['applinks:log.example.org']);
+
+  const verified = AndroidConfig.Manifest.getMainActivity({ manifest })['intent-filter'].filter(
+    ({ $ }) => $?.['android:autoVerify'] === 'true',
+  );
+  // Android verifies a filter only if it has web addresses and nothing else.
+  assert.deepEqual(
+    verified.flatMap(({ data }) => data.map(({ $ }) => Object.values($))),
+    [['https', 'log.example.org', '/join/']],
+  );
+});
+
+test("Android's backup takes the log, the settings and the widget's queue, and not the keystore", () => {
+  const [{ $: application }] = manifest.application;
+  const included = (attribute) =>
+    [
+      ...readResource(`${application[attribute].slice(1)}.xml`).matchAll(/"(\w+)" path="(.+?)"/g),
+    ].map(([, domain, path]) => `${domain}:${path}`);
+  const wanted = ['file:SQLite', 'file:widget/taps', 'database:.'];
+  assert.equal(application['android:allowBackup'], 'true');
+  assert.deepEqual(included('android:fullBackupContent'), wanted);
+  // Once for the cloud, and once for a cable or Wi-Fi.
+  assert.deepEqual(included('android:dataExtractionRules'), [...wanted, ...wanted]);
+});
+
+test('expo-audio is compiled from its patched source, and not taken ready-made', () => {
+  const autolinking = require.resolve('expo/bin/autolinking');
+  for (const platform of ['android', 'apple']) {
+    const { configuration } = JSON.parse(node([autolinking, 'resolve', '-p', platform, '--json']));
+    assert.deepEqual(configuration.buildFromSource, ['expo-audio']);
+  }
+});
+
+test('iOS starts the app in a scene, as Xcode 27 demands', () => {
+  const { UISceneConfigurations } = readPlist('BabyLog/Info.plist').UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(read('ios/BabyLog/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
 });
 
 test('Android asks only for the permissions that the app uses', () => {
@@ -86,9 +144,12 @@ test("Android's own screens name the app and its widgets in both languages", () 
   assert.match(readResource('xml/locales_config.xml'), /"en".*"ko"/s);
 });
 
-test('iOS plays in the background, has the URL scheme, and asks for no microphone or Face ID', () => {
+test('iOS plays and syncs in the background, has the URL scheme, and asks for no microphone or Face ID', () => {
   const info = readPlist('BabyLog/Info.plist');
-  assert.deepEqual(info.UIBackgroundModes, ['audio']);
+  assert.deepEqual(info.UIBackgroundModes.sort(), ['audio', 'fetch', 'processing']);
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
   assert.ok(info.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('babylog')));
   // This one is expo-dev-client's, for finding the development server.
   assert.deepEqual(
@@ -103,9 +164,12 @@ test("iOS's own screens name the app and its widget in both languages", () => {
 });
 
 test('the iOS app and its widget share one App Group, under the name that the Swift derives', () => {
-  const entitlements = { 'com.apple.security.application-groups': [`group.${APP_ID}`] };
-  assert.deepEqual({ ...readPlist('BabyLog/BabyLog.entitlements') }, entitlements);
-  assert.deepEqual({ ...readPlist('.targets/BabyLogWidget/generated.entitlements') }, entitlements);
+  for (const file of ['BabyLog/BabyLog', '.targets/BabyLogWidget/generated']) {
+    const entitlements = readPlist(`${file}.entitlements`);
+    assert.deepEqual(entitlements['com.apple.security.application-groups'], [`group.${APP_ID}`]);
+    // One named here would become the default group, and take in the app's own token.
+    assert.equal(entitlements['keychain-access-groups'], undefined);
+  }
 
   const project = read('ios/BabyLog.xcodeproj/project.pbxproj');
   assert.ok(project.includes(`PRODUCT_BUNDLE_IDENTIFIER = ${APP_ID}.widget;`));
