@@ -14,7 +14,7 @@ process.env.TZ = 'America/New_York';
 
 const AT = '2027-01-05T14:00:00.000Z';
 const NOW = Date.parse(AT);
-const units = { volume_unit: 'floz', weight_unit: 'lb', length_unit: 'in' };
+const units = { volume_unit: 'floz', weight_unit: 'lb', length_unit: 'in', temperature_unit: 'f' };
 const format = createFormat({ t: i18n.getFixedT('en'), language: 'en', units });
 
 const textOf = async (db, kind, logId) => (await buildCsv(db, kind, { logId, format })).join('');
@@ -62,10 +62,36 @@ test('the entries file has a BOM, times with their offset, both units and no del
   await addEntry(db, { type: 'diaper', started_at: AT, deleted: true });
 
   assert.deepEqual((await textOf(db, 'entries')).split('\r\n'), [
-    '\uFEFFid,started_at,ended_at,type,feed_kind,amount_ml,amount,amount_unit,diaper_kind,other_kind,note,recorded_by',
-    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum`,
-    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum`,
+    '\uFEFFid,started_at,ended_at,type,feed_kind,amount_ml,amount,amount_unit,diaper_kind,other_kind,note,recorded_by' +
+      ',ended_by,left_seconds,right_seconds,milk,amount_g,medicine_name,dose,temperature_c,temperature,temperature_unit',
+    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum,,,,,,,,,,`,
+    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum,,,,,,,,,,`,
   ]);
+});
+
+test('every detail of a real day is in the entries file', async () => {
+  const db = await openLog();
+  await setName(db, 'Jo');
+  const { user_id } = await db.read((sql) => sql.first('SELECT user_id FROM phone'));
+  const day = [
+    [{ type: 'feed', feed_kind: 'breast_right', left_seconds: 840, right_seconds: 725 }],
+    [{ type: 'feed', feed_kind: 'bottle', milk: 'breast_milk' }],
+    [{ type: 'feed', feed_kind: 'solids', amount_g: 80 }, { amount_ml: '' }],
+    [{ type: 'other', other_kind: 'medicine', medicine_name: '챔프, 빨강', dose: '2.5 ml' }],
+    [
+      { type: 'other', other_kind: 'temperature', temperature_c: 38 },
+      { temperature: '100.4', temperature_unit: 'f' },
+    ],
+    [{ type: 'sleep', ended_by: user_id }, { ended_by: 'Jo' }],
+  ];
+  for (const [index, [values]] of day.entries())
+    await addEntry(db, { ...values, started_at: toInstant(NOW + index) });
+
+  const rows = await rowsOf(db);
+  day.forEach(([values, shown], index) => {
+    for (const [column, value] of Object.entries({ ...values, ...shown }))
+      assert.equal(rows[index][column], String(value), column);
+  });
 });
 
 test('the measurements file has each value in both units', async () => {

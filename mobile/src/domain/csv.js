@@ -1,3 +1,4 @@
+import { DETAIL_FIELDS, RECORD_KINDS } from '@baby-log/core';
 import { formatISO } from 'date-fns';
 import Papa from 'papaparse';
 import { inUnit, unitOf } from './units.js';
@@ -32,20 +33,37 @@ const recorder = {
   cells: (userId, { nameOf }) => [nameOf(userId)],
 };
 
+const ender = {
+  field: 'ended_by',
+  names: ['ended_by'],
+  cells: (userId, { nameOf }) => [userId && nameOf(userId)],
+};
+
+// Spreadsheets and scripts count on the place of these, so new columns come after them.
+const FIRST_ENTRY_COLUMNS = [
+  plain('id'),
+  instant('started_at'),
+  instant('ended_at'),
+  plain('type'),
+  plain('feed_kind'),
+  quantity('amount_ml', 'amount'),
+  plain('diaper_kind'),
+  plain('other_kind'),
+  plain('note'),
+  recorder,
+  ender,
+];
+
+const CONVERTED = { temperature_c: quantity('temperature_c', 'temperature') };
+
+const otherDetails = RECORD_KINDS.entries.fields
+  .filter((field) => DETAIL_FIELDS.includes(field))
+  .filter((field) => !FIRST_ENTRY_COLUMNS.some((column) => column.field === field))
+  .map((field) => CONVERTED[field] ?? plain(field));
+
 // Each file starts with the record's id and the time that its rows are sorted by.
 const COLUMNS = {
-  entries: [
-    plain('id'),
-    instant('started_at'),
-    instant('ended_at'),
-    plain('type'),
-    plain('feed_kind'),
-    quantity('amount_ml', 'amount'),
-    plain('diaper_kind'),
-    plain('other_kind'),
-    plain('note'),
-    recorder,
-  ],
+  entries: [...FIRST_ENTRY_COLUMNS, ...otherDetails],
   measurements: [
     plain('id'),
     plain('measured_on'),
