@@ -40,7 +40,7 @@ test('what is not one number is refused, never guessed at', () => {
     '4½',
     '60+60',
     '90-120',
-    '5 kg',
+    '5 cups',
     '0x10',
   ]) {
     assert.deepEqual(readQuantity('amount_ml', typed, METRIC), { error: 'not_a_number' }, typed);
@@ -75,9 +75,10 @@ test('a weight in grams, or in pounds and ounces, reads the same under either se
       assert.deepEqual(read(typed), { value: 3.288542 }, typed);
     }
     assert.deepEqual(read('7 lb .5 oz'), { value: 3.189319 });
-    for (const typed of ['7 4', '7 lb 4', '7 lb 45 oz', '7.5 lb 4 oz', '3.330 g']) {
+    for (const typed of ['7 4', '7 lb 4', '7 lb 45 oz', '7.5 lb 4 oz']) {
       assert.deepEqual(read(typed), { error: 'not_a_number' }, typed);
     }
+    assert.deepEqual(read('3.330 g'), { error: 'wrong_unit' });
   }
 });
 
@@ -95,4 +96,24 @@ test('both ends of every range that a message gives can be typed', () => {
       assert.equal(inUnit(readQuantity(field, String(limit), US).value, unit), limit);
     }
   }
+});
+
+test('a temperature is read in either scale, however it is typed, within a sane range', () => {
+  const read = (typed, temperature_unit) =>
+    readQuantity('temperature_c', typed, { temperature_unit });
+  for (const typed of ['38', '38,0', '38°', '38 °C', '38℃', '38도', '100.4 F', '100.4℉'])
+    assert.deepEqual(read(typed, 'c'), { value: 38 }, typed);
+  assert.deepEqual(read('100.4', 'f'), { value: 38 });
+  assert.equal(inUnit(read('99.1', 'f').value, 'f'), 99.1);
+  assert.deepEqual(read('100.4', 'c'), { error: 'out_of_range' });
+  assert.deepEqual(read('38', 'f'), { error: 'out_of_range' });
+  assert.deepEqual(rangeInUnit('temperature_c', 'f'), { min: 86, max: 113 });
+  assert.deepEqual([read('86', 'f'), read('113', 'f')], [{ value: 30 }, { value: 45 }]);
+});
+
+test('grams are never read as a volume, nor a volume as grams', () => {
+  for (const typed of ['80', '80 g', '80G', '80그램'])
+    assert.deepEqual(readQuantity('amount_g', typed, US), { value: 80 }, typed);
+  assert.deepEqual(readQuantity('amount_g', '80 ml', METRIC), { error: 'wrong_unit' });
+  assert.deepEqual(readQuantity('amount_ml', '80 g', METRIC), { error: 'wrong_unit' });
 });

@@ -3,11 +3,13 @@ import { UNIT_CHOICES } from '../domain/units';
 import PreferenceChoice from './PreferenceChoice';
 import Section from './Section';
 
-export default function UnitsSection() {
+/** Each unit setting, `except` one that is not worth asking about yet. */
+export default function UnitsSection({ except }) {
   const { t } = useTranslation();
+  const settings = Object.keys(UNIT_CHOICES).filter((setting) => setting !== except);
   return (
     <Section title={t('preferences.units')}>
-      {Object.keys(UNIT_CHOICES).map((setting) => (
+      {settings.map((setting) => (
         <PreferenceChoice key={setting} setting={setting} />
       ))}
     </Section>

@@ -1,6 +1,9 @@
 import { RANGES } from '@baby-log/core';
 
-/** `metric` is one of the unit in stored units. `spellings` are how people type it. */
+/**
+ * `metric` is one of the unit in stored units, and `zero` what it reads when they read nought.
+ * `spellings` are how people type it.
+ */
 export const UNITS = {
   ml: { metric: 1, decimals: 0, step: 10, spellings: ['ml', 'cc', '미리', '밀리'] },
   floz: { metric: 29.5735, decimals: 1, step: 0.5, spellings: ['floz', 'oz', '온스'] },
@@ -8,6 +11,9 @@ export const UNITS = {
   lb: { metric: 0.453592, decimals: 2, spellings: ['lb', 'lbs'] },
   cm: { metric: 1, decimals: 1, spellings: ['cm', '센티'] },
   in: { metric: 2.54, decimals: 1, spellings: ['in', 'inch', 'inches', '"'] },
+  g: { metric: 1, decimals: 0, step: 10, spellings: ['g', 'gram', 'grams', '그램', '그람'] },
+  c: { metric: 1, decimals: 1, step: 0.1, spellings: ['c', 'celsius', '도'] },
+  f: { metric: 5 / 9, zero: 32, decimals: 1, step: 0.1, spellings: ['f', 'fahrenheit'] },
 };
 
 /** Each unit setting's choices, metric first. */
@@ -15,6 +21,7 @@ export const UNIT_CHOICES = {
   volume_unit: ['ml', 'floz'],
   weight_unit: ['kg', 'lb'],
   length_unit: ['cm', 'in'],
+  temperature_unit: ['c', 'f'],
 };
 
 export const OUNCES_A_POUND = 16;
@@ -24,16 +31,24 @@ const SETTING_OF_FIELD = {
   weight_kg: 'weight_unit',
   height_cm: 'length_unit',
   head_cm: 'length_unit',
+  temperature_c: 'temperature_unit',
 };
+const ONLY_UNIT_OF_FIELD = { amount_g: 'g' };
 
-export const unitOf = (field, settings) => settings[SETTING_OF_FIELD[field]];
+export const unitOf = (field, settings) =>
+  ONLY_UNIT_OF_FIELD[field] ?? settings[SETTING_OF_FIELD[field]];
+
+const unitsOf = (field) => UNIT_CHOICES[SETTING_OF_FIELD[field]] ?? [ONLY_UNIT_OF_FIELD[field]];
+
+const fromStored = (value, { metric, zero = 0 }) => value / metric + zero;
+const toStored = (value, { metric, zero = 0 }) => (value - zero) * metric;
 
 const toDecimals = (value, decimals, round = Math.round) =>
   round(value * 10 ** decimals) / 10 ** decimals;
 
 /** A stored value as the parent sees it. */
 export const inUnit = (metric, unit) =>
-  toDecimals(metric / UNITS[unit].metric, UNITS[unit].decimals);
+  toDecimals(fromStored(metric, UNITS[unit]), UNITS[unit].decimals);
 
 /** A stored value as it is written, by unit: pounds come with their ounces, `{ lb: 7, oz: 11 }`. */
 export function partsInUnit(metric, unit) {
@@ -44,10 +59,10 @@ export function partsInUnit(metric, unit) {
 
 /** A field's limits in a unit, rounded inwards so that both can be typed. */
 export function rangeInUnit(field, unit) {
-  const { metric, decimals } = UNITS[unit];
+  const { decimals } = UNITS[unit];
   return {
-    min: toDecimals(RANGES[field].min / metric, decimals, Math.ceil),
-    max: toDecimals(RANGES[field].max / metric, decimals, Math.floor),
+    min: toDecimals(fromStored(RANGES[field].min, UNITS[unit]), decimals, Math.ceil),
+    max: toDecimals(fromStored(RANGES[field].max, UNITS[unit]), decimals, Math.floor),
   };
 }
 
@@ -69,7 +84,7 @@ export function readNumber(typed) {
   if (/^[1-9]\d{0,2},\d{3}(?!\d)/.test(text)) return { error: 'number_ambiguous' };
   const [, whole, fraction, suffix] = /^(-?\d*) ?(?:[.,] ?(\d*))?(\D*)$/.exec(text) ?? [];
   if (!/\d/.test(`${whole}${fraction}`)) return { error: 'not_a_number' };
-  return { value: Number(`${whole}.${fraction ?? ''}0`), suffix: suffix.replace(/[\s.]/g, '') };
+  return { value: Number(`${whole}.${fraction ?? ''}0`), suffix: suffix.replace(/[\s.°]/g, '') };
 }
 
 /** Rewrites a weight as hospitals give it, "3330 g" or "7 lb 4 oz", in a unit that can be chosen. */
@@ -93,10 +108,11 @@ export function readQuantity(field, typed, settings) {
   if (error) return { error };
   if (value === null) return { value };
   const unit = suffix
-    ? UNIT_CHOICES[SETTING_OF_FIELD[field]].find((name) => UNITS[name].spellings.includes(suffix))
+    ? Object.keys(UNITS).find((name) => UNITS[name].spellings.includes(suffix))
     : unitOf(field, settings);
   if (!unit) return { error: 'not_a_number' };
-  const metric = toDecimals(value * UNITS[unit].metric, 6);
+  if (!unitsOf(field).includes(unit)) return { error: 'wrong_unit' };
+  const metric = toDecimals(toStored(value, UNITS[unit]), 6);
   const { min, max } = RANGES[field];
   return metric >= min && metric <= max ? { value: metric } : { error: 'out_of_range' };
 }

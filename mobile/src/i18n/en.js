@@ -70,7 +70,18 @@ export default {
     diapers: { one: '{{n}} diaper', other: '{{n}} diapers' },
   },
 
-  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', oz: 'oz', cm: 'cm', in: 'in' },
+  units: {
+    ml: 'ml',
+    floz: 'fl oz',
+    kg: 'kg',
+    lb: 'lb',
+    oz: 'oz',
+    cm: 'cm',
+    in: 'in',
+    g: 'g',
+    c: '°C',
+    f: '°F',
+  },
 
   quantity: '{{value}} {{unit}}',
 
@@ -101,6 +112,7 @@ export default {
     volume_unit: 'Feed amount',
     weight_unit: 'Weight',
     length_unit: 'Height and head',
+    temperature_unit: 'Temperature',
   },
 
   onboarding: {
@@ -710,6 +722,7 @@ export default {
     date_in_future: 'This date is in the future.',
     not_a_number: 'Enter one number, such as 12 or 4.5.',
     number_ambiguous: 'That comma could mean thousands or decimals. Use a point, or leave it out.',
+    wrong_unit: 'That unit does not fit here. This field is in {{unit}}.',
     out_of_range: 'Enter {{min}} to {{max}} {{unit}}.',
     duration_out_of_range: 'Enter 0 to 1439 minutes.',
     medicine_too_long: 'Use 80 characters or fewer.',

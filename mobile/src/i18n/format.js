@@ -73,6 +73,7 @@ export function createFormat({ t, language, uses24HourClock, units }) {
 
   /** Words an error code. With `field`, a refused quantity gives its range in the parent's unit. */
   function error(code, field) {
+    if (code === 'wrong_unit') return t('errors.wrong_unit', { unit: unit(field) });
     if (code !== 'out_of_range') return t([`errors.${code}`, 'errors.unexpected']);
     const range = rangeInUnit(field, unitOf(field, units));
     return t('errors.out_of_range', { ...range, unit: unit(field) });

@@ -69,7 +69,18 @@ export default {
     diapers: { one: '기저귀 {{n}}회', other: '기저귀 {{n}}회' },
   },
 
-  units: { ml: 'ml', floz: 'fl oz', kg: 'kg', lb: 'lb', oz: 'oz', cm: 'cm', in: 'in' },
+  units: {
+    ml: 'ml',
+    floz: 'fl oz',
+    kg: 'kg',
+    lb: 'lb',
+    oz: 'oz',
+    cm: 'cm',
+    in: 'in',
+    g: 'g',
+    c: '°C',
+    f: '°F',
+  },
 
   quantity: '{{value}} {{unit}}',
 
@@ -96,6 +107,7 @@ export default {
     volume_unit: '수유량',
     weight_unit: '몸무게',
     length_unit: '키 · 머리둘레',
+    temperature_unit: '체온',
   },
 
   onboarding: {
@@ -701,6 +713,7 @@ export default {
     not_a_number: '12나 4.5처럼 숫자 하나만 입력해 주세요.',
     number_ambiguous:
       '쉼표가 천 단위인지 소수점인지 알 수 없어요. 쉼표를 빼거나 점으로 바꿔 주세요.',
+    wrong_unit: '단위가 맞지 않아요. {{unit}} 단위로 입력해 주세요.',
     out_of_range: '{{min}}~{{max}} {{unit}} 사이로 입력해 주세요.',
     duration_out_of_range: '0~1439분 사이로 입력해 주세요.',
     medicine_too_long: '80자까지 입력할 수 있어요.',

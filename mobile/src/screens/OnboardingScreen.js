@@ -53,7 +53,7 @@ export default function OnboardingScreen({ navigation }) {
         <BabyFields control={control} />
         <WhoField control={control} />
       </Card>
-      <UnitsSection />
+      <UnitsSection except="temperature_unit" />
       <Button
         variant="outline"
         label={t('onboarding.haveLog')}
