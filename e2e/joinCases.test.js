@@ -126,7 +126,7 @@ test('a merge brings measurements, and a bounced tap in its review answers for o
   await tap(dad, 'join-confirm');
   await tap(dad, 'follow-merged');
   // With time at a standstill the second tap is a bounce, however slow the machine.
-  await dad.evaluate(() => (performance.now = () => 0));
+  await dad.evaluate(() => Object.defineProperty(Event.prototype, 'timeStamp', { value: 1 }));
   await byId(dad, 'combine').first().click();
   await byId(dad, 'review-pair').nth(1).waitFor({ state: 'detached' });
   await tap(dad, 'combine');

@@ -1,8 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { BOUNCE_MS } from '../../mobile/src/domain/bounce.js';
+
 /** Screens behind the current one stay in the page, so look only at what is in view. */
 export const inView = (locator) =>
   locator.and(locator.page().locator(':not([aria-hidden=true] *):visible'));
 export const byId = (page, testID) => inView(page.getByTestId(testID));
-export const tap = (page, testID) => byId(page, testID).click();
+
+const lastTaps = new WeakMap();
+
+/**
+ * Taps as a parent would, never so soon after a tap on the same control that it counts as a bounce.
+ * A button that has just appeared takes no touch yet, and the click itself waits for that.
+ */
+export async function tap(page, testID) {
+  const last = lastTaps.get(page);
+  if (last?.testID === testID) await sleep(Math.max(0, last.at + BOUNCE_MS - Date.now()));
+  await byId(page, testID).click();
+  lastTaps.set(page, { testID, at: Date.now() });
+}
 
 /** Waits until `text` (a substring or a pattern) is in view, inside a page or a locator. */
 export const sees = (scope, text, options) =>

@@ -21,6 +21,7 @@ export default function Button({ label, variant = 'main', icon, busy, disabled, 
   return (
     <Touchable
       label={label}
+      isAnswer
       aria-busy={busy}
       disabled={busy || disabled}
       style={[styles.button, surface, style]}

@@ -24,7 +24,7 @@ export default function DialogHost() {
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer()}>
       <ScrollView style={{ backgroundColor: scrim }} contentContainerStyle={styles.centre}>
-        <Card testID="dialog" style={styles.card}>
+        <Card key={title} testID="dialog" style={styles.card}>
           <View style={styles.icon}>
             <IconTile name={icon} tone={tone} size={56} round />
           </View>

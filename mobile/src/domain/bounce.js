@@ -4,11 +4,12 @@ export const BOUNCE_MS = 400;
 const SAME_SPOT = 24;
 
 /**
- * Whether a `press` only echoes the `previous` one. It may land on another control, which the first
- * has just put under the finger. Only a control that `repeats` takes its own echo as a new press.
+ * Whether a `press` only echoes the `previous` one: on the same `control`, unless that `repeats`,
+ * or on another that the first press has just put under the finger, at the same `spot`.
  */
 export function isBounce(press, previous) {
-  if (!previous || (press.repeats && press.label === previous.label)) return false;
-  const distance = Math.hypot(press.x - previous.x, press.y - previous.y);
-  return distance < SAME_SPOT && Math.abs(press.at - previous.at) < BOUNCE_MS;
+  if (!(Math.abs(press.at - previous?.at) < BOUNCE_MS)) return false;
+  if (press.control === previous.control) return !press.repeats;
+  const [here, there] = [press.spot, previous.spot];
+  return Boolean(here && there) && Math.hypot(here.x - there.x, here.y - there.y) < SAME_SPOT;
 }

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { combine, duplicatesOf, idsOf, keepBoth, listMergePairs, readPair } from '../db/duplicates';
-import useBounceGuard from './useBounceGuard';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 
@@ -10,7 +9,6 @@ const SHOWN_PAIRS = 20;
 /** The likely duplicates to review: the last merge's, or with `id` only that entry's. */
 export default function useReview(id) {
   const write = useLogWrite();
-  const isBounce = useBounceGuard();
   const review = useLogQuery(
     useCallback(
       async (sql) => {
@@ -23,16 +21,13 @@ export default function useReview(id) {
     ),
   );
 
-  // The next pair slides under the thumb, and a bounced tap must not answer for it.
-  const answer = (job) => !isBounce() && write(job);
-
   return {
     pairs: review?.pairs,
     total: review?.all.length,
-    combine: (pair) => answer((sql, now) => combine(sql, idsOf(pair), now)),
-    keepBoth: (pair) => answer((sql, now) => keepBoth(sql, idsOf(pair), now)),
+    combine: (pair) => write((sql, now) => combine(sql, idsOf(pair), now)),
+    keepBoth: (pair) => write((sql, now) => keepBoth(sql, idsOf(pair), now)),
     keepAll: () =>
-      answer(async (sql, now) => {
+      write(async (sql, now) => {
         for (const ids of review.all) await keepBoth(sql, ids, now);
       }),
   };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { endSleep, logEntry, startSleep } from '../db/taps';
 import { findMember } from '../domain/members';
 import { showToast } from '../stores/toast';
-import useBounceGuard from './useBounceGuard';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
@@ -19,7 +18,6 @@ export default function useTaps(home) {
   const write = useLogWrite();
   const announce = useTapToast();
   const takePartnerEnding = usePartnerEnding(home, userId);
-  const isBounce = useBounceGuard();
 
   function tellAlreadyEnded(sleep) {
     const member = findMember(members, sleep?.ended_by);
@@ -42,7 +40,6 @@ export default function useTaps(home) {
       : t(`home.logged.${entry.type}`);
 
   return async function tap(type) {
-    if (isBounce(type)) return;
     const justEnded = type === 'sleep' && takePartnerEnding();
     const stored = justEnded ? { entries: [] } : await write(jobFor(type));
     if (!stored) return;
