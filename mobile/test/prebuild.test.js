@@ -24,7 +24,6 @@ const node = (args, { cwd = copy, env } = {}) =>
     stdio: 'pipe',
     env: { PATH: process.env.PATH, HOME: copy, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
-const expo = (args, options) => node([require.resolve('expo/bin/cli'), ...args], options);
 let manifest;
 
 before(async () => {
@@ -33,7 +32,7 @@ before(async () => {
   }
   symlinkSync(join(mobile, '../node_modules'), join(copy, 'node_modules'));
   writeFileSync(join(copy, '.env'), `APP_ID=${APP_ID}\nSERVER_URL=https://log.example.org/\n`);
-  expo(['prebuild', '--no-install']);
+  node([require.resolve('expo/bin/cli'), 'prebuild', '--no-install']);
   ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     join(copy, 'android/app/src/main/AndroidManifest.xml'),
   ));
@@ -48,7 +47,7 @@ test("a phone build carries the server's address", () => {
 
 test('an address that is not one is refused by name', () => {
   const env = { SERVER_URL: 'log.example.org' };
-  assert.throws(() => expo(['config'], { env }), /SERVER_URL must look like/);
+  assert.throws(() => node(['app.config.js'], { env }), /SERVER_URL must look like/);
 });
 
 test('a release for phones refuses to be bundled without an HTTPS address', () => {
