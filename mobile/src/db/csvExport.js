@@ -1,4 +1,5 @@
 import { csvFields, csvHeader, csvLines, oldestFirst } from '../domain/csv.js';
+import { findMember } from '../domain/members.js';
 
 // Small enough that a tap waits for one batch at most, in the database's queue or on the thread.
 const BATCH = 2500;
@@ -39,9 +40,12 @@ async function readRecorders(sql, logId) {
  */
 export async function buildCsv(db, kind, { logId, format }) {
   const { id, members } = await db.read((sql) => readRecorders(sql, logId));
-  const names = new Map(members.map((member) => [member.user_id, format.memberName(member)]));
-  const unknown = format.memberName(undefined);
-  const reader = { units: format.units, nameOf: (userId) => names.get(userId) ?? unknown };
+  const names = new Map();
+  function nameOf(userId) {
+    if (!names.has(userId)) names.set(userId, format.memberName(findMember(members, userId)));
+    return names.get(userId);
+  }
+  const reader = { units: format.units, nameOf };
 
   const rows = await readRows(db, kind, id);
   const parts = [csvHeader(kind)];

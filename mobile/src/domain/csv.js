@@ -6,8 +6,13 @@ import { inUnit, unitOf } from './units.js';
 // Without it, Excel reads Hangul as another encoding.
 const BOM = '\uFEFF';
 const NEWLINE = '\r\n';
-// Papa Parse's own pattern misses a formula that spans lines, or follows a space.
-const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+// Papa Parse's own pattern misses a formula that spans lines, or follows a space. Text that looks
+// escaped already is escaped again, so that an import can tell.
+const FORMULA = /^'*(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+/** A cell's text as it was before the export kept it from being a formula. */
+export const unescapeFormula = (cell) =>
+  cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 
 const plain = (field) => ({ field, names: [field], cells: (value) => [value] });
 
@@ -15,6 +20,13 @@ const instant = (field) => ({
   field,
   names: [field],
   cells: (value) => [value && formatISO(new Date(value))],
+});
+
+/** What `instant` leaves out, so that an import gives back the very time. */
+const milliseconds = (field, name) => ({
+  field,
+  names: [name],
+  cells: (value) => [value && Number(value.slice(-4, -1))],
 });
 
 /** The stored metric value, then the same as the parent sees it, then that unit. */
@@ -61,9 +73,15 @@ const otherDetails = RECORD_KINDS.entries.fields
   .filter((field) => !FIRST_ENTRY_COLUMNS.some((column) => column.field === field))
   .map((field) => CONVERTED[field] ?? plain(field));
 
+const FOR_IMPORT = [
+  { field: 'kept_both', names: ['kept_both'], cells: (isSet) => [isSet ? 'true' : null] },
+  milliseconds('started_at', 'started_ms'),
+  milliseconds('ended_at', 'ended_ms'),
+];
+
 // Each file starts with the record's id and the time that its rows are sorted by.
 const COLUMNS = {
-  entries: [...FIRST_ENTRY_COLUMNS, ...otherDetails],
+  entries: [...FIRST_ENTRY_COLUMNS, ...otherDetails, ...FOR_IMPORT],
   measurements: [
     plain('id'),
     plain('measured_on'),

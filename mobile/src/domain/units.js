@@ -35,6 +35,8 @@ const SETTING_OF_FIELD = {
 };
 const ONLY_UNIT_OF_FIELD = { amount_g: 'g' };
 
+export const settingOf = (field) => SETTING_OF_FIELD[field];
+
 export const unitOf = (field, settings) =>
   ONLY_UNIT_OF_FIELD[field] ?? settings[SETTING_OF_FIELD[field]];
 
