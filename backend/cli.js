@@ -25,7 +25,9 @@ Settings, from the environment or from .env in the current folder:
   TRUST_PROXY              the reverse proxy's addresses, such as loopback
   SECRET_KEY               keys the stored hashes of email codes
   INVITE_GUESSES_PER_HOUR  wrong invite codes allowed overall: 1000
-  LOG_QUOTA_MB             how much may be written to one log in all: 1000`;
+  LOG_QUOTA_MB             how much may be written to one log in all: 1000
+  APP_ID, APPLE_TEAM_ID,   the phone app that invite links open
+  ANDROID_CERT_SHA256`;
 
 function loadConfig() {
   if (existsSync('.env')) process.loadEnvFile();

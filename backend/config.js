@@ -16,6 +16,8 @@ const proxy = z.union(
   },
 );
 
+const FINGERPRINT = /^[A-F\d]{2}(:[A-F\d]{2}){31}$/;
+
 const settings = z
   .object({
     NODE_ENV: z.string().optional(),
@@ -40,6 +42,22 @@ const settings = z
     SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
     INVITE_GUESSES_PER_HOUR: wholeNumber(1, 1_000_000).default(1000),
     LOG_QUOTA_MB: wholeNumber(1, 1_000_000).default(1000),
+    APP_ID: z.string().default('app.babylog'),
+    APPLE_TEAM_ID: z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z\d]{10}$/, 'must be 10 letters and digits')
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .transform((text) =>
+        text
+          .toUpperCase()
+          .split(/[\s,]+/)
+          .filter(Boolean),
+      )
+      .pipe(z.array(z.string().regex(FINGERPRINT, 'must list fingerprints such as 14:6D:…:E5')))
+      .optional(),
   })
   .refine((env) => env.SMTP_URL || env.NODE_ENV !== 'production', {
     path: ['SMTP_URL'],
@@ -68,6 +86,11 @@ export function readConfig(environment) {
     secretKey: env.SECRET_KEY ?? env.SMTP_URL ?? 'development',
     webDir: path.resolve(import.meta.dirname, '../mobile/dist'),
     logQuotaMb: env.LOG_QUOTA_MB,
+    phoneApp: {
+      id: env.APP_ID,
+      appleTeamId: env.APPLE_TEAM_ID,
+      androidCertificates: env.ANDROID_CERT_SHA256,
+    },
     waitMs: 25_000,
     tries: {
       inviteGuesses: 10,

@@ -1,13 +1,22 @@
 import { requireBearer } from '../plugins/bearer.js';
 import { publishOpenApi } from '../plugins/openApi.js';
 import { accountRoutes } from './account.js';
+import { appLinkRoutes } from './appLinks.js';
 import { authRoutes } from './auth.js';
 import { healthRoutes } from './health.js';
 import { householdRoutes } from './households.js';
 import { inviteRoutes } from './invites.js';
 import { syncRoutes } from './sync.js';
 
-const ROUTES = [healthRoutes, authRoutes, accountRoutes, householdRoutes, inviteRoutes, syncRoutes];
+const ROUTES = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  householdRoutes,
+  inviteRoutes,
+  syncRoutes,
+  appLinkRoutes,
+];
 
 // All that JSON needs. Every poll carries them, so a page's longer set stays with the web app.
 const HEADERS = {

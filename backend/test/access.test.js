@@ -45,6 +45,8 @@ const query = `?household_id=${household_id}`;
 const ACCESS = {
   'GET /health': { gets: ANYONE('200') },
   'GET /openapi.json': { gets: ANYONE('200') },
+  'GET /.well-known/apple-app-site-association': { gets: ANYONE('404 not_found') },
+  'GET /.well-known/assetlinks.json': { gets: ANYONE('404 not_found') },
   'POST /auth/anonymous': {
     body: { user_id: member.user_id, secret: 'not the secret of that phone' },
     gets: ANYONE('401 unauthorized'),
