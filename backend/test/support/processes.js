@@ -4,7 +4,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { temporaryFolder } from './databases.js';
 
-const CLI = path.resolve(import.meta.dirname, '../../cli.js');
+const THIS_CHECKOUT = path.resolve(import.meta.dirname, '../../..');
 
 /** Resolves to the first truthy result of `check`. */
 export async function until(check) {
@@ -20,8 +20,8 @@ export const settingsFor = ({ dataDir, databaseUrl }) => ({
   DATABASE_URL: databaseUrl,
 });
 
-function launch(options, env, cwd = temporaryFolder()) {
-  const child = spawn(process.execPath, [CLI, ...options], {
+function launch(options, env, cwd = temporaryFolder(), checkout = THIS_CHECKOUT) {
+  const child = spawn(process.execPath, [path.join(checkout, 'backend/cli.js'), ...options], {
     cwd,
     env: { PATH: process.env.PATH, HOME: cwd, PORT: '0', ...env },
   });
@@ -35,8 +35,8 @@ function launch(options, env, cwd = temporaryFolder()) {
 export const runCommand = (...options) => launch(...options).ended;
 
 /** Serves from a process of its own, until `stop` or the end of test `t`. */
-export async function startProcess(t, env, cwd) {
-  const { child, output, ended } = launch([], env, cwd);
+export async function startProcess(t, env, cwd, checkout) {
+  const { child, output, ended } = launch([], env, cwd, checkout);
   function stop(signal) {
     child.kill(signal);
     return ended;
