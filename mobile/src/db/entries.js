@@ -42,11 +42,13 @@ export function entriesBetween(sql, from, to, types = ENTRY_TYPES) {
 export const entriesAround = (sql, from, to, types) =>
   entriesBetween(sql, from - DAY_MS, to, types);
 
-export async function latestEntry(sql, type) {
+/** The newest entry of a type, of those that start no later than `until`. */
+export async function latestEntry(sql, type, until = END_OF_TIME) {
   const [entry] = await selectEntries(
     sql,
-    `SELECT * FROM ${LIVE_ENTRIES} AND type = ? ORDER BY started_at DESC LIMIT 1`,
-    [type],
+    `SELECT * FROM ${LIVE_ENTRIES} AND type = ? AND started_at <= ?
+     ORDER BY started_at DESC LIMIT 1`,
+    [type, toInstant(until)],
   );
   return entry ?? null;
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@baby-log/core';
 import { addDays, format, parseISO, startOfDay } from 'date-fns';
 
 /** Days are local calendar days, named by their first instant. One can last 23 or 25 hours. */
@@ -15,3 +16,9 @@ export function isNight(instant) {
   const hour = new Date(instant).getHours();
   return hour >= 22 || hour < MORNING_HOUR;
 }
+
+/** How far ahead of this phone's clock a time can be and still mean "now". */
+export const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
+
+/** What a partner's fast clock has put in the future is listed, but has not happened yet. */
+export const isFuture = (instant, now) => new Date(instant).getTime() > now + FUTURE_ALLOWANCE_MS;
