@@ -16,7 +16,7 @@ async function coupleWithUnsent(world, { isLinked = true } = {}) {
 }
 
 async function assertCleared(phone) {
-  assert.deepEqual([await phone.log(), (await phone.state()).email], [null, null]);
+  assert.deepEqual([await phone.log(), (await phone.standing()).email], [null, null]);
   assert.deepEqual([phone.secrets.values.size, phone.status().signedOut], [0, false]);
 }
 
@@ -77,7 +77,7 @@ const STORIES = {
     const mum = await world.solo('Mum', 2);
     const { userId } = await mum.log();
     await breakOn(mum, () => mum.signIn(MUM));
-    if (!(await mum.state()).email) assert.equal(await mum.signIn(MUM), 'linked');
+    if (!(await mum.standing()).email) assert.equal(await mum.signIn(MUM), 'linked');
     const dad = await world.phone();
     await invite(mum, dad);
     await settle(mum, dad);
@@ -89,7 +89,7 @@ const STORIES = {
     const { mum, dad, feed } = await coupleWithUnsent(world, { isLinked: false });
     await breakOn(dad, () => dad.signIn(DAD));
     await settle(dad);
-    if (!(await dad.state()).email) await dad.signIn(DAD);
+    if (!(await dad.standing()).email) await dad.signIn(DAD);
     await settle(dad);
     await dad.account.answerQuestion({ merge: true });
     await settle(dad, mum);

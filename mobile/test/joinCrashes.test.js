@@ -27,7 +27,7 @@ async function breakJoin(t, makeJoiner, merge, breakAt) {
 
     const wasBroken = await breakAt(dad, step, join);
     const hasJoined = (await dad.log()).householdId === (await mum.log()).householdId;
-    if (!hasJoined && !(await dad.state()).joining) await join();
+    if (!hasJoined && (await dad.state()) !== 'joining') await join();
     await settle(dad, mum);
 
     await assertInStep(mum, dad);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@baby-log/core';
 import { currentMembers } from '../src/domain/members.js';
-import { readQuestion } from '../src/db/account.js';
+import { readQuestion } from '../src/db/question.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { BABY } from './support/log.js';
@@ -46,9 +46,9 @@ test('a merge keeps ids, stamps, authors, measurements and tombstones', async (t
 test('the owner is told who joined, until the notice is dismissed', async (t) => {
   const { mum, dad } = await (await openWorld(t)).couple();
   await mum.reopen();
-  const [{ kind, member }] = (await mum.state()).notices;
-  assert.deepEqual([kind, member.display_name], ['partner_joined', 'Dad']);
-  await mum.account.dismissNotice(kind);
+  const [{ topic, member }] = (await mum.standing()).notices;
+  assert.deepEqual([topic, member.display_name], ['partner_joined', 'Dad']);
+  await mum.account.dismissNotice(topic);
   await dad.account.updateProfile({ displayName: 'Jun' });
   await settle(mum, dad);
   assert.deepEqual([await mum.notices(), await dad.notices()], [[], ['joined']]);
@@ -90,12 +90,12 @@ for (const [name, spoil] of Object.entries({
   test(`a code that is ${name} is not valid, and changes nothing`, async (t) => {
     const story = await twoHistories(t);
     const { mum, dad } = story;
-    const before = [await dad.log(), await dad.rows(), await dad.state()];
+    const before = [await dad.log(), await dad.rows(), await dad.standing()];
     await dad.account.previewInvite(story.code);
     const code = (await spoil(story)) ?? story.code;
     await assert.rejects(dad.account.join(code), { code: 'code_not_valid' });
     await assert.rejects(dad.account.previewInvite(code), { code: 'code_not_valid' });
-    assert.deepEqual([await dad.log(), await dad.rows(), await dad.state()], before);
+    assert.deepEqual([await dad.log(), await dad.rows(), await dad.standing()], before);
     await settle(mum);
     assert.ok(!(await namesIn(mum)).includes('Dad'));
   });
@@ -119,7 +119,7 @@ test('own code, a partner, no network and too many tries each have a code; the i
   }
   await assert.rejects(dad.account.previewInvite(code), { code: 'too_many_tries' });
   await assert.rejects(dad.account.join(code), { code: 'too_many_tries' });
-  assert.equal((await dad.state()).joining, false);
+  assert.notEqual(await dad.state(), 'joining');
 
   world.server.advanceClock(HOUR_MS + 1000);
   await dad.account.join(code);
@@ -248,12 +248,12 @@ test('a saved join whose code has run out ends with a notice, and sync goes on',
   dad.network.tamper = offline;
   await assert.rejects(dad.account.join(code), { code: 'join_waiting' });
   await dad.add();
-  assert.equal((await dad.state()).joining, true);
+  assert.equal(await dad.state(), 'joining');
 
   world.server.advanceClock(25 * HOUR_MS);
   dad.network.tamper = null;
   await dad.sync.syncNow();
-  const { joining, notices } = await dad.state();
-  assert.deepEqual([joining, notices], [false, [{ kind: 'join_failed', code: 'code_not_valid' }]]);
+  const { state, notices } = await dad.standing();
+  assert.deepEqual([state, notices], ['live', [{ topic: 'join_failed', code: 'code_not_valid' }]]);
   assert.deepEqual([await dad.waiting(), (await dad.rows()).length], [0, 2]);
 });

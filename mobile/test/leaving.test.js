@@ -26,7 +26,7 @@ async function assertCleared(phone, before) {
   for (const table of tables) {
     assert.deepEqual(await phone.db.read((sql) => sql.all(`SELECT * FROM ${table}`)), []);
   }
-  assert.deepEqual([(await phone.state()).email, phone.secrets.values.size], [null, 0]);
+  assert.deepEqual([(await phone.standing()).email, phone.secrets.values.size], [null, 0]);
   assert.equal(phone.status().lastSyncedAt, null);
   await phone.onboard();
   assert.notEqual((await phone.log()).userId, before.userId);

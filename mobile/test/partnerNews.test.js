@@ -15,7 +15,7 @@ async function coupleWithTablet(t) {
 const remove = async (owner, partner) => owner.account.removeMember((await partner.log()).userId);
 
 const newsOn = async (phone) =>
-  (await phone.state()).notices.map(({ kind, member }) => [kind, member?.display_name]);
+  (await phone.standing()).notices.map(({ topic, member }) => [topic, member?.display_name]);
 
 for (const step of ['leave', 'deleteAccount']) {
   test(`${step}: each of the owner's phones says that the partner has gone`, async (t) => {

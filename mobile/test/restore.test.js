@@ -136,7 +136,7 @@ for (const [moment, mustSignIn] of Object.entries({
 
     // Forgotten is not removed: the phone stays with the log.
     await dad.reopen();
-    assert.equal((await dad.state()).needsInvite, true);
+    assert.equal(await dad.state(), 'seat_lost');
     assert.deepEqual(await dad.notices(), ['server_restored']);
     assert.equal((await dad.log()).householdId, before.householdId);
 
@@ -144,14 +144,14 @@ for (const [moment, mustSignIn] of Object.entries({
     await settle(dad, mum);
     await assertInStep(mum, dad);
     assert.deepEqual([(await mum.rows()).length, await seatsIn(mum)], [3, ['Mum', 'Dad']]);
-    assert.equal((await dad.state()).needsInvite, false);
+    assert.notEqual(await dad.state(), 'seat_lost');
   });
 }
 
 test('a partner whose seat was lost can leave instead', async (t) => {
   const { dad } = await restoreTo(t, 'an empty server');
   await dad.account.leave();
-  assert.deepEqual([(await dad.state()).needsInvite, (await dad.rows()).length], [false, 2]);
+  assert.deepEqual([await dad.state(), (await dad.rows()).length], ['device_only', 2]);
 });
 
 test("the owner's phone repeats a removal that a restore undid, before it pushes", async (t) => {

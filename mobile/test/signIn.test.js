@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readQuestion } from '../src/db/account.js';
+import { readQuestion } from '../src/db/question.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { answer } from './support/network.js';
@@ -25,7 +25,7 @@ test('linking uploads the log, a new phone gets all of it, and the old one stays
   await mum.account.startEmail(' Mum@Example.com ', 'en');
   const outcome = await mum.account.verifyEmail('MUM@example.com', await world.server.codeFor(MUM));
   await mum.reopen();
-  assert.deepEqual([outcome, (await mum.state()).email], ['linked', MUM]);
+  assert.deepEqual([outcome, (await mum.standing()).email], ['linked', MUM]);
   await mum.sync.syncNow();
 
   const newPhone = await world.phone();
@@ -45,7 +45,7 @@ test('a bad address and a wrong code each say so, and change nothing', async (t)
   const code = await world.server.codeFor(MUM);
   const wrong = code === '000000' ? '000001' : '000000';
   await assert.rejects(mum.account.verifyEmail(MUM, wrong), { code: 'code_wrong' });
-  assert.deepEqual([(await mum.state()).email, (await mum.log()).onServer], [null, false]);
+  assert.deepEqual([(await mum.standing()).email, (await mum.log()).onServer], [null, false]);
   assert.equal(await mum.account.verifyEmail(MUM, code), 'linked');
 });
 
@@ -150,11 +150,11 @@ test('backing out of the question leaves the phone as it was', async (t) => {
   const world = await openWorld(t);
   const mum = await world.linked('Mum', MUM, 2);
   const second = await world.solo('Mum', 3);
-  const before = [await second.log(), await second.rows(), await second.state()];
+  const before = [await second.log(), await second.rows(), await second.standing()];
   await second.signIn(MUM);
   await second.account.cancelQuestion();
   await settle(second);
-  assert.deepEqual([await second.log(), await second.rows(), await second.state()], before);
+  assert.deepEqual([await second.log(), await second.rows(), await second.standing()], before);
   assert.ok(!(await second.secrets.get('tokens')).includes((await mum.log()).userId));
 });
 
@@ -192,9 +192,9 @@ test('nothing moves between two different shared logs', async (t) => {
   const { mum, dad } = await world.couple();
   await meet401(mum);
   for (const parent of [dad, mum]) {
-    const before = [await parent.log(), await parent.state()];
+    const before = [await parent.log(), await parent.standing()];
     await assert.rejects(parent.signIn(OTHER), { code: 'different_logs' });
-    assert.deepEqual([await parent.log(), await parent.state()], before);
+    assert.deepEqual([await parent.log(), await parent.standing()], before);
   }
 });
 
@@ -235,7 +235,7 @@ for (const merge of [true, false]) {
 
     await mum.account.answerQuestion({ merge });
     await settle(mum, dad);
-    assert.deepEqual([(await mum.state()).email, await dad.ids()], [OTHER, []]);
+    assert.deepEqual([(await mum.standing()).email, await dad.ids()], [OTHER, []]);
     if (merge) assert.deepEqual([(await mum.ids()).length, await mum.waiting()], [2, 0]);
     else assert.deepEqual([await mum.log(), (await mum.db.read(listSetAside)).length], [null, 1]);
   });

@@ -166,10 +166,10 @@ test('a first sync shows progress, takes taps, and resumes where it stopped', as
   await newPhone.sync.syncNow();
   assert.deepEqual(newPhone.status().progress, { received: 1000, total: 3201 });
   await newPhone.reopen();
-  assert.equal((await newPhone.state()).catchingUp, true);
+  assert.equal((await newPhone.standing()).isWhole, false);
   await newPhone.sync.syncNow();
   assert.equal(cursors[3], cursors[2]);
-  assert.equal((await newPhone.state()).catchingUp, false);
+  assert.equal((await newPhone.standing()).isWhole, true);
   assert.equal(newPhone.status().progress, null);
 
   await settle(mum);
@@ -194,7 +194,7 @@ test('a tap during a first sync goes up between pages, and an edit waits for the
   });
 
   await newPhone.sync.syncNow();
-  assert.equal((await newPhone.state()).catchingUp, true);
+  assert.equal((await newPhone.standing()).isWhole, false);
   await mum.sync.syncNow();
   assert.ok(await mum.find(tap.id));
   assert.equal(await mum.find(edited.id), undefined);

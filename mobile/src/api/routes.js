@@ -23,13 +23,13 @@ export const routes = {
     data: { baby, display_name, colour },
     expects: 'members',
   }),
-  updateMember: (phone, data) => ({
+  updateMember: (standing, data) => ({
     method: 'patch',
-    url: memberUrl(phone, phone.user_id),
+    url: memberUrl(standing, standing.user_id),
     data,
     expects: 'user_id',
   }),
-  removeMember: (phone, userId) => ({ method: 'delete', url: memberUrl(phone, userId) }),
+  removeMember: (standing, userId) => ({ method: 'delete', url: memberUrl(standing, userId) }),
   createInvite: ({ household_id }) => post(`/households/${household_id}/invites`, {}, 'code'),
   redeem: (data) => post('/invites/redeem', data, 'household_id'),
 

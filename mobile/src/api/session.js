@@ -5,7 +5,7 @@ const TOKENS = 'tokens';
 const DEVICE_SECRET = 'device-secret';
 
 /**
- * Signs requests for a `phone`: its `user_id`, and its `email` once it has one.
+ * Signs requests for a phone, given its `standing`: its `user_id`, and its `email` once it has one.
  *
  * The keychain and the database cannot commit together, so tokens are kept by user id. The database
  * alone says who the phone is, and a crash between the two never pairs a log with the wrong account.
@@ -39,17 +39,17 @@ export function createSession({ send, secrets, randomSecret }) {
   }
 
   /** Sends a request as this phone. Fails with `signed_out` when only an email can sign it in. */
-  async function call(phone, request, signal) {
-    const stored = await tokenOf(phone);
+  async function call(standing, request, signal) {
+    const stored = await tokenOf(standing);
     if (stored) {
       try {
         return await send(request, { token: stored, signal });
       } catch (error) {
         if (error.status !== 401) throw error;
-        await keepToken({ user_id: phone.user_id });
+        await keepToken({ user_id: standing.user_id });
       }
     }
-    const token = !phone.email && (await signInWithSecret(phone, signal));
+    const token = !standing.email && (await signInWithSecret(standing, signal));
     if (!token) throw new ApiError('signed_out');
     return send(request, { token, signal });
   }

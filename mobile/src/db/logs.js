@@ -1,20 +1,8 @@
 import { MEMBER_COLOURS, NAME_PRESETS, toInstant } from '@baby-log/core';
+import { isOnServer, PHASE } from '../domain/standing.js';
 import { createRecord, newId } from './edits.js';
 import { readMembers } from './members.js';
 import { CURRENT_LOG, selectRecords, updateRows } from './rows.js';
-
-/** Where a log stands with the server. */
-export const PHASE = {
-  deviceOnly: 'device_only',
-  toUpload: 'to_upload',
-  /** On the server, and not yet pulled to its end. */
-  catchingUp: 'catching_up',
-  live: 'live',
-  /** A restored server has forgotten this member, who needs a new invite. */
-  seatLost: 'seat_lost',
-};
-
-export const isOnServer = (phase) => phase === PHASE.catchingUp || phase === PHASE.live;
 
 /** Mints this phone's user on first launch. Says whether it did. */
 export async function ensurePhone(sql) {

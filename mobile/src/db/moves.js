@@ -1,11 +1,13 @@
 import { KINDS, mergeRecords } from '@baby-log/core';
+import { PHASE } from '../domain/standing.js';
 import { newId } from './edits.js';
-import { addLog, PHASE, updateLog } from './logs.js';
+import { addLog, updateLog } from './logs.js';
 import { storeMembers } from './members.js';
 import { addNotice, dropLogNotices } from './notices.js';
-import { readPhone, updateOwnMember, updatePhone } from './phone.js';
+import { updateOwnMember, updatePhone } from './phone.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords, storeRecords } from './rows.js';
 import { dropLog, summariseLog } from './setAside.js';
+import { readStanding } from './standing.js';
 
 /** Forgets all that the server is known to have: everything is pulled, and pushed, again. */
 export async function restartSync(sql, phase) {
@@ -30,7 +32,7 @@ export async function detachLog(sql, phase = PHASE.deviceOnly) {
   await dropLogNotices(sql);
 }
 
-/** As `detachLog`, for a parent who did not ask for it. `why` is the kind of notice that they get. */
+/** As `detachLog`, for a parent who did not ask for it. `why` is the topic of the notice that they get. */
 export async function loseLog(sql, why) {
   await detachLog(sql);
   await addNotice(sql, why);
@@ -67,7 +69,7 @@ export async function setAside(sql, logId) {
 
 /** Makes the server's `log` the one that the phone shows, with or without the records it had. */
 export async function enterLog(sql, { household_id, baby, members }, { merge }, now) {
-  const before = await readPhone(sql);
+  const before = await readStanding(sql);
   if (before.household_id === household_id) {
     await restartSync(sql, PHASE.catchingUp);
     await storeMembers(sql, members);

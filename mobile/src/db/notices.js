@@ -1,19 +1,19 @@
 import { isShared } from '../domain/members.js';
-import { PHASE } from './logs.js';
+import { PHASE } from '../domain/standing.js';
 import { readMembers } from './members.js';
 import { hasSetAside } from './setAside.js';
 
-/** Keeps word of something that happened, one of each kind, until the parent dismisses it. */
-export const addNotice = (sql, kind, detail = {}) =>
-  sql.run('INSERT OR REPLACE INTO notices VALUES (?, ?)', [kind, JSON.stringify(detail)]);
+/** Keeps word of something that happened, one of each topic, until the parent dismisses it. */
+export const addNotice = (sql, topic, detail = {}) =>
+  sql.run('INSERT OR REPLACE INTO notices VALUES (?, ?)', [topic, JSON.stringify(detail)]);
 
-export const dropNotice = (sql, kind) => sql.run('DELETE FROM notices WHERE kind = ?', [kind]);
+export const dropNotice = (sql, topic) => sql.run('DELETE FROM notices WHERE kind = ?', [topic]);
 
 /** For a phone that goes out of a log: what happened in it is no longer news. */
 export const dropLogNotices = (sql) => sql.run("DELETE FROM notices WHERE kind != 'set_aside'");
 
-async function isStillTrue(sql, kind, phase) {
-  switch (kind) {
+async function isStillTrue(sql, topic, phase) {
+  switch (topic) {
     case 'removed':
     case 'left':
     case 'household_deleted':
@@ -33,11 +33,11 @@ async function isStillTrue(sql, kind, phase) {
 export async function readNotices(sql, phase) {
   // A merge's pairs can be thousands, and are read through duplicates.js.
   const rows = await sql.all(
-    "SELECT kind, json_remove(detail, '$.pairs') AS detail FROM notices ORDER BY rowid DESC",
+    "SELECT kind AS topic, json_remove(detail, '$.pairs') AS detail FROM notices ORDER BY rowid DESC",
   );
   const notices = [];
-  for (const { kind, detail } of rows) {
-    if (await isStillTrue(sql, kind, phase)) notices.push({ kind, ...JSON.parse(detail) });
+  for (const { topic, detail } of rows) {
+    if (await isStillTrue(sql, topic, phase)) notices.push({ topic, ...JSON.parse(detail) });
   }
   return notices;
 }

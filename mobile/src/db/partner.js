@@ -13,7 +13,7 @@ export async function followMembers(sql, { role }, members) {
   // A seat that moves to the same parent's account keeps its colour, and a newcomer gets another.
   if (role !== 'owner' || partner?.colour === earlier?.colour) return;
 
-  for (const kind of ['partner_joined', 'partner_left']) await dropNotice(sql, kind);
+  for (const topic of ['partner_joined', 'partner_left']) await dropNotice(sql, topic);
   if (partner) await addNotice(sql, 'partner_joined', { member: partner });
   // It names no one, since a deleted account's name is erased.
   else if (earlier.left_reason === 'left') await addNotice(sql, 'partner_left');

@@ -13,6 +13,9 @@ export function findMember(members, userId) {
   return members.find((member) => member.display_name === name) ?? { display_name: name };
 }
 
+/** One id for a parent, whose records can stand under an anonymous id and then an account's. */
+export const personOf = (members, userId) => findMember(members, userId)?.account_id ?? userId;
+
 /** 'mum' or 'dad' if the name is one of the presets. */
 export const presetOf = (displayName) =>
   Object.keys(NAME_PRESETS).find((preset) => NAME_PRESETS[preset] === displayName);

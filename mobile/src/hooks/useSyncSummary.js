@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
-import useAccount from './account/useAccount';
 import useBlocker from './account/useBlocker';
+import useStanding from './account/useStanding';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useNow from './useNow';
@@ -21,12 +21,12 @@ const LOOKS = {
   saved: { icon: 'cloud-done-outline', tone: 'success' },
 };
 
-function stateOf({ status, log, unsent, blocker, catchingUp }) {
+function stateOf({ status, log, unsent, blocker, isWhole }) {
   if (blocker) return blocker === 'signed_out' ? 'signedOut' : 'paused';
   if (status.problem) return 'heldUp';
   if (!log?.onServer) return 'phoneOnly';
   if (status.offline) return 'offline';
-  if (catchingUp) return 'receiving';
+  if (!isWhole) return 'receiving';
   if (!unsent) return 'checking';
   if (unsent.parked.length > 0) return 'toFix';
   return unsent.waiting > 0 ? 'sending' : 'saved';
@@ -39,8 +39,8 @@ export default function useSyncSummary() {
   const status = useSyncStatus();
   const unsent = useUnsent();
   const now = useNow();
-  const { catchingUp } = useAccount();
-  const state = stateOf({ status, log: useLog(), unsent, blocker: useBlocker(), catchingUp });
+  const { isWhole } = useStanding();
+  const state = stateOf({ status, log: useLog(), unsent, blocker: useBlocker(), isWhole });
 
   function detail() {
     if (state === 'phoneOnly') return t('sync.notShared');

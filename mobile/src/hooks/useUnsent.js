@@ -1,11 +1,11 @@
-import { PHASE } from '../db/logs';
-import { readPhone } from '../db/phone';
+import { readStanding } from '../db/standing';
 import { countWaiting, listToFix } from '../db/waiting';
+import { PHASE } from '../domain/standing';
 import useLogQuery from './useLogQuery';
 
 async function readUnsent(sql) {
   // Every record of a device-only log is pending, and none of them is waiting for anything.
-  const isSyncing = (await readPhone(sql)).phase !== PHASE.deviceOnly;
+  const isSyncing = (await readStanding(sql)).phase !== PHASE.deviceOnly;
   return { waiting: isSyncing ? await countWaiting(sql) : 0, parked: await listToFix(sql) };
 }
 

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import EmailCodeForm from '../components/account/EmailCodeForm';
 import EmailForm from '../components/account/EmailForm';
 import MergeQuestion from '../components/account/MergeQuestion';
-import useAccount from '../hooks/account/useAccount';
+import { STATE } from '../domain/standing';
 import useEmailSteps from '../hooks/account/useEmailSteps';
+import useStanding from '../hooks/account/useStanding';
 import useLog from '../hooks/useLog';
 
 /** Links an email, signs in on a new phone, or signs in again; and asks what follows from it. */
 export default function EmailScreen({ route }) {
-  const { email, hasQuestion } = useAccount();
+  const { email, state } = useStanding();
   const hasLog = useLog() !== null;
   const { mail, send, verify, forgetMail } = useEmailSteps();
   const [typed, setTyped] = useState();
@@ -26,7 +27,7 @@ export default function EmailScreen({ route }) {
     return route.params?.next === 'invite' ? 'invite' : 'link';
   }
 
-  if (hasQuestion) return <MergeQuestion />;
+  if (state === STATE.asking) return <MergeQuestion />;
   if (mail) {
     const steps = { mail, send, verify };
     return <EmailCodeForm key={mail.sentAt} {...steps} onChangeAddress={changeAddress} />;

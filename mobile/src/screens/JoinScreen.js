@@ -3,13 +3,11 @@ import JoinForm from '../components/account/JoinForm';
 import JoinPreview from '../components/account/JoinPreview';
 import JoinWaiting from '../components/account/JoinWaiting';
 import useJoin from '../hooks/account/useJoin';
-import useJoinerName from '../hooks/account/useJoinerName';
 
 function JoinSteps({ linkedCode }) {
-  const { choice, isWaiting, join, check, isChecking, error } = useJoin();
+  const { choice, isWaiting, join, nameForm, check, isChecking, error } = useJoin();
   const [text, setText] = useState(linkedCode);
   const [checkedText, setCheckedText] = useState(linkedCode);
-  const nameForm = useJoinerName();
 
   function checkText() {
     setCheckedText(text);

@@ -9,7 +9,7 @@ import Page from '../components/Page';
 import Section from '../components/Section';
 import ClockNotice from '../components/status/ClockNotice';
 import ParkedRow from '../components/status/ParkedRow';
-import useAccount from '../hooks/account/useAccount';
+import useStanding from '../hooks/account/useStanding';
 import useStep from '../hooks/account/useStep';
 import useFormat from '../hooks/useFormat';
 import useNow from '../hooks/useNow';
@@ -26,7 +26,7 @@ function NextStep({ state }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = usePhone();
-  const { email } = useAccount();
+  const { email } = useStanding();
   const { syncNow, isSyncing } = useSyncNow();
   const upload = useStep(() => account.uploadLog());
 

@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { readLog } from '../db/logs';
+import { readOverview } from '../db/overview';
 import { watchQuery } from '../db/watch';
 import { watchNetwork } from '../platform/network';
 import secrets from '../platform/secrets';
@@ -11,13 +11,13 @@ import { connectToLog } from '../platform/storage';
 import { openPhone } from '../sync/phone';
 import { showFailure } from './toast';
 
-/** The open `phone` (see sync/phone) and the `log` that it shows, kept current. */
-export const usePhoneStore = create(() => ({ phone: null, log: null }));
+/** The open `phone` (see sync/phone), the `log` that it shows and its `standing`, kept current. */
+export const usePhoneStore = create(() => ({ phone: null, log: null, standing: null }));
 
-function keepLogCurrent(db) {
-  const show = (log) =>
-    usePhoneStore.setState((state) => ({ log: replaceEqualDeep(state.log, log) }));
-  watchQuery(db, readLog, show, (error) => showFailure(error, 'not_read'));
+function keepOverviewCurrent(db) {
+  const show = (overview) =>
+    usePhoneStore.setState(({ log, standing }) => replaceEqualDeep({ log, standing }, overview));
+  watchQuery(db, readOverview, show, (error) => showFailure(error, 'not_read'));
 }
 
 function syncWhileInView(sync) {
@@ -33,7 +33,7 @@ export async function startPhone(onBlocked) {
   if (usePhoneStore.getState().phone) return;
   const connection = await connectToLog(onBlocked);
   const phone = await openPhone({ connection, secrets, serverUrl, randomSecret: randomUUID });
-  usePhoneStore.setState({ phone, log: await phone.db.read(readLog) });
-  keepLogCurrent(phone.db);
+  usePhoneStore.setState({ phone, ...(await phone.db.read(readOverview)) });
+  keepOverviewCurrent(phone.db);
   syncWhileInView(phone.sync);
 }

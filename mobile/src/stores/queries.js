@@ -1,9 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, replaceEqualDeep, skipToken, useQuery } from '@tanstack/react-query';
-import { readAccount } from '../db/account';
-import { watchQuery } from '../db/watch';
-import { showFailure } from './toast';
+import { QueryClient, skipToken, useQuery } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -24,23 +21,12 @@ export const persistOptions = {
   dehydrateOptions: { shouldDehydrateMutation: () => false },
 };
 
-/** What a step has learned, kept for offline and across restarts. Never a token or an email code. */
-export const KEPT = { account: ['account'], invite: ['invite'], mail: ['mail'] };
+/** What the server has said, kept for offline and across restarts. Never a token or an email code. */
+export const KEPT = { invite: ['invite'], mail: ['mail'] };
 
 export const useKept = (queryKey) => useQuery({ queryKey, queryFn: skipToken }).data;
 
 export const keep = (queryKey, value) => queryClient.setQueryData(queryKey, value);
 
-/** For a phone that starts afresh. The account needs no clearing, since it follows the database. */
-export function forgetKept() {
-  keep(KEPT.invite, null);
-  keep(KEPT.mail, null);
-}
-
-/** Keeps the account current, until the returned function is called. */
-export function watchAccount(db) {
-  // `undefined` leaves the cache alone, so logging an entry rewrites nothing.
-  const keepIfChanged = (account) =>
-    keep(KEPT.account, (kept) => (replaceEqualDeep(kept, account) === kept ? undefined : account));
-  return watchQuery(db, readAccount, keepIfChanged, (error) => showFailure(error, 'not_read'));
-}
+/** For a phone that starts afresh. */
+export const forgetKept = () => queryClient.removeQueries();

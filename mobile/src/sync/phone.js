@@ -2,7 +2,7 @@ import { createClient } from '../api/client.js';
 import { createSession } from '../api/session.js';
 import { openDatabase } from '../db/database.js';
 import { ensurePhone } from '../db/logs.js';
-import { readPhone } from '../db/phone.js';
+import { readStanding } from '../db/standing.js';
 import { clearingSteps } from './account/clearing.js';
 import { emailSteps } from './account/email.js';
 import { joiningSteps } from './account/joining.js';
@@ -20,7 +20,7 @@ import { createStatus } from './status.js';
  * - `sync`: see scheduler.js. Call `start()` once open; that also finishes an interrupted join.
  * - `account`: the steps in account/, each failing with an error whose `code` is a key under
  *   `errors`. Any that needs the server can fail with `offline`, `server_error` or `signed_out`.
- *   What they leave behind is read with `db.read(readAccount)`, from db/account.js.
+ *   What they leave behind is read with `readOverview`, from db/overview.js.
  *
  * @param {object} options
  * @param {object} options.connection An open expo-sqlite database.
@@ -43,17 +43,17 @@ export async function openPhone({
   const db = await openDatabase(connection);
   const session = createSession({ send: createClient(http), secrets, randomSecret });
 
-  let phone = await db.read(readPhone);
-  if (!phone) {
+  let standing = await db.read(readStanding);
+  if (!standing) {
     // On iOS the keychain outlives a reinstall.
     await session.forgetAll();
     await db.write(ensurePhone, null);
-    phone = await db.read(readPhone);
+    standing = await db.read(readStanding);
   }
 
-  const parts = { db, session, now, status: createStatus(phone) };
+  const parts = { db, session, now, status: createStatus(standing) };
   const { sync, exclusive } = createScheduler(parts, notifiers);
-  const context = { ...parts, exclusive, ask: session.call, syncFully: () => exchange(parts) };
+  const context = { ...parts, exclusive, call: session.call, syncFully: () => exchange(parts) };
   const steps = [emailSteps, joiningSteps, questionSteps, sharingSteps, clearingSteps];
   return { db, sync, account: Object.assign({}, ...steps.map((group) => group(context))) };
 }

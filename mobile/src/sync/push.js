@@ -7,11 +7,11 @@ import { parkRecord } from '../db/waiting.js';
 const byId = (list) => new Map(list.map((item) => [item.id, item]));
 
 /** Pushes one batch, commits the reply and gives the new `seen`. Only a pull moves the cursor. */
-export async function push({ db, ask }, phone, kind, batch) {
-  const reply = await ask(phone, routes.push(phone, kind, batch));
+export async function push({ db, call }, standing, kind, batch) {
+  const reply = await call(standing, routes.push(standing, kind, batch));
   const rejected = byId(reply.rejected);
   const winners = byId(reply[kind]);
-  const seen = later(phone.seen ?? '', reply.changed_at);
+  const seen = later(standing.seen ?? '', reply.changed_at);
 
   await db.write(async (sql) => {
     const serverRows = [];

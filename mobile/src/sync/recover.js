@@ -1,12 +1,13 @@
 import { ApiError } from '../api/errors.js';
 import { routes } from '../api/routes.js';
-import { PHASE, updateLog } from '../db/logs.js';
+import { updateLog } from '../db/logs.js';
 import { detachLog, loseLog, restartSync } from '../db/moves.js';
 import { addNotice, dropLogNotices } from '../db/notices.js';
+import { PHASE } from '../domain/standing.js';
 import { offerLog } from './account/question.js';
 import { pull } from './pull.js';
 
-const outOfLog = ({ db }, phone, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
+const outOfLog = ({ db }, standing, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
 
 /** What a phone does about each refusal that concerns its whole log. None of them loses a record. */
 export const RECOVERIES = {
@@ -21,10 +22,10 @@ export const RECOVERIES = {
     }, 'sync'),
 
   /** A restore lost the log or the seat. The owner puts the log back; a partner waits for a code. */
-  async unknown_household({ db }, phone, error) {
-    if (phone.phase === PHASE.seatLost) throw error;
+  async unknown_household({ db }, standing, error) {
+    if (standing.phase === PHASE.seatLost) throw error;
     await db.write(async (sql) => {
-      if (phone.role === 'owner') {
+      if (standing.role === 'owner') {
         await restartSync(sql, PHASE.toUpload);
       } else {
         await updateLog(sql, { phase: PHASE.seatLost });
@@ -44,14 +45,14 @@ export const RECOVERIES = {
   not_member: ({ db }) => db.write((sql) => detachLog(sql, PHASE.toUpload), 'sync'),
 
   /** New entries go up before any pull, so those that a full log refuses would stop it being read. */
-  async log_full(context, phone, error) {
-    await pull(context, phone);
+  async log_full(context, standing, error) {
+    await pull(context, standing);
     throw error;
   },
 
   /** Another phone of this account has gone into a different log. */
-  async moved({ db, ask, now }, phone) {
-    const account = await ask(phone, routes.account());
+  async moved({ db, call, now }, standing) {
+    const account = await call(standing, routes.account());
     await db.write(
       (sql) =>
         account.household_id ? offerLog(sql, 'moved', account, now()) : loseLog(sql, 'moved'),

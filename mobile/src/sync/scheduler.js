@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@baby-log/core';
 import { ApiError, isPassing } from '../api/errors.js';
-import { readPhone } from '../db/phone.js';
 import { createQueue } from '../db/queue.js';
+import { readStanding } from '../db/standing.js';
 import { exchange } from './exchange.js';
 import { createLongPoll } from './notifiers.js';
 import { HEALTHY, storedStatus, updateStatus } from './status.js';
@@ -17,7 +17,7 @@ function describeFailure(error) {
   if (error.code === 'signed_out') return { ...HEALTHY, signedOut: true };
   if (isPassing(error)) return { offline: true, problem: null };
   if (error instanceof ApiError) return { ...HEALTHY, problem: error.code };
-  console.error('Sync failed on this phone', error);
+  console.error('Sync failed on this standing', error);
   return { ...HEALTHY, problem: 'sync_failed' };
 }
 
@@ -46,13 +46,13 @@ export function createScheduler(parts, notifiers) {
     if (heldMs() > 0) return schedule(heldMs());
     const wantsPull = run.wantsPull || failures > 0;
     try {
-      const phone = await exchange(parts, { ...run, wantsPull });
+      const standing = await exchange(parts, { ...run, wantsPull });
       failures = 0;
       // Without a pull, there may have been no request at all to say that the network is back.
-      const offline = phone ? !wantsPull && status.getState().offline : !isConnected;
+      const offline = standing ? !wantsPull && status.getState().offline : !isConnected;
       updateStatus(status, { ...HEALTHY, offline });
       if (wantsPull) schedule(POLL_MS);
-      if (phone && stoppers && !run.signal.aborted) longPoll.listenFrom(phone);
+      if (standing && stoppers && !run.signal.aborted) longPoll.listenFrom(standing);
     } catch (error) {
       if (run.signal.aborted) return;
       failures += 1;
@@ -131,19 +131,19 @@ export function createScheduler(parts, notifiers) {
 
   /**
    * Runs an account step with no sync under way, so that no reply can land in a log that the phone
-   * has left. The step is given the phone as it stands.
+   * has left. The step is given the phone's standing.
    */
   function exclusive(step) {
     interrupt();
     return enqueue(async () => {
       try {
-        return await step(await db.read(readPhone));
+        return await step(await db.read(readStanding));
       } catch (error) {
         if (error.code === 'signed_out') updateStatus(status, { signedOut: true });
         throw error;
       } finally {
         if (stoppers) request();
-        updateStatus(status, storedStatus(await db.read(readPhone)));
+        updateStatus(status, storedStatus(await db.read(readStanding)));
       }
     });
   }

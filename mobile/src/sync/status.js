@@ -24,12 +24,13 @@ const noticeableSkew = (offsetMs) => (Math.abs(offsetMs) > SKEW_NOTICE_MS ? -off
 export const HEALTHY = { offline: false, signedOut: false, problem: null, progress: null };
 
 /** The part of the status that outlives a restart. */
-export const storedStatus = (phone) => ({
-  lastSyncedAt: phone.synced_at,
-  clockSkewMs: noticeableSkew(phone.server_offset_ms),
+export const storedStatus = (standing) => ({
+  lastSyncedAt: standing.synced_at,
+  clockSkewMs: noticeableSkew(standing.server_offset_ms),
 });
 
-export const createStatus = (phone) => createStore(() => ({ ...HEALTHY, ...storedStatus(phone) }));
+export const createStatus = (standing) =>
+  createStore(() => ({ ...HEALTHY, ...storedStatus(standing) }));
 
 /** Tells the subscribers only if something differs, so that an idle poll redraws nothing. */
 export function updateStatus(status, values) {
@@ -45,13 +46,14 @@ function correctOffset(offsetMs, { sentAt, receivedAt, serverTime }) {
 }
 
 /** Records a finished sync. It reaches the disk once a minute, or when the clock has moved. */
-export async function noteContact({ db, status, now }, phone, contact) {
+export async function noteContact({ db, status, now }, standing, contact) {
   const server_offset_ms = contact
-    ? correctOffset(phone.server_offset_ms, contact)
-    : phone.server_offset_ms;
+    ? correctOffset(standing.server_offset_ms, contact)
+    : standing.server_offset_ms;
   const synced_at = now();
-  const isFresh = phone.synced_at !== null && Math.abs(synced_at - phone.synced_at) < MINUTE_MS;
-  if (isFresh && server_offset_ms === phone.server_offset_ms) return;
+  const isFresh =
+    standing.synced_at !== null && Math.abs(synced_at - standing.synced_at) < MINUTE_MS;
+  if (isFresh && server_offset_ms === standing.server_offset_ms) return;
   await db.write(async (sql) => {
     await updatePhone(sql, { server_offset_ms });
     await updateLog(sql, { synced_at });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@baby-log/core';
-import { readAccount } from '../../src/db/account.js';
 import { createRecord, editRecord } from '../../src/db/edits.js';
 import { readLog, startLog } from '../../src/db/logs.js';
+import { readOverview } from '../../src/db/overview.js';
 import { CURRENT_LOG, findRecord, selectRecords } from '../../src/db/rows.js';
 import { countWaiting } from '../../src/db/waiting.js';
 import { openPhone } from '../../src/sync/phone.js';
@@ -139,8 +139,9 @@ export async function openDevice(server, options = {}) {
 
     ids: async () => (await device.rows()).map((row) => row.id),
     log: () => device.db.read(readLog),
-    state: () => device.db.read(readAccount),
-    notices: async () => (await device.state()).notices.map((notice) => notice.kind),
+    standing: async () => (await device.db.read(readOverview)).standing,
+    state: async () => (await device.standing()).state,
+    notices: async () => (await device.standing()).notices.map((notice) => notice.topic),
     waiting: () => device.db.read(countWaiting),
     status: () => device.sync.status.getState(),
 

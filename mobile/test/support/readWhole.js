@@ -4,9 +4,18 @@ import { listSetAside } from '../../src/db/setAside.js';
 /** All that the app can read from a phone's database, as the fixtures record it. */
 export async function readWhole(phone) {
   const { lastSyncedAt, clockSkewMs } = phone.status();
+  const { email, state, isWhole, notices } = await phone.standing();
   const whole = {
     log: await phone.log(),
-    account: await phone.state(),
+    account: {
+      email,
+      joining: state === 'joining',
+      deleting: state === 'deleting',
+      hasQuestion: state === 'asking',
+      needsInvite: state === 'seat_lost',
+      catchingUp: !isWhole,
+      notices: notices.map(({ topic, ...detail }) => ({ kind: topic, ...detail })),
+    },
     setAside: await phone.db.read(listSetAside),
     status: { lastSyncedAt, clockSkewMs },
   };

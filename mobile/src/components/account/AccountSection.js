@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useAccount from '../../hooks/account/useAccount';
+import { STATE } from '../../domain/standing';
 import useMembers from '../../hooks/account/useMembers';
+import useStanding from '../../hooks/account/useStanding';
 import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
-import useLog from '../../hooks/useLog';
 import usePhone from '../../hooks/usePhone';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import BusyRow from '../BusyRow';
@@ -37,10 +37,9 @@ export default function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = usePhone();
-  const { email, needsInvite } = useAccount();
+  const { email, state } = useStanding();
   const { partner } = useMembers();
   const name = useFormat().memberName(partner);
-  const log = useLog();
   const upload = useStep(() => account.uploadLog());
 
   return (
@@ -53,8 +52,8 @@ export default function AccountSection() {
           testID="open-sharing"
           onPress={() => navigation.navigate('Sharing')}
         />
-        {email !== undefined && <EmailRow email={email} />}
-        {email && log?.onServer === false && !needsInvite && (
+        <EmailRow email={email} />
+        {email && (state === STATE.deviceOnly || state === STATE.toUpload) && (
           <BusyRow
             icon="cloud-upload-outline"
             tone="warning"

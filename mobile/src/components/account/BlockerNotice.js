@@ -19,19 +19,19 @@ const WAYS_OUT = {
 export default function BlockerNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const kind = useBlocker();
-  if (!kind) return null;
+  const blocker = useBlocker();
+  if (!blocker) return null;
 
-  const chips = WAYS_OUT[kind].map(({ screen, label }) => (
+  const chips = WAYS_OUT[blocker].map(({ screen, label }) => (
     <Chip
       key={screen}
       label={t(label)}
-      testID={`follow-${kind}`}
+      testID={`follow-${blocker}`}
       onPress={() => navigation.navigate(screen)}
     />
   ));
   return (
-    <Notice testID={`notice-${kind}`} message={t(`account.notices.${kind}`)}>
+    <Notice testID={`notice-${blocker}`} message={t(`account.notices.${blocker}`)}>
       {chips.length > 0 ? chips : null}
     </Notice>
   );

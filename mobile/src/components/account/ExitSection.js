@@ -1,21 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import useAccount from '../../hooks/account/useAccount';
+import { STATE } from '../../domain/standing';
 import useDeleteAccount from '../../hooks/account/useDeleteAccount';
 import useSignOut from '../../hooks/account/useSignOut';
+import useStanding from '../../hooks/account/useStanding';
 import Section from '../Section';
 import BusyRow from '../BusyRow';
 
 /** The two rows that clear the phone, for the foot of Settings. */
 export default function ExitSection() {
   const { t } = useTranslation();
-  const { email, deleting } = useAccount();
+  const { email, state } = useStanding();
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
 
   return (
     <Section>
       {/* Signing out would drop a deletion that the server may not have had yet. */}
-      {email && !deleting && (
+      {email && state !== STATE.deleting && (
         <BusyRow
           icon="log-out-outline"
           title={t('signOut.action')}

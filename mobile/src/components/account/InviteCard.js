@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import useAccount from '../../hooks/account/useAccount';
+import useStanding from '../../hooks/account/useStanding';
 import { confirm } from '../../stores/dialog';
 import { space } from '../../theme';
 import Button from '../Button';
@@ -12,7 +12,7 @@ import StepFailure from './StepFailure';
 /** Shows what `useInvite` gives: the live code, or the way to make one. */
 export default function InviteCard({ invite, hasExpired, isCreating, error, create }) {
   const { t } = useTranslation();
-  const { email } = useAccount();
+  const { email } = useStanding();
 
   async function replace() {
     const isSure = await confirm({

@@ -7,7 +7,7 @@ import ThemedText from '../ThemedText';
 import WhoField from '../WhoField';
 import MergeCard from './MergeCard';
 
-/** Whose log the code opens, and what this phone would add. `nameForm` is `useJoinerName`'s. */
+/** Whose log the code opens, and what this phone would add. `nameForm` is `useJoin`'s. */
 export default function JoinPreview({ choice, join, nameForm }) {
   const { t } = useTranslation();
   const format = useFormat();

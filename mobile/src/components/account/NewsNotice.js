@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useAccount from '../../hooks/account/useAccount';
 import useDuplicateCount from '../../hooks/account/useDuplicateCount';
+import useStanding from '../../hooks/account/useStanding';
 import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
 import usePhone from '../../hooks/usePhone';
@@ -9,7 +9,7 @@ import Chip from '../Chip';
 import Notice from '../Notice';
 
 const OUT_OF_LOG = { icon: 'phone-portrait-outline', tone: 'warning', screen: 'Sharing' };
-const KINDS = {
+const TOPICS = {
   removed: OUT_OF_LOG,
   left: OUT_OF_LOG,
   household_deleted: OUT_OF_LOG,
@@ -31,15 +31,15 @@ const LABELS = {
 };
 
 /** `more` is a further sentence, and `screen` is where the parent can act on it. */
-function News({ notice: { kind, member, code }, more, screen = KINDS[kind].screen }) {
+function News({ notice: { topic, member, code }, more, screen = TOPICS[topic].screen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { account } = usePhone();
-  const dismiss = useStep(() => account.dismissNotice(kind));
-  const { icon, tone } = KINDS[kind];
+  const dismiss = useStep(() => account.dismissNotice(topic));
+  const { icon, tone } = TOPICS[topic];
   const sentences = [
-    t(`account.notices.${kind}`, { name: format.memberName(member) }),
+    t(`account.notices.${topic}`, { name: format.memberName(member) }),
     code && format.error(code),
     more,
   ];
@@ -48,17 +48,17 @@ function News({ notice: { kind, member, code }, more, screen = KINDS[kind].scree
     <Notice
       icon={icon}
       tone={tone}
-      testID={`notice-${kind}`}
+      testID={`notice-${topic}`}
       message={sentences.filter(Boolean).join(' ')}
     >
       {screen && (
         <Chip
           label={t(LABELS[screen])}
-          testID={`follow-${kind}`}
+          testID={`follow-${topic}`}
           onPress={() => navigation.navigate(screen)}
         />
       )}
-      <Chip label={t('common.ok')} testID={`dismiss-${kind}`} onPress={() => dismiss.run()} />
+      <Chip label={t('common.ok')} testID={`dismiss-${topic}`} onPress={() => dismiss.run()} />
     </Notice>
   );
 }
@@ -74,12 +74,12 @@ function MergeNews({ notice }) {
   return <News notice={notice} more={more} screen="Review" />;
 }
 
-/** One of the `notices` of `readAccount`. It stays until the parent dismisses it. */
+/** One of the `notices` of `useStanding`. It stays until the parent dismisses it. */
 export default function NewsNotice({ notice }) {
   const { t } = useTranslation();
-  const { email } = useAccount();
-  if (notice.kind === 'merged') return <MergeNews notice={notice} />;
-  if (notice.kind === 'joined' && !email) {
+  const { email } = useStanding();
+  if (notice.topic === 'merged') return <MergeNews notice={notice} />;
+  if (notice.topic === 'joined' && !email) {
     return <News notice={notice} more={t('account.notices.link_email')} screen="Email" />;
   }
   return <News notice={notice} />;

@@ -4,15 +4,15 @@ import { showToast } from '../../stores/toast';
 import useFormat from '../useFormat';
 import useLog from '../useLog';
 import usePhone from '../usePhone';
-import useAccount from './useAccount';
 import useMembers from './useMembers';
+import useStanding from './useStanding';
 import useStep from './useStep';
 
 /** `start()` says what deleting does to the records on each phone, and deletes if the parent agrees. */
 export default function useDeleteAccount() {
   const { t } = useTranslation();
   const { account } = usePhone();
-  const { email } = useAccount();
+  const { email } = useStanding();
   const { partner, isOwner } = useMembers();
   const name = useFormat().memberName(partner);
   const log = useLog();

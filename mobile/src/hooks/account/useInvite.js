@@ -6,8 +6,8 @@ import { keep, KEPT, useKept } from '../../stores/queries';
 import useLog from '../useLog';
 import useNow from '../useNow';
 import usePhone from '../usePhone';
-import useAccount from './useAccount';
 import useMembers from './useMembers';
+import useStanding from './useStanding';
 import useStep from './useStep';
 
 /** Changes when anyone joins, so that a used code does not come back after they have left. */
@@ -21,7 +21,7 @@ export default function useInvite() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { db, account } = usePhone();
-  const { email } = useAccount();
+  const { email } = useStanding();
   const { isOwner, partner } = useMembers();
   const log = useLog();
   const kept = useKept(KEPT.invite);

@@ -1,15 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useForm } from 'react-hook-form';
 import { ApiError } from '../../api/errors';
 import { readInviteCode } from '../../domain/inviteCode';
 import { currentMembers } from '../../domain/members';
+import { readDisplayName } from '../../domain/profile';
+import { STATE } from '../../domain/standing';
+import resolverFor from '../resolverFor';
 import useLog from '../useLog';
 import usePhone from '../usePhone';
-import useAccount from './useAccount';
 import useGoHome from './useGoHome';
+import useStanding from './useStanding';
 import useStep from './useStep';
 
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
+const resolver = resolverFor(readDisplayName);
 
 const isAlreadyIn = (log, { members }) =>
   log?.onServer && currentMembers(members).some((member) => member.user_id === log.userId);
@@ -17,18 +22,20 @@ const isAlreadyIn = (log, { members }) =>
 /**
  * A join from end to end. `check.run(typed)` gives the `choice` to show, `join.run` takes the
  * answer, and `isWaiting` says that the server's reply was lost and the join will finish by itself.
+ * `nameForm` takes the name of a joiner who has none yet.
  */
 export default function useJoin() {
   const navigation = useNavigation();
   const { account } = usePhone();
-  const { joining, notices } = useAccount();
+  const { state, notices } = useStanding();
   const log = useLog();
   const goHome = useGoHome();
-  const lateRefusal = notices.find(({ kind }) => kind === 'join_failed');
+  const nameForm = useForm({ defaultValues: { displayName: '' }, resolver });
+  const lateRefusal = notices.find(({ topic }) => topic === 'join_failed');
 
   const check = useStep(
     async (typed) => {
-      if (lateRefusal) await account.dismissNotice(lateRefusal.kind);
+      if (lateRefusal) await account.dismissNotice(lateRefusal.topic);
       const { code, error } = readInviteCode(typed);
       if (error) throw new ApiError(error);
       const choice = await account.previewInvite(code);
@@ -46,7 +53,7 @@ export default function useJoin() {
     { inline: true },
   );
 
-  const isWaiting = Boolean(joining) && (join.isIdle || join.isError);
+  const isWaiting = state === STATE.joining && (join.isIdle || join.isError);
   const wasWaiting = useRef(false);
   const endWait = useEffectEvent(() => lateRefusal || goHome());
   useEffect(() => {
@@ -64,6 +71,7 @@ export default function useJoin() {
     choice,
     isWaiting,
     join,
+    nameForm,
     error: lateRefusal ?? join.error ?? check.error,
     isChecking: check.isPending,
     check(typed) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { readQuestion } from '../../db/account';
+import { readQuestion } from '../../db/question';
 import useLogQuery from '../useLogQuery';
 import usePhone from '../usePhone';
 import useGoHome from './useGoHome';

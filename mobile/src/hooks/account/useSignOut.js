@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { readPhone } from '../../db/phone';
 import { summariseLog } from '../../db/setAside';
+import { readStanding } from '../../db/standing';
 import { importWidgetTaps } from '../../platform/widget';
 import { ask, confirm } from '../../stores/dialog';
 import useFormat from '../useFormat';
 import usePhone from '../usePhone';
-import useAccount from './useAccount';
 import useExportLog from './useExportLog';
 import useMembers from './useMembers';
+import useStanding from './useStanding';
 import useStep from './useStep';
 
-const summariseCurrent = async (sql) => summariseLog(sql, (await readPhone(sql)).log_id);
+const summariseCurrent = async (sql) => summariseLog(sql, (await readStanding(sql)).log_id);
 
 /** Sends what it can, says what would be lost, and clears the phone if the parent agrees. */
 export default function useSignOut() {
   const { t } = useTranslation();
   const format = useFormat();
   const { db, account } = usePhone();
-  const { email } = useAccount();
+  const { email } = useStanding();
   const { partner } = useMembers();
   const exportLog = useExportLog();
 

@@ -1,24 +1,25 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { isOnServer } from '../../db/logs.js';
-import { clearPhone, readPhone, saveIntent } from '../../db/phone.js';
+import { clearPhone, saveIntent } from '../../db/phone.js';
 import { listSetAside, summariseLog } from '../../db/setAside.js';
+import { readStanding } from '../../db/standing.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
+import { isOnServer, STATE } from '../../domain/standing.js';
 import { HEALTHY, storedStatus, updateStatus } from '../status.js';
 import { ignoreRefusal, ignoreServerFailure } from './failures.js';
 
 /**
  * What exists only on this phone. Widget taps count once they have been imported.
  *
- * @typedef {object} Unsent
+ * @typedef {object} AtRisk
  * @property {number} records Of the current log: pending, parked, or all if the server may lack it.
  * @property {import('../../db/setAside.js').LogSummary[]} setAside
  * @property {number} total The two together.
  *
- * @returns {Promise<Unsent>}
+ * @returns {Promise<AtRisk>}
  */
-async function readUnsent(sql, token) {
-  const { log_id, phase } = await readPhone(sql);
+async function readAtRisk(sql, token) {
+  const { log_id, phase } = await readStanding(sql);
   // A server that has lost the token, as in a restore, may have lost the log with it.
   const records =
     token && isOnServer(phase)
@@ -31,38 +32,38 @@ async function readUnsent(sql, token) {
 /** The keychain goes first: a kill between the two must not leave a token behind on a clear phone. */
 async function startAfresh({ db, session, status }, check) {
   await session.forgetAll();
-  const phone = await db.write(async (sql) => {
+  const standing = await db.write(async (sql) => {
     await check?.(sql);
     await clearPhone(sql);
-    return readPhone(sql);
+    return readStanding(sql);
   }, 'sync');
-  updateStatus(status, { ...HEALTHY, ...storedStatus(phone) });
+  updateStatus(status, { ...HEALTHY, ...storedStatus(standing) });
 }
 
 /**
  * Deletes the account, which can be repeated, and clears the phone. The token was good when the
  * deletion was saved, so a dead one means that an earlier try got through.
  */
-export async function finishDeletion(context, phone) {
-  await context.ask(phone, routes.deleteAccount()).catch(allowing('signed_out'));
+export async function finishDeletion(context, standing) {
+  await context.call(standing, routes.deleteAccount()).catch(allowing('signed_out'));
   await startAfresh(context);
 }
 
 /** The two ways to clear the phone: signing out, and deleting the account. */
 export function clearingSteps(context) {
-  const { db, session, ask, exclusive, syncFully } = context;
+  const { db, session, call, exclusive, syncFully } = context;
 
   return {
     /**
      * Pushes what it can, and says what signing out would still lose. It works offline.
      *
-     * @returns {Promise<Unsent>}
+     * @returns {Promise<AtRisk>}
      */
     prepareSignOut: () =>
-      exclusive(async (phone) => {
+      exclusive(async (standing) => {
         await syncFully().catch(ignoreServerFailure);
-        const token = await session.tokenOf(phone);
-        return db.read((sql) => readUnsent(sql, token));
+        const token = await session.tokenOf(standing);
+        return db.read((sql) => readAtRisk(sql, token));
       }),
 
     /**
@@ -70,11 +71,11 @@ export function clearingSteps(context) {
      * anonymous parent, and with `unsent_records` if anything would be lost and `discard` is not set.
      */
     signOut: ({ discard = false } = {}) =>
-      exclusive(async (phone) => {
-        if (!phone.email) throw new ApiError('email_required');
-        const token = await session.tokenOf(phone);
+      exclusive(async (standing) => {
+        if (!standing.email) throw new ApiError('email_required');
+        const token = await session.tokenOf(standing);
         async function check(sql) {
-          if (!discard && (await readUnsent(sql, token)).total > 0)
+          if (!discard && (await readAtRisk(sql, token)).total > 0)
             throw new ApiError('unsent_records');
         }
         // Once for the token's sake, and again with the clearing, for a tap that came between.
@@ -91,17 +92,18 @@ export function clearingSteps(context) {
      * saved, and finishes by itself. Any other failure leaves everything as it was.
      */
     deleteAccount: () =>
-      exclusive(async (phone) => {
-        if (phone.intent?.type !== 'delete_account') {
-          const isKnown = phone.email || isOnServer(phone.phase) || (await session.tokenOf(phone));
+      exclusive(async (standing) => {
+        if (standing.state !== STATE.deleting) {
+          const isKnown =
+            standing.email || isOnServer(standing.phase) || (await session.tokenOf(standing));
           if (!isKnown) return startAfresh(context);
           // The other parent keeps the log, so it should have all of this one's entries.
-          if (isOnServer(phone.phase)) await syncFully().catch(ignoreRefusal);
+          if (isOnServer(standing.phase)) await syncFully().catch(ignoreRefusal);
           // Only a phone that reaches the server now may go on to delete later, unwatched.
-          await ask(phone, routes.account());
+          await call(standing, routes.account());
           await db.write((sql) => saveIntent(sql, { type: 'delete_account' }), 'sync');
         }
-        await finishDeletion(context, phone).catch((cause) => {
+        await finishDeletion(context, standing).catch((cause) => {
           throw cause instanceof ApiError ? new ApiError('deletion_waiting', { cause }) : cause;
         });
       }),

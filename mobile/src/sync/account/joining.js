@@ -1,17 +1,18 @@
 import { allowing, ApiError, isRefusal } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { describeMerge } from '../../db/account.js';
+import { describeMerge } from '../../db/question.js';
 import { newId } from '../../db/edits.js';
-import { isOnServer } from '../../db/logs.js';
 import { detachLog, enterLog, loseLog } from '../../db/moves.js';
 import { addNotice } from '../../db/notices.js';
-import { adoptAccount, readPhone, saveIntent } from '../../db/phone.js';
+import { adoptAccount, saveIntent } from '../../db/phone.js';
+import { readStanding } from '../../db/standing.js';
+import { isOnServer, STATE } from '../../domain/standing.js';
 import { checkProfile } from './profile.js';
 
 /** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
-async function finishJoin({ db, ask, now }, phone) {
-  const { code, display_name, merge } = phone.intent;
-  const log = await ask(phone, routes.redeem({ code, display_name }));
+async function finishJoin({ db, call, now }, standing) {
+  const { code, display_name, merge } = standing.intent;
+  const log = await call(standing, routes.redeem({ code, display_name }));
   await db.write(async (sql) => {
     await enterLog(sql, log, { merge }, now());
     await saveIntent(sql, null);
@@ -20,9 +21,9 @@ async function finishJoin({ db, ask, now }, phone) {
 }
 
 /** Finishes a join that was cut short. No one waits for it, so a refusal is left as a notice. */
-export async function resumeJoin(context, phone) {
+export async function resumeJoin(context, standing) {
   try {
-    await finishJoin(context, phone);
+    await finishJoin(context, standing);
   } catch (error) {
     if (!isRefusal(error)) throw error;
     await context.db.write(async (sql) => {
@@ -34,7 +35,7 @@ export async function resumeJoin(context, phone) {
 
 /** For an anonymous parent whose secret is gone, as on a phone that was set up from a backup. */
 async function becomeNewUser(sql) {
-  const { phase } = await readPhone(sql);
+  const { phase } = await readStanding(sql);
   // The code may turn out to be no good, and the phone is then out of its log all the same.
   await (isOnServer(phase) ? loseLog(sql, 'moved') : detachLog(sql));
   await adoptAccount(sql, { user_id: newId(), email: null });
@@ -42,15 +43,15 @@ async function becomeNewUser(sql) {
 
 /** Both steps take the bare code: six characters of `INVITE_ALPHABET`. */
 export function joiningSteps(context) {
-  const { db, ask, exclusive, syncFully } = context;
+  const { db, call, exclusive, syncFully } = context;
 
   async function fetchPreview(code) {
     // A lost seat is just what a new code is for.
     await syncFully().catch(allowing('unknown_household'));
-    const phone = await db.read(readPhone);
+    const standing = await db.read(readStanding);
     // The account's own log may not be on this phone yet, and a join would leave it behind.
-    if (phone.intent?.type === 'question') throw new ApiError('log_changed');
-    return ask(phone, routes.redeem({ code, preview: true }));
+    if (standing.state === STATE.asking) throw new ApiError('log_changed');
+    return call(standing, routes.redeem({ code, preview: true }));
   }
 
   return {
@@ -59,7 +60,7 @@ export function joiningSteps(context) {
      * `too_many_tries`, or `log_changed` while a question is open. Ask about merging if `own` is
      * not `null`.
      *
-     * @returns {Promise<import('../../db/account.js').MergeChoice>}
+     * @returns {Promise<import('../../db/question.js').MergeChoice>}
      */
     previewInvite: (code) =>
       exclusive(async ({ email }) => {
@@ -69,7 +70,7 @@ export function joiningSteps(context) {
           return fetchPreview(code);
         });
         return db.read(async (sql) => {
-          const { log_id, household_id } = await readPhone(sql);
+          const { log_id, household_id } = await readStanding(sql);
           return describeMerge(sql, log, household_id === log.household_id ? null : log_id);
         });
       }),
@@ -80,19 +81,19 @@ export function joiningSteps(context) {
      * move in the background.
      *
      * Fails as the preview does, or with `join_waiting`: the server's answer did not arrive. The
-     * join is then saved and finishes by itself; see `joining` and `notices` in `readAccount`.
+     * join is then saved and finishes by itself; the state is `joining` until then.
      */
     join: (code, { merge = true, displayName } = {}) =>
-      exclusive(async (phone) => {
-        const profile = checkProfile({ displayName: displayName ?? phone.display_name ?? '' });
+      exclusive(async (standing) => {
+        const profile = checkProfile({ displayName: displayName ?? standing.display_name ?? '' });
         const intent = { type: 'join', code, merge, ...profile };
         await db.write((sql) => saveIntent(sql, intent), 'sync');
         try {
-          await finishJoin(context, { ...phone, intent });
+          await finishJoin(context, { ...standing, intent });
         } catch (error) {
           const mayHaveJoined = !isRefusal(error) && error.code !== 'too_many_tries';
           if (mayHaveJoined) throw new ApiError('join_waiting', { cause: error });
-          await db.write((sql) => saveIntent(sql, phone.intent), 'sync');
+          await db.write((sql) => saveIntent(sql, standing.intent), 'sync');
           throw error;
         }
       }),

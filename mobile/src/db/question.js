@@ -1,7 +1,6 @@
-import { PHASE } from './logs.js';
-import { readNotices } from './notices.js';
-import { readPhone } from './phone.js';
+import { STATE } from '../domain/standing.js';
 import { summariseLog } from './setAside.js';
+import { readStanding } from './standing.js';
 
 /**
  * What a parent needs to see to answer "merge?", for a join and for a sign-in alike.
@@ -38,41 +37,8 @@ export async function describeMerge(sql, { baby, members }, ownLogId) {
  * - `previous_log`: the account took this phone's seat, and `own` is the solo log it had before.
  */
 export async function readQuestion(sql) {
-  const { intent, log_id } = await readPhone(sql);
-  if (intent?.type !== 'question') return null;
+  const { state, intent, log_id } = await readStanding(sql);
+  if (state !== STATE.asking) return null;
   const { reason, account, setAsideId = log_id } = intent;
   return { reason, email: account.email, ...(await describeMerge(sql, account, setAsideId)) };
-}
-
-/**
- * Where this phone stands with its account. It is read after every write, so it counts no records.
- *
- * `notices` are `{ kind, ... }`, newest first, until `account.dismissNotice(kind)`.
- * - `removed`, `left`, `household_deleted`, `moved`: the log is now on this phone only.
- * - `server_restored`: the phone is sending back what the server lost. See also `needsInvite`.
- * - `partner_joined` with `member`, or `partner_left`: shown to the owner.
- * - `joined`, or `join_failed` with `code`: how a join ended.
- * - `merged` or `set_aside`: what became of the records that this phone had.
- *
- * @returns {Promise<{
- *   email: ?string,
- *   joining: boolean, // a join is saved, and finishes by itself once the server answers
- *   deleting: boolean, // the same, for the account's deletion
- *   hasQuestion: boolean, // see `readQuestion`
- *   catchingUp: boolean, // the log is still coming down; `sync.status` has the progress
- *   needsInvite: boolean, // a restored server has lost this seat: ask the owner for a new code
- *   notices: object[],
- * }>}
- */
-export async function readAccount(sql) {
-  const { email, phase, intent } = await readPhone(sql);
-  return {
-    email,
-    joining: intent?.type === 'join',
-    deleting: intent?.type === 'delete_account',
-    hasQuestion: intent?.type === 'question',
-    catchingUp: phase === PHASE.catchingUp,
-    needsInvite: phase === PHASE.seatLost,
-    notices: await readNotices(sql, phase),
-  };
 }

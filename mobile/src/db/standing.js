@@ -1,0 +1,30 @@
+import { KINDS } from '@baby-log/core';
+import { stateOf } from '../domain/standing.js';
+import { CURRENT_LOG } from './rows.js';
+import { WAITING } from './waiting.js';
+
+/**
+ * Where this phone stands, in one statement: its `state`, and all that a sync needs to choose its
+ * next step. The log's columns are `null` before onboarding. `waiting` lists the kinds that have
+ * something to push.
+ */
+export async function readStanding(sql) {
+  const hasWaiting = KINDS.map((kind) => `EXISTS (SELECT 1 FROM ${kind} WHERE ${WAITING})`);
+  const row = await sql.first(
+    `SELECT phone.*, household_id, baby_id, phase, cursor, seen, synced_at,
+       role, display_name, colour, json_array(${hasWaiting}) AS waiting,
+       (SELECT user_id FROM members WHERE log_id = ${CURRENT_LOG} AND to_remove) AS to_remove
+     FROM phone
+     LEFT JOIN logs ON logs.id = phone.log_id
+     LEFT JOIN members USING (log_id, user_id)`,
+  );
+  if (!row) return null;
+  const intent = JSON.parse(row.intent);
+  const waiting = JSON.parse(row.waiting);
+  return {
+    ...row,
+    intent,
+    state: stateOf({ intent, phase: row.phase }),
+    waiting: KINDS.filter((_, at) => waiting[at]),
+  };
+}
