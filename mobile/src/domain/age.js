@@ -1,4 +1,6 @@
-import { addMonths, differenceInCalendarDays, differenceInCalendarMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 
 const DAYS_IN_A_YEAR = 365;
 const FIRST_DAY_IN_WEEKS = 14;

@@ -1,5 +1,8 @@
 import { MINUTE_MS } from '@baby-log/core';
-import { addDays, format, parseISO, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 /** Days are local calendar days, named by their first instant. One can last 23 or 25 hours. */
 export const dayOf = (instant) => startOfDay(instant).getTime();

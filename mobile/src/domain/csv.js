@@ -1,5 +1,5 @@
 import { DETAIL_FIELDS, RECORD_KINDS } from '@baby-log/core';
-import { formatISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import { inUnit, unitOf } from './units.js';
 

@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@baby-log/core';
-import { differenceInCalendarDays, format as formatDate, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format as formatDate } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { ageAt, koreanAge, spokenAge } from '../domain/age.js';

@@ -1,4 +1,4 @@
-import { isSameYear } from 'date-fns';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf, toDateText } from '../../domain/calendar';
