@@ -1,14 +1,7 @@
 import { endIsLength } from './entryTypes.js';
+import { fieldsOf, isBasic, isBlank, isWritten } from './fields.js';
 import { lengthOf, RECORD_KINDS, toInstant } from './records.js';
-
-/** The later of two instants. */
-export const later = (a, b) => (a > b ? a : b);
-const justAfter = (instant) => toInstant(Date.parse(instant) + 1);
-
-/** When a field was last written. A record that was never edited carries no `field_at`. */
-export const stampOf = ({ field_at, updated_at }, field) =>
-  field_at?.[field] ?? field_at?.rest ?? updated_at;
-const lastStamp = (record, fields) => fields.map((field) => stampOf(record, field)).reduce(later);
+import { justAfter, lastStamp, later, listStamps, stampOf, writtenAt } from './stamps.js';
 
 /**
  * A record in the terms that a parent edits. A feed is a start and a length, so its `ended_at` stands
@@ -22,30 +15,32 @@ const asStored = (record) =>
     ? { ...record, ended_at: toInstant(Date.parse(record.started_at) + record.ended_at) }
     : record;
 
-/** Makes a `field_at`. Most fields are never edited, so the oldest stamp is given once, as `rest`. */
-function listStamps(fields, stampFor) {
-  const stamps = fields.map((field) => [field, stampFor(field)]);
-  const [rest] = stamps.map(([, stamp]) => stamp).sort();
-  return { ...Object.fromEntries(stamps.filter(([, stamp]) => stamp !== rest)), rest };
-}
+const isSame = (a, b) => a === b || (isBlank(a) && isBlank(b));
 
 /**
  * Applies a parent's edit at `nowMs` (server time, as far as the phone knows it). The stamp beats
- * the version that the parent saw, whatever the clock says.
+ * the version that the parent saw, and each of its fields, whatever the clock says.
  */
 export function applyEdit(kind, record, changes, nowMs) {
-  const updated_at = later(toInstant(nowMs), justAfter(record.updated_at));
-  const [before, after] = [record, { ...record, ...changes }].map(asEdited);
+  const fields = fieldsOf(kind, record);
+  const seenAt = later(writtenAt(record), lastStamp(record, fields));
+  const updated_at = later(toInstant(nowMs), justAfter(seenAt));
+  const edited = { ...record, ...changes, updated_at };
+  const [before, after] = [record, edited].map(asEdited);
+  const changed = fields.filter((field) => !isSame(before[field], after[field]));
+  const led = changed.flatMap((field) => RECORD_KINDS[kind].leads[field] ?? []);
   // Every edit also stamps `deleted`, so that edit against delete goes to the last writer.
-  const isTouched = (field) => before[field] !== after[field] || field === 'deleted';
-  const field_at = listStamps(RECORD_KINDS[kind].fields, (field) =>
-    isTouched(field) ? updated_at : stampOf(record, field),
-  );
-  return { ...record, ...changes, updated_at, field_at };
+  const touched = [...changed, ...led, 'deleted'];
+  const stamps = {};
+  for (const field of fields) {
+    if (touched.includes(field)) stamps[field] = updated_at;
+    else if (isWritten(record, field)) stamps[field] = stampOf(record, field);
+  }
+  return { ...edited, field_at: listStamps(edited, stamps) };
 }
 
 function isLarger(a, b) {
-  if (a === null || b === null) return a !== null;
+  if (isBlank(a) || isBlank(b)) return !isBlank(a);
   return a > b;
 }
 
@@ -53,35 +48,76 @@ function isLarger(a, b) {
 function laterSide(fields, local, server) {
   const [localStamp, serverStamp] = [lastStamp(local, fields), lastStamp(server, fields)];
   if (localStamp !== serverStamp) return localStamp > serverStamp ? local : server;
-  const differing = fields.find((field) => local[field] !== server[field]);
+  const differing = fields.find((field) => !isSame(local[field], server[field]));
   return differing && isLarger(local[differing], server[differing]) ? local : server;
 }
 
+/** Whether another phone has settled a clash against an edit that this one made. */
+function wasOverruled(linked, local, server) {
+  // No parent edits an entry's type, so only a settled clash gives it a stamp of its own.
+  const isSettled = server.field_at?.type > stampOf(local, 'type');
+  const isLost = (field) => local.field_at?.[field] && !isSame(local[field], server[field]);
+  return isSettled && linked.some(isLost);
+}
+
 /**
- * Folds the server's row into the phone's, field by field. `pending` says that the result holds
- * something the server lacks; it is then stamped above both, to win the server's last-writer-wins.
+ * Folds the server's row into the phone's, field by field.
+ *
+ * `ahead` lists the fields in which the result holds something that the server lacks. With any, it is
+ * stamped above both, to win the server's last-writer-wins. `hasClashed` says that two edits could
+ * not both hold, and that one was dropped.
  */
 export function mergeRecords(kind, localRow, serverRow) {
-  const { fields, linked, together } = RECORD_KINDS[kind];
+  const { linked, together } = RECORD_KINDS[kind];
   const [local, server] = [localRow, serverRow].map(asEdited);
   const merged = { ...server };
   const stamps = {};
-  const take = (group) => {
-    const side = laterSide(group, local, server);
-    const stamp = lastStamp(side, group);
-    for (const field of group) {
-      merged[field] = side[field];
+  const writersOf = (field) => [local, server].filter((side) => isWritten(side, field));
+  const take = (group, side) => {
+    const stamp = later(lastStamp(local, group), lastStamp(server, group));
+    for (const field of group.filter((name) => writersOf(name).length > 0)) {
+      merged[field] = side[field] ?? null;
       stamps[field] = stamp;
     }
   };
-  for (const field of fields) take([field]);
+  for (const field of fieldsOf(kind, local, server)) {
+    const [writer, rival] = writersOf(field);
+    if (writer) take([field], rival ? laterSide([field], local, server) : writer);
+  }
   // Two valid edits can make an invalid pair, such as an end before its start.
-  if (together(asStored(merged))) take(linked);
+  const isInvalid = Boolean(together(asStored(merged)) && !together(serverRow));
+  if (isInvalid) take(linked, laterSide(linked, local, server));
+  const hasClashed = isInvalid || wasOverruled(linked, local, server);
 
   const isOnServer = (field) =>
-    merged[field] === server[field] && stamps[field] === stampOf(server, field);
-  if (fields.every(isOnServer)) return { record: serverRow, pending: false };
-  merged.field_at = listStamps(fields, (field) => stamps[field]);
-  merged.updated_at = justAfter(later(local.updated_at, server.updated_at));
-  return { record: asStored(merged), pending: true };
+    isWritten(server, field) &&
+    isSame(merged[field], server[field]) &&
+    stamps[field] === stampOf(server, field);
+  const ahead = Object.keys(stamps).filter((field) => !isOnServer(field));
+  if (ahead.length === 0) return { record: serverRow, ahead, pending: false, hasClashed };
+  const record = asStored(merged);
+  record.field_at = listStamps(record, stamps);
+  record.updated_at = justAfter(later(writtenAt(local), writtenAt(server)));
+  return { record, ahead, pending: true, hasClashed };
+}
+
+/**
+ * What the server stores when `record` replaces `stored`, if there is one. A later field that the
+ * writer's `input` leaves out is one that it does not know, and stays as it was, with its stamp.
+ */
+export function keepUnstated(kind, record, input, stored = {}) {
+  const kept = { ...record };
+  const stamps = { ...record.field_at };
+  for (const field of fieldsOf(kind, stored).filter((name) => !isBasic(name))) {
+    if (input[field] === undefined) {
+      delete stamps[field];
+      if (!isWritten(stored, field)) continue;
+      kept[field] = stored[field];
+      stamps[field] = stampOf(stored, field);
+    } else if (!record.field_at && isBlank(record[field]) && isWritten(stored, field)) {
+      // Cleared by a client that keeps no stamps: without one, it would read as never set.
+      stamps[field] = record.updated_at;
+    }
+  }
+  return { ...kept, field_at: Object.keys(stamps).length > 0 ? stamps : null };
 }

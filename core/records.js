@@ -17,6 +17,11 @@ const instantRule = z.iso
   .overwrite((text) => (hasOneSpelling(text) ? text : toInstant(text)))
   .refine(hasOneSpelling);
 
+/** A stamp at the end of time would leave no later one for an edit, so it counts as months before. */
+export const withRoom = (stamp) => (stamp < '9999-07' ? stamp : '9999-01-01T00:00:00.000Z');
+
+export const stampRule = instantRule.overwrite(withRoom);
+
 export const idRule = z.guid();
 
 /**
@@ -40,22 +45,35 @@ const inRange = (field) =>
 
 /**
  * `rules` are the fields that a parent edits and a merge compares. `linked` are those that
- * `together` checks as a group: it names the problem, or returns nothing.
+ * `together` checks as a group: it names the problem, or returns nothing. `leads` maps a field to
+ * others that an edit of it also stamps, so that a merge takes them all from one side.
+ *
+ * A new field is optional, and holds text, a number or a flag: see fields.js.
  */
-function recordKind({ rules, owned, linked = [], together = () => {} }) {
+function recordKind({ rules, owned, linked = [], together = () => {}, leads = {} }) {
   const fields = Object.keys(rules);
-  const stamped = [...fields, 'rest'];
-  const stamps = z.object(
-    Object.fromEntries(stamped.map((name) => [name, instantRule.optional()])),
-  );
+  const stamped = [...fields, 'length', 'rest'];
+  const stamps = z.object(Object.fromEntries(stamped.map((name) => [name, stampRule.optional()])));
   const schema = z.object({
     id: idRule,
     ...owned,
     ...rules,
-    updated_at: instantRule,
+    updated_at: stampRule,
     field_at: optional(stamps),
   });
-  return { rules, fields, linked, together, schema, columns: Object.keys(schema.shape) };
+  const blanks = Object.fromEntries(
+    fields.map((field) => [field, rules[field].safeParse(undefined).data]),
+  );
+  return {
+    rules,
+    fields,
+    blanks,
+    linked,
+    together,
+    leads,
+    schema,
+    columns: Object.keys(schema.shape),
+  };
 }
 
 // The server sets these two, so they take no part in a merge.
@@ -79,6 +97,8 @@ export const RECORD_KINDS = {
       other_kind: optional(z.enum(OTHER_KINDS)),
       left_seconds: inRange('left_seconds'),
       right_seconds: inRange('right_seconds'),
+      timer: optional(z.enum(['running', 'paused'])),
+      timer_at: optional(instantRule),
       milk: optional(z.enum(MILKS)),
       amount_g: inRange('amount_g'),
       medicine_name: optional(freeText(LIMITS.medicineCharacters, 'medicine_too_long')),
@@ -93,6 +113,8 @@ export const RECORD_KINDS = {
       yields: optional(z.string().max(200)),
       ...deletion,
     },
+    // Two phones' taps on one nursing timer end as the later one's, never as a sum of both.
+    leads: { timer_at: ['timer', 'feed_kind', 'left_seconds', 'right_seconds', 'ended_at'] },
     linked: ['type', 'started_at', 'ended_at', 'ended_by'],
     together(entry) {
       const length = lengthOf(entry);
@@ -143,4 +165,20 @@ export function checkRecord(kind, input) {
 export function checkField(kind, field, input) {
   const { data, error } = RECORD_KINDS[kind].rules[field].safeParse(input, asCodes);
   return error ? { error: error.issues[0].message } : { value: data };
+}
+
+/**
+ * Checks only what an edit changes, since the rest may be a newer version's, which these rules would
+ * refuse. Returns `{ changes }`, cleaned, or `{ field, error }`.
+ */
+export function checkChanges(kind, record, input) {
+  const { fields, linked, together } = RECORD_KINDS[kind];
+  const changes = {};
+  for (const field of fields.filter((name) => name in input && input[name] !== record[name])) {
+    const { value, error } = checkField(kind, field, input[field]);
+    if (error) return { field, error };
+    changes[field] = value;
+  }
+  const isLinked = linked.some((field) => field in changes);
+  return (isLinked && together({ ...record, ...changes })) || { changes };
 }

@@ -1,8 +1,10 @@
 import * as firstRelease from './001-first-release.js';
 import * as unattendedServer from './002-unattended-server.js';
+import * as latestAndMarks from './003-latest-and-marks.js';
 
 /** Applied in order, in a transaction, at start. Once released, a migration is never edited. */
 export const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-unattended-server': unattendedServer,
+  '003-latest-and-marks': latestAndMarks,
 };

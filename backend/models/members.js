@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 /** A seat is a household seen with one user's membership of it. With none, `role` is null. */
 export const SEAT_COLUMNS = sql`
-  households.id as household_id, households.baby_id, households.clock,
+  households.id as household_id, households.baby_id, households.clock, households.mark,
   households.members_changed_at, members.role, members.left_reason`;
 
 export async function findSeat(db, householdId, userId) {

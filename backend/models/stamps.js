@@ -1,31 +1,43 @@
+import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
+import { MINUTE_MS } from '#core';
 
 export const CHANGE_CHANNEL = 'household_changed';
+
+const LONGEST_SKIP_MS = 30_000;
 
 /** Wakes the household's long polls, in every process, once the transaction commits. */
 export const announceChange = (trx, householdId) =>
   sql`select pg_notify(${CHANGE_CHANNEL}, ${householdId})`.execute(trx);
 
 /**
- * Moves the household's clock on by `count` stamps, and resolves to the last. The row stays locked
- * until the commit, so stamp order is commit order and a cursor skips nothing.
+ * Moves the household's clock on by `count` stamps. Resolves to the last, as `clock`, and the write's
+ * `mark`. The row stays locked until the commit, so stamp order is commit order and a cursor skips
+ * nothing.
+ *
+ * After a restore the same stamps can be issued again, but not with the same mark. For clients that
+ * send no mark, a household's clock that is far ahead of the server's also skips at random.
  */
 export async function issueStamps(trx, householdId, count, now) {
+  const mark = randomInt(1, 2 ** 31);
   const { rows } = await sql`
     update households
-    set clock = case when clock >= ${now} then clock else ${now - 1} end + ${count}
+    set mark = ${mark}, clock = ${count} + case
+      when clock > ${now + MINUTE_MS} then clock + ${mark % LONGEST_SKIP_MS}
+      when clock >= ${now} then clock
+      else ${now - 1} end
     where id = ${householdId} returning clock`.execute(trx);
   const [{ clock }] = rows;
   await sql`
-    insert into stamp_ranges (household_id, first_stamp, last_stamp)
-    values (${householdId}, ${clock - count + 1}, ${clock})`.execute(trx);
+    insert into stamp_ranges (household_id, first_stamp, last_stamp, mark)
+    values (${householdId}, ${clock - count + 1}, ${clock}, ${mark})`.execute(trx);
   await announceChange(trx, householdId);
-  return clock;
+  return { clock, mark };
 }
 
 /** Issues the stamp for a change to the member list. */
 export async function stampMembers(trx, householdId, now) {
-  const stamp = await issueStamps(trx, householdId, 1, now);
+  const { clock: stamp } = await issueStamps(trx, householdId, 1, now);
   await trx
     .updateTable('households')
     .set({ members_changed_at: stamp })
@@ -34,10 +46,11 @@ export async function stampMembers(trx, householdId, now) {
   return stamp;
 }
 
-export async function wasIssued(db, householdId, stamp) {
+/** Resolves to the mark of the write that issued `stamp`, or to nothing if none did. */
+export async function findMark(db, householdId, stamp) {
   const { rows } = await sql`
-    select first_stamp from stamp_ranges
+    select first_stamp, mark from stamp_ranges
     where household_id = ${householdId} and last_stamp >= ${stamp}
     order by last_stamp limit 1`.execute(db);
-  return rows.length > 0 && rows[0].first_stamp <= stamp;
+  return rows[0]?.first_stamp <= stamp ? rows[0].mark : undefined;
 }

@@ -18,15 +18,26 @@ function uncheckedList(schema) {
 }
 
 const stamp = omittable(z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)));
-const target = z.object({ household_id: omittable(idRule), seen: stamp });
-const cursor = target.extend({ since: stamp, count: omittable(z.stringbool()) });
+const target = z.object({
+  household_id: omittable(idRule),
+  seen: stamp,
+  seen_mark: omittable(z.coerce.number().int()),
+});
+const cursor = target.extend({
+  since: stamp,
+  count: omittable(z.stringbool()),
+  latest_since: stamp,
+});
 
+const head = z.object({ changed_at: instant, mark: z.int(), rules: z.string() });
 const records = z.object({ ...byKind(z.array), server_time: instant });
 const page = records.extend({
+  latest: z.object(byKind(z.array)).optional(),
   members: z.array(member),
   next_since: instant,
   has_more: z.boolean(),
   remaining: z.int().optional(),
+  head: head.optional(),
 });
 const rejection = z.object({
   kind: z.enum(KINDS),
@@ -40,8 +51,10 @@ export function syncRoutes(app, context) {
     bodyLimit: LIMITS.pushBytes,
     schema: {
       summary: 'Stores records, last writer wins. Returns the stored row of each that lost',
-      body: target.extend(byKind(uncheckedList)),
-      response: { 200: records.extend({ rejected: z.array(rejection), changed_at: instant }) },
+      body: target.extend({ if_seen: omittable(z.boolean()), ...byKind(uncheckedList) }),
+      response: {
+        200: records.extend({ rejected: z.array(rejection), changed_at: instant, head }),
+      },
     },
     handler: async ({ caller, body }) => push(context, caller, body),
   });

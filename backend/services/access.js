@@ -1,6 +1,6 @@
 import { lockHouseholds, lockUsers } from '../models/locks.js';
 import { findMembership, findSeat } from '../models/members.js';
-import { wasIssued } from '../models/stamps.js';
+import { findMark } from '../models/stamps.js';
 import { findUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
 
@@ -33,8 +33,9 @@ export async function lockAccount(trx, userId) {
   return user;
 }
 
-/** A phone that has seen a stamp which this database never issued is ahead of a restore. */
-export async function requireSameHistory(db, seat, seen) {
-  if (seen === undefined || seen === seat.clock) return;
-  if (!(await wasIssued(db, seat.household_id, seen))) throw new Refusal('reset');
+/** A phone that has seen a write which this database never made is ahead of a restore. */
+export async function requireSameHistory(db, seat, { seen, seen_mark }) {
+  if (seen === undefined) return;
+  const mark = seen === seat.clock ? seat.mark : await findMark(db, seat.household_id, seen);
+  if (mark === undefined || mark !== (seen_mark ?? mark)) throw new Refusal('reset');
 }

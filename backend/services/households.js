@@ -34,7 +34,7 @@ export function createHousehold({ db, now }, callerId, id, { baby: given, ...app
     if (!email) throw new Refusal('email_required');
 
     if (await addHousehold(trx, id, baby.id))
-      await saveRecords(trx, id, 'babies', [baby], await issueStamps(trx, id, 1, now()));
+      await saveRecords(trx, id, 'babies', [baby], (await issueStamps(trx, id, 1, now())).clock);
     else await requireOwnLog(trx, callerId, id);
 
     const current = await findMembership(trx, callerId);

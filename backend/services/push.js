@@ -1,68 +1,114 @@
-import { KINDS, LIMITS, checkRecord, toInstant } from '#core';
+import { setImmediate } from 'node:timers/promises';
+import {
+  addUnknownFields,
+  checkRecord,
+  checkUnknownFields,
+  keepUnstated,
+  KINDS,
+  LIMITS,
+  mergeRecords,
+  toInstant,
+  writtenAt,
+} from '#core';
 import { findRecords, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, writeAsMember } from './access.js';
+import { describeHead } from './head.js';
 import { chargeLog, kilobytesOf } from './quota.js';
 
+// Checking is the slow part of a push, so other requests get a turn this often.
+const RECORDS_A_TURN = 50;
+
+function check(kind, input) {
+  const { record, ...problem } = checkRecord(kind, input);
+  if (!record) return problem;
+  return checkUnknownFields(kind, input) ?? { record: addUnknownFields(kind, record, input) };
+}
+
 /** Splits a list into the invalid records and the newest version of each valid one. */
-function checkRecords(kind, inputs, { baby_id }) {
+async function checkRecords(kind, inputs) {
   const valid = new Map();
   const rejected = [];
-  for (const input of inputs) {
-    const { record, field = null, error } = checkRecord(kind, input);
+  for (const [at, input] of inputs.entries()) {
+    if (at % RECORDS_A_TURN === RECORDS_A_TURN - 1) await setImmediate();
+    const { record, field = null, error } = check(kind, input);
     const id = typeof input?.id === 'string' ? input.id : null;
     if (error) rejected.push({ kind, id, field, error });
-    else if (kind === 'babies' && id !== baby_id)
-      rejected.push({ kind, id, field: 'id', error: 'unknown_baby' });
-    else if (!(valid.get(id)?.updated_at >= record.updated_at)) valid.set(id, record);
+    else if (!(valid.get(id.toLowerCase())?.record.updated_at >= record.updated_at))
+      valid.set(id.toLowerCase(), { record, input });
   }
-  return { valid, rejected };
+  return { valid: [...valid.values()], rejected };
 }
 
-/** Last writer wins, and a tie keeps the stored row, so a repeated push changes nothing. */
-async function compareWithStored(trx, seat, callerId, kind, records) {
-  const stored = await findRecords(trx, seat.household_id, kind, [...records.keys()]);
-  const winners = [];
-  const kept = [];
-  for (const record of records.values()) {
-    const before = stored.get(record.id);
-    if (before?.updated_at >= record.updated_at) {
-      kept.push(before);
+/**
+ * Last writer wins, and a tie keeps the stored row, so a repeated push changes nothing. With
+ * `ifSeen`, so does a stored row that holds something which the writer has not seen.
+ */
+const staysStored = (kind, stored, record, ifSeen) =>
+  writtenAt(stored) >= record.updated_at || (ifSeen && mergeRecords(kind, stored, record).pending);
+
+/** The row that takes the place of `stored`, if there is one, or the problem with it. */
+function toRow(kind, { record, input }, stored, { baby_id, callerId }) {
+  const row = keepUnstated(kind, record, input, stored);
+  // An id keeps the spelling that phones first had. One in mixed case could not be found again.
+  row.id = stored?.id ?? (/[a-f]/.test(row.id) ? row.id.toLowerCase() : row.id);
+  if (kind === 'babies' && row.id !== baby_id) return { field: 'id', error: 'unknown_baby' };
+  if (kind !== 'babies') {
+    row.baby_id = baby_id;
+    row.recorded_by = stored?.recorded_by ?? row.recorded_by ?? callerId;
+  }
+  // Unknown fields add up from one push to the next.
+  return (stored && checkUnknownFields(kind, row)) ?? { row };
+}
+
+async function compareWithStored(trx, writer, kind, valid) {
+  const ids = valid.map(({ record }) => record.id);
+  const stored = await findRecords(trx, writer.household_id, kind, ids);
+  const outcome = { winners: [], kept: [], rejected: [] };
+  for (const given of valid) {
+    const { id } = given.record;
+    const before = stored.get(id);
+    if (before && staysStored(kind, before, given.record, writer.ifSeen)) {
+      outcome.kept.push(before);
       continue;
     }
-    if (kind !== 'babies') {
-      record.baby_id = seat.baby_id;
-      record.recorded_by = before?.recorded_by ?? record.recorded_by ?? callerId;
-    }
-    winners.push(record);
+    const { row, ...problem } = toRow(kind, given, before, writer);
+    if (row) outcome.winners.push(row);
+    else outcome.rejected.push({ kind, id, ...problem });
   }
-  return { winners, kept };
+  return outcome;
 }
 
-export function push(context, caller, { household_id = caller.household_id, seen, ...lists }) {
-  if (KINDS.reduce((sum, kind) => sum + lists[kind].length, 0) > LIMITS.pushRecords)
+export async function push(context, caller, body) {
+  const { household_id = caller.household_id } = body;
+  if (KINDS.reduce((sum, kind) => sum + body[kind].length, 0) > LIMITS.pushRecords)
     throw new Refusal('too_many_records', { limit: LIMITS.pushRecords });
+  const checked = {};
+  for (const kind of KINDS) checked[kind] = await checkRecords(kind, body[kind]);
 
   return writeAsMember(context, caller.user_id, household_id, async (trx, seat) => {
-    await requireSameHistory(trx, seat, seen);
+    await requireSameHistory(trx, seat, body);
+    const writer = { ...seat, callerId: caller.user_id, ifSeen: body.if_seen };
     const reply = { rejected: [] };
-    let { clock } = seat;
+    let last = seat;
     for (const kind of KINDS) {
-      const { valid, rejected } = checkRecords(kind, lists[kind], seat);
-      reply.rejected.push(...rejected);
+      const { valid, rejected: invalid } = checked[kind];
+      reply.rejected.push(...invalid);
       reply[kind] = [];
-      if (valid.size === 0) continue;
+      if (valid.length === 0) continue;
 
-      const { winners, kept } = await compareWithStored(trx, seat, caller.user_id, kind, valid);
+      const { winners, kept, rejected } = await compareWithStored(trx, writer, kind, valid);
+      reply.rejected.push(...rejected);
       reply[kind] = kept;
       if (winners.length === 0) continue;
 
-      const kilobytes = winners.reduce((sum, record) => sum + kilobytesOf(record), 0);
+      const kilobytes = winners.reduce((sum, record) => sum + kilobytesOf(kind, record), 0);
       await chargeLog(context, trx, household_id, kilobytes);
-      clock = await issueStamps(trx, household_id, winners.length, context.now());
-      await saveRecords(trx, household_id, kind, winners, clock - winners.length + 1);
+      last = await issueStamps(trx, household_id, winners.length, context.now());
+      await saveRecords(trx, household_id, kind, winners, last.clock - winners.length + 1);
     }
-    return { ...reply, changed_at: toInstant(clock), server_time: toInstant(context.now()) };
+    const head = describeHead(last);
+    return { ...reply, changed_at: head.changed_at, head, server_time: toInstant(context.now()) };
   });
 }

@@ -120,7 +120,7 @@ test('OpenAPI describes the routes, their records and who may call them', async 
     [
       ['household_id', false],
       ['seen', false],
-      ['since', false],
+      ['seen_mark', false],
     ],
   );
   assert.deepEqual([security, paths['/health'].get.security], [[{ bearer: [] }], []]);

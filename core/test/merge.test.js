@@ -27,7 +27,8 @@ test('a note on one phone does not reopen the sleep that the other ended', () =>
 
 test('a row that holds all that the phone knows is taken as it is', () => {
   const edited = edit(sleep, { note: 'a' }, '02:00');
-  assert.deepEqual(merge(sleep, edited), { record: edited, pending: false });
+  const { record, pending } = merge(sleep, edited);
+  assert.deepEqual([record, pending], [edited, false]);
 });
 
 test('edit against delete goes to the last writer', () => {

@@ -1,3 +1,5 @@
+import { toInstant } from '@baby-log/core';
+
 // The requests of docs/api.md. `expects` names a field that proves a reply to be the server's; a
 // route without one answers 204. `extraMs` lengthens the timeout.
 
@@ -7,7 +9,16 @@ const UPLOAD_MS_A_RECORD = 60;
 const get = (url, params, expects) => ({ method: 'get', url, params, expects });
 const post = (url, data, expects) => ({ method: 'post', url, data, expects });
 const memberUrl = ({ household_id }, userId) => `/households/${household_id}/members/${userId}`;
-const position = ({ household_id, cursor, seen }) => ({ household_id, since: cursor, seen });
+
+function history({ household_id, seen: stampAndMark }) {
+  const [seen, seen_mark] = stampAndMark?.split(' ') ?? [];
+  return { household_id, seen, seen_mark: seen_mark && Number(seen_mark) };
+}
+
+const position = (from) => ({ ...history(from), since: from.cursor });
+
+// A pull of many pages brings the latest records ahead of their turn.
+const opening = ({ cursor }) => ({ count: 1, latest_since: cursor ?? toInstant(0) });
 
 export const routes = {
   anonymous: (user_id, secret) => post('/auth/anonymous', { user_id, secret }, 'token'),
@@ -33,13 +44,16 @@ export const routes = {
   createInvite: ({ household_id }) => post(`/households/${household_id}/invites`, {}, 'code'),
   redeem: (data) => post('/invites/redeem', data, 'household_id'),
 
-  push: ({ household_id, seen }, kind, records) => ({
-    ...post('/sync/push', { household_id, seen: seen ?? undefined, [kind]: records }, 'changed_at'),
+  push: (from, kind, records, options) => ({
+    ...post('/sync/push', { ...history(from), ...options, [kind]: records }, 'changed_at'),
     extraMs: records.length * UPLOAD_MS_A_RECORD,
   }),
   pull: (from, options) => get('/sync/pull', { ...position(from), ...options }, 'next_since'),
+  firstPage: (from) => routes.pull(from, opening(from)),
+  nextPage: (from, { head }) =>
+    routes.pull(from, { latest_since: head?.changed_at ?? from.cursor }),
   wait: (from) => ({
-    ...get('/sync/wait', { ...position(from), count: 1 }, 'next_since'),
+    ...get('/sync/wait', { ...position(from), ...opening(from) }, 'next_since'),
     extraMs: LONG_POLL_MS,
   }),
 };

@@ -1,5 +1,6 @@
 import { migrate } from './migrate.js';
 import { createQueue } from './queue.js';
+import { replayExtras } from './replay.js';
 
 /**
  * Puts one expo-sqlite connection behind one queue. Overlapping transactions on a connection fail
@@ -30,6 +31,7 @@ export async function openDatabase(connection) {
   }
 
   await migrate(connection, transact);
+  await replayExtras(sql, transact);
 
   return {
     read: (job) => enqueue(() => job(sql)),

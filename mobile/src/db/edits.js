@@ -1,4 +1,4 @@
-import { applyEdit, checkRecord, timeOrderedId, toInstant } from '@baby-log/core';
+import { applyEdit, checkChanges, checkRecord, timeOrderedId, toInstant } from '@baby-log/core';
 import { v4 } from 'react-native-uuid/dist/v4.js';
 import { combinedEntry, isCombined, shareChanges } from '../domain/combined.js';
 import { findRecord, storeRecords } from './rows.js';
@@ -19,34 +19,34 @@ const readAuthor = (sql) =>
     'SELECT user_id, baby_id, server_offset_ms FROM phone JOIN logs ON logs.id = phone.log_id',
   );
 
-async function storeAsPending(sql, kind, input) {
-  const { record, ...refusal } = checkRecord(kind, input);
-  if (!record) throw new RuleError(refusal);
-  await storeRecords(sql, kind, [record], 'pending');
-  return record;
-}
-
 /** Adds a record by this parent to the current log. `now` is the device's time, in milliseconds. */
 export async function createRecord(sql, kind, values, now) {
   const { user_id, baby_id, server_offset_ms } = await readAuthor(sql);
-  return storeAsPending(sql, kind, {
+  const { record, ...refusal } = checkRecord(kind, {
     id: timeOrderedId(newId(), now),
     ...values,
     baby_id,
     recorded_by: user_id,
     updated_at: toInstant(now + server_offset_ms),
   });
+  if (!record) throw new RuleError(refusal);
+  await storeRecords(sql, kind, [record], 'pending');
+  return record;
 }
 
-/** Writes to one `stored` row the fields of `changes` that differ, and nothing if none does. */
-export async function editRow(sql, kind, stored, changes, now) {
-  const differing = Object.entries(changes).filter(([field, value]) => stored[field] !== value);
-  if (differing.length === 0) return stored;
+/** Writes to one `stored` row the fields of `input` that differ, and nothing if none does. */
+export async function editRow(sql, kind, stored, input, now) {
+  const { changes, ...refusal } = checkChanges(kind, stored, input);
+  if (!changes) throw new RuleError(refusal);
+  if (Object.keys(changes).length === 0) return stored;
 
   const { server_offset_ms } = await readAuthor(sql);
+  const { sync_state, sync_error, ...before } = stored;
   // A record that is edited is wanted after all, so deleting it later is no undo.
-  const fields = { ...(stored.undone && { undone: null }), ...changes };
-  return storeAsPending(sql, kind, applyEdit(kind, stored, fields, now + server_offset_ms));
+  const fields = { ...(stored.undone && !input.undone && { undone: null }), ...changes };
+  const record = applyEdit(kind, before, fields, now + server_offset_ms);
+  await storeRecords(sql, kind, [record], 'pending');
+  return record;
 }
 
 /** Edits a record as the parent sees it, which for a combined entry is two rows. Returns it. */

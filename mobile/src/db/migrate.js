@@ -1,8 +1,9 @@
 import firstRelease from './migrations/001-first-release.js';
 import entryDetails from './migrations/002-entry-details.js';
 import combiningAndSearch from './migrations/003-combining-and-search.js';
+import otherVersions from './migrations/004-other-versions.js';
 
-const MIGRATIONS = [firstRelease, entryDetails, combiningAndSearch];
+const MIGRATIONS = [firstRelease, entryDetails, combiningAndSearch, otherVersions];
 
 // In a browser each page read or written is a slow call to the file system, so pages are large, and
 // a long log's indexes (16 MB) stay in memory. The page size must be set before WAL fixes it.

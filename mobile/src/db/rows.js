@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from '@baby-log/core';
+import { ENTRY_TYPES, RECORD_KINDS, unknownFields } from '@baby-log/core';
 
 /** The log that the phone shows, looked up inside the statement so that a join cannot outrun it. */
 export const CURRENT_LOG = '(SELECT log_id FROM phone)';
@@ -12,12 +12,32 @@ export function updateRows(sql, table, values, condition = 'TRUE') {
   return sql.run(`UPDATE ${table} SET ${assignments} WHERE ${condition}`, Object.values(values));
 }
 
-const FLAGS = ['deleted', 'kept_both', 'undone'];
+// SQLite holds a flag as a number.
+const FLAGS = Object.values(RECORD_KINDS).flatMap(({ fields, rules }) =>
+  fields.filter((field) => rules[field].safeParse(true).success),
+);
 
-function toRecord({ log_id, ...record }) {
+function toRecord({ log_id, extra, ...record }) {
   record.field_at &&= JSON.parse(record.field_at);
   for (const flag of FLAGS) if (typeof record[flag] === 'number') record[flag] = record[flag] === 1;
-  return record;
+  return extra ? Object.assign(record, JSON.parse(extra)) : record;
+}
+
+/**
+ * A record's columns, and last its `extra`: the fields of a newer version, which have no column yet.
+ * A newer type goes there too, so that every query finds the entry as an "other".
+ */
+function toCells(kind, record) {
+  const { columns, blanks } = RECORD_KINDS[kind];
+  const unknown = unknownFields(kind, record);
+  const isNewType = kind === 'entries' && !ENTRY_TYPES.includes(record.type);
+  if (isNewType) unknown.push('type');
+  const filed = isNewType ? { ...record, type: 'other' } : record;
+  const cells = columns.map((column) => filed[column] ?? blanks[column]);
+  cells.push(
+    unknown.length ? Object.fromEntries(unknown.map((name) => [name, record[name]])) : null,
+  );
+  return cells;
 }
 
 /** Runs a query over whole rows of a record table. Each keeps its `sync_state` and `sync_error`. */
@@ -42,8 +62,8 @@ export const findRecord = async (sql, kind, id) => (await findRecords(sql, kind,
  */
 export async function storeRecords(sql, kind, records, syncState, logId = null) {
   if (records.length === 0) return;
-  const { columns } = RECORD_KINDS[kind];
-  const rows = records.map((record) => columns.map((column) => record[column]));
+  const columns = [...RECORD_KINDS[kind].columns, 'extra'];
+  const rows = records.map((record) => toCells(kind, record));
   // Without MATERIALIZED, SQLite would write each row out as text and parse it for every column.
   await sql.run(
     `WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))

@@ -4,31 +4,44 @@ import { CURRENT_LOG, selectRecords } from './rows.js';
 const PENDING = `log_id = ${CURRENT_LOG} AND sync_state = 'pending'`;
 export const WAITING = `${PENDING} AND sync_error IS NULL`;
 
+/** The `sync_error` of a record that holds more than the server can. It is nothing to fix. */
+export const SERVER_TOO_OLD = 'server_too_old';
+
 // Keeps a push of long notes far below the server's limit, and short enough for a weak signal.
 const NOTE_CHARACTERS_A_PUSH = 100_000;
 
-/** How many records of the current log wait to be pushed. Parked ones are not among them. */
-export async function countWaiting(sql) {
-  const counts = KINDS.map((kind) => `(SELECT count(*) FROM ${kind} WHERE ${WAITING})`);
+async function countWhere(sql, condition) {
+  const counts = KINDS.map((kind) => `(SELECT count(*) FROM ${kind} WHERE ${condition})`);
   return (await sql.first(`SELECT ${counts.join(' + ')} AS total`)).total;
 }
 
-/**
- * The records that the server rejected, as `{ kind, record }`. `record.sync_error` is a key under
- * `errors`. Editing or deleting one sends it again.
- */
-export async function listParked(sql) {
-  const parked = [];
+/** How many records of the current log wait to be pushed. Parked ones are not among them. */
+export const countWaiting = (sql) => countWhere(sql, WAITING);
+
+async function listWhere(sql, condition) {
+  const found = [];
   for (const kind of KINDS) {
-    const statement = `SELECT * FROM ${kind} WHERE ${PENDING} AND sync_error IS NOT NULL`;
-    for (const record of await selectRecords(sql, statement)) parked.push({ kind, record });
+    const statement = `SELECT * FROM ${kind} WHERE ${PENDING} AND ${condition}`;
+    for (const record of await selectRecords(sql, statement)) found.push({ kind, record });
   }
-  return parked;
+  return found;
 }
 
-/** The rejected records that the parent can open, which a deleted one is not. */
+/**
+ * The records that the server has not taken whole, as `{ kind, record }`. `record.sync_error` is a key
+ * under `errors`. Editing or deleting one sends it again, and so does an update of the server.
+ */
+export const listParked = (sql) => listWhere(sql, 'sync_error IS NOT NULL');
+
+/** The rejected records that the parent can open and put right. */
 export const listToFix = async (sql) =>
-  (await listParked(sql)).filter(({ record }) => !record.deleted);
+  (await listWhere(sql, `sync_error > '' AND sync_error != '${SERVER_TOO_OLD}'`)).filter(
+    ({ record }) => !record.deleted,
+  );
+
+/** How many records wait for an update of the server. */
+export const countHeld = (sql) =>
+  countWhere(sql, `${PENDING} AND sync_error = '${SERVER_TOO_OLD}'`);
 
 /** The records of a query as they go on the wire, as many as suit one push. */
 async function selectBatch(sql, statement) {
@@ -46,18 +59,28 @@ async function selectBatch(sql, statement) {
 export const readBatch = (sql, kind) =>
   selectBatch(sql, `SELECT * FROM ${kind} WHERE ${WAITING} LIMIT ${LIMITS.pushRecords}`);
 
-/** Of the last few entries that wait, those that were never edited, and so need no pull first. */
-export const readLatestTaps = (sql) =>
-  selectBatch(
-    sql,
-    `SELECT * FROM (SELECT * FROM entries WHERE ${WAITING} ORDER BY rowid DESC LIMIT 20)
-     WHERE field_at IS NULL`,
-  );
+/** The last few records of one kind that wait: what the parent has just written. */
+export const readLatest = (sql, kind) =>
+  selectBatch(sql, `SELECT * FROM ${kind} WHERE ${WAITING} ORDER BY rowid DESC LIMIT 20`);
 
-/** Parks a record that the server rejected, unless the parent has edited it since it was sent. */
-export const parkRecord = (sql, kind, { id, updated_at }, error) =>
-  sql.run(`UPDATE ${kind} SET sync_error = ? WHERE ${PENDING} AND id = ? AND updated_at = ?`, [
-    error,
-    id,
-    updated_at,
-  ]);
+/** Parks records that the server will not take, unless the parent has edited them since. */
+export async function parkRecords(sql, kind, records, error) {
+  for (const { id, updated_at } of records) {
+    await sql.run(
+      `UPDATE ${kind} SET sync_error = ? WHERE ${PENDING} AND id = ? AND updated_at = ?`,
+      [error, id, updated_at],
+    );
+  }
+}
+
+/** Notes the server's `rules`, and says if they are new. All that is parked then has another try. */
+export async function followRules(sql, rules) {
+  const statement = 'UPDATE phone SET server_rules = ? WHERE server_rules IS NOT ?';
+  if ((await sql.run(statement, [rules, rules])).changes === 0) return false;
+  for (const kind of KINDS) {
+    await sql.run(
+      `UPDATE ${kind} SET sync_error = NULL WHERE sync_state = 'pending' AND sync_error IS NOT NULL`,
+    );
+  }
+  return true;
+}

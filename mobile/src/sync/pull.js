@@ -1,22 +1,29 @@
-import { KINDS, later } from '@baby-log/core';
+import { KINDS } from '@baby-log/core';
 import { allowing } from '../api/errors.js';
 import { routes } from '../api/routes.js';
+import { downloadAfter } from '../db/download.js';
 import { foldRecords } from '../db/fold.js';
 import { updateLog } from '../db/logs.js';
 import { followMembers } from '../db/partner.js';
 import { readStanding } from '../db/standing.js';
-import { readLatestTaps } from '../db/waiting.js';
+import { readLatest } from '../db/waiting.js';
 import { PHASE } from '../domain/standing.js';
+import { afterReply, followServer, seenIn } from './head.js';
 import { push } from './push.js';
 
 const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
 
 /** Says whether a screen could tell the difference. */
 async function storePage(sql, standing, page, next) {
-  let hasChanged = page.members.length > 0;
-  if (hasChanged) await followMembers(sql, standing, page.members);
-  for (const kind of KINDS) hasChanged = (await foldRecords(sql, kind, page[kind])) || hasChanged;
-  await updateLog(sql, { cursor: next.cursor, seen: next.seen, phase: next.phase });
+  const server = await followServer(sql, next);
+  let hasChanged = server.hasChanged || page.has_more || page.members.length > 0;
+  if (page.members.length > 0) await followMembers(sql, standing, page.members);
+  for (const kind of KINDS) {
+    for (const rows of [page[kind], page.latest?.[kind] ?? []])
+      hasChanged = (await foldRecords(sql, kind, rows, server)) || hasChanged;
+  }
+  const download = await downloadAfter(sql, countRecords(page), page);
+  await updateLog(sql, { cursor: next.cursor, seen: next.seen, phase: next.phase, ...download });
   return hasChanged || next.phase !== standing.phase;
 }
 
@@ -34,45 +41,49 @@ const commitPage = (db, standing, page, next) =>
 const fits = ({ from, page }, standing) =>
   from.household_id === standing.household_id &&
   from.cursor === standing.cursor &&
-  (from.seen === standing.seen || page.next_since === standing.seen);
+  (from.seen === standing.seen || seenIn(page) === standing.seen);
 
 /**
- * Sends what the parent has tapped during a long pull, and gives the new `seen`. It goes as from
- * `next`, so that the server vouches for the page in hand: a restore could have come since.
+ * Sends what the parent has written during a long pull. It goes as from `next`, so that the server
+ * vouches for the page in hand: a restore could have come since.
+ *
+ * An edit must not replace a version that has yet to come down, so the server is asked to hand any
+ * such back. A server of 1.0 cannot, and gets only what was never edited.
  */
-async function pushTaps(context, next) {
-  const taps = await context.db.read(readLatestTaps);
-  // A member whom a restore has brought back is removed again before anything is pushed.
-  if (taps.length === 0 || (await context.db.read(readStanding)).to_remove) return next.seen;
-  return (await push(context, next, 'entries', taps).catch(allowing('log_full'))) ?? next.seen;
+async function pushLatest(context, next) {
+  const { db } = context;
+  let standing = next;
+  for (const kind of KINDS) {
+    const latest = await db.read((sql) => readLatest(sql, kind));
+    const batch = latest.filter((record) => standing.server_rules || !record.field_at);
+    // A member whom a restore has brought back is removed again before anything is pushed.
+    if (batch.length === 0 || (await db.read(readStanding)).to_remove) continue;
+    const pushing = push(context, standing, kind, batch, { if_seen: true });
+    standing = (await pushing.catch(allowing('log_full'))) ?? standing;
+  }
+  return standing;
 }
+
+const isSamePlace = (a, b) =>
+  ['cursor', 'seen', 'phase', 'server_rules'].every((name) => a[name] === b[name]);
 
 /** Pulls to the end of the log, fetching each page while the one before it is being stored. */
 export async function pull(context, start, offer) {
-  const { db, status, call } = context;
+  const { db, call } = context;
   let standing = start;
   let page =
-    offer && fits(offer, standing)
-      ? offer.page
-      : await call(standing, routes.pull(standing, { count: 1 }));
-  const total = countRecords(page) + (page.remaining ?? 0);
-  let received = 0;
+    offer && fits(offer, standing) ? offer.page : await call(standing, routes.firstPage(standing));
 
   while (page) {
-    const next = {
-      ...standing,
+    let next = {
+      ...afterReply(standing, page),
       cursor: page.next_since,
-      seen: later(standing.seen ?? '', page.next_since),
       phase: page.has_more ? PHASE.catchingUp : PHASE.live,
     };
-    if (next.cursor === standing.cursor && next.phase === standing.phase) return;
-    if (page.has_more) {
-      status.setState({ progress: { received, total: Math.max(total, received) } });
-      // Not before the first page is stored: it says who is in the log.
-      if (standing !== start) next.seen = await pushTaps(context, next);
-    }
-    received += countRecords(page);
-    const fetching = page.has_more && call(next, routes.pull(next));
+    if (isSamePlace(next, standing)) return;
+    // Not before the first page is stored: it says who is in the log.
+    if (page.has_more && standing !== start) next = await pushLatest(context, next);
+    const fetching = page.has_more && call(next, routes.nextPage(next, page));
     const storing = commitPage(db, standing, page, next);
     [page] = await Promise.all([fetching, storing]).finally(() => storing);
     standing = next;

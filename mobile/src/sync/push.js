@@ -1,27 +1,37 @@
-import { later } from '@baby-log/core';
+import { checkRecord } from '@baby-log/core';
 import { routes } from '../api/routes.js';
 import { foldRecords } from '../db/fold.js';
 import { updateLog } from '../db/logs.js';
-import { parkRecord } from '../db/waiting.js';
+import { parkRecords, SERVER_TOO_OLD } from '../db/waiting.js';
+import { afterReply, followServer } from './head.js';
 
 const byId = (list) => new Map(list.map((item) => [item.id, item]));
 
-/** Pushes one batch, commits the reply and gives the new `seen`. Only a pull moves the cursor. */
-export async function push({ db, call }, standing, kind, batch) {
-  const reply = await call(standing, routes.push(standing, kind, batch));
+/** A record that this phone's own rules accept is nothing for the parent to fix. */
+const whyParked = (kind, record, { error }) =>
+  error !== 'unknown_baby' && checkRecord(kind, record).record ? SERVER_TOO_OLD : error;
+
+/**
+ * Pushes one batch and commits the reply. Gives `standing` with what the reply has taught it. Only a
+ * pull moves the cursor.
+ */
+export async function push({ db, call }, standing, kind, batch, options) {
+  const reply = await call(standing, routes.push(standing, kind, batch, options));
   const rejected = byId(reply.rejected);
   const winners = byId(reply[kind]);
-  const seen = later(standing.seen ?? '', reply.changed_at);
+  const next = afterReply(standing, reply);
 
   await db.write(async (sql) => {
+    const server = await followServer(sql, next);
     const serverRows = [];
     for (const sent of batch) {
-      if (rejected.has(sent.id)) await parkRecord(sql, kind, sent, rejected.get(sent.id).error);
-      // An accepted record, as it was sent, is the server's row.
+      const rejection = rejected.get(sent.id);
+      if (rejection) await parkRecords(sql, kind, [sent], whyParked(kind, sent, rejection));
+      // An accepted record, as it was sent, is the server's row, until a pull says otherwise.
       else serverRows.push(winners.get(sent.id) ?? sent);
     }
-    await foldRecords(sql, kind, serverRows);
-    await updateLog(sql, { seen });
+    await foldRecords(sql, kind, serverRows, server);
+    await updateLog(sql, { seen: next.seen });
   }, 'sync');
-  return seen;
+  return next;
 }
