@@ -1,0 +1,112 @@
+import {
+  activity,
+  bottle,
+  diaper,
+  growth,
+  medicine,
+  nursing,
+  pump,
+  sideIn,
+  sleep,
+  solids,
+  temperature,
+} from '../drafts.js';
+import { isAboveZero, withUnit } from '../quantities.js';
+import { keyword, lookUp } from '../words.js';
+
+/** The cells of a row's own type, whose headings are "[Type] Field". */
+function cellsOf(row, type) {
+  const text = (field) => row.text(`[${type}] ${field}`);
+  const isOwn = (heading) => keyword(heading).startsWith(keyword(type)) && heading.includes(']');
+  return {
+    text,
+    quantity: (field) => row.quantity(`[${type}] ${field}`, text(`${field} Unit`)),
+    seconds: (field) => row.quantity(`[${type}] ${field} (Seconds)`, 's'),
+    all: () => row.textsUnder(isOwn),
+  };
+}
+
+/** A bottle can hold two milks. It is one feed here, and the note says how much of each. */
+function readBottle({ text, quantity }) {
+  const parts = ['Breast Milk', 'Formula']
+    .map((milk) => ({ milk, amount: quantity(`${milk} Volume`) }))
+    .filter(({ amount }) => isAboveZero(amount));
+  const amounts = parts.length > 0 ? parts.map(({ amount }) => amount) : quantity('Volume');
+  const mix = parts.map(({ milk, amount }) => `${milk} ${amount}`).join(' + ');
+  const content = parts.length > 1 ? mix : (parts[0]?.milk ?? text('Type'));
+  return { content, amounts, brand: text('Formula Name') };
+}
+
+const sidesOf = ({ text, seconds }) => ({
+  left: seconds('Left Duration'),
+  right: seconds('Right Duration'),
+  first: sideIn(text('Begin Side')),
+  last: sideIn(text('End Side')),
+});
+
+/** Each line of Medication is one, such as "Tylenol, 1.5 (ML)". */
+function readMedical({ text, quantity }) {
+  const events = text('Medication')
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => {
+      const [, name = line, dose = '', unit] = /^(.*), ([\d.,]+) \((\w+)\)\s*$/.exec(line) ?? [];
+      return medicine(name.trim(), withUnit(dose, unit?.toLowerCase()));
+    });
+  if (text('Temperature')) events.push(temperature(quantity('Temperature')));
+  return events.length > 0 ? events : activity('Medical');
+}
+
+const TYPES = {
+  breastfeed: (cells) => nursing('Breastfeed', sidesOf(cells)),
+  bottlefeed(cells) {
+    const { content, amounts, brand } = readBottle(cells);
+    return bottle(content, amounts, brand);
+  },
+  combofeed(cells) {
+    const { content, amounts, brand } = readBottle(cells);
+    return nursing('Combo Feed', { ...sidesOf(cells), topUp: amounts }, content, brand);
+  },
+  sleep: () => sleep(),
+  diaper: ({ text }) => diaper(...['Type', 'Detail', 'Dirty Color', 'Dirty Texture'].map(text)),
+  growth: ({ quantity }) =>
+    growth({
+      weight_kg: quantity('Weight'),
+      height_cm: quantity('Height'),
+      head_cm: quantity('Head Size'),
+    }),
+  pump: ({ quantity }) =>
+    pump({ total: quantity('Total Volume'), sides: ['Left Volume', 'Right Volume'].map(quantity) }),
+  solidfeed: ({ all }) => solids(all().join(', ')),
+  medical: readMedical,
+  routine: ({ text }) => activity(text('Routine') || 'Routine'),
+  profile: ({ text }) => ({ baby: { birth_date: text('Birth Date'), sex: keyword(text('Sex')) } }),
+};
+
+/** A spreadsheet rounds the epoch to 1.78998E+12. The local time and its zone then say the same. */
+function timeUnder(row, heading) {
+  const [epoch, local] = [row.text(`${heading} (Epoch)`), row.text(heading)];
+  const isExact = /^\d{10}(\d{3})?$/.test(epoch) && !/^\d{6}0{7}$/.test(epoch);
+  return isExact ? epoch : local || epoch;
+}
+
+function read(row) {
+  const type = row.text('Type');
+  const cells = cellsOf(row, type);
+  const events = lookUp(TYPES, type)?.(cells) ?? activity(type, ...cells.all());
+  return [events].flat().map((event, at) => ({
+    start: timeUnder(row, 'Start Date/time'),
+    end: timeUnder(row, `[${type}] End Date/time`),
+    length: cells.seconds('Duration'),
+    timeZone: row.text('Time Zone'),
+    note: at === 0 ? row.text('Note') : '',
+    author: row.text('Created By Caregiver'),
+    child: row.text('Profile Name'),
+    key: row.text('_activityKey') || undefined,
+    ...event,
+    // The key says which event it is, even after its milk or food was corrected.
+    name: String(at),
+  }));
+}
+
+export default { name: 'Nara', layouts: [{ needs: ['Type', 'Start Date/time'], read }] };

@@ -1,0 +1,100 @@
+import { authorIdOf } from '../authors.js';
+import { isOpenSleep, isStaleSleep, runningSleeps } from '../sleep.js';
+import { stableId } from './ids.js';
+import { readDraft } from './records.js';
+import { inBatches, partOf } from './steps.js';
+
+/** Counts a row under `reason`. The first of them stays as the example. */
+export function tally(counts, reason, example) {
+  counts[reason] ??= { ...example, count: 0 };
+  counts[reason].count += 1;
+}
+
+export const exampleOf = ({ file, row }, value) => ({ file: file.name, row, value });
+
+const contentOf = ({ record: { started_at, ended_at, ...values } }) =>
+  JSON.stringify([values, ended_at && Date.parse(ended_at) - Date.parse(started_at)]);
+
+/**
+ * Exports overlap, so of the files that hold one event, the one that says most about it is taken.
+ * Within that file every row counts, even an exact repeat: the other app showed it too.
+ */
+function takeFromOneFile(sameEvent) {
+  if (sameEvent.length === 1) return sameEvent;
+  const byFile = new Map();
+  for (const item of sameEvent) {
+    if (!byFile.has(item.file)) byFile.set(item.file, []);
+    byFile.get(item.file).push({ item, content: contentOf(item) });
+  }
+  const size = (rows) => rows.reduce((sum, { content }) => sum + content.length, 0);
+  const [fullest] = [...byFile.values()].sort((a, b) => size(b) - size(a));
+  // Their order in the file must not decide their ids.
+  fullest.sort((a, b) => (a.content < b.content ? -1 : Number(a.content > b.content)));
+  return fullest.map(({ item }) => item);
+}
+
+/**
+ * Makes the records of a `Source`, given the parent's `answers` to its questions. Every row ends in
+ * `items` or is counted in `leftOut`, by reason.
+ *
+ * `storedName(name)` is an author's name as a member would store it, and `describeSleep(minutes)`
+ * words a sleep that is too long to be one here.
+ */
+export async function planImport(source, answers, { now, pause, storedName, describeSleep }) {
+  const leftOut = {};
+  const events = new Map();
+  const authors = new Map();
+  function authorOf(name) {
+    if (!authors.has(name)) authors.set(name, authorIdOf(storedName(name)));
+    return authors.get(name);
+  }
+
+  const rows = source.files.flatMap((file) => {
+    const order = file.order ?? answers.order;
+    const { child } = answers;
+    const context = { app: file.app, order, child, units: answers, now, authorOf, describeSleep };
+    return file.drafts.map((draft) => ({ file, draft, context }));
+  });
+  await inBatches(rows, partOf(pause, 0, 0.8), (batch) => {
+    for (const { file, draft, context } of batch) {
+      const { items = [], leftOut: why } = readDraft(draft, context);
+      if (why) tally(leftOut, why.reason, exampleOf({ file, row: draft.row }, why.value));
+      for (const item of items) {
+        const identity = item.id ?? item.event.identity;
+        if (!events.has(identity)) events.set(identity, []);
+        events.get(identity).push(Object.assign(item, { file, row: draft.row }));
+      }
+    }
+  });
+
+  const items = [];
+  await inBatches([...events.values()], partOf(pause, 0.8, 1), (batch) => {
+    for (const sameEvent of batch) {
+      const taken = takeFromOneFile(sameEvent).slice(0, sameEvent[0].id ? 1 : undefined);
+      taken.forEach((item, place) => {
+        item.record.id = item.id ?? stableId(item.event, place);
+        item.isTaken = true;
+        items.push(item);
+      });
+      for (const item of sameEvent) if (!item.isTaken) tally(leftOut, 'repeated', exampleOf(item));
+    }
+  });
+  return { items, leftOut };
+}
+
+/**
+ * The sleeps with no end that cannot be running, and would only put a warning on Home. One is
+ * running if no sleep of the file or the log (`logged`) has ended since, and none runs in the log.
+ */
+export function sleepsNotRunning(items, logged, now) {
+  const sleeps = items.filter(({ record }) => record.type === 'sleep');
+  const open = sleeps.filter(({ record }) => isOpenSleep(record));
+  if (open.length === 0) return new Set();
+  const ended = [...logged, ...sleeps.map(({ record }) => record)].filter(
+    (sleep) => sleep.ended_at,
+  );
+  const latest = ended.reduce((a, b) => (b.ended_at > a.ended_at ? b : a), ended[0]);
+  const others = latest ? [latest] : [];
+  const isAsleepHere = runningSleeps(logged, now).length > 0;
+  return new Set(open.filter(({ record }) => isAsleepHere || isStaleSleep(record, others, now)));
+}

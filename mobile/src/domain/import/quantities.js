@@ -1,0 +1,37 @@
+import { HOUR_MS, MINUTE_MS } from '@baby-log/core';
+import { plainText } from './words.js';
+
+// Until it is read into a record, a quantity is text such as "5.5 oz", which a note can keep.
+
+const EXPONENT = /^\d+(\.\d+)?e[+-]?\d+$/i;
+const BARE_NUMBER = /^[-+\d.,\s'’]+$/;
+
+export const lacksUnit = (quantity) => BARE_NUMBER.test(plainText(quantity));
+
+/** Adds `unit` to a number that has none. */
+export function withUnit(text, unit) {
+  const number = EXPONENT.test(text) ? String(Number(text)) : text;
+  return unit && lacksUnit(number) ? `${number} ${unit}` : number;
+}
+
+export const isAboveZero = (quantity) => /[1-9]/.test(plainText(quantity));
+
+const LENGTH_PART = /(\d+(?:[.,]\d+)?) ?(h|시간|m|분|s|초)(?:(?:our|r|inute|in|econd|ec)s?)?\.? ?/g;
+const LONGEST_LENGTH = 40;
+const PART_MS = { h: HOUR_MS, 시간: HOUR_MS, m: MINUTE_MS, 분: MINUTE_MS, s: 1000, 초: 1000 };
+
+/** "10:29", "630 min" or "1h5m" in milliseconds: `null` if it is empty, `NaN` if it is no length. */
+export function readLength(quantity) {
+  if (!quantity) return null;
+  if (quantity.length > LONGEST_LENGTH) return NaN;
+  // No app gives a length to three decimals, so those are thousands.
+  const text = plainText(quantity).replace(/\b([1-9]\d?)[,.'’ ](\d{3})\b/, '$1$2');
+  const [, hours, minutes, seconds = 0] = /^(\d+):(\d\d)(?::(\d\d))?$/.exec(text) ?? [];
+  if (hours) return hours * HOUR_MS + minutes * MINUTE_MS + seconds * 1000;
+  let length = 0;
+  const unread = text.replace(LENGTH_PART, (_, number, unit) => {
+    length += number.replace(',', '.') * PART_MS[unit];
+    return '';
+  });
+  return unread === '' ? Math.round(length) : NaN;
+}

@@ -1,0 +1,17 @@
+/** What one import may hold: its files together, as picked and as unpacked, and their rows. */
+export const IMPORT_LIMITS = { megabytes: 50, rows: 200_000, files: 500 };
+
+/** Why a file is not read. `code` is a key under `import.refusals`, and `details` fill its blanks. */
+export class ImportRefusal extends Error {
+  constructor(code, details = {}) {
+    super(code);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function refusePast(limit, amount) {
+  if (amount > IMPORT_LIMITS[limit]) {
+    throw new ImportRefusal(`too_many_${limit}`, { limit: IMPORT_LIMITS[limit] });
+  }
+}

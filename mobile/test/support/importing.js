@@ -1,0 +1,74 @@
+import { importPlan, previewPlan } from '../../src/db/imports.js';
+import { selectRecords } from '../../src/db/rows.js';
+import { nameInId } from '../../src/domain/authors.js';
+import { planImport } from '../../src/domain/import/plan.js';
+import { readSource } from '../../src/domain/import/source.js';
+import i18n from '../../src/i18n/index.js';
+import { importWords } from '../../src/i18n/importWords.js';
+import { openLog } from './log.js';
+
+export const NOW = Date.parse('2027-01-06T12:00:00Z');
+
+const noPause = () => {};
+
+/** Files as the picker gives them, from their texts or bytes by name. */
+export const picked = (files) =>
+  Object.entries(files).map(([name, content]) => {
+    const bytes = Buffer.from(content);
+    return { name, size: bytes.length, readBytes: async () => bytes };
+  });
+
+export const sourceOf = (files) => readSource(picked(files), noPause);
+
+export const planOf = async (files, answers = {}, now = NOW) =>
+  planImport(await sourceOf(files), answers, {
+    now,
+    pause: noPause,
+    ...importWords(i18n.getFixedT('en')),
+  });
+
+export async function previewIn(db, files, answers, now = NOW) {
+  const plan = await planOf(files, answers, now);
+  return db.read((sql) => previewPlan(sql, plan, now, noPause));
+}
+
+/** Gives the `ImportSummary`. */
+export async function importInto(db, files, answers, now = NOW) {
+  const plan = await planOf(files, answers, now);
+  return db.write((sql) => importPlan(sql, plan, now, noPause));
+}
+
+export const liveRecords = (db, kind = 'entries') =>
+  db.read((sql) =>
+    selectRecords(
+      sql,
+      `SELECT * FROM ${kind} WHERE log_id = (SELECT log_id FROM phone) AND NOT deleted
+       ORDER BY ${kind === 'entries' ? 'started_at' : 'measured_on'}, rowid`,
+    ),
+  );
+
+const BOOKKEEPING = ['id', 'baby_id', 'updated_at', 'field_at', 'sync_state'];
+
+/** A record's filled fields, with its authors by name. */
+export const inShort = (record) =>
+  Object.fromEntries(
+    Object.entries(record)
+      .filter(([field, value]) => value !== null && value !== false && !BOOKKEEPING.includes(field))
+      .map(([field, value]) => [field, field.endsWith('_by') ? nameInId(value) : value]),
+  );
+
+export const countsOf = (tallies) =>
+  Object.fromEntries(Object.entries(tallies).map(([reason, { count }]) => [reason, count]));
+
+/** Imports into a new log. Gives its records in short, oldest first, and the counts by reason. */
+export async function imported(files, answers) {
+  const db = await openLog();
+  const summary = await importInto(db, files, answers);
+  return {
+    entries: (await liveRecords(db)).map(inShort),
+    measurements: (await liveRecords(db, 'measurements')).map(inShort),
+    groups: summary.groups,
+    leftOut: countsOf(summary.leftOut),
+    caveats: countsOf(summary.caveats),
+  };
+}
