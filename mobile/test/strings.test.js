@@ -75,7 +75,7 @@ test('no key is unused', () => {
 test('nothing is left untranslated', () => {
   // Units, date patterns and the languages' own names are letters in both.
   const SAME_LETTERS = /^(units|patterns|languages)\./;
-  const LATIN_IN_KOREAN = /CSV|QR|WHO|https|localhost|name@example\.com|I, L, O|^P$/g;
+  const LATIN_IN_KOREAN = /CSV|UTF|QR|WHO|https|localhost|name@example\.com|I, L, O|^P$/g;
   const wordsOf = (text) => text.replace(PLACEHOLDER, '');
   const isTranslated = (key) =>
     en[key].trim() &&

@@ -121,10 +121,9 @@ export async function importPlan(sql, plan, now, pause) {
   }
   await inBatches(stamped, partOf(pause, 0.1, 1), store, BATCH);
 
-  const { entries, measurements, from, to } = summary;
+  const { records, from, to } = summary;
   await addNotice(sql, 'imported', {
-    entries,
-    measurements,
+    records,
     from,
     to,
     stamps: Object.values(stamps),

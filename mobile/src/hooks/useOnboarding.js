@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { startLog } from '../db/logs';
@@ -10,15 +11,19 @@ import useLogWrite from './useLogWrite';
 const EMPTY = { name: '', birth_date: '', sex: null, displayName: '' };
 const resolver = resolverFor(readProfile);
 
-export default function useOnboarding() {
+/** The form that starts a log. `fillLog(sql, now)` may add to it, in the same write. */
+export default function useOnboarding(fillLog) {
   const format = useFormat();
   const write = useLogWrite();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: EMPTY, resolver });
+  const { control, handleSubmit, formState, reset } = useForm({ defaultValues: EMPTY, resolver });
 
   function start({ displayName, ...baby }) {
     // Stores the suggested settings, which would otherwise follow the phone abroad.
     useSettings.setState({});
-    return write((sql, now) => startLog(sql, { baby, displayName }, now));
+    return write(async (sql, now) => {
+ await startLog(sql, { baby, displayName }, now);
+ await fillLog?.(sql, now);
+});
   }
 
   function describeFirst(errors) {
@@ -28,6 +33,8 @@ export default function useOnboarding() {
 
   return {
     control,
+    // What the parent has typed stays.
+    fillIn: useCallback((values) => reset({ ...EMPTY, ...values }, { keepDirtyValues: true }), [reset]),
     isStarting: formState.isSubmitting,
     // The field at fault may have scrolled out of sight.
     problem: describeFirst(formState.errors),

@@ -5,6 +5,7 @@ import useLog from '../hooks/useLog';
 import usePalette from '../hooks/usePalette';
 import EmailScreen from '../screens/EmailScreen';
 import EntryScreen from '../screens/EntryScreen';
+import ImportScreen from '../screens/ImportScreen';
 import JoinScreen from '../screens/JoinScreen';
 import MeasurementScreen from '../screens/MeasurementScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
@@ -37,6 +38,7 @@ const PATHS = {
   Sync: 'status',
   Join: 'join/:code?',
   Email: 'email',
+  Import: 'import',
 };
 
 export default function Navigation() {
@@ -67,10 +69,11 @@ export default function Navigation() {
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
-        {/* The key closes these two when a log arrives or goes. */}
+        {/* The key closes these when a log arrives or goes. */}
         <Stack.Group navigationKey={String(hasLog)}>
           <Stack.Screen name="Join" component={JoinScreen} />
           <Stack.Screen name="Email" component={EmailScreen} />
+          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -60,6 +60,12 @@ export default function OnboardingScreen({ navigation }) {
         testID="have-log"
         onPress={() => navigation.navigate('Email')}
       />
+      <Button
+        variant="link"
+        label={t('import.fromFile')}
+        testID="import-start"
+        onPress={() => navigation.navigate('Import')}
+      />
     </HeroPage>
   );
 }

@@ -55,6 +55,15 @@ export default function SettingsScreen({ navigation }) {
         </View>
       </Section>
       <UnitsSection />
+      <Section>
+        <ListRow
+          icon="download-outline"
+          title={t('import.fromFile')}
+          detail={t('import.fromFileDetail')}
+          testID="import-open"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </Section>
       <Section title={t('settings.export')}>
         <ExportRow kind="entries" />
         <ExportRow kind="measurements" />

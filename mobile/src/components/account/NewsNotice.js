@@ -6,6 +6,7 @@ import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
 import usePhone from '../../hooks/usePhone';
 import Chip from '../Chip';
+import UndoImportChip from '../import/UndoImportChip';
 import Notice from '../Notice';
 
 const OUT_OF_LOG = { icon: 'phone-portrait-outline', tone: 'warning', screen: 'Sharing' };
@@ -20,6 +21,7 @@ const TOPICS = {
   joined: { icon: 'people-outline', tone: 'success' },
   join_failed: { tone: 'warning', screen: 'Join' },
   merged: { icon: 'git-merge-outline', tone: 'success' },
+  imported: { icon: 'download-outline', tone: 'success', Undo: UndoImportChip },
   set_aside: { icon: 'archive-outline', tone: 'quiet', screen: 'Settings' },
 };
 const LABELS = {
@@ -31,15 +33,15 @@ const LABELS = {
 };
 
 /** `more` is a further sentence, and `screen` is where the parent can act on it. */
-function News({ notice: { topic, member, code }, more, screen = TOPICS[topic].screen }) {
+function News({ notice: { topic, member, code, records = 0 }, more, screen = TOPICS[topic].screen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { account } = usePhone();
   const dismiss = useStep(() => account.dismissNotice(topic));
-  const { icon, tone } = TOPICS[topic];
+  const { icon, tone, Undo } = TOPICS[topic];
   const sentences = [
-    t(`account.notices.${topic}`, { name: format.memberName(member) }),
+    t(`account.notices.${topic}`, { name: format.memberName(member), records: format.count('records', records) }),
     code && format.error(code),
     more,
   ];
@@ -58,6 +60,7 @@ function News({ notice: { topic, member, code }, more, screen = TOPICS[topic].sc
           onPress={() => navigation.navigate(screen)}
         />
       )}
+      {Undo && <Undo />}
       <Chip label={t('common.ok')} testID={`dismiss-${topic}`} onPress={() => dismiss.run()} />
     </Notice>
   );

@@ -10,8 +10,9 @@ export class ImportRefusal extends Error {
   }
 }
 
-export function refusePast(limit, amount) {
-  if (amount > IMPORT_LIMITS[limit]) {
-    throw new ImportRefusal(`too_many_${limit}`, { limit: IMPORT_LIMITS[limit] });
-  }
+const PAST = { megabytes: 'too_many_megabytes', rows: 'too_many_rows', files: 'too_many_files' };
+
+export function refusePast(what, amount) {
+  const limit = IMPORT_LIMITS[what];
+  if (amount > limit) throw new ImportRefusal(PAST[what], { limit });
 }

@@ -1,3 +1,4 @@
+import { SEXES, toInstant } from '@baby-log/core';
 import { UNIT_CHOICES, settingOf } from '../units.js';
 import { textOf, unpack } from './files.js';
 import { FORMATS } from './formats/index.js';
@@ -5,7 +6,7 @@ import { lacksUnit } from './quantities.js';
 import { ImportRefusal, refusePast } from './refusal.js';
 import { inBatches, partOf } from './steps.js';
 import { findHeader, readRows, START_OF_FILE } from './table.js';
-import { DATE_ORDERS, orderOf } from './times.js';
+import { DATE_ORDERS, orderOf, readTime } from './times.js';
 import { keyword } from './words.js';
 
 const LAYOUTS = FORMATS.flatMap(({ name, layouts = [] }) =>
@@ -37,6 +38,8 @@ function openFile(file) {
   return { app: format.name, forEachRow };
 }
 
+const childKey = (name) => keyword(name) || name;
+
 /** Notes what a draft says of the whole: its child, the order of its dates, and any missing unit. */
 function survey(draft, file, { children, units }) {
   const order = orderOf(draft.start ?? '');
@@ -45,7 +48,7 @@ function survey(draft, file, { children, units }) {
   if (endOrder) file.dates[endOrder] ??= draft.end;
 
   if (draft.child) {
-    const key = keyword(draft.child) || draft.child;
+    const key = childKey(draft.child);
     if (!children.has(key)) children.set(key, { name: draft.child });
     draft.child = Object.assign(children.get(key), draft.baby).name;
   }
@@ -124,4 +127,23 @@ export async function readSource(picked, pause) {
     })),
   ];
   return { files, unread, children, questions: questions.filter(Boolean) };
+}
+
+/** The answers that need no asking: of several children, the one with the name of this log's baby. */
+export function answersKnown({ children }, babyName) {
+  const child = babyName && children.find(({ name }) => childKey(name) === childKey(babyName));
+  return child ? { child: child.name } : {};
+}
+
+/** What the files say of the chosen `child`, as values of the form that starts a log. */
+export function babyIn({ children }, child) {
+  const { name, birth_date, sex } =
+    (children.length === 1 ? children[0] : children.find(({ name }) => name === child)) ?? {};
+  const born = birth_date && !orderOf(birth_date) && readTime(birth_date);
+  return {
+    // Baby Buddy may know a child by its number alone.
+    ...(name && !name.startsWith('#') && { name }),
+    ...(born && { birth_date: toInstant(born.wall).slice(0, 10) }),
+    ...(SEXES.includes(sex) && { sex }),
+  };
 }

@@ -1,0 +1,87 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { importPlan, previewPlan } from '../db/imports';
+import { planImport } from '../domain/import/plan';
+import { ImportRefusal } from '../domain/import/refusal';
+import { answersKnown, readSource } from '../domain/import/source';
+import { partOf } from '../domain/import/steps';
+import { importWords } from '../i18n/importWords';
+import { pickFiles } from '../platform/pickFiles';
+import useLog from './useLog';
+import usePhone from './usePhone';
+
+// The share of the bar that reading takes. Making the preview takes the rest.
+const READING = 0.4;
+
+const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
+
+/**
+ * The steps of an import, each shown by `progress`, which is `{ step, fraction }` or `null`.
+ * `pick()` gives a `source` or a `refusal`. Once `answer(name, choice)` has settled the source's
+ * questions there is a `summary`, and `store(sql, now)` is the job that adds it to the log.
+ */
+export default function useImport() {
+  const { t } = useTranslation();
+  const { db } = usePhone();
+  const babyName = useLog()?.baby.name;
+  const [state, setState] = useState({});
+  const [progress, setProgress] = useState(null);
+  const latest = useRef(null);
+
+  useEffect(() => () => latest.current?.abort(), []);
+
+  /** Runs `job(report)` in place of any other that is reading, and takes its result as the state. */
+  async function run(job) {
+    latest.current?.abort();
+    const { signal } = (latest.current = new AbortController());
+    function report(fraction) {
+      if (signal.aborted) throw new Error('Another step has taken over.');
+      setProgress({ step: 'reading', fraction });
+    }
+    const next = await job(report).catch((error) => {
+      if (error instanceof ImportRefusal || signal.aborted) return { refusal: error };
+      console.error(error);
+      return { refusal: new ImportRefusal('not_read') };
+    });
+    if (signal.aborted) return;
+    if (next) setState(next);
+    setProgress(null);
+  }
+
+  const drawing = (report) => async (fraction) => {
+    report(fraction);
+    await letScreenDraw();
+  };
+
+  async function preview(source, answers, report) {
+    setState({ source, answers });
+    if (source.questions.some(({ name }) => !answers[name])) return { source, answers };
+    const now = Date.now();
+    const pause = drawing(partOf(report, READING, 0.9));
+    const plan = await planImport(source, answers, { now, pause, ...importWords(t) });
+    const summary = await db.read((sql) => previewPlan(sql, plan, now, partOf(report, 0.9, 1)));
+    return { source, answers, plan, summary };
+  }
+
+  // A preview that is under way goes on if the parent closes the picker without choosing.
+  const pick = () =>
+    pickFiles((files) =>
+      run(async (report) => {
+        report(0);
+        setState({});
+        const source = await readSource(files, drawing(partOf(report, 0, READING)));
+        return preview(source, answersKnown(source, babyName), report);
+      }),
+    ).catch((error) => run(() => Promise.reject(error)));
+
+  const answer = (name, choice) =>
+    run((report) => preview(state.source, { ...state.answers, [name]: choice }, report));
+
+  // The database's own turns let the screen draw. A timer would stall the write in the background.
+  const store = (sql, now) =>
+    importPlan(sql, state.plan, now, (fraction) => setProgress({ step: 'adding', fraction })).finally(
+      () => setProgress(null),
+    );
+
+  return { ...state, progress, pick, answer, store };
+}

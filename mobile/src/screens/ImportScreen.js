@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import BabyFields from '../components/BabyFields';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import HeroPage from '../components/HeroPage';
+import ImportPreview from '../components/import/ImportPreview';
+import ImportProgress from '../components/import/ImportProgress';
+import ImportQuestions from '../components/import/ImportQuestions';
+import ImportStart from '../components/import/ImportStart';
+import RefusalNotice from '../components/import/RefusalNotice';
+import Notice from '../components/Notice';
+import WhoField from '../components/WhoField';
+import { toDateText } from '../domain/calendar';
+import useFormat from '../hooks/useFormat';
+import useImport from '../hooks/useImport';
+import useImportConfirm from '../hooks/useImportConfirm';
+import useLog from '../hooks/useLog';
+import { space } from '../theme';
+
+export default function ImportScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const baby = useLog()?.baby;
+  const steps = useImport();
+  const { source, answers, summary, refusal, progress, pick, answer } = steps;
+  const { confirm, isAdding, form } = useImportConfirm(steps);
+  const apps = source && [...new Set(source.files.map(({ app }) => app))].join(', ');
+  const count = summary?.records;
+
+  function describeDates() {
+    if (!summary?.from) return '';
+    const [from, to] = [summary.from, summary.to].map((instant) => format.date(toDateText(instant)));
+    return from === to ? from : t('merge.span', { from, to });
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      {refusal && <RefusalNotice role="alert" testID="import-refusal" refusal={refusal} />}
+      {source && form?.problem && <Notice role="alert" testID="start-problem" message={form.problem} />}
+      {progress && <ImportProgress {...progress} />}
+      {source && count !== 0 && (
+        <Button
+          label={count ? t('import.add', { records: format.count('records', count) }) : t('merge.add')}
+          testID="import-confirm"
+          busy={isAdding}
+          disabled={!summary}
+          onPress={() => confirm()}
+        />
+      )}
+      <Button
+        variant={source && count !== 0 ? 'link' : 'main'}
+        label={t(source ? 'import.pickOthers' : 'import.pick')}
+        testID="import-pick"
+        disabled={isAdding}
+        onPress={pick}
+      />
+    </View>
+  );
+
+  return (
+    <HeroPage
+      back
+      icon="download-outline"
+      title={source ? t('import.from', { apps }) : t('import.title')}
+      message={source ? describeDates() : t('import.intro')}
+      footer={footer}
+    >
+      {!source && <ImportStart />}
+      {source?.questions.length > 0 && !isAdding && (
+        <ImportQuestions questions={source.questions} answers={answers} onAnswer={answer} />
+      )}
+      {summary && <ImportPreview source={source} summary={summary} baby={baby} />}
+      {form && count > 0 && (
+        <Card>
+          <BabyFields control={form.control} />
+          <WhoField control={form.control} />
+        </Card>
+      )}
+    </HeroPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: space.sm },
+});
