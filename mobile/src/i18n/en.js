@@ -213,7 +213,7 @@ export default {
     amount: { less: 'Less', more: 'More' },
     dateOf: '{{label}}: date',
     timeOf: '{{label}}: clock time',
-    earlier: '−{{m}} m',
+    earlier: '–{{m}} m',
     minutesEarlier: '{{m}} minutes earlier',
     asleep: 'Asleep',
     until: 'until {{time}}',

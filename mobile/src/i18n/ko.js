@@ -208,7 +208,7 @@ export default {
     amount: { less: '줄이기', more: '늘리기' },
     dateOf: '{{label}}: 날짜 선택',
     timeOf: '{{label}}: 시각 선택',
-    earlier: '−{{m}}분',
+    earlier: '–{{m}}분',
     minutesEarlier: '{{m}}분 앞당기기',
     asleep: '자는 중',
     until: '{{time}}까지',
