@@ -8,6 +8,7 @@ import { answerError, describeError } from './plugins/errors.js';
 import { readJsonBodies } from './plugins/jsonBodies.js';
 import { serveWebApp } from './plugins/webApp.js';
 import { api } from './routes/index.js';
+import { createEraser } from './services/eraser.js';
 import { createMailer } from './services/mailer.js';
 import { createWaiters } from './services/waiters.js';
 
@@ -16,7 +17,7 @@ const SHUTDOWN_GRACE_MS = 2000;
 /** Opens the database and builds the server, without listening. Closing it closes the database. */
 export async function buildApp(
   config,
-  { now = Date.now, mailer = createMailer(config), logStream = process.stderr } = {},
+  { now = Date.now, mailer, logStream = process.stderr } = {},
 ) {
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
@@ -30,10 +31,21 @@ export async function buildApp(
 
   const waiters = createWaiters();
   const database = await openDatabase(config, { waiters, log: app.log });
-  const context = { config, database, db: database.db, waiters, mailer, now, log: app.log };
+  const context = {
+    config,
+    db: database.db,
+    waiters,
+    eraser: createEraser(database, app.log),
+    mailer: mailer ?? createMailer(config, app.log),
+    now,
+    log: app.log,
+  };
   app.decorate('context', context);
 
+  // An erasure that a restart cut short goes on.
+  context.eraser.run();
   const sweep = setInterval(() => {
+    context.eraser.run();
     deleteExpired(context.db, now()).catch((err) => app.log.error({ err }, 'Sweep failed'));
   }, HOUR_MS).unref();
   app.addHook('preClose', async () => {
@@ -42,6 +54,7 @@ export async function buildApp(
   });
   app.addHook('onClose', async () => {
     clearInterval(sweep);
+    await context.eraser.close();
     await database.close();
   });
 

@@ -1,5 +1,6 @@
 import { homedir } from 'node:os';
 import path from 'node:path';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
 const wholeNumber = (min, max) => {
@@ -79,7 +80,8 @@ export function readConfig(environment) {
     databaseFile: path.resolve(env.DATA_DIR, 'baby-log.sqlite'),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
-    mailFrom: env.MAIL_FROM ?? `Baby Log <no-reply@${publicHost}>`,
+    mailFrom: parseAddresses(env.MAIL_FROM ?? `no-reply@${publicHost}`)[0],
+    mailWaitMs: 12_000,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: env.TRUST_PROXY.length > 0 && env.TRUST_PROXY,
     // The mail password is a secret that every process has and no database or backup holds.
@@ -94,10 +96,13 @@ export function readConfig(environment) {
     waitMs: 25_000,
     tries: {
       inviteGuesses: 10,
+      // Many parents can share an address, and no one address may use up the overall limit.
+      inviteGuessesFromNetwork: Math.max(10, Math.floor(env.INVITE_GUESSES_PER_HOUR / 10)),
       allInviteGuesses: env.INVITE_GUESSES_PER_HOUR,
       emailGuesses: 10,
-      emailGuessesFromNetwork: 500,
-      mailsToEmail: 5,
+      mailsToEmailFromPhone: 5,
+      mailsToEmailFromNetwork: 15,
+      mailsToEmail: 50,
       mailsFromNetwork: 100,
       anonymousFromNetwork: 1000,
       kilobytesToLog: 200_000,

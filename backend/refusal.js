@@ -21,6 +21,7 @@ const CODES_BY_STATUS = {
     'colour_taken',
     'different_logs',
     'owners_email',
+    'long_code_needed',
   ],
   413: ['body_too_large', 'too_many_records', 'log_full'],
   429: ['too_many_tries'],

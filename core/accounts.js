@@ -5,7 +5,13 @@ import { nameText } from './text.js';
 /** No 0, O, 1, I or L: they look alike. */
 export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_LENGTH = 6;
+export const INVITE_KEY_LENGTH = 20;
 export const EMAIL_CODE_LENGTH = 6;
+export const LONG_EMAIL_CODE_LENGTH = 10;
+
+/** A link also carries the invite's key, if it has one: a secret that is too long to guess. */
+export const inviteLink = (serverUrl, { code, key }) =>
+  `${serverUrl}/join/${code}${key ? `?key=${key}` : ''}`;
 
 export const LANGUAGES = ['en', 'ko'];
 
@@ -20,7 +26,7 @@ export const displayNameRule = nameText(LIMITS.displayNameCharacters);
 // A copied address can carry invisible marks, and a phone's keyboard adds a space after a dot or @.
 export const emailRule = z
   .string()
-  .max(320, 'email_invalid')
+  .max(320, { error: 'email_invalid', abort: true })
   .overwrite((text) =>
     text
       .normalize('NFKC')

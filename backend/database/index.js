@@ -13,7 +13,7 @@ async function migrate(db) {
 
 /**
  * Resolves to `{ db, purge, close }`. `db` runs the same queries on either database, and `purge`
- * clears what is left on disk of deleted rows.
+ * clears what is left on disk of deleted rows. It resolves to false if a reader is in the way.
  */
 export async function openDatabase(config, listeners) {
   let database;

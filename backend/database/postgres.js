@@ -81,7 +81,7 @@ export async function openPostgres(connectionString, listeners) {
   return {
     db,
     // Autovacuum does this.
-    purge: async () => {},
+    purge: async () => true,
     close: () => Promise.all([stopListening(), db.destroy()]),
   };
 }

@@ -1,7 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, sql } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+
+const BUSY_MS = 5000;
 
 /** SQLite can roll a migration back, though Kysely assumes that it cannot. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -30,9 +32,19 @@ function withCachedStatements(connection) {
   };
 }
 
+/** Waits for no reader, such as a backup: the whole process would wait with it. */
+function emptyWal(connection) {
+  connection.pragma('busy_timeout = 0');
+  try {
+    return !connection.pragma('wal_checkpoint(truncate)', { simple: true });
+  } finally {
+    connection.pragma(`busy_timeout = ${BUSY_MS}`);
+  }
+}
+
 export function openSqlite(file, { waiters }) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const connection = new Database(file);
+  const connection = new Database(file, { timeout: BUSY_MS });
   connection.pragma('journal_mode = WAL');
   // An acknowledged write is on disk, and a deleted one is overwritten.
   connection.pragma('synchronous = FULL');
@@ -43,7 +55,7 @@ export function openSqlite(file, { waiters }) {
   const db = new Kysely({ dialect: new Dialect({ database: withCachedStatements(connection) }) });
   return {
     db,
-    purge: () => sql`pragma wal_checkpoint(truncate)`.execute(db),
+    purge: () => db.connection().execute(async () => emptyWal(connection)),
     close: () => db.destroy(),
   };
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { addErasure } from './erasures.js';
 
 /** Resolves to nothing when the id is taken. */
 export const addHousehold = (db, id, baby_id) =>
@@ -17,9 +18,10 @@ export async function addWritten(trx, id, kilobytes) {
   return rows[0].written_kb;
 }
 
-/** Leaves only the id, so that the partner can be told. */
+/** Leaves only the id, so that the partner can be told. The eraser then deletes the records. */
 export async function eraseHousehold(trx, id) {
-  for (const table of ['records', 'stamp_ranges', 'invites', 'members'])
+  await addErasure(trx, id);
+  for (const table of ['invites', 'members'])
     await trx.deleteFrom(table).where('household_id', '=', id).execute();
   await trx
     .updateTable('households')

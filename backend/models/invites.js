@@ -1,5 +1,9 @@
-export const findInvite = (db, code) =>
-  db.selectFrom('invites').selectAll().where('code', '=', code).executeTakeFirst();
+const findBy = (column) => (db, value) =>
+  db.selectFrom('invites').selectAll().where(column, '=', value).executeTakeFirst();
+
+export const findInvite = findBy('code');
+export const findInviteByKey = findBy('link_key');
+export const findInviteOf = findBy('household_id');
 
 /** Resolves to nothing when another household holds the same code. */
 export const addInvite = (db, invite) =>

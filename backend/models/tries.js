@@ -13,5 +13,11 @@ export async function addTries(db, subjectHash, count, now, periodMs) {
   return rows[0];
 }
 
+export async function countTries(db, subjectHash, now) {
+  const { rows } = await sql`
+    select used from tries where subject_hash = ${subjectHash} and expires_at > ${now}`.execute(db);
+  return rows[0]?.used ?? 0;
+}
+
 export const takeBackTry = (db, subjectHash) =>
   sql`update tries set used = used - 1 where subject_hash = ${subjectHash}`.execute(db);

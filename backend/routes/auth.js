@@ -6,12 +6,14 @@ import { sendEmailCode } from '../services/emailCodes.js';
 import { signInByEmail } from '../services/emailSignIn.js';
 import { BEARER_OPTIONAL, OPEN, account, nothing, omittable, typedCode } from './schemas.js';
 
+const secret = omittable(z.string().min(16));
+
 export function authRoutes(app, context) {
   app.post('/auth/anonymous', {
     schema: {
       summary: "Registers a phone's id, or signs it in again with its secret",
       security: OPEN,
-      body: z.object({ user_id: omittable(userIdRule), secret: omittable(z.string().min(16)) }),
+      body: z.object({ user_id: omittable(userIdRule), secret }),
       response: { 200: z.object({ token: z.string(), user_id: userIdRule }) },
     },
     handler: ({ ip, body }) => signInAnonymously(context, ip, body),
@@ -19,9 +21,15 @@ export function authRoutes(app, context) {
 
   app.post('/auth/email/start', {
     schema: {
-      summary: 'Mails a sign-in code',
+      summary:
+        "Mails a sign-in code. One that is asked for with a phone's secret works only with it",
       security: OPEN,
-      body: z.object({ email: emailRule, language: z.enum(LANGUAGES).default('en').catch('en') }),
+      body: z.object({
+        email: emailRule,
+        language: z.enum(LANGUAGES).default('en').catch('en'),
+        secret,
+        long_code: omittable(z.boolean()),
+      }),
       response: { 204: nothing },
     },
     async handler({ ip, body }, reply) {
@@ -34,7 +42,12 @@ export function authRoutes(app, context) {
     schema: {
       summary: 'Signs in with a mailed code, or links the email to an anonymous bearer',
       security: BEARER_OPTIONAL,
-      body: z.object({ email: emailRule, code: typedCode, keep_seat: omittable(z.boolean()) }),
+      body: z.object({
+        email: emailRule,
+        code: typedCode,
+        secret,
+        keep_seat: omittable(z.boolean()),
+      }),
       response: {
         200: account.extend({
           token: z.string(),
@@ -43,8 +56,7 @@ export function authRoutes(app, context) {
         }),
       },
     },
-    handler: (request) =>
-      signInByEmail(context, { token: bearerOf(request), address: request.ip }, request.body),
+    handler: (request) => signInByEmail(context, bearerOf(request), request.body),
   });
 
   app.post('/auth/sign-out', {

@@ -1,25 +1,38 @@
 import { z } from 'zod';
 import { displayNameRule } from '#core';
-import { createInvite, redeemInvite } from '../services/invites.js';
-import { householdParams, instant, log, omittable, typedCode } from './schemas.js';
+import { createInvite, redeemInvite, showInvite } from '../services/invites.js';
+import { givenInvite, householdParams, instant, log, omittable } from './schemas.js';
+
+const invite = z.object({
+  code: z.string(),
+  key: z.string().nullable(),
+  expires_at: instant,
+  link: z.url().nullable(),
+});
 
 export function inviteRoutes(app, context) {
   app.post('/households/:id/invites', {
     schema: {
       summary: 'Makes the one live invite code of a log, for its owner',
       params: householdParams,
-      response: {
-        200: z.object({ code: z.string(), expires_at: instant, link: z.url().nullable() }),
-      },
+      response: { 200: invite },
     },
     handler: ({ caller, params }) => createInvite(context, caller.user_id, params.id),
+  });
+
+  app.get('/households/:id/invites', {
+    schema: {
+      summary: "The log's unused invite, also an expired one, for its owner",
+      params: householdParams,
+      response: { 200: z.object({ invite: invite.nullable() }) },
+    },
+    handler: ({ caller, params }) => showInvite(context, caller.user_id, params.id),
   });
 
   app.post('/invites/redeem', {
     schema: {
       summary: 'Joins the log of an invite code, or with `preview` only shows it',
-      body: z.object({
-        code: typedCode,
+      body: givenInvite.extend({
         display_name: omittable(displayNameRule),
         preview: omittable(z.boolean()),
       }),

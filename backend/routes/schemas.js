@@ -11,12 +11,18 @@ export const omittable = (rule) =>
   z.preprocess((value) => (value === null || value === '' ? undefined : value), rule.optional());
 
 /** A code as people type it: in any case or width, with spaces or a dash. */
-export const typedCode = z.string().overwrite((text) =>
-  text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\p{Pd}\p{C}]/gu, ''),
-);
+export const typedCode = z
+  .string()
+  .max(200, { abort: true })
+  .overwrite((text) =>
+    text
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[\s\p{Pd}\p{C}]/gu, ''),
+  );
+
+/** What a joiner shows: the code, with the key if it came in a link. */
+export const givenInvite = z.object({ code: typedCode, key: omittable(typedCode) });
 
 export const instant = z.iso.datetime();
 export const nothing = z.null().describe('Done');

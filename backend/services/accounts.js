@@ -54,7 +54,7 @@ export async function lockLogsOf(trx, userId, otherHouseholdId) {
 }
 
 /** Erases the account, its name in every log, and the logs that it owns. */
-export async function deleteAccount({ db, database, now }, userId) {
+export async function deleteAccount({ db, eraser, now }, userId) {
   await db.transaction().execute(async (trx) => {
     await lockAccount(trx, userId);
     const memberships = await lockLogsOf(trx, userId);
@@ -69,5 +69,5 @@ export async function deleteAccount({ db, database, now }, userId) {
     }
     await deleteUser(trx, userId);
   });
-  await database.purge();
+  await eraser.run();
 }

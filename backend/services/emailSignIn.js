@@ -70,8 +70,8 @@ async function signIn(trx, now, token, { email, keep_seat }) {
   return { outcome: 'created', user_id: id, token: await issueToken(trx, id) };
 }
 
-export function signInByEmail(context, { token, address }, body) {
-  return withEmailCode(context, address, body, async (trx) => {
+export function signInByEmail(context, token, body) {
+  return withEmailCode(context, body, async (trx) => {
     const result = await signIn(trx, context.now(), token, body);
     const account = await describeAccount(trx, { user_id: result.user_id, email: body.email });
     // Told at every sign-in, since the reply that moved the seat may have been lost.

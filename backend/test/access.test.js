@@ -65,6 +65,7 @@ const ACCESS = {
     gets: [...OUTSIDERS, '200', '403 self_only'],
   },
   'DELETE /households/:id/members/:userId': { gets: [...OUTSIDERS, '204', '204'] },
+  'GET /households/:id/invites': { gets: [...OUTSIDERS, '403 owner_only', '200'] },
   'POST /households/:id/invites': { gets: [...OUTSIDERS, '403 owner_only', '409 household_full'] },
   'POST /invites/redeem': {
     body: { code: usedCode },

@@ -46,6 +46,18 @@ test('a log needs an email, and creating it again changes nothing', async () => 
   assert.equal((await refused(second, '403 moved')).body.household_id, household_id);
 });
 
+test('the owner is shown the live invite until it is used, and nobody else is', async () => {
+  const [owner, member] = [await soloOwner(server), await anonymous(server)];
+  const show = (parent) => parent.call('GET', `/households/${owner.household_id}/invites`);
+  assert.deepEqual(await ok(show(owner)), { invite: null });
+  const invite = await ok(owner.invite());
+  assert.deepEqual(await ok(show(owner)), { invite });
+  await refused(show(member), '404 unknown_household');
+  await ok(member.redeem(invite.code));
+  assert.deepEqual(await ok(show(owner)), { invite: null });
+  await refused(show(member), '403 owner_only');
+});
+
 test('a linked member cannot take the log over, before or after removal', async () => {
   const [owner, member] = [await soloOwner(server), await linked(server)];
   await member.join(owner);
@@ -59,9 +71,9 @@ test('a linked member cannot take the log over, before or after removal', async 
 
 test('a preview shows whose log it is and uses nothing, and a code is taken as typed', async () => {
   const [owner, partner] = [await soloOwner(server), await anonymous(server)];
-  const { code, link } = await ok(owner.invite());
+  const { code, key, link } = await ok(owner.invite());
   assert.match(code, RegExp(`^[${INVITE_ALPHABET}]{6}$`));
-  assert.equal(link, `https://log.example.com/join/${code}`);
+  assert.equal(link, `https://log.example.com/join/${code}?key=${key}`);
 
   const fullWidth = code.replace(/./g, (letter) =>
     String.fromCharCode(letter.charCodeAt() + 0xfee0),

@@ -4,10 +4,11 @@ import { test } from 'node:test';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { linked, newEmail, ok, phone, refused } from './support/parents.js';
+import { until } from './support/processes.js';
 import { testServer } from './support/setup.js';
 
 /** The backend, sending through a real mail server that asks for a password. */
-async function withMailServer(t) {
+async function withMailServer(t, { MAIL_FROM = 'log@example.com' } = {}) {
   const post = { inbox: [], isRefusing: false, log: '' };
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -17,6 +18,7 @@ async function withMailServer(t) {
     async onData(stream, _session, done) {
       const mail = await simpleParser(stream);
       post.inbox.push(mail);
+      await post.held;
       done(post.isRefusing ? new Error(`No "${mail.subject}" for ${mail.to.text}`) : null);
     },
   });
@@ -26,17 +28,17 @@ async function withMailServer(t) {
 
   const env = {
     SMTP_URL: `smtp://log:p%40ss@127.0.0.1:${smtp.server.address().port}`,
-    MAIL_FROM: 'Baby Log <log@example.com>',
+    MAIL_FROM,
   };
   const logStream = { write: (line) => (post.log += line) };
-  const { url } = await testServer({ env, logStream, realLimits: true }, t);
-  return Object.assign(post, { url, codeFor: () => /\d{6}/.exec(post.inbox.at(-1).text)[0] });
+  const { url, app } = await testServer({ env, logStream, realLimits: true }, t);
+  return Object.assign(post, { url, app, codeFor: () => /\d{6}/.exec(post.inbox.at(-1).text)[0] });
 }
 
-for (const [language, words] of [
-  ['en', /within 10 minutes/],
-  ['ko', /10분 안에/],
-  ['fr', /within 10 minutes/],
+for (const [language, words, sender] of [
+  ['en', /within 10 minutes/, 'Baby Log'],
+  ['ko', /10분 안에/, '베이비로그'],
+  ['fr', /within 10 minutes/, 'Baby Log'],
 ]) {
   test(`a code asked for in "${language}" arrives by mail and signs in`, async (t) => {
     const server = await withMailServer(t);
@@ -44,13 +46,32 @@ for (const [language, words] of [
     await ok(parent.askForCode(email, language));
 
     const [{ from, to, subject, text }] = server.inbox;
-    assert.deepEqual([from.value[0].address, to.text], ['log@example.com', email]);
+    assert.deepEqual(from.value, [{ name: sender, address: 'log@example.com' }]);
+    assert.equal(to.text, email);
     assert.match(text, words);
     assert.ok(subject.includes(server.codeFor()));
     assert.doesNotMatch(subject + text, language === 'ko' ? /[a-z]/i : /[가-힣]/);
     await ok(parent.verify(email, server.codeFor()));
   });
 }
+
+test('a name in MAIL_FROM stays, in any language', async (t) => {
+  const server = await withMailServer(t, { MAIL_FROM: '"Kim, Lee" <log@example.com>' });
+  await ok(phone(server).askForCode(newEmail(), 'ko'));
+  assert.deepEqual(server.inbox[0].from.value, [{ name: 'Kim, Lee', address: 'log@example.com' }]);
+});
+
+test('a code works although the mail server has yet to say that it took the mail', async (t) => {
+  const server = await withMailServer(t);
+  const [parent, email] = [phone(server), newEmail()];
+  let release;
+  server.held = new Promise((resolve) => (release = resolve));
+  server.app.context.config.mailWaitMs = 1;
+
+  await ok(parent.askForCode(email));
+  await until(() => server.inbox.length > 0);
+  await ok(parent.verify(email, server.codeFor()).finally(release));
+});
 
 test('a known and an unknown address get the same answer', async (t) => {
   const server = await withMailServer(t);

@@ -70,7 +70,8 @@ export function phone(server, identity = {}) {
     redeem: (code, fields) => call('POST', '/invites/redeem', { code, ...fields }),
     edit: (changes) => call('PATCH', memberPath(self.user_id), changes),
     remove: (other) => call('DELETE', memberPath(other.user_id)),
-    askForCode: (email, language) => call('POST', '/auth/email/start', { email, language }),
+    askForCode: (email, language, rest) =>
+      call('POST', '/auth/email/start', { email, language, ...rest }),
     verify: (email, code, rest) => call('POST', '/auth/email/verify', { email, code, ...rest }),
 
     async tryEmail(email) {
