@@ -145,6 +145,15 @@ export async function openDevice(server, options = {}) {
     waiting: () => device.db.read(countWaiting),
     status: () => device.sync.status.getState(),
 
+    /** A request with this parent's token, as another program would send it. Gives the reply. */
+    async callRaw(method, url, payload) {
+      const token = JSON.parse(await secrets.get('tokens'))[(await device.log()).userId];
+      const headers = { authorization: `Bearer ${token}` };
+      return (await server.app.inject({ method, url, headers, payload })).json();
+    },
+
+    pushRaw: (...entries) => device.callRaw('POST', '/sync/push', { entries }),
+
     async signIn(email) {
       await device.account.startEmail(email, 'en');
       return device.account.verifyEmail(email, await server.codeFor(email));

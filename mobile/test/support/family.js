@@ -6,20 +6,39 @@ import { openDevice } from './device.js';
 export const MUM = 'mum@example.com';
 export const DAD = 'dad@example.com';
 
-/** A backend for one test, with ways to make the phones that most stories begin with. */
-export async function openWorld(t, serverOptions) {
-  const server = await startServer(serverOptions);
+const TODAY = { openDevice, startServer };
+
+/**
+ * A backend for one test, with ways to make the phones that most stories begin with. The options of
+ * the server and of each phone can name another `version`, from versions.js.
+ */
+export async function openWorld(t, { version = TODAY, ...serverOptions } = {}) {
+  const server = await version.startServer(serverOptions);
   const devices = [];
 
   /** Switches off every phone made so far. */
   async function closePhones() {
     for (const device of devices.splice(0)) await device.close();
   }
-  t.after(() => closePhones().then(server.close));
+  t.after(() => closePhones().then(() => server.close()));
 
-  async function phone(options) {
-    devices.push(await openDevice(server, options));
-    return devices.at(-1);
+  async function phone({ version = TODAY, ...options } = {}) {
+    devices.push(await version.openDevice(server, options));
+    return Object.assign(devices.at(-1), { version });
+  }
+
+  /** Kills the app, and gives the same phone with another version installed. */
+  async function updateApp(device, version = TODAY) {
+    const { connection, secrets, clockErrorMs } = device;
+    await device.reopen();
+    devices.splice(devices.indexOf(device), 1);
+    return Object.assign(await phone({ version, connection, secrets }), { clockErrorMs });
+  }
+
+  /** Starts another version of the server on the same `dataDir`. */
+  async function updateServer(version = TODAY) {
+    await server.close();
+    Object.assign(server, await version.startServer(serverOptions));
   }
 
   /** A parent who has logged alone, on a device-only log. */
@@ -47,7 +66,7 @@ export async function openWorld(t, serverOptions) {
     return { mum, dad };
   }
 
-  return { server, phone, solo, linked, couple, closePhones };
+  return { server, phone, solo, linked, couple, closePhones, updateApp, updateServer };
 }
 
 export async function invite(owner, joiner, options) {
