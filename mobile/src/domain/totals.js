@@ -1,3 +1,4 @@
+import { descriptionOf, lengthOf } from '@baby-log/core';
 import { isNight, shiftDay } from './calendar.js';
 import { spanOf } from './sleep.js';
 
@@ -13,17 +14,43 @@ function covered(spans, from, to) {
   return total;
 }
 
+const sleepSpans = (entries, now) =>
+  entries.filter(({ type }) => type === 'sleep').map((sleep) => spanOf(sleep, entries, now));
+
+/** The time asleep between two instants. Sleeps that overlap count once. */
+export function timeAsleep(entries, from, to, now) {
+  return covered(sleepSpans(entries, now), from, to);
+}
+
+const sum = (entries, valueOf) =>
+  entries.reduce((total, entry) => total + (valueOf(entry) ?? 0), 0);
+
+export const hasSides = (entry) => entry.left_seconds > 0 || entry.right_seconds > 0;
+
+/** The time at the breast. A nursing that was not timed side by side may still have a length. */
+function nursingMs(feed) {
+  if (hasSides(feed))
+    return sum([feed.left_seconds, feed.right_seconds], (seconds) => seconds * 1000);
+  return descriptionOf(feed).side ? lengthOf(feed) : 0;
+}
+
+/** A nursing or solids are whole without an amount in ml. A bottle, or a feed of no kind, is not. */
+const lacksAmount = (feed) => feed.amount_ml === null && (feed.feed_kind ?? 'bottle') === 'bottle';
+
 /**
  * The figures of one local day. `entries` must reach from the day before it to the day after, for
  * the sleeps that cross midnight.
  */
 export function totalsOfDay(entries, day, now) {
   const nextDay = shiftDay(day, 1);
-  const ofType = (type) => entries.filter((entry) => entry.type === type);
   const isOfDay = ({ started_at }) =>
     Date.parse(started_at) >= day && Date.parse(started_at) < nextDay;
-  const feeds = ofType('feed').filter(isOfDay);
-  const sleeps = ofType('sleep').map((sleep) => spanOf(sleep, entries, now));
+  const [feeds, diapers, others] = ['feed', 'diaper', 'other'].map((type) =>
+    entries.filter((entry) => entry.type === type && isOfDay(entry)),
+  );
+  const diapersThatAre = (kind) =>
+    diapers.filter(({ diaper_kind }) => diaper_kind === kind || diaper_kind === 'both').length;
+  const sleeps = sleepSpans(entries, now);
   // A sleep counts whole as "longest" on the day that holds its last minute.
   const endedToday = sleeps.filter(({ end }) => end > day && end <= nextDay);
   const lengths = endedToday.map(({ start, end }) => end - start).filter((length) => length > 0);
@@ -31,9 +58,14 @@ export function totalsOfDay(entries, day, now) {
   return {
     feeds: feeds.length,
     nightFeeds: feeds.filter((feed) => isNight(feed.started_at)).length,
-    feedsWithoutAmount: feeds.filter((feed) => feed.amount_ml === null).length,
-    volumeMl: feeds.reduce((sum, feed) => sum + feed.amount_ml, 0),
-    diapers: ofType('diaper').filter(isOfDay).length,
+    feedsWithoutAmount: feeds.filter(lacksAmount).length,
+    volumeMl: sum(feeds, (feed) => feed.amount_ml),
+    solidsG: sum(feeds, (feed) => feed.amount_g),
+    nursingMs: sum(feeds, nursingMs),
+    pumpedMl: sum(others, (other) => (other.other_kind === 'pump' ? other.amount_ml : 0)),
+    diapers: diapers.length,
+    wetDiapers: diapersThatAre('wet'),
+    dirtyDiapers: diapersThatAre('dirty'),
     sleepMs: covered(sleeps, day, nextDay),
     longestSleepMs: lengths.length > 0 ? Math.max(...lengths) : null,
   };
