@@ -30,7 +30,8 @@ const fieldsOf = (question) => (question === 'ended_at' ? LENGTH : [question]);
 const states = (entry, question) => fieldsOf(question).some((field) => isStated(entry[field]));
 const pick = (entry, fields) => Object.fromEntries(fields.map((field) => [field, entry[field]]));
 
-const spelling = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+/** A name as it is compared, whatever its case, width and spaces. */
+export const spelling = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 const agree = (a, b) => !isStated(a) || !isStated(b) || spelling(a) === spelling(b);
 
 /** The same order on every phone. The first gives the combined entry its id. */

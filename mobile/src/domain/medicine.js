@@ -1,0 +1,35 @@
+import { DAY_MS } from '@baby-log/core';
+import { spelling } from './combined.js';
+
+const RECENT_MS = 30 * DAY_MS;
+
+export const isDose = (entry) => entry.type === 'other' && entry.other_kind === 'medicine';
+
+const nameOf = (dose) => spelling(dose.medicine_name ?? '');
+
+const dosesSince = (entries, from) =>
+  entries.filter((entry) => isDose(entry) && Date.parse(entry.started_at) > from);
+
+/** Doses, newest first, as each medicine's `{ last, count }`. Those with no name count as one. */
+function byMedicine(doses) {
+  const medicines = new Map();
+  for (const dose of doses) {
+    const { last = dose, count = 0 } = medicines.get(nameOf(dose)) ?? {};
+    medicines.set(nameOf(dose), { last, count: count + 1 });
+  }
+  return [...medicines.values()];
+}
+
+/** Each medicine of the last 24 hours, as `{ last, count }`. `entries` are newest first. */
+export const medicinesOfDay = (entries, now) => byMedicine(dosesSince(entries, now - DAY_MS));
+
+/** The named medicines of the last 30 days, as `{ last, count }`, the most used first. */
+export const recentMedicines = (entries, now) =>
+  byMedicine(dosesSince(entries, now - RECENT_MS).filter(nameOf)).sort((a, b) => b.count - a.count);
+
+/** The last other dose within 24 hours that may be of the same medicine. One with no name may be any. */
+export function repeatedDose(dose, entries) {
+  const from = Date.parse(dose.started_at) - DAY_MS;
+  const mayBeSame = (other) => !nameOf(dose) || !nameOf(other) || nameOf(other) === nameOf(dose);
+  return dosesSince(entries, from).find((other) => other.id !== dose.id && mayBeSame(other));
+}
