@@ -79,9 +79,9 @@ export default function useImport() {
 
   // The database's own turns let the screen draw. A timer would stall the write in the background.
   const store = (sql, now) =>
-    importPlan(sql, state.plan, now, (fraction) => setProgress({ step: 'adding', fraction })).finally(
-      () => setProgress(null),
-    );
+    importPlan(sql, state.plan, now, (fraction) =>
+      setProgress({ step: 'adding', fraction }),
+    ).finally(() => setProgress(null));
 
   return { ...state, progress, pick, answer, store };
 }

@@ -21,9 +21,9 @@ export default function useOnboarding(fillLog) {
     // Stores the suggested settings, which would otherwise follow the phone abroad.
     useSettings.setState({});
     return write(async (sql, now) => {
- await startLog(sql, { baby, displayName }, now);
- await fillLog?.(sql, now);
-});
+      await startLog(sql, { baby, displayName }, now);
+      await fillLog?.(sql, now);
+    });
   }
 
   function describeFirst(errors) {
@@ -34,7 +34,10 @@ export default function useOnboarding(fillLog) {
   return {
     control,
     // What the parent has typed stays.
-    fillIn: useCallback((values) => reset({ ...EMPTY, ...values }, { keepDirtyValues: true }), [reset]),
+    fillIn: useCallback(
+      (values) => reset({ ...EMPTY, ...values }, { keepDirtyValues: true }),
+      [reset],
+    ),
     isStarting: formState.isSubmitting,
     // The field at fault may have scrolled out of sight.
     problem: describeFirst(formState.errors),

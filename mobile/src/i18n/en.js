@@ -338,9 +338,11 @@ export default {
     fromFile: 'Import from a file',
     fromFileDetail: 'Your history from another app, or from an export',
     title: 'Bring your history',
-    intro: 'Export your records in the other app, then choose the files here. You see what they hold before anything is added.',
+    intro:
+      'Export your records in the other app, then choose the files here. You see what they hold before anything is added.',
     apps: 'Files from these apps',
-    limits: 'One file, several or a zip, up to {{megabytes}} MB and {{rows}} rows. They are read on this phone.',
+    limits:
+      'One file, several or a zip, up to {{megabytes}} MB and {{rows}} rows. They are read on this phone.',
     pick: 'Choose files',
     pickOthers: 'Choose other files',
     reading: 'Reading… {{percent}}%',
@@ -357,7 +359,8 @@ export default {
     orders: { day_first: 'The day', month_first: 'The month' },
     inFile: 'The file says {{value}}',
     add: 'Add {{records}}',
-    effect: 'Nothing is doubled, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo it on Home.',
+    effect:
+      'Nothing is doubled, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo it on Home.',
     nothingNew: 'There is nothing to add.',
     beforeBirth: 'Some of these are from before {{baby}} was born. Is it the same baby?',
     moreUnread: 'Other files that were not read: {{n}}',
@@ -381,20 +384,26 @@ export default {
       note_cut: 'A very long note, cut short',
     },
     refusals: {
-      unknown_format: '{{name}} is not an export that this app can read. Its columns must keep their names.',
-      not_utf8: '{{name}} is not UTF-8 text. If it is from a spreadsheet, save it again as “CSV UTF-8”.',
+      unknown_format:
+        '{{name}} is not an export that this app can read. Its columns must keep their names.',
+      not_utf8:
+        '{{name}} is not UTF-8 text. If it is from a spreadsheet, save it again as “CSV UTF-8”.',
       spreadsheet: '{{name}} is in an office app’s own format. Save it again as “CSV UTF-8”.',
       empty: '{{name}} has no records in it.',
       broken_zip: '{{name}} could not be unzipped. It may be damaged, or have a password.',
-      broken_quotes: '{{name}} has a stray quotation mark in row {{row}}, so its rows cannot be told apart.',
-      mixed_dates: '{{name}} has dates with the day first ({{day_first}}) and with the month first ({{month_first}}). Choose the file as the app exported it.',
-      too_many_megabytes: 'That is more than {{limit}} MB, counting what a zip holds. Import it in parts.',
+      broken_quotes:
+        '{{name}} has a stray quotation mark in row {{row}}, so its rows cannot be told apart.',
+      mixed_dates:
+        '{{name}} has dates with the day first ({{day_first}}) and with the month first ({{month_first}}). Choose the file as the app exported it.',
+      too_many_megabytes:
+        'That is more than {{limit}} MB, counting what a zip holds. Import it in parts.',
       too_many_rows: 'That is more than {{limit}} rows. Import it in parts.',
       too_many_files: 'That is more than {{limit}} files. Import them in parts.',
       not_read: 'The files could not be opened. Try choosing them again.',
     },
     undoTitle: 'Undo the import?',
-    undoMessage: 'Its records are taken out of the log, except any that were edited since. You can import the files again.',
+    undoMessage:
+      'Its records are taken out of the log, except any that were edited since. You can import the files again.',
     undone: 'Import undone',
   },
 

@@ -11,7 +11,11 @@ export async function pickFiles(read) {
   const copies = assets.map(({ uri }) => new File(uri));
   try {
     return await read(
-      copies.map((copy, at) => ({ name: assets[at].name, size: copy.size, readBytes: () => copy.bytes() })),
+      copies.map((copy, at) => ({
+        name: assets[at].name,
+        size: copy.size,
+        readBytes: () => copy.bytes(),
+      })),
     );
   } finally {
     // The picker leaves a copy of each in the app's cache, which must not outlive the log.

@@ -30,18 +30,24 @@ export default function ImportScreen() {
 
   function describeDates() {
     if (!summary?.from) return '';
-    const [from, to] = [summary.from, summary.to].map((instant) => format.date(toDateText(instant)));
+    const [from, to] = [summary.from, summary.to].map((instant) =>
+      format.date(toDateText(instant)),
+    );
     return from === to ? from : t('merge.span', { from, to });
   }
 
   const footer = (
     <View style={styles.footer}>
       {refusal && <RefusalNotice role="alert" testID="import-refusal" refusal={refusal} />}
-      {source && form?.problem && <Notice role="alert" testID="start-problem" message={form.problem} />}
+      {source && form?.problem && (
+        <Notice role="alert" testID="start-problem" message={form.problem} />
+      )}
       {progress && <ImportProgress {...progress} />}
       {source && count !== 0 && (
         <Button
-          label={count ? t('import.add', { records: format.count('records', count) }) : t('merge.add')}
+          label={
+            count ? t('import.add', { records: format.count('records', count) }) : t('merge.add')
+          }
           testID="import-confirm"
           busy={isAdding}
           disabled={!summary}

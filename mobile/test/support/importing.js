@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { lengthOf, MINUTE_MS } from '@baby-log/core';
+import { format } from 'date-fns/format';
 import { importPlan, previewPlan } from '../../src/db/imports.js';
 import { selectRecords } from '../../src/db/rows.js';
 import { nameInId } from '../../src/domain/authors.js';
@@ -71,4 +74,23 @@ export async function imported(files, answers) {
     leftOut: countsOf(summary.leftOut),
     caveats: countsOf(summary.caveats),
   };
+}
+
+/** The made-up files in fixtures/import with these names, each under its own name. */
+export const fixtures = (...names) =>
+  Object.fromEntries(
+    names.map((name) => [
+      name,
+      readFileSync(new URL(`../fixtures/import/${name}`, import.meta.url), 'utf8'),
+    ]),
+  );
+
+/** An entry of `imported` as a line: its local time, its length in minutes, then its other values. */
+export function lineOf({ started_at, ended_at, recorded_by, type, note, ...details }) {
+  const minutes = ended_at && `${lengthOf({ started_at, ended_at }) / MINUTE_MS}m`;
+  const values = Object.entries(details).map(([field, value]) =>
+    /_kind$|^milk$/.test(field) ? value : `${field}=${value}`,
+  );
+  const at = format(started_at, 'MM-dd HH:mm:ss').replace(/:00$/, '');
+  return [at, minutes, type, ...values.sort(), note && `"${note}"`].filter(Boolean).join(' ');
 }

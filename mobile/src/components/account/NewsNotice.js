@@ -33,7 +33,11 @@ const LABELS = {
 };
 
 /** `more` is a further sentence, and `screen` is where the parent can act on it. */
-function News({ notice: { topic, member, code, records = 0 }, more, screen = TOPICS[topic].screen }) {
+function News({
+  notice: { topic, member, code, records = 0 },
+  more,
+  screen = TOPICS[topic].screen,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -41,7 +45,10 @@ function News({ notice: { topic, member, code, records = 0 }, more, screen = TOP
   const dismiss = useStep(() => account.dismissNotice(topic));
   const { icon, tone, Undo } = TOPICS[topic];
   const sentences = [
-    t(`account.notices.${topic}`, { name: format.memberName(member), records: format.count('records', records) }),
+    t(`account.notices.${topic}`, {
+      name: format.memberName(member),
+      records: format.count('records', records),
+    }),
     code && format.error(code),
     more,
   ];

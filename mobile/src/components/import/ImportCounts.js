@@ -22,7 +22,9 @@ const GROUPS = {
   feed: like({ type: 'feed' }),
   diaper: like({ type: 'diaper' }),
   sleep: like({ type: 'sleep' }),
-  ...Object.fromEntries(OTHER_KINDS.map((kind) => [kind, like({ type: 'other', other_kind: kind })])),
+  ...Object.fromEntries(
+    OTHER_KINDS.map((kind) => [kind, like({ type: 'other', other_kind: kind })]),
+  ),
   other: like({ type: 'other' }),
   growth: { icon: 'trending-up-outline', key: 'tabs.growth' },
 };

@@ -17,12 +17,20 @@ export default function ImportPreview({ source: { unread }, summary, baby }) {
   return (
     <>
       {summary.records === 0 ? (
-        <Notice icon="information-circle-outline" tone="quiet" testID="import-nothing" message={t('import.nothingNew')} />
+        <Notice
+          icon="information-circle-outline"
+          tone="quiet"
+          testID="import-nothing"
+          message={t('import.nothingNew')}
+        />
       ) : (
         <ImportCounts summary={summary} />
       )}
       {isBeforeBirth && (
-        <Notice testID="import-before-birth" message={t('import.beforeBirth', { baby: baby.name })} />
+        <Notice
+          testID="import-before-birth"
+          message={t('import.beforeBirth', { baby: baby.name })}
+        />
       )}
       {unread.slice(0, MOST_UNREAD_SHOWN).map((refusal, at) => (
         <RefusalNotice key={at} refusal={refusal} testID="import-unread" />

@@ -13,7 +13,10 @@ export default function ImportReasons({ title, tallies }) {
   if (reasons.length === 0) return null;
 
   function describe({ count, file, row, value }) {
-    const place = t(count === 1 ? 'import.row' : 'import.firstRow', { file, row: format.number(row) });
+    const place = t(count === 1 ? 'import.row' : 'import.firstRow', {
+      file,
+      row: format.number(row),
+    });
     const characters = [...(value ?? '')];
     const shown = characters.slice(0, LONGEST_VALUE).join('');
     return value ? `${place}: ${shown}${characters.length > LONGEST_VALUE ? '…' : ''}` : place;

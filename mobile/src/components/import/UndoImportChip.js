@@ -5,5 +5,12 @@ import Chip from '../Chip';
 export default function UndoImportChip() {
   const { t } = useTranslation();
   const { run, isPending } = useUndoImport();
-  return <Chip label={t('common.undo')} testID="undo-imported" disabled={isPending} onPress={() => run()} />;
+  return (
+    <Chip
+      label={t('common.undo')}
+      testID="undo-imported"
+      disabled={isPending}
+      onPress={() => run()}
+    />
+  );
 }

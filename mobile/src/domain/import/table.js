@@ -13,14 +13,13 @@ export const START_OF_FILE = 10_000;
 
 /** Each column under its whole heading, and under that without its unit: "Amount (oz.)". */
 function columnsOf(headings) {
-  const columns = new Map();
-  headings.forEach((heading, index) => {
-    const [, name, unit] = /^([^(]*)\(([^)]*)\)\s*$/.exec(plainText(heading)) ?? [];
-    for (const key of [heading, name ?? heading].map(keyword)) {
-      if (!columns.has(key)) columns.set(key, { index, unit: unit?.replace(/\.$/, '') });
-    }
+  const columns = headings.map((heading, index) => {
+    const [, name = heading, unit] = /^([^(]*)\(([^)]*)\)\s*$/.exec(plainText(heading)) ?? [];
+    return { heading, name, index, unit: unit?.replace(/\.$/, '') };
   });
-  return columns;
+  // Of several under one key the last one set stays: a whole heading, and the leftmost.
+  const under = (part) => columns.map((column) => [keyword(column[part]), column]).reverse();
+  return new Map([...under('name'), ...under('heading')]);
 }
 
 /** Finds the first line that has all the columns that one of `layouts` `needs`, or gives nothing. */

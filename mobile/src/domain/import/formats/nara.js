@@ -95,7 +95,10 @@ function read(row) {
   const cells = cellsOf(row, type);
   const events = lookUp(TYPES, type)?.(cells) ?? activity(type, ...cells.all());
   return [events].flat().map((event, at) => ({
-    start: timeUnder(row, 'Start Date/time'),
+    // A measurement is of a day, which the epoch does not tell.
+    start:
+      (event.group === 'growth' && row.text('Start Date/time')) ||
+      timeUnder(row, 'Start Date/time'),
     end: timeUnder(row, `[${type}] End Date/time`),
     length: cells.seconds('Duration'),
     timeZone: row.text('Time Zone'),
