@@ -3,7 +3,7 @@ import { isFuture } from './calendar.js';
 import { onTheMinute, timeBetween } from './lengths.js';
 
 // No baby is awake for longer: a sleep has gone unlogged, and the figure would be wrong.
-const LONGEST_AWAKE_MS = 12 * HOUR_MS;
+export const LONGEST_AWAKE_MS = 12 * HOUR_MS;
 const JUST_NOW_MS = 5 * MINUTE_MS;
 
 export const isOpenSleep = (entry) => entry.type === 'sleep' && entry.ended_at === null;
