@@ -39,7 +39,11 @@ export const TYPES = {
     kinds: {
       medicine: { icon: 'medkit-outline', details: ['medicine_name', 'dose'] },
       temperature: { icon: 'thermometer-outline', details: ['temperature_c'] },
-      pump: { icon: 'funnel-outline', details: ['amount_ml', 'ended_at'] },
+      pump: {
+        icon: 'funnel-outline',
+        details: ['amount_ml', 'ended_at'],
+        labels: { amount_ml: 'pumped' },
+      },
       bath: { icon: 'bath' },
       tummy_time: { icon: 'body-outline', details: ['ended_at'] },
     },

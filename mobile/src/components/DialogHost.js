@@ -35,12 +35,11 @@ export default function DialogHost() {
             {message}
           </ThemedText>
           <View style={[styles.buttons, isSideBySide && styles.sideBySide]}>
-            {buttons.map(({ id, label, variant }) => (
+            {buttons.map(({ id, testID = `dialog-${id ?? 'cancel'}`, ...button }) => (
               <Button
-                key={label}
-                label={label}
-                variant={variant}
-                testID={`dialog-${id ?? 'cancel'}`}
+                key={testID}
+                testID={testID}
+                {...button}
                 onPress={() => answer(id)}
                 style={isSideBySide && styles.half}
               />

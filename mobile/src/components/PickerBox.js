@@ -10,12 +10,14 @@ import ThemedText from './ThemedText';
 /** A box that shows `text` in the app's own wording, and opens the platform's date or time picker. */
 export default function PickerBox({ mode, text, error, style, ...props }) {
   const box = useFieldBox({ error });
+  const { locale, uses24HourClock } = useFormat();
   return (
     <DatePicker
       mode={mode}
       text={text}
       palette={usePalette()}
-      uses24HourClock={useFormat().uses24HourClock}
+      locale={locale}
+      uses24HourClock={uses24HourClock}
       style={style}
       {...props}
     >

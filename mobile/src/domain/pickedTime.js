@@ -1,43 +1,103 @@
 import { HOUR_MS } from '@baby-log/core';
-import { addDays, differenceInCalendarDays, format, parse } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parse } from 'date-fns/parse';
 import { fromDateText } from './calendar.js';
+import { onTheMinute } from './lengths.js';
+
+// The editor keeps what a parent has picked, and works the instant out from all of it each time, so
+// the order of picking makes no difference. A pick holds:
+//   from      the instant that it started from, or `null` for a sleep with no end yet
+//   date      2027-01-06, and `time`, 23:50, where they were picked
+//   at        when the last of those was picked, so that no guess changes as the clock moves on
+//   isDated   the day is the parent's own, and is never guessed
+//   isTimed   the clock time is the parent's own
 
 // A change this small is a correction, even across midnight.
 const NEARBY_MS = 3 * HOUR_MS;
+// The day of an entry that is any older is never guessed forwards.
+const RECENT_MS = 12 * HOUR_MS;
 
 export const toTimeText = (instant) => format(instant, 'HH:mm');
 
-/** In the hour that a clock change repeats, the pass of `time` that is nearer to `instant`. */
-function nearerPass(time, instant) {
-  const secondPass = time + HOUR_MS;
-  const isRepeated = toTimeText(secondPass) === toTimeText(time);
-  return isRepeated && secondPass - instant < instant - time ? secondPass : time;
+/** A clock time on a day that has every one, to word it or to put it under a picker's wheel. */
+export const onPlainDay = (timeText, now) =>
+  parse(timeText, 'HH:mm', new Date(now).setMonth(0, 15));
+
+// Each of these three adds to the `pick` so far, if any. `shown` is the instant on screen.
+
+export const pickDate = (pick, shown, date, at) => ({
+  from: shown,
+  ...pick,
+  date,
+  at,
+  isDated: true,
+});
+
+export const pickTime = (pick, shown, time, at) => ({
+  from: shown,
+  ...pick,
+  time,
+  at,
+  isTimed: true,
+});
+
+export const pickInstant = (pick, instant) => ({
+  from: instant,
+  isDated: pick?.isDated,
+  isTimed: true,
+});
+
+/** What is left of a pick once it is stored: a day that the parent chose stays theirs. */
+export const afterStoring = (pick) => (pick?.isDated ? { isDated: true } : undefined);
+
+export const isPicked = (pick) => pick?.from !== undefined;
+
+/** The clock time that a pick asks for. The day may lack it, if the clocks went forward. */
+export const timeOf = (pick) => pick.time ?? toTimeText(pick.from);
+
+/** A pick's clock time on `day`. Of an hour that a clock change repeats, the pass that fits best. */
+function onDay(day, pick, notBefore = -Infinity) {
+  const { from, at } = pick;
+  const time = timeOf(pick);
+  if (from !== null && isSameDay(from, day) && time === toTimeText(from)) return from;
+  const first = parse(time, 'HH:mm', day).getTime();
+  const second = first + HOUR_MS;
+  if (toTimeText(second) !== time) return first;
+  const isSecondNearer = from !== null && second <= at && second - from < from - first;
+  return first < notBefore || isSecondNearer ? second : first;
 }
 
-const occurrence = (timeText, instant, daysLater) =>
-  nearerPass(parse(timeText, 'HH:mm', addDays(instant, daysLater)).getTime(), instant);
+const isGuessed = (pick) => Boolean(pick.time) && !pick.isDated;
+const onOwnDay = (pick, notBefore) =>
+  onDay(pick.date ? fromDateText(pick.date) : pick.from, pick, notBefore);
 
 /**
- * The instant that a parent means by picking a clock time for `instant`. At 00:10, 23:50 is
- * twenty minutes ago, and at 10:00, 21:00 is last night.
+ * The start that a pick means. Only a recent entry whose date was not picked can change its day: at
+ * 00:10, 23:50 is twenty minutes ago, and at 10:00, 21:00 is last night.
  */
-export function withTime(instant, timeText, now) {
-  if (timeText === toTimeText(instant)) return instant;
-  const [before, same, after] = [-1, 0, 1].map((days) => occurrence(timeText, instant, days));
-  if (instant - before <= NEARBY_MS || same - now > NEARBY_MS) return before;
-  return after - instant <= NEARBY_MS && after <= now ? after : same;
+export function startOf(pick) {
+  const same = onOwnDay(pick);
+  if (!isGuessed(pick) || same === pick.from) return same;
+  const { from, at } = pick;
+  const [before, after] = [-1, 1].map((days) => onDay(addDays(from, days), pick));
+  if (same > at) return same - at > NEARBY_MS || from - before <= NEARBY_MS ? before : same;
+  return at - from <= RECENT_MS && after - from <= NEARBY_MS && after <= at ? after : same;
 }
 
-/** The instant meant by picking a clock time for a sleep's end: the first one after its start. */
-export function endAtTime(start, timeText, endSoFar = start) {
-  const same = occurrence(timeText, start, 0);
-  const candidates = [same, same + HOUR_MS, occurrence(timeText, start, 1)];
-  const first = candidates.find((end) => end > start && toTimeText(end) === timeText) ?? same;
-  return nearerPass(first, endSoFar);
+/**
+ * The end that a pick means for a sleep: the first such time after its `start`. If that is hours
+ * away, the parent means the one gone by, and has yet to move the start.
+ */
+export function endOf(pick, start) {
+  const earliest = onTheMinute(start);
+  if (!isGuessed(pick)) return onOwnDay(pick, earliest);
+  const days = onDay(start, pick, earliest) < earliest ? 1 : 0;
+  const next = onDay(addDays(start, days), pick, earliest);
+  return next - pick.at > NEARBY_MS ? onDay(addDays(start, days - 1), pick) : next;
 }
 
-/** The same clock time on another date. */
-export function withDate(instant, dateText) {
-  const days = differenceInCalendarDays(fromDateText(dateText), instant);
-  return addDays(instant, days).getTime();
-}
+/** Whether a pick came to another day than it started from, without the parent saying so. */
+export const isOnGuessedDay = (pick, instant, start) =>
+  isGuessed(pick) && !isSameDay(instant, pick.from ?? start);

@@ -1,19 +1,33 @@
-import { useCallback } from 'react';
+import { ENTRY_TYPES, timeOrderedId } from '@baby-log/core';
+import { useCallback, useState } from 'react';
+import { newId } from '../db/edits';
 import { findEntry } from '../db/entries';
 import { otherSleeps } from '../db/taps';
 import { lastBottleAmount } from '../db/timeline';
+import { draftEntry } from '../domain/entryForm';
 import useLogQuery from './useLogQuery';
 
-/** An `entry` as it stands, kept current, with what its editor needs to know of the others. */
-export default function useEntry(id) {
+const draftNow = (type) => draftEntry(timeOrderedId(newId(), Date.now()), type, Date.now());
+
+/**
+ * The `entry` with an `id` as it stands, kept current, with what its editor needs to know of the
+ * others. Given a `type` in place of an id, it is one that `isNew` until it has been stored.
+ */
+export default function useEntry({ id, type }) {
+  const [draft] = useState(() => (!id && ENTRY_TYPES.includes(type) ? draftNow(type) : undefined));
+  const wanted = id ?? draft?.id;
   return useLogQuery(
     useCallback(
-      async (sql) => ({
-        entry: await findEntry(sql, id),
-        otherSleeps: await otherSleeps(sql, id, Date.now()),
-        lastBottleMl: await lastBottleAmount(sql),
-      }),
-      [id],
+      async (sql) => {
+        const stored = await findEntry(sql, wanted);
+        return {
+          entry: stored ?? draft,
+          isNew: !stored,
+          otherSleeps: await otherSleeps(sql, wanted, Date.now()),
+          usualBottle: { amount_ml: await lastBottleAmount(sql) },
+        };
+      },
+      [wanted, draft],
     ),
   );
 }

@@ -1,32 +1,62 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { editEntry } from '../db/taps';
-import { readEntryForm, toEntryForm } from '../domain/entryForm';
+import { saveEntry } from '../db/saveEntry';
+import { readEntryForm } from '../domain/entryForm';
+import { UNFINISHED } from '../domain/entryTimes';
+import { afterStoring } from '../domain/pickedTime';
+import { showToast } from '../stores/toast';
 import useFormat from './useFormat';
 import useLeaveGuard from './useLeaveGuard';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
 import useNow from './useNow';
 
+const isEmpty = (object) => Object.values(object).every((value) => value === undefined);
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 /**
  * The editor's state. The form holds only what the parent has touched, laid over the live entry, so
  * that a partner's change shows in the other fields and is never written back over.
  */
-export default function useEntryForm({ entry, otherSleeps }) {
+export default function useEntryForm({ entry, isNew, otherSleeps, usualBottle }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const { userId } = useLog();
   const write = useLogWrite();
   const { control, setValue, getValues } = useForm();
   const touched = useWatch({ control });
-  const now = useNow();
+  const [wasRefused, setRefused] = useState(false);
 
-  const read = (values, at) =>
-    readEntryForm(entry, values, { units: format.units, now: at, otherSleeps, userId });
-  const { changes, errors } = read(touched, now);
-  const shown = toEntryForm(entry, format.units);
+  const context = { units: format.units, isNew, otherSleeps, usualBottle, userId };
+  const read = (values, now) => readEntryForm(entry, values, { ...context, now });
+  const form = read(touched, useNow());
+  const isDirty = !isEmpty(touched) && !isEmpty({ ...form.changes, ...form.errors });
+
+  const inputNamed = (name) => form.inputs.find((input) => input.name === name);
+  const wordError = (name, code) => format.error(code, inputNamed(name)?.field);
+
+  function labelOf(name) {
+    const isSleepStart = name === 'started_at' && !form.description.endIsLength;
+    return t(isSleepStart ? 'entry.start' : `entry.fields.${inputNamed(name)?.label ?? name}`);
+  }
+
+  function wordRefusal({ errors, isHeldBack }) {
+    const reasons = Object.entries(errors).map(([name, code]) =>
+      t('entry.refused', { field: labelOf(name), reason: wordError(name, code) }),
+    );
+    return [...reasons, t(isHeldBack ? 'entry.notAdded' : 'entry.restIsSaved')].join('\n');
+  }
+
+  /** What is stored is the partner's to change again, unless the parent has typed on since. */
+  function release(typed, errors) {
+    for (const [name, value] of Object.entries(typed)) {
+      if (!errors[name] && isSame(getValues(name), value)) setValue(name, afterStoring(value));
+    }
+  }
 
   /**
    * Stores all that is valid. Resolves with `true`, or with the reason why something is left.
@@ -34,40 +64,71 @@ export default function useEntryForm({ entry, otherSleeps }) {
    */
   async function save({ staysOpen } = {}) {
     const typed = { ...getValues() };
-    const { changes, errors } = read(typed, Date.now());
-    // Editing what the partner has just deleted brings it back: the last writer wins.
-    const store = (sql, at) => editEntry(sql, entry.id, { ...changes, deleted: false }, at);
-    if (Object.keys(changes).length > 0 && !(await write(store))) return t('entry.notSaved');
-    const [refused] = Object.keys(errors);
-    // What is stored is the partner's to change again, unless the parent has typed on since.
-    for (const name of staysOpen || refused ? Object.keys(typed) : []) {
-      if (!errors[name] && getValues(name) === typed[name]) setValue(name, undefined);
+    const latest = read(typed, Date.now());
+    const { changes, errors, times, description, isHeldBack } = latest;
+    const store = (sql, now) => saveEntry(sql, entry, changes, { isNew, now });
+    const isToStore = !isHeldBack && (isNew || !isEmpty(changes));
+    if (isToStore && !(await write(store))) return t('entry.notSaved');
+
+    if (!isHeldBack && (staysOpen || !isEmpty(errors))) release(typed, errors);
+    if (!isEmpty(errors)) {
+      if (!staysOpen) setRefused(true);
+      return wordRefusal(latest);
     }
-    if (!refused) return true;
-    return t('entry.restIsSaved', {
-      field: t(`entry.fields.${refused}`),
-      reason: format.error(errors[refused], refused),
-    });
+    // Its row may be on another day, out of sight.
+    if (isNew && !staysOpen) {
+      const when = format.dayAndTime(times.started_at.instant, Date.now());
+      showToast({ message: t('entry.added', { what: t(description.titleKey), when }) });
+    }
+    return true;
   }
 
   // The system may end the app at any time once it is out of view.
   const saveInBackground = useEffectEvent(
-    (state) => state !== 'active' && save({ staysOpen: true }),
+    (state) => state !== 'active' && isDirty && save({ staysOpen: true }),
   );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveInBackground);
     return () => subscription.remove();
   }, []);
 
-  const leave = useLeaveGuard(Object.keys({ ...changes, ...errors }).length > 0, save);
+  const leave = useLeaveGuard(isDirty, save);
+
+  /** Leaving saves what was changed. Done also adds a new entry just as it was offered. */
+  async function done() {
+    if (isNew && !isDirty && (await save()) !== true) return;
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function messageOf(name) {
+    const code = form.errors[name];
+    const isHint = UNFINISHED.includes(code) && !wasRefused;
+    return code && { [isHint ? 'hint' : 'error']: wordError(name, code) };
+  }
+
+  function set(name, value) {
+    const values = { ...inputNamed(name)?.pins, [name]: value };
+    for (const [each, eachValue] of Object.entries(values)) setValue(each, eachValue);
+  }
 
   return {
-    changes,
+    ...form,
+    done,
     leave,
-    field: (name) => ({
-      value: touched[name] === undefined ? shown[name] : touched[name],
-      onChange: (value) => setValue(name, value),
-      error: errors[name] && format.error(errors[name], name),
+    set,
+    /** The props of a typed or chosen input. */
+    input: (name) => ({
+      label: labelOf(name),
+      value: inputNamed(name).value,
+      onChange: (value) => set(name, value),
+      ...messageOf(name),
+    }),
+    /** The props of the start or the end. `onPick` is given the function that adds to the pick. */
+    time: (name) => ({
+      label: labelOf(name),
+      shown: form.times[name],
+      onPick: (add) => set(name, add(getValues(name))),
+      ...messageOf(name),
     }),
   };
 }

@@ -30,7 +30,7 @@ const PATHS = {
     },
   },
   Onboarding: 'start',
-  Entry: 'entry/:id',
+  Entry: 'entry/:id?',
   Measurement: 'measurement/:id?',
   Review: 'review/:id?',
   Profile: 'profile',

@@ -4,20 +4,22 @@ import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { onPlainDay } from '../domain/pickedTime';
 import { radii, space } from '../theme';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const READERS = { date: (spelt, now) => parse(spelt, PATTERNS.date, now), time: onPlainDay };
 // iOS takes its clock from the locale, unless the locale names one.
-const iosLocale = (language, is24Hour) => `${language}@hours=${is24Hour ? 'h23' : 'h12'}`;
+const iosLocale = (locale, is24Hour) => `${locale}@hours=${is24Hour ? 'h23' : 'h12'}`;
 
 /** Opens the phone's own picker when its children are tapped. Values are 2027-01-06 or 23:50. */
 export default function DatePicker(props) {
-  const { mode, value, min, max, onChange, label, text, palette, uses24HourClock } = props;
-  const { t, i18n } = useTranslation();
+  const { mode, value, min, max, onChange, label, text, palette, locale, uses24HourClock } = props;
+  const { t } = useTranslation();
   // On iOS, the value under the wheel while the sheet is open.
   const [turnedTo, setTurnedTo] = useState(null);
 
-  const read = (spelt) => (spelt ? parse(spelt, PATTERNS[mode], new Date()) : undefined);
+  const read = (spelt) => (spelt ? READERS[mode](spelt, new Date()) : undefined);
   const choose = (date) => onChange(format(date, PATTERNS[mode]));
   // The picker throws if they cross, as they do west of a partner who entered today's birth.
   const limits = { mode, minimumDate: read(min > max ? max : min), maximumDate: read(max) };
@@ -59,7 +61,7 @@ export default function DatePicker(props) {
               {...limits}
               value={turnedTo}
               display="spinner"
-              locale={iosLocale(i18n.language, uses24HourClock)}
+              locale={iosLocale(locale, uses24HourClock)}
               themeVariant={palette.scheme}
               onValueChange={(_event, date) => setTurnedTo(date)}
             />

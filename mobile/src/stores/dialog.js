@@ -4,7 +4,7 @@ export const useDialog = create(() => ({ question: null }));
 
 /**
  * Asks in the app's own dialog, since the web build has no `Alert`. Each of `choices` is
- * `{ id, label, variant? }`, beside a Cancel that `cancelLabel` renames.
+ * `{ id, label, variant?, icon?, testID? }`, beside a Cancel that `cancelLabel` renames.
  * Resolves with the chosen id, or with nothing.
  */
 export function ask(question) {

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { hasUnknownDetail } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findMember } from '../../domain/members';
-import { withTime } from '../../domain/pickedTime';
 import useDeleteEntry from '../../hooks/useDeleteEntry';
 import useEntryForm from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
@@ -18,75 +17,65 @@ import Page from '../Page';
 import Row from '../Row';
 import TextField from '../TextField';
 import ThemedText from '../ThemedText';
-import FeedFields from './FeedFields';
+import DetailFields from './DetailFields';
 import InstantField from './InstantField';
-import KindField from './KindField';
+import SleepClashes from './SleepClashes';
 import SleepEndField from './SleepEndField';
 
-const atTime = (instant, timeText) => withTime(instant, timeText, Date.now());
-
 /** Has no Save: every way of leaving saves. Done is there for the thumb that can't reach Back. */
-export default function EntryEditor({ entry, otherSleeps, lastBottleMl }) {
+export default function EntryEditor({ focus, ...found }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
+  const { entry, isNew, usualBottle } = found;
   const member = findMember(useLog().members, entry.recorded_by);
-  const form = useEntryForm({ entry, otherSleeps });
+  const form = useEntryForm(found);
   const deleteEntry = useDeleteEntry();
-  const { type } = entry;
+  const [start, note] = [form.time('started_at'), form.input('note')];
+  const isFromNewer = !form.description.isKnown || hasUnknownDetail('entries', entry);
+  const hasOwnEnd = !form.description.endIsLength;
 
   return (
     <Page
       header={
-        <Header back title={t(`types.${type}`)}>
-          <IconButton
-            icon="trash-outline"
-            tone="danger"
-            label={t('common.delete')}
-            testID="delete-entry"
-            onPress={async () => (await deleteEntry(entry, form.changes)) && form.leave()}
-          />
+        <Header back title={t([`types.${entry.type}`, 'types.unknown'])}>
+          {!isNew && (
+            <IconButton
+              icon="trash-outline"
+              tone="danger"
+              label={t('common.delete')}
+              testID="delete-entry"
+              onPress={async () => (await deleteEntry(entry, form.changes)) && form.leave()}
+            />
+          )}
         </Header>
       }
       footer={
         <View style={styles.footer}>
-          {/* Here it is always in view, and moves no field. */}
+          {/* Here they are always in view, and move no field. */}
           {entry.deleted && <Notice message={t('entry.deletedMeanwhile')} />}
-          <Button label={t('common.done')} testID="done" onPress={() => navigation.goBack()} />
+          {hasOwnEnd && <SleepClashes entry={entry} isNew={isNew} form={form} />}
+          <Button label={t('common.done')} testID="done" onPress={form.done} />
         </View>
       }
     >
       {entry.sync_error && <Notice message={format.error(entry.sync_error, 'amount_ml')} />}
-      {type !== 'sleep' && (
-        <Card>
-          <KindField type={type} form={form} />
-          {type === 'feed' && <FeedFields form={form} lastBottleMl={lastBottleMl} />}
-        </Card>
+      {isFromNewer && <Notice tone="accent" message={t('entry.fromNewerVersion')} />}
+      <DetailFields form={form} focus={focus} usualBottle={usualBottle} />
+      <Card>
+        <InstantField name="start" {...start} />
+        {hasOwnEnd && <SleepEndField form={form} />}
+      </Card>
+      <Card>
+        <TextField testID="note" multiline style={styles.note} {...note} />
+      </Card>
+      {!isNew && (
+        <Row>
+          <MemberBadge member={member} />
+          <ThemedText variant="caption" tone="quiet" style={styles.recorder}>
+            {t('entry.recordedBy', { name: format.memberName(member) })}
+          </ThemedText>
+        </Row>
       )}
-      <Card>
-        <InstantField
-          name="start"
-          label={t(type === 'sleep' ? 'entry.start' : 'entry.fields.started_at')}
-          atTime={atTime}
-          {...form.field('started_at')}
-        />
-        {type === 'sleep' && <SleepEndField form={form} />}
-      </Card>
-      <Card>
-        <TextField
-          label={t('entry.fields.note')}
-          testID="note"
-          multiline
-          style={styles.note}
-          {...form.field('note')}
-        />
-      </Card>
-      <Row>
-        <MemberBadge member={member} />
-        <ThemedText variant="caption" tone="quiet" style={styles.recorder}>
-          {t('entry.recordedBy', { name: format.memberName(member) })}
-        </ThemedText>
-      </Row>
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@baby-log/core';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toDateText } from '../../domain/calendar';
-import { toTimeText, withDate } from '../../domain/pickedTime';
+import { onTheMinute } from '../../domain/lengths';
+import { onPlainDay, pickDate, pickInstant, pickTime } from '../../domain/pickedTime';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import { fontScale, space } from '../../theme';
@@ -12,34 +12,47 @@ import Field from '../Field';
 import PickerBox from '../PickerBox';
 import Row from '../Row';
 
-const EARLIER_MINUTES = [5, 15, 30];
+const EARLIER_MINUTES = [5, 15, 30, 60, 120];
 
-/** A date and a time, with quick steps back. `atTime(instant, '23:50')` says which day a time means. */
-export default function InstantField({ name, label, value, onChange, error, atTime }) {
+/** A date and a time, with quick steps back. Its props come from `form.time`. */
+export default function InstantField({ name, label, shown, onPick, error, hint }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const picking = useRef({});
+  const { instant, time, isGuess } = shown;
+  const day = format.day(instant, now);
 
-  // A picker reports each turn of a wheel. All count from where it began, so the day can't drift.
-  function pickTime(timeText) {
-    const from = picking.current.to === value ? picking.current.from : value;
-    const to = timeText === toTimeText(from) ? from : atTime(from, timeText);
-    picking.current = { from, to };
-    onChange(to);
+  function stepBack(minutes) {
+    const step =
+      minutes < 60 ? t('time.minutes', { m: minutes }) : t('entry.hours', { h: minutes / 60 });
+    const words = t('entry.earlier', { step });
+    return (
+      <Chip
+        key={minutes}
+        fill
+        repeats
+        label={words}
+        spokenLabel={`${label} ${words}`}
+        accessibilityHint={t('entry.minutesEarlier', { m: minutes })}
+        testID={`${name}-earlier-${minutes}`}
+        onPress={() =>
+          onPick((pick) => pickInstant(pick, onTheMinute(instant) - minutes * MINUTE_MS))
+        }
+      />
+    );
   }
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={error} hint={hint ?? (isGuess && t('entry.guessedDay', { day }))}>
       <Row wrap style={styles.pickers}>
         <PickerBox
           mode="date"
           label={t('entry.dateOf', { label })}
           testID={`${name}-date`}
-          text={format.day(value, now)}
-          value={toDateText(value)}
+          text={day}
+          value={toDateText(instant)}
           max={toDateText(now)}
-          onChange={(dateText) => onChange(withDate(value, dateText))}
+          onChange={(date) => onPick((pick) => pickDate(pick, instant, date, Date.now()))}
           error={error}
           style={styles.picker}
         />
@@ -47,26 +60,15 @@ export default function InstantField({ name, label, value, onChange, error, atTi
           mode="time"
           label={t('entry.timeOf', { label })}
           testID={`${name}-time`}
-          text={format.time(value)}
-          value={toTimeText(value)}
-          onChange={pickTime}
+          text={format.time(onPlainDay(time, now))}
+          value={time}
+          onChange={(picked) => onPick((pick) => pickTime(pick, instant, picked, Date.now()))}
           error={error}
           style={styles.picker}
         />
       </Row>
-      <Row wrap>
-        {EARLIER_MINUTES.map((m) => (
-          <Chip
-            key={m}
-            fill
-            repeats
-            label={t('entry.earlier', { m })}
-            spokenLabel={`${label} ${t('entry.earlier', { m })}`}
-            accessibilityHint={t('entry.minutesEarlier', { m })}
-            testID={`${name}-earlier-${m}`}
-            onPress={() => onChange(value - m * MINUTE_MS)}
-          />
-        ))}
+      <Row wrap gap={space.xs}>
+        {EARLIER_MINUTES.map(stepBack)}
       </Row>
     </Field>
   );

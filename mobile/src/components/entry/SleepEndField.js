@@ -1,7 +1,8 @@
 import { DAY_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { endAtTime } from '../../domain/pickedTime';
+import { timeBetween } from '../../domain/lengths';
+import { pickInstant, pickTime } from '../../domain/pickedTime';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import Button from '../Button';
@@ -17,51 +18,49 @@ export default function SleepEndField({ form }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const start = form.field('started_at').value;
-  const end = form.field('ended_at');
-  const label = t('entry.fields.ended_at');
+  const start = form.times.started_at.instant;
+  const end = form.time('ended_at');
+  const { label, shown, onPick } = end;
   const isRecent = now - start < DAY_MS;
 
-  if (end.value === null) {
+  if (shown.instant === null) {
     return (
-      <Field label={label} error={end.error}>
+      <Field label={label} error={end.error} hint={end.hint}>
         <PickerBox
           mode="time"
           label={t('entry.timeOf', { label })}
           testID="end-time"
           text={t('entry.addEnd')}
           value=""
-          onChange={(timeText) => end.onChange(endAtTime(start, timeText))}
+          onChange={(time) => onPick((pick) => pickTime(pick, null, time, Date.now()))}
         />
         {isRecent && (
           <Button
             variant="outline"
             label={t('entry.endNow')}
             testID="end-now"
-            onPress={() => end.onChange(Date.now())}
+            onPress={() => onPick((pick) => pickInstant(pick, Date.now()))}
           />
         )}
       </Field>
     );
   }
 
+  const hasLength = !form.errors.started_at && !form.errors.ended_at;
   return (
     <>
-      <InstantField
-        name="end"
-        label={label}
-        atTime={(endSoFar, timeText) => endAtTime(start, timeText, endSoFar)}
-        {...end}
-      />
+      <InstantField name="end" {...end} />
       <Row wrap style={styles.summary}>
-        <ThemedText variant="strong" tone="sleep" testID="sleep-length">
-          {t('entry.slept', { duration: format.duration(end.value - start) })}
-        </ThemedText>
+        {hasLength && (
+          <ThemedText variant="strong" tone="sleep" testID="sleep-length" style={styles.length}>
+            {t('entry.slept', { duration: format.duration(timeBetween(start, shown.instant)) })}
+          </ThemedText>
+        )}
         {isRecent && (
           <Chip
             label={t('entry.stillAsleep')}
             testID="still-asleep"
-            onPress={() => end.onChange(null)}
+            onPress={() => onPick(() => null)}
           />
         )}
       </Row>
@@ -70,5 +69,6 @@ export default function SleepEndField({ form }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'space-between' },
+  summary: { justifyContent: 'flex-end' },
+  length: { flexGrow: 1 },
 });

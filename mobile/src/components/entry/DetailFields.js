@@ -1,0 +1,75 @@
+import { MILKS } from '@baby-log/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fontScale, space } from '../../theme';
+import Card from '../Card';
+import TextField from '../TextField';
+import ChoiceField from './ChoiceField';
+import QuantityField from './QuantityField';
+
+const CHOICES = { milk: MILKS };
+const NORMAL_TEMPERATURE_C = 37;
+
+function MinutesField({ label, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('entry.inMinutes', { label })}
+      inputMode="numeric"
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}
+
+/** An entry's kind, and the details that its description gives it. `focus` names one to type in. */
+export default function DetailFields({ form, focus, usualBottle }) {
+  const { t } = useTranslation();
+  const { choices, kind } = form.description;
+  const inputs = form.inputs.filter(({ control }) => control !== 'note');
+  if (choices.length + inputs.length === 0) return null;
+
+  // A bottle is no guide to a top-up, or to what was pumped.
+  const isLikeBottle = form.description.tone === 'feed' && (kind ?? 'bottle') === 'bottle';
+  const usual = {
+    amount_ml: isLikeBottle && usualBottle?.amount_ml,
+    temperature_c: NORMAL_TEMPERATURE_C,
+  };
+
+  function draw({ name, field, control }) {
+    const props = { ...form.input(name), testID: name.replace('_', '-') };
+    if (control === 'choice') return <ChoiceField choices={CHOICES[field]} {...props} />;
+    props.autoFocus = field === focus;
+    if (control === 'line') return <TextField autoCorrect={false} {...props} />;
+    if (control === 'quantity')
+      return <QuantityField field={field} usual={usual[field]} {...props} />;
+    return <MinutesField {...props} />;
+  }
+
+  return (
+    <Card style={styles.card}>
+      {choices.length > 0 && (
+        <View style={styles.whole}>
+          <ChoiceField
+            label={t('entry.kind')}
+            testID="kind"
+            choices={choices}
+            value={kind}
+            onChange={(chosen) => form.set('kind', chosen)}
+          />
+        </View>
+      )}
+      {inputs.map((input) => (
+        <View key={input.name} style={input.control === 'side' ? styles.half : styles.whole}>
+          {draw(input)}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: 110 * Math.min(fontScale(), 2) },
+});

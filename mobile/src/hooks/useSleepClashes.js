@@ -1,0 +1,19 @@
+import { DAY_MS } from '@baby-log/core';
+import { useCallback } from 'react';
+import { entriesAround } from '../db/entries';
+import { dayOf } from '../domain/calendar';
+import { clashesOf } from '../domain/entryTimes';
+import useLogQuery from './useLogQuery';
+import useNow from './useNow';
+
+/** What the sleep in the editor's `form` `stops` or `overlaps`, among the sleeps around its day. */
+export default function useSleepClashes({ entry, isNew, form }) {
+  const now = useNow();
+  const day = dayOf(form.times.started_at.instant);
+  const sleeps = useLogQuery(
+    useCallback((sql) => entriesAround(sql, day, day + 3 * DAY_MS, ['sleep']), [day]),
+  );
+  if (!sleeps || form.errors.started_at || form.errors.ended_at) return {};
+  const others = sleeps.filter(({ id }) => id !== entry.id);
+  return clashesOf(entry, form.changes, others, { isNew, now });
+}
