@@ -1,6 +1,6 @@
 // npm runs this after an install in a clone, and before it packs the project: for `npm pack`, and
-// for an install from a git URL. Only a package needs the app built, and only a clone, which can
-// build for phones, needs the patches to the libraries' native code.
+// for an install from a git URL. Only a package needs the app built. An install applies the patches
+// to the libraries, and so does the one that such a build begins with.
 import { relative } from 'node:path';
 import { ROOT, run } from './shell.js';
 

@@ -10,7 +10,8 @@ const read = (...path) => readFileSync(join(...path), 'utf8').replaceAll('\r\n',
 
 for (const name of readdirSync(folder)) {
   test(`the install has applied ${name}, to the version that it was written for`, () => {
-    const [, library, version] = /^(.+)\+(.+)\.patch$/.exec(name);
+    const [, spelling, version] = /^(.+)\+(.+)\.patch$/.exec(name);
+    const library = spelling.replace('+', '/');
     assert.equal(JSON.parse(read(ROOT, 'node_modules', library, 'package.json')).version, version);
 
     for (const { path, hunks } of parsePatchFile(read(folder, name))) {
