@@ -4,6 +4,7 @@ import { checkRecord, DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, RECORD_KINDS } from '@
 import fc from 'fast-check';
 import { listParked } from '../src/db/waiting.js';
 import { MUM, openWorld, settle } from './support/family.js';
+import { PAIR_STEP } from './support/pairMoves.js';
 import { asShown, createStorm } from './support/storm.js';
 
 // The long mode: SYNC_RUNS=10000 SYNC_SEED=2 node --test mobile/test/convergence.test.js
@@ -35,6 +36,7 @@ const anyStep = fc.oneof(
     ),
     killAfter: rarely(fc.nat(5), null, 10),
   }),
+  step(10, 'pair', PAIR_STEP),
   step(16, 'sync', { fates: fc.array(rarely(mishap, 'delivered', 3), { maxLength: 4 }) }),
   step(2, 'syncAndKill', { killAfter: fc.nat(30) }),
   step(1, 'restart'),
@@ -108,6 +110,7 @@ test('whatever fails, every phone ends equal to the server, with nothing lost', 
     for (const [id, record] of storm.ledger) {
       if (!record.isInvalid) assertNothingLost(record, stored.get(id));
     }
+    await storm.pairs.check(phones[0]);
   }
 
   const story = fc.array(anyStep, { maxLength: 80, size: 'max' });

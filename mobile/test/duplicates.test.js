@@ -1,18 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  combine,
-  countMergePairs,
-  duplicatesOf,
-  findMergePairs,
-  keepBoth,
-  listMergePairs,
-} from '../src/db/duplicates.js';
-import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
+import { randomUUID } from 'node:crypto';
+import { checkRecord } from '@baby-log/core';
+import { countMergePairs, findMergePairs, listMergePairs } from '../src/db/duplicates.js';
+import { authorIdOf } from '../src/domain/authors.js';
+import { pairDuplicates } from '../src/domain/duplicates.js';
+import { answersOf } from './support/answers.js';
+import { invite, MUM, openWorld, settle } from './support/family.js';
 
 const at = (time) => `2027-01-06T${time}.000Z`;
-const pairsOf = (device, { id }) => device.db.read((sql) => duplicatesOf(sql, id));
-const answer = (device, write, ids) => device.db.write((sql) => write(sql, ids, device.now()));
 
 async function apart(t) {
   const world = await openWorld(t);
@@ -25,14 +21,6 @@ async function merge(mum, dad) {
   assert.equal(await dad.db.read(countMergePairs), null);
   await dad.db.write(findMergePairs);
   return dad.db.read(listMergePairs);
-}
-
-async function bothLogged(t) {
-  const { mum, dad } = await (await openWorld(t)).couple();
-  const hers = await mum.add({ started_at: at('03:00:00'), feed_kind: 'bottle', note: 'hungry' });
-  const his = await dad.add({ started_at: at('03:02:00'), amount_ml: 120, note: 'burped' });
-  await settle(mum, dad);
-  return { mum, dad, hers, his };
 }
 
 test("only two parents' entries of one type within five minutes are offered", async (t) => {
@@ -49,13 +37,16 @@ test("only two parents' entries of one type within five minutes are offered", as
 
 test("a merge's pairs are found once, and shrink with either parent's answers and edits", async (t) => {
   const { mum, dad } = await apart(t);
-  for (const hour of ['01', '02', '03', '04']) {
+  for (const hour of ['01', '02', '03', '04', '05']) {
     for (const parent of [mum, dad]) await parent.add({ started_at: at(`${hour}:00:00`) });
   }
-  const [kept, combined, moved, open] = await merge(mum, dad);
-  await answer(dad, keepBoth, kept);
-  await answer(mum, combine, combined);
+  const [kept, renamed, combined, moved, open] = await merge(mum, dad);
+  await answersOf(dad).keepBoth(kept);
+  await answersOf(mum).combine(combined);
   await mum.edit(moved[0], { started_at: at('02:30:00') });
+  await mum.edit(renamed[0], { feed_kind: 'bottle' });
+  await dad.edit(renamed[1], { feed_kind: 'solids' });
+  await mum.edit(open[0], { note: 'still in doubt' });
   // Only a second search would find these.
   for (const parent of [mum, dad]) await parent.add({ started_at: at('01:30:00') });
   await settle(mum, dad);
@@ -73,36 +64,75 @@ test('a merge of measurements alone has nothing to review', async (t) => {
   assert.deepEqual([await merge(mum, dad), await dad.db.read(countMergePairs)], [[], 0]);
 });
 
-test('"keep both" is remembered on both phones', async (t) => {
-  const { mum, dad, hers, his } = await bothLogged(t);
-  assert.deepEqual(await pairsOf(dad, his), [[his.id, hers.id]]);
-  await answer(mum, keepBoth, [his.id, hers.id]);
-  await settle(mum, dad);
-  assert.deepEqual(await pairsOf(dad, his), []);
-  assert.equal((await dad.rows()).filter((entry) => !entry.deleted).length, 2);
-});
+function entryBy(recorded_by, values) {
+  const times = { started_at: at('03:00:00'), updated_at: at('03:00:00') };
+  return checkRecord('entries', {
+    id: randomUUID(),
+    type: 'feed',
+    recorded_by,
+    ...times,
+    ...values,
+  }).record;
+}
 
-test('a combined feed is as long as it was logged', async (t) => {
-  const { mum, dad, hers, his } = await bothLogged(t);
-  await dad.edit(his.id, { started_at: at('03:02:00'), ended_at: at('03:17:00') });
-  await settle(mum, dad);
-  await answer(mum, combine, [hers.id, his.id]);
-  const kept = (await mum.rows()).find((entry) => !entry.deleted);
-  assert.deepEqual([kept.started_at, kept.ended_at], [at('03:00:00'), at('03:15:00')]);
-});
+const other = (other_kind, values) => ({ type: 'other', other_kind, ...values });
+const medicine = (medicine_name) => other('medicine', { medicine_name });
+const diaper = (diaper_kind) => ({ type: 'diaper', diaper_kind });
+const bottle = (values) => ({ feed_kind: 'bottle', ...values });
+const sleep = (start, end) => ({ type: 'sleep', started_at: at(start), ended_at: end && at(end) });
 
-test('two offline answers of "combine" leave one entry, with all that both held', async (t) => {
-  const { mum, dad, hers, his } = await bothLogged(t);
-  await answer(mum, combine, [hers.id, his.id]);
-  await answer(dad, combine, [his.id, hers.id]);
-  await settle(mum, dad);
-  await assertInStep(mum, dad);
-  const [kept, ...others] = (await mum.rows()).filter((entry) => !entry.deleted);
-  assert.deepEqual(others, []);
-  assert.equal(kept.id, [hers.id, his.id].sort()[0]);
-  assert.deepEqual(
-    [kept.started_at, kept.feed_kind, kept.amount_ml],
-    [at('03:00:00'), 'bottle', 120],
-  );
-  assert.deepEqual(kept.note.split('\n').sort(), ['burped', 'hungry']);
+for (const [name, isPair, hers, his] of [
+  ['a bath and a medicine', false, other('bath'), other('medicine')],
+  ['a bath and a bare other', true, other('bath'), other(null)],
+  ['two medicines', false, medicine('Tylenol'), medicine('Vitamin D')],
+  ['one medicine, typed two ways', true, medicine('vitamin d '), medicine('Vitamin D')],
+  ['a medicine with a name and one without', true, medicine('Tylenol'), medicine(null)],
+  ['a wet and a dirty diaper', true, diaper('wet'), diaper('dirty')],
+  ['a bottle and a nursing', false, bottle(), { feed_kind: 'breast_left' }],
+  [
+    'the left and the right breast',
+    false,
+    { feed_kind: 'breast_right' },
+    { feed_kind: 'breast_left' },
+  ],
+  ['formula and breast milk', false, bottle({ milk: 'formula' }), bottle({ milk: 'breast_milk' })],
+  ['120 ml and 90 ml', true, bottle({ amount_ml: 120 }), { amount_ml: 90 }],
+  ['solids and 120 ml', false, { feed_kind: 'solids' }, { amount_ml: 120 }],
+  ['solids and a bare feed', true, { feed_kind: 'solids', amount_g: 80 }, {}],
+  [
+    'a sleep that ended before one that runs',
+    false,
+    sleep('03:00:00', '03:00:20'),
+    sleep('03:02:00'),
+  ],
+  [
+    'a sleep of a moment inside one that runs',
+    false,
+    sleep('03:02:00', '03:02:20'),
+    sleep('03:00:00'),
+  ],
+  [
+    'two short sleeps in a row',
+    false,
+    sleep('03:00:00', '03:01:00'),
+    sleep('03:02:00', '04:00:00'),
+  ],
+  ['a whole sleep and one left open', true, sleep('03:00:00', '04:00:00'), sleep('03:02:00')],
+]) {
+  test(`${name} ${isPair ? 'could be' : 'are not'} one event`, () => {
+    const entries = [entryBy('mum', hers), entryBy('dad', his)];
+    for (const inTurn of [entries, entries.toReversed()]) {
+      assert.equal(pairDuplicates(inTurn).length, Number(isPair));
+    }
+  });
+}
+
+test("one parent's two ids make no pair, but an import in that parent's name does", () => {
+  const members = ['before', 'after'].map((user_id) => ({
+    user_id,
+    account_id: 'after',
+    display_name: 'Sam',
+  }));
+  const pairsWith = (userId) => pairDuplicates([entryBy('after'), entryBy(userId)], members).length;
+  assert.deepEqual([pairsWith('before'), pairsWith(authorIdOf('Sam'))], [0, 1]);
 });

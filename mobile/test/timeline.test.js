@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ENTRY_TYPES, HOUR_MS, toInstant } from '@baby-log/core';
-import { lastBottleAmount, readHistory, readHome } from '../src/db/timeline.js';
+import { readHistory } from '../src/db/history.js';
+import { lastBottleAmount, readHome } from '../src/db/timeline.js';
 import { dayOf, toDateText } from '../src/domain/calendar.js';
 import { buildTimeline, homeBegins } from '../src/domain/timeline.js';
 import { addEntry, openLog } from './support/log.js';

@@ -1,10 +1,30 @@
+import { withPairsCombined } from '../domain/combined.js';
 import { csvFields, csvHeader, csvLines, oldestFirst } from '../domain/csv.js';
 import { findMember } from '../domain/members.js';
+import { selectRecords } from './rows.js';
 
 // Small enough that a tap waits for one batch at most, in the database's queue or on the thread.
 const BATCH = 2500;
 
 const letTapsThrough = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Puts one row in the place of each combined pair's two. */
+async function combinePairs(sql, rowsById, logId) {
+  const linked = await selectRecords(
+    sql,
+    `SELECT * FROM entries INDEXED BY entries_linked
+     WHERE log_id = ? AND combined_with IS NOT NULL AND deleted = 0`,
+    [logId],
+  );
+  const fields = csvFields('entries');
+  for (const entry of withPairsCombined(linked).filter(({ twin }) => twin)) {
+    rowsById.set(
+      entry.id,
+      fields.map((field) => entry[field]),
+    );
+    rowsById.delete(entry.twin.id);
+  }
+}
 
 /**
  * Reads the table in the order it lies on disk (the + keeps SQLite off the indexes), each batch as
@@ -26,6 +46,7 @@ async function readRows(db, kind, logId) {
     );
     for (const row of JSON.parse(batch.rows)) rowsById.set(row[0], row);
   }
+  if (kind === 'entries') await db.read((sql) => combinePairs(sql, rowsById, logId));
   return [...rowsById.values()].sort(oldestFirst);
 }
 

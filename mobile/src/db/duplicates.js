@@ -1,8 +1,17 @@
 import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
-import { combinePair, DUPLICATE_WINDOW_MS, pairDuplicates } from '../domain/duplicates.js';
-import { editRecord } from './edits.js';
-import { entriesAround, LIVE_ENTRIES, OF_TYPES } from './entries.js';
-import { CURRENT_LOG, findRecord, findRecords } from './rows.js';
+import { DUPLICATE_WINDOW_MS, inOrder, yieldsFor } from '../domain/combined.js';
+import { isOpenPair, pairDuplicates } from '../domain/duplicates.js';
+import { editRow } from './edits.js';
+import {
+  entriesAround,
+  findEntries,
+  findEntry,
+  LIVE_ENTRIES,
+  OF_TYPES,
+  selectEntries,
+} from './entries.js';
+import { readMembers } from './members.js';
+import { CURRENT_LOG, findRecords } from './rows.js';
 
 const WINDOW_SECONDS = DUPLICATE_WINDOW_MS / 1000;
 
@@ -11,83 +20,116 @@ export const idsOf = (pair) => pair.map((entry) => entry.id);
 /** The likely duplicates around the entries that start `from` one instant `to` another. */
 async function pairsAround(sql, { from, to }) {
   // Only an entry with a neighbour of its type within minutes can be one, and few have.
-  const candidates = await sql.all(
-    `SELECT id, type, started_at, recorded_by, kept_both FROM (
-       SELECT id, type, started_at, recorded_by, kept_both, min(
-         coalesce(unixepoch(started_at) - unixepoch(lag(started_at) OVER ofType), 1e9),
-         coalesce(unixepoch(lead(started_at) OVER ofType) - unixepoch(started_at), 1e9)
-       ) AS gap
-       FROM ${LIVE_ENTRIES} AND ${OF_TYPES}
-         AND started_at BETWEEN ? AND ?
-       WINDOW ofType AS (PARTITION BY type ORDER BY started_at)
-     ) WHERE gap <= ${WINDOW_SECONDS} ORDER BY started_at DESC, id`,
+  const candidates = await selectEntries(
+    sql,
+    `SELECT * FROM entries WHERE rowid IN (
+       SELECT position FROM (
+         SELECT rowid AS position, min(
+           coalesce(unixepoch(started_at) - unixepoch(lag(started_at) OVER ofType), 1e9),
+           coalesce(unixepoch(lead(started_at) OVER ofType) - unixepoch(started_at), 1e9)
+         ) AS gap
+         FROM ${LIVE_ENTRIES} AND ${OF_TYPES} AND started_at BETWEEN ? AND ?
+         WINDOW ofType AS (PARTITION BY type ORDER BY started_at)
+       ) WHERE gap <= ${WINDOW_SECONDS}
+     ) ORDER BY started_at DESC, id`,
     [
       JSON.stringify(ENTRY_TYPES),
       toInstant(Date.parse(from) - DUPLICATE_WINDOW_MS),
       toInstant(Date.parse(to) + DUPLICATE_WINDOW_MS),
     ],
   );
-  return pairDuplicates(candidates).map(idsOf);
+  return pairDuplicates(candidates, await readMembers(sql));
 }
 
-const UNSEARCHED_MERGE = "notices WHERE kind = 'merged' AND detail -> 'pairs' IS NULL";
+// A merge or an import leaves a notice of its `kind`, whose detail has the `from` and `to` of the
+// entries that it brought.
+const UNSEARCHED = "notices WHERE kind = ? AND detail -> 'pairs' IS NULL";
 
-/** Searches the days that the last merge brought, once, and keeps the pairs with its notice. */
-export async function findMergePairs(sql) {
-  const notice = await sql.first(`SELECT detail FROM ${UNSEARCHED_MERGE}`);
+/** Searches the days that a merge brought, once, and keeps the pairs with its notice. */
+export async function findMergePairs(sql, kind = 'merged') {
+  const notice = await sql.first(`SELECT detail FROM ${UNSEARCHED}`, [kind]);
   if (!notice) return;
   const span = JSON.parse(notice.detail);
-  const pairs = span.from ? await pairsAround(sql, span) : [];
-  await sql.run("UPDATE notices SET detail = ? WHERE kind = 'merged'", [
+  const found = span.from ? await pairsAround(sql, span) : [];
+  const pairs = found.map(([a, b]) => [a.id, b.id, a.updated_at + b.updated_at]);
+  await sql.run('UPDATE notices SET detail = ? WHERE kind = ?', [
     JSON.stringify({ ...span, pairs }),
+    kind,
   ]);
 }
 
-// CROSS JOIN keeps this order, so the cost follows the number of pairs and not the log's length.
-const OPEN_PAIRS = `notices CROSS JOIN json_each(detail, '$.pairs') AS pair
-  CROSS JOIN entries AS a ON (a.log_id, a.id) = (${CURRENT_LOG}, pair.value ->> 0)
-  CROSS JOIN entries AS b ON (b.log_id, b.id) = (${CURRENT_LOG}, pair.value ->> 1)
-  WHERE kind = 'merged' AND NOT (a.deleted OR b.deleted) AND NOT (a.kept_both AND b.kept_both)
-    AND abs(unixepoch(a.started_at) - unixepoch(b.started_at)) <= ${WINDOW_SECONDS}`;
+/** Those of the pairs of ids that are still open, as pairs of entries. */
+export async function readPairs(sql, pairsOfIds) {
+  const entries = await findEntries(sql, pairsOfIds.flat());
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  return pairsOfIds
+    .map((ids) => ids.map((id) => byId.get(id)))
+    .filter(([a, b]) => a && b && isOpenPair(a, b));
+}
 
-/** The ids of the last merge's pairs that neither parent has answered or put right, newest first. */
-export async function listMergePairs(sql) {
-  const rows = await sql.all(`SELECT pair.value FROM ${OPEN_PAIRS} ORDER BY pair.key`);
-  return rows.map((row) => JSON.parse(row.value));
+/** The ids of a merge's pairs that neither parent has answered or put right, newest first. */
+export async function listMergePairs(sql, kind = 'merged') {
+  // CROSS JOIN keeps this order, so the cost follows the number of pairs and not the log's length.
+  const rows = await sql.all(
+    `SELECT a.id AS a, b.id AS b, a.updated_at || b.updated_at IS NOT pair.value ->> 2 AS isEdited
+     FROM notices CROSS JOIN json_each(detail, '$.pairs') AS pair
+       CROSS JOIN entries AS a ON (a.log_id, a.id) = (${CURRENT_LOG}, pair.value ->> 0)
+       CROSS JOIN entries AS b ON (b.log_id, b.id) = (${CURRENT_LOG}, pair.value ->> 1)
+     WHERE kind = ? AND NOT (a.deleted OR b.deleted) AND NOT (a.kept_both AND b.kept_both)
+     ORDER BY pair.key`,
+    [kind],
+  );
+  // Only a pair that was edited since the search has to be read and judged again.
+  const toIds = ({ a, b }) => [a, b];
+  const stillOpen = await readPairs(sql, rows.filter((row) => row.isEdited).map(toIds));
+  const openIds = new Set(stillOpen.map(([a]) => a.id));
+  return rows.filter((row) => !row.isEdited || openIds.has(row.a)).map(toIds);
 }
 
 /** How many those are, or `null` while they wait for `findMergePairs`. */
-export async function countMergePairs(sql) {
-  if (await sql.first(`SELECT 1 FROM ${UNSEARCHED_MERGE}`)) return null;
-  return (await sql.first(`SELECT count(*) AS total FROM ${OPEN_PAIRS}`)).total;
+export async function countMergePairs(sql, kind = 'merged') {
+  if (await sql.first(`SELECT 1 FROM ${UNSEARCHED}`, [kind])) return null;
+  return (await listMergePairs(sql, kind)).length;
 }
 
 /** The ids of the pair that one entry stands in, as a list of one or none. */
 export async function duplicatesOf(sql, id) {
-  const entry = await findRecord(sql, 'entries', id);
+  const entry = await findEntry(sql, id);
   if (!entry) return [];
   const start = Date.parse(entry.started_at);
-  const pairs = pairDuplicates(await entriesAround(sql, start, start + DAY_MS, [entry.type]));
+  const around = await entriesAround(sql, start, start + DAY_MS, [entry.type]);
+  const pairs = pairDuplicates(around, await readMembers(sql));
   return pairs.map(idsOf).filter((ids) => ids.includes(id));
 }
 
-/** A pair as it stands now, or `null` if the partner has deleted or combined either since. */
-export async function readPair(sql, ids) {
-  const found = await findRecords(sql, 'entries', ids);
-  const pair = ids.map((id) => found.find((entry) => entry.id === id && !entry.deleted));
-  return pair.every(Boolean) ? pair : null;
+// An answer gives `{ ids, undo }`: the entries that it changed, and for each what takes it back.
+// A pair that the partner has answered or changed meanwhile is left as it is.
+
+export async function keepBoth(sql, pairsOfIds, now) {
+  const entries = (await readPairs(sql, pairsOfIds)).flat().filter((entry) => !entry.kept_both);
+  for (const entry of entries) await editRow(sql, 'entries', entry, { kept_both: true }, now);
+  return { ids: idsOf(entries), undo: { kept_both: false } };
 }
 
-export async function keepBoth(sql, ids, now) {
-  for (const { id } of (await readPair(sql, ids)) ?? []) {
-    await editRecord(sql, 'entries', id, { kept_both: true }, now);
+const UNLINKED = { combined_with: null, yields: null };
+
+/** `choices` has, for each of the pair's `disagreements`, the id of the entry whose value stays. */
+export async function combine(sql, ids, choices, now) {
+  const [pair] = await readPairs(sql, [ids]);
+  if (!pair) return { ids: [], undo: UNLINKED };
+  const [first, second] = inOrder(pair);
+  const link = { combined_with: second.id, yields: yieldsFor(first, choices) };
+  await editRow(sql, 'entries', first, link, now);
+  await editRow(sql, 'entries', second, { combined_with: first.id }, now);
+  return { ids, undo: UNLINKED };
+}
+
+export async function undoAnswer(sql, { ids, undo }, now) {
+  for (const row of await findRecords(sql, 'entries', ids)) {
+    await editRow(sql, 'entries', row, undo, now);
   }
 }
 
-export async function combine(sql, ids, now) {
-  const pair = await readPair(sql, ids);
-  if (!pair) return;
-  const { kept, dropped, changes } = combinePair(pair);
-  await editRecord(sql, 'entries', kept.id, changes, now);
-  await editRecord(sql, 'entries', dropped.id, { deleted: true }, now);
-}
+/** Makes a combined entry two again, at any time after. */
+export const separate = (sql, { id, twin }, now) =>
+  undoAnswer(sql, { ids: [id, twin.id], undo: UNLINKED }, now);

@@ -1,13 +1,5 @@
 import { DAY_MS } from '@baby-log/core';
-import { dayOf } from '../domain/calendar.js';
-import {
-  END_OF_TIME,
-  entriesAround,
-  latestEntry,
-  LIVE_ENTRIES,
-  selectEntries,
-  startOfLastEntries,
-} from './entries.js';
+import { END_OF_TIME, entriesAround, latestEntry, LIVE_ENTRIES, selectEntries } from './entries.js';
 import { CURRENT_LOG } from './rows.js';
 
 // A bottle amount from further back than this many feeds is no guide to the next one.
@@ -40,13 +32,4 @@ export async function readHome(sql, day) {
     lastFeed: await latest('feed'),
     lastDiaper: await latest('diaper'),
   };
-}
-
-/** Whole days of History: those that hold the last `count` entries before `to`. */
-export async function readHistory(sql, { count, to = END_OF_TIME, types }) {
-  const earliest = await startOfLastEntries(sql, count, to, types);
-  const from = earliest === null ? 0 : dayOf(earliest);
-  // The day after `to` says whether a sleep that is still open is stale.
-  const entries = await entriesAround(sql, from, to + DAY_MS, types);
-  return { entries, from, to, hasMore: earliest !== null };
 }

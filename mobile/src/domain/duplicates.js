@@ -1,12 +1,45 @@
-import { checkField, lengthOf, MINUTE_MS, toInstant } from '@baby-log/core';
-
-export const DUPLICATE_WINDOW_MS = 5 * MINUTE_MS;
+import { descriptionOf, endIsLength } from '@baby-log/core';
+import { isImported } from './authors.js';
+import { areAlike, combinedEntry, DUPLICATE_WINDOW_MS } from './combined.js';
+import { personOf } from './members.js';
 
 /**
- * Pairs `[newer, older]` of one type that two parents logged within 5 minutes and have not answered
- * for. `entries` are newest first, and each stands in one pair at most.
+ * A sleep that was over when the other began is another sleep. So is one that was ended within
+ * minutes while the other runs on.
  */
-export function pairDuplicates(entries) {
+function sleptTogether(a, b) {
+  const bothBegun = Math.max(Date.parse(a.started_at), Date.parse(b.started_at));
+  const ends = [a, b].filter((sleep) => sleep.ended_at).map((sleep) => Date.parse(sleep.ended_at));
+  return Math.min(...ends) > bothBegun + (ends.length === 1 ? DUPLICATE_WINDOW_MS : 0);
+}
+
+/** Whether the kind that the two would make has a place for each amount, as solids have none for ml. */
+function detailsFit(a, b) {
+  const { details, isKnown } = descriptionOf(combinedEntry([a, b]));
+  const fits = (entry) =>
+    descriptionOf(entry).details.every(
+      (field) => field === 'ended_at' || entry[field] === null || details.includes(field),
+    );
+  return isKnown && fits(a) && fits(b);
+}
+
+/** Whether two entries, as they are shown, could be one event that no parent has answered for. */
+export const isOpenPair = (a, b) =>
+  areAlike(a, b) &&
+  !(a.deleted || b.deleted || a.twin || b.twin) &&
+  !(a.kept_both && b.kept_both) &&
+  (endIsLength(a) || sleptTogether(a, b)) &&
+  detailsFit(a, b);
+
+/** Who logged an entry. An import is a source of its own, even where it bears a parent's name. */
+const sourceOf = (entry, members) =>
+  isImported(entry) ? entry.recorded_by : personOf(members, entry.recorded_by);
+
+/**
+ * The open pairs `[newer, older]` that two parents logged. `entries` are newest first, and each
+ * stands in one pair at most.
+ */
+export function pairDuplicates(entries, members = []) {
   const pairs = [];
   const paired = new Set();
   entries.forEach((newer, index) => {
@@ -14,8 +47,8 @@ export function pairDuplicates(entries) {
     for (let next = index + 1; next < entries.length && !paired.has(newer); next += 1) {
       const older = entries[next];
       if (Date.parse(older.started_at) < earliest) break;
-      const isAlike = older.type === newer.type && older.recorded_by !== newer.recorded_by;
-      if (isAlike && !paired.has(older) && !(older.kept_both && newer.kept_both)) {
+      const isByTwo = sourceOf(older, members) !== sourceOf(newer, members);
+      if (isByTwo && !paired.has(older) && isOpenPair(newer, older)) {
         pairs.push([newer, older]);
         paired.add(newer).add(older);
       }
@@ -24,32 +57,5 @@ export function pairDuplicates(entries) {
   return pairs;
 }
 
-const FILLABLE = [
-  'ended_at',
-  'ended_by',
-  'feed_kind',
-  'amount_ml',
-  'diaper_kind',
-  'other_kind',
-  'note',
-];
-
-/**
- * How a pair becomes one entry. The lower id always survives: if each parent could choose, two
- * offline answers would delete both.
- */
-export function combinePair(pair) {
-  const [kept, dropped] = pair[0].id < pair[1].id ? pair : [pair[1], pair[0]];
-  const changes = Object.fromEntries(
-    FILLABLE.map((field) => [field, kept[field] ?? dropped[field]]),
-  );
-  changes.started_at = dropped.started_at < kept.started_at ? dropped.started_at : kept.started_at;
-  // A feed is a start and a length, so its end moves with its start.
-  const length = kept.type === 'feed' && (lengthOf(kept) ?? lengthOf(dropped));
-  if (length) changes.ended_at = toInstant(Date.parse(changes.started_at) + length);
-  if (kept.note && dropped.note && !kept.note.includes(dropped.note)) {
-    changes.note =
-      checkField('entries', 'note', `${kept.note}\n${dropped.note}`).value ?? kept.note;
-  }
-  return { kept, dropped, changes };
-}
+/** Two entries of a medicine may be two doses, which matters more than a tidy log. */
+export const isDosePair = (pair) => pair.some((entry) => entry.other_kind === 'medicine');

@@ -1,7 +1,8 @@
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import { dayOf, MORNING_HOUR, shiftDay } from './calendar.js';
-import { pairDuplicates } from './duplicates.js';
-import { isStaleSleep, runningSleeps, spanOf } from './sleep.js';
+import { isDosePair, pairDuplicates } from './duplicates.js';
+import { isTiming } from './nursing.js';
+import { isStaleSleep, LONGEST_AWAKE_MS, runningSleeps, spanOf } from './sleep.js';
 import { totalsOfDay } from './totals.js';
 
 const EVENING_HOUR = 18;
@@ -13,13 +14,31 @@ export function homeBegins(now) {
   return set(shiftDay(today, -1), { hours: EVENING_HOUR }).getTime();
 }
 
+/** For each sleep among `rows`, how long the baby had been awake when it began, where that is known. */
+function awakeBefore(rows) {
+  const gaps = new Map();
+  let wokeAt = -Infinity;
+  for (const { entry, span, isStale } of rows
+    .filter((row) => row.entry.type === 'sleep')
+    .reverse()) {
+    const gap = span.start - wokeAt;
+    if (gap > 0 && gap < LONGEST_AWAKE_MS) gaps.set(entry, gap);
+    wokeAt = isStale ? -Infinity : Math.max(wokeAt, span.end);
+  }
+  return gaps;
+}
+
 function groupByDay(rows, isOnce) {
   const days = new Map();
   for (const { span, ...row } of rows) {
     const [first, last] = [dayOf(span.start), dayOf(Math.max(span.start, span.end - 1))];
     for (let day = last; day >= (isOnce ? last : first); day = shiftDay(day, -1)) {
+      const overnight = first < last && {
+        beganEarlier: day > first,
+        shareMs: Math.min(span.end, shiftDay(day, 1)) - Math.max(span.start, day),
+      };
       if (!days.has(day)) days.set(day, []);
-      days.get(day).push({ ...row, key: `${day} ${row.entry.id}`, beganEarlier: day > first });
+      days.get(day).push({ ...row, key: `${day} ${row.entry.id}`, onDay: day, overnight });
     }
   }
   return [...days].sort(([a], [b]) => b - a);
@@ -27,28 +46,43 @@ function groupByDay(rows, isOnce) {
 
 /**
  * Turns entries, newest first, into a list's items: a `{ day, totals }` heading, then that day's
- * `{ entry, ... }` rows. A sleep over midnight stands on both days, unless `isOnce`.
+ * `{ entry, ... }` rows. Every item has the day that it stands on, as `onDay`.
+ *
+ * - A sleep over midnight stands on both days, unless `isOnce`.
+ * - `withGaps` puts an `{ awakeMs }` under each sleep, for the time since the one before.
+ * - `only` has the ids to list, when the other entries are there just to tell which sleeps run.
+ * - `members` tell which recorders are one parent.
  */
-export function buildTimeline(entries, { from, to = Infinity, now, isOnce = false }) {
+export function buildTimeline(entries, options) {
+  const { from, to = Infinity, now, isOnce = false, withGaps = false, only, members } = options;
   // Sleeps that run side by side show as one, from the earliest start.
   const [running, ...alongside] = runningSleeps(entries, now);
-  const shown = entries.filter((entry) => !alongside.includes(entry));
-  const duplicates = new Set(pairDuplicates(shown).map(([newer]) => newer));
-  const rows = shown
-    .map((entry) => ({
-      entry,
-      // A feed that runs past midnight stays on the day it began.
-      span: spanOf(entry.type === 'sleep' ? entry : { ...entry, ended_at: null }, entries, now),
-      isRunning: entry === running,
-      isStale: isStaleSleep(entry, entries, now),
-      isDuplicate: duplicates.has(entry),
-    }))
-    .filter(({ span }) => span.start >= from || span.end > from);
+  const shown = entries.filter((entry) =>
+    only ? only.includes(entry.id) : !alongside.includes(entry),
+  );
+  const pairs = only ? [] : pairDuplicates(shown, members);
+  const doubts = new Map(pairs.map((pair) => [pair[0], isDosePair(pair) ? 'given' : 'logged']));
+  const rows = shown.map((entry) => ({
+    entry,
+    // A feed that runs past midnight stays on the day it began.
+    span: spanOf(entry.type === 'sleep' ? entry : { ...entry, ended_at: null }, entries, now),
+    isRunning: entry === running,
+    isStale: isStaleSleep(entry, entries, now),
+    isTiming: isTiming(entry, now),
+    twice: doubts.get(entry),
+  }));
+  const gaps = awakeBefore(withGaps ? rows : []);
+  const withItsGap = (row) => {
+    const awakeMs = !row.overnight.beganEarlier && gaps.get(row.entry);
+    return awakeMs ? [row, { key: `awake ${row.key}`, onDay: row.onDay, awakeMs }] : row;
+  };
 
-  return groupByDay(rows, isOnce)
+  const inRange = rows.filter(({ span }) => span.start >= from || span.end > from);
+  return groupByDay(inRange, isOnce)
     .filter(([day]) => day >= dayOf(from) && day < to)
     .flatMap(([day, rowsOfDay]) => {
       const counted = rowsOfDay.filter((row) => !row.isStale).map((row) => row.entry);
-      return [{ key: String(day), day, totals: totalsOfDay(counted, day, now) }, ...rowsOfDay];
+      const totals = only ? null : totalsOfDay(counted, day, now);
+      return [{ key: String(day), day, onDay: day, totals }, ...rowsOfDay.flatMap(withItsGap)];
     });
 }

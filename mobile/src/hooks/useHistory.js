@@ -1,47 +1,54 @@
 import { ENTRY_TYPES } from '@baby-log/core';
 import { useCallback, useMemo, useState } from 'react';
-import { readHistory } from '../db/timeline';
+import { readDeleted } from '../db/deleted';
+import { readHistory, searchHistory } from '../db/history';
 import { fromDateText, shiftDay } from '../domain/calendar';
+import { searchWords } from '../domain/search';
 import { buildTimeline } from '../domain/timeline';
+import useLog from './useLog';
 import useLogQuery from './useLogQuery';
 import useNow from './useNow';
 
-const PAGE = 60;
+// About three screens. More are read as the list nears its end.
+const PAGE = 30;
+
+async function readPage(sql, view) {
+  const { type, date, search, count } = view;
+  const words = searchWords(search ?? '');
+  const to = date ? shiftDay(fromDateText(date), 1) : undefined;
+  const page = await (words.length > 0
+    ? searchHistory(sql, { count, words }, Date.now())
+    : readHistory(sql, { count, to, types: type ? [type] : ENTRY_TYPES }));
+  return { ...page, view, hasDeleted: (await readDeleted(sql, 1, Date.now())).length > 0 };
+}
 
 /**
- * History's `items`, newest first, a page at a time. `view` is the `type` to show and the `date` to
- * go back from, each `null` for all; `shown` is the view that the items belong to.
+ * History's `items`, newest first, a page at a time. `view` has the `type` to show, the `date` to go
+ * back from and the text to `search` for, each `null` for none. `shown` is the view that the items
+ * belong to; its `turn` differs after every change of view.
  */
 export default function useHistory() {
   const now = useNow();
-  const [view, setView] = useState({ type: null, date: null, count: PAGE });
-
-  const page = useLogQuery(
-    useCallback(
-      async (sql) => {
-        const { type, date, count } = view;
-        const to = date ? shiftDay(fromDateText(date), 1) : undefined;
-        return {
-          view,
-          ...(await readHistory(sql, { count, to, types: type ? [type] : ENTRY_TYPES })),
-        };
-      },
-      [view],
-    ),
-  );
-  const items = useMemo(
-    () => page && buildTimeline(page.entries, { from: page.from, to: page.to, now }),
-    [page, now],
-  );
+  const members = useLog()?.members;
+  const [view, setView] = useState({ type: null, date: null, search: null, count: PAGE, turn: 0 });
+  const page = useLogQuery(useCallback((sql) => readPage(sql, view), [view]));
+  const items = useMemo(() => {
+    if (!page) return undefined;
+    const { entries, from, to, only } = page;
+    const layout = only ? { only, isOnce: true } : { withGaps: true };
+    return buildTimeline(entries, { from, to, now, members, ...layout });
+  }, [page, now, members]);
 
   return {
     items,
     view,
     shown: page?.view,
-    changeView: (changes) => setView({ ...view, ...changes, count: PAGE }),
+    isFound: Boolean(page?.only),
+    hasDeleted: page?.hasDeleted,
+    changeView: (changes) => setView({ ...view, ...changes, count: PAGE, turn: view.turn + 1 }),
     loadMore() {
       // Growing by half keeps a long scroll from reading the same rows over and over.
-      const count = view.count + Math.max(PAGE, Math.floor(view.count / 2));
+      const count = view.count + Math.max(2 * PAGE, Math.floor(view.count / 2));
       if (page?.hasMore && page.view.count === view.count) setView({ ...view, count });
     },
   };

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import useLog from '../hooks/useLog';
 import usePalette from '../hooks/usePalette';
+import DeletedScreen from '../screens/DeletedScreen';
 import EmailScreen from '../screens/EmailScreen';
 import EntryScreen from '../screens/EntryScreen';
 import ImportScreen from '../screens/ImportScreen';
@@ -33,6 +34,7 @@ const PATHS = {
   Entry: 'entry/:id?',
   Measurement: 'measurement/:id?',
   Review: 'review/:id?',
+  Deleted: 'deleted',
   Profile: 'profile',
   Sharing: 'sharing',
   Sync: 'status',
@@ -62,6 +64,7 @@ export default function Navigation() {
             <Stack.Screen name="Entry" component={EntryScreen} />
             <Stack.Screen name="Measurement" component={MeasurementScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="Deleted" component={DeletedScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="Sharing" component={SharingScreen} />
             <Stack.Screen name="Sync" component={SyncScreen} />

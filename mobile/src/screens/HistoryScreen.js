@@ -1,88 +1,104 @@
-import { ENTRY_TYPES } from '@baby-log/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Chip from '../components/Chip';
 import EmptyState from '../components/EmptyState';
+import AddEntryButton from '../components/entry/AddEntryButton';
 import Header from '../components/Header';
-import IconButton from '../components/IconButton';
+import HistoryFilters from '../components/history/HistoryFilters';
 import Page from '../components/Page';
 import PickerBox from '../components/PickerBox';
+import Row from '../components/Row';
 import Timeline from '../components/timeline/Timeline';
-import { fromDateText, toDateText } from '../domain/calendar';
+import { dayOf, fromDateText, toDateText } from '../domain/calendar';
 import useFormat from '../hooks/useFormat';
 import useHistory from '../hooks/useHistory';
 import useNow from '../hooks/useNow';
 import useTabBarSpace from '../hooks/useTabBarSpace';
 import { space } from '../theme';
 
-export default function HistoryScreen() {
+function NoEntries({ view, isFound }) {
+  const { t } = useTranslation();
+  const advice = view.type || view.date ? 'history.emptyFiltered' : 'history.emptyMessage';
+  return (
+    <EmptyState
+      icon={isFound ? 'search' : 'time-outline'}
+      title={t(isFound ? 'history.notFoundTitle' : 'history.emptyTitle')}
+      message={t(isFound ? 'history.notFoundMessage' : advice)}
+    />
+  );
+}
+
+export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useNow(toDateText);
+  const today = useNow(dayOf);
   const { clearance } = useTabBarSpace();
-  const { items, view, shown, changeView, loadMore } = useHistory();
-  const isNarrowed = Boolean(view.type || view.date);
+  const { items, view, shown, isFound, hasDeleted, changeView, loadMore } = useHistory();
+  // Once the first heading has scrolled away, the date box names the day at the top of the list.
+  const [scrolledTo, setScrolledTo] = useState(null);
+  const day = scrolledTo ?? (view.date ? fromDateText(view.date) : today);
+
+  function show(changes) {
+    setScrolledTo(null);
+    changeView(changes);
+  }
 
   return (
     <Page
       scrolls={false}
       header={
         <Header title={t('tabs.history')}>
-          {view.date && (
-            <IconButton
-              icon="close"
-              label={t('history.latest')}
-              testID="history-latest"
-              onPress={() => changeView({ date: null })}
-            />
-          )}
           <PickerBox
             mode="date"
             label={t('history.jump')}
             testID="history-date"
-            text={view.date ? format.monthAndDay(fromDateText(view.date)) : t('time.today')}
-            value={view.date ?? today}
-            max={today}
-            onChange={(date) => changeView({ date: date < today ? date : null })}
+            text={format.day(day, today)}
+            value={toDateText(day)}
+            max={toDateText(today)}
+            onChange={(date) =>
+              show({ date: fromDateText(date) < today ? date : null, search: null })
+            }
             style={styles.date}
           />
+          <AddEntryButton />
         </Header>
       }
     >
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.filters}
-        >
-          {[null, ...ENTRY_TYPES].map((type) => (
-            <Chip
-              key={type}
-              label={type ? t(`types.${type}`) : t('history.all')}
-              testID={`filter-${type ?? 'all'}`}
-              selected={view.type === type}
-              onPress={() => changeView({ type })}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      <HistoryFilters view={view} onChange={show} />
       {items && (
         <Timeline
-          // Another filter or date starts again from the top.
-          key={`${shown.type} ${shown.date}`}
           items={items}
+          startsOver={shown.turn}
           showsTotals
           testPrefix="history-entry"
+          onTopDay={setScrolledTo}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: clearance }}
-          ListEmptyComponent={
-            <EmptyState
-              icon="time-outline"
-              title={t('history.emptyTitle')}
-              message={t(isNarrowed ? 'history.emptyFiltered' : 'history.emptyMessage')}
-            />
+          ListHeaderComponent={
+            <Row wrap style={styles.links}>
+              {shown.date && (
+                <Chip
+                  icon="arrow-up"
+                  label={t('history.latest')}
+                  testID="history-latest"
+                  onPress={() => show({ date: null })}
+                />
+              )}
+              {hasDeleted && !isFound && (
+                <Chip
+                  icon="trash-outline"
+                  label={t('deleted.title')}
+                  testID="open-deleted"
+                  onPress={() => navigation.navigate('Deleted')}
+                />
+              )}
+            </Row>
           }
+          ListEmptyComponent={<NoEntries view={shown} isFound={isFound} />}
         />
       )}
     </Page>
@@ -91,5 +107,5 @@ export default function HistoryScreen() {
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },
-  filters: { gap: 6, paddingHorizontal: space.lg },
+  links: { paddingHorizontal: space.lg },
 });

@@ -2,6 +2,7 @@ import { lengthOf, toInstant } from '@baby-log/core';
 import { allowing } from '../../src/api/errors.js';
 import { KILLED } from './device.js';
 import { offline } from './network.js';
+import { createPairMoves } from './pairMoves.js';
 
 /** An entry as its editor has it: a feed has a length where a sleep has an end. */
 export const asShown = (entry) =>
@@ -20,6 +21,7 @@ function changesFor(shown, field, value) {
  */
 export function createStorm(server, phones) {
   const ledger = new Map();
+  const pairs = createPairMoves(phones);
   const inTransit = [];
   const stalled = new Map();
   let backup;
@@ -108,6 +110,7 @@ export function createStorm(server, phones) {
       await phone.killDuring(killAfter, phone.sync.syncNow);
     },
 
+    pair: pairs.play,
     restart,
     toggleSignal: (phone) => void (phone.isOffline = !phone.isOffline),
     setClock: (phone, { errorMs }) => void (phone.clockErrorMs = errorMs),
@@ -119,8 +122,10 @@ export function createStorm(server, phones) {
 
   return {
     ledger,
+    pairs,
 
     async play(steps) {
+      await pairs.begin();
       await STEPS.backUp();
       for (const step of steps) await STEPS[step.kind](phones[step.phone % phones.length], step);
     },

@@ -14,6 +14,7 @@ import IconButton from '../IconButton';
 import MemberBadge from '../MemberBadge';
 import Notice from '../Notice';
 import Page from '../Page';
+import CombinedNotice from '../review/CombinedNotice';
 import Row from '../Row';
 import TextField from '../TextField';
 import ThemedText from '../ThemedText';
@@ -68,6 +69,7 @@ export default function EntryEditor({ focus, ...found }) {
       <Card>
         <TextField testID="note" multiline style={styles.note} {...note} />
       </Card>
+      {entry.twin && <CombinedNotice entry={entry} onSeparated={form.done} />}
       {!isNew && (
         <Row>
           <MemberBadge member={member} />

@@ -4,13 +4,19 @@ import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import { describeEntry } from '../../i18n/describeEntry';
-import Icon, { TYPE_ICONS } from '../Icon';
+import Icon from '../Icon';
 import ListRow from '../ListRow';
 import MemberBadge from '../MemberBadge';
 import Row from '../Row';
 
-/** One entry with its recorder's badge. `row` is a row of `buildTimeline`, or just `{ entry }`. */
-export default function EntryRow({ row, ...props }) {
+// A note may be long, so a row in a list shows only so many lines.
+const LINES_WITH_NOTE = 3;
+
+/**
+ * One entry with its recorder's badge. `row` is a row of `buildTimeline`, or just `{ entry }`.
+ * `isWhole` shows all of a long note.
+ */
+export default function EntryRow({ row, isWhole = false, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { members, onServer } = useLog();
@@ -20,22 +26,25 @@ export default function EntryRow({ row, ...props }) {
     (status) => status.offline && onServer && entry.sync_state === 'pending',
   );
   const member = findMember(members, entry.recorded_by);
-  const described = describeEntry(row, t, format);
+  const name = format.memberName(member);
+  // The badge already names a parent who ended their own sleep.
+  const ender =
+    entry.ended_at && entry.ended_by && format.memberName(findMember(members, entry.ended_by));
+  const described = describeEntry({ ...row, endedBy: ender !== name && ender }, t, format);
   const detail = entry.sync_error ? t('entry.needsFixing') : described.detail;
   const time = format.time(entry.started_at);
-  const name = format.memberName(member);
   // A spoken label holds all that the row shows, so that voice control finds it.
   const badge = format.badge(member);
   const recordedBy = badge !== name && t('entry.recordedBy', { name });
 
   return (
     <ListRow
-      icon={TYPE_ICONS[entry.type]}
-      tone={entry.type}
+      icon={described.icon}
+      tone={described.tone}
       title={described.title}
       detail={detail}
       detailTone={row.isStale || entry.sync_error ? 'warning' : 'quiet'}
-      detailLines={entry.note && !entry.sync_error ? 2 : undefined}
+      detailLines={entry.note && !entry.sync_error && !isWhole ? LINES_WITH_NOTE : undefined}
       value={time}
       label={[described.title, detail, time, badge, recordedBy, isWaiting && t('entry.waiting')]
         .filter(Boolean)

@@ -1,20 +1,49 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import AwakeGap from './AwakeGap';
 import DayHeading from './DayHeading';
 import TimelineRow from './TimelineRow';
 
 const keyOf = (item) => item.key;
-const typeOf = (item) => (item.entry ? 'entry' : 'day');
+const typeOf = (item) => (item.entry && 'entry') || (item.awakeMs && 'gap') || 'day';
 // FlashList's own distance on a phone. Its web default is twice that, and each row slows a tap.
 const DRAW_DISTANCE = 250;
 // Otherwise a new entry arrives above the top edge, out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 
-/** The items of `buildTimeline` as a list. Tapping its tab again scrolls to the newest. */
-export default function Timeline({ items, showsTotals = false, testPrefix, ...props }) {
+/**
+ * The items of `buildTimeline` as a list. It goes back to the top when `startsOver` changes, or its
+ * tab is tapped again. `onTopDay` hears which day is at the top edge: `null` under the first heading.
+ */
+export default function Timeline({
+  items,
+  showsTotals = false,
+  testPrefix,
+  startsOver,
+  onTopDay,
+  ...props
+}) {
   const list = useRef(null);
   useScrollToTop(list);
+  useLayoutEffect(() => {
+    list.current.scrollToTop();
+  }, [startsOver]);
+
+  const renderItem = useCallback(
+    ({ item }) => {
+      if (item.entry) return <TimelineRow row={item} testPrefix={testPrefix} />;
+      if (item.awakeMs) return <AwakeGap awakeMs={item.awakeMs} />;
+      return <DayHeading day={item.day} totals={showsTotals ? item.totals : null} />;
+    },
+    [testPrefix, showsTotals],
+  );
+
+  function tellTopDay() {
+    const top = list.current.getFirstVisibleIndex();
+    onTopDay(top > 0 ? items[top]?.onDay : null);
+  }
+
   return (
     <FlashList
       ref={list}
@@ -23,13 +52,8 @@ export default function Timeline({ items, showsTotals = false, testPrefix, ...pr
       getItemType={typeOf}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
-      renderItem={({ item }) =>
-        item.entry ? (
-          <TimelineRow row={item} testPrefix={testPrefix} />
-        ) : (
-          <DayHeading day={item.day} totals={showsTotals ? item.totals : null} />
-        )
-      }
+      renderItem={renderItem}
+      onScroll={onTopDay && tellTopDay}
       {...props}
     />
   );

@@ -25,10 +25,10 @@ function TimelineRow({ row, testPrefix }) {
       >
         {(props) => <EntryRow row={row} testID={`${testPrefix}-${id}`} {...props} />}
       </SwipeActions>
-      {row.isDuplicate && (
+      {row.twice && (
         <Chip
-          icon="copy-outline"
-          label={t('review.mark')}
+          icon={row.twice === 'given' ? 'alert-circle-outline' : 'copy-outline'}
+          label={t(`review.marks.${row.twice}`)}
           testID="review-mark"
           onPress={() => navigation.navigate('Review', { id })}
           style={styles.mark}

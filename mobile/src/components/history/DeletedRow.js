@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { dayOf } from '../../domain/calendar';
+import useFormat from '../../hooks/useFormat';
+import useNow from '../../hooks/useNow';
+import usePalette from '../../hooks/usePalette';
+import { describeEntry } from '../../i18n/describeEntry';
+import { describeMeasurement } from '../../i18n/describeMeasurement';
+import Chip from '../Chip';
+import ListRow from '../ListRow';
+
+/** A deleted entry or measurement, with its day, and the chip that brings it back. */
+export default function DeletedRow({ kind, record, onRestore }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useNow(dayOf);
+  const { icon, tone, title, detail, when } =
+    kind === 'entries'
+      ? {
+          // Deleted, an open sleep is not running.
+          ...describeEntry({ entry: record, isStale: true }, t, format),
+          when: format.dayAndTime(record.started_at, today),
+        }
+      : {
+          icon: 'trending-up-outline',
+          title: t('deleted.measurement'),
+          detail: describeMeasurement(record, t, format),
+          when: format.date(record.measured_on),
+        };
+
+  return (
+    <View style={[styles.row, { borderColor: usePalette().hairline }]}>
+      <ListRow
+        testID={`deleted-${record.id}`}
+        icon={icon}
+        tone={tone}
+        title={title}
+        detail={[when, detail].filter(Boolean).join('\n')}
+        detailLines={4}
+        trailing={
+          <Chip
+            isAnswer
+            label={t('deleted.restore')}
+            spokenLabel={[t('deleted.restore'), title, when].join(', ')}
+            maxScale={1.3}
+            testID={`restore-${record.id}`}
+            onPress={onRestore}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1 },
+});

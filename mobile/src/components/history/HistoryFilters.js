@@ -1,0 +1,62 @@
+import { ENTRY_TYPES } from '@baby-log/core';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import Chip from '../Chip';
+import IconButton from '../IconButton';
+import Input from '../Input';
+import Row from '../Row';
+
+/** The types to choose from, or in their place the search, which covers every type and date. */
+export default function HistoryFilters({ view, onChange }) {
+  const { t } = useTranslation();
+  const isSearching = view.search !== null;
+  return (
+    <Row gap={0} style={styles.row}>
+      {isSearching ? (
+        <Input
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          role="searchbox"
+          label={t('history.search')}
+          placeholder={t('history.searchHint')}
+          testID="history-search"
+          value={view.search}
+          onChange={(search) => onChange({ search })}
+          style={styles.search}
+        />
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.types}
+        >
+          {[null, ...ENTRY_TYPES].map((type) => (
+            <Chip
+              key={type}
+              fill
+              label={type ? t(`types.${type}`) : t('history.all')}
+              testID={`filter-${type ?? 'all'}`}
+              selected={view.type === type}
+              onPress={() => onChange({ type })}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <IconButton
+        icon={isSearching ? 'close' : 'search'}
+        label={t(isSearching ? 'history.endSearch' : 'history.search')}
+        testID={isSearching ? 'end-search' : 'open-search'}
+        onPress={() => onChange({ search: isSearching ? null : '', type: null, date: null })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: space.xs },
+  types: { flexGrow: 1, gap: 6, paddingLeft: space.lg },
+  search: { flex: 1, marginLeft: space.lg },
+});
