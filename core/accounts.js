@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
-import { nameText } from './text.js';
+import { nameText, normalise } from './text.js';
 
 /** No 0, O, 1, I or L: they look alike. */
 export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -28,8 +28,7 @@ export const emailRule = z
   .string()
   .max(320, { error: 'email_invalid', abort: true })
   .overwrite((text) =>
-    text
-      .normalize('NFKC')
+    normalise(text, 'NFKC')
       .replace(/\p{Cf}/gu, '')
       .replace(/([.@]) +/g, '$1')
       .trim()

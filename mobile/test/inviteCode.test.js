@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { INVITE_ALPHABET, INVITE_LENGTH, LANGUAGES } from '@baby-log/core';
+import { INVITE_ALPHABET, INVITE_LENGTH, LANGUAGES, inviteLink } from '@baby-log/core';
 import { convertQwertyToHangul } from 'es-hangul';
 import fc from 'fast-check';
 import { REFUSAL_STATUS } from '../../backend/refusal.js';
@@ -119,4 +119,24 @@ test('every refusal of the server has words in both languages', () => {
       assert.ok(i18n.getResource(lng, 'translation', `errors.${code}`), `${lng} ${code}`);
     }
   }
+});
+
+test("a link's key is read with its code, unless it was cut short", () => {
+  const invite = { code: 'K7M4QX', key: 'ABCDEFGHJK23456789MN' };
+  const link = inviteLink('https://log.example.com', invite);
+  for (const typed of [
+    link,
+    `Join the log with the code K7M4QX, or open ${link}.`,
+    `${link}로 들어오세요`,
+    link.replace('?', '?from=chat&'),
+    inviteLink('babylog:/', invite),
+  ])
+    assert.deepEqual(readInviteCode(typed), invite, typed);
+  assert.deepEqual(readInviteCode(link.slice(0, -1)), { code: invite.code });
+});
+
+test('a long email code is read as a short one is', () => {
+  assert.equal(readEmailDigits('1234567', '123456', 10), '1234567');
+  assert.equal(readEmailDigits('12Use 01234 56789 within 10 minutes', '12', 10), '0123456789');
+  assert.equal(readEmailDigits('01234567895', '0123456789', 10), '5');
 });

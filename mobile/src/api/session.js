@@ -60,5 +60,5 @@ export function createSession({ send, secrets, randomSecret }) {
     await secrets.remove(DEVICE_SECRET);
   }
 
-  return { send, call, tokenOf, keepToken, signInWithSecret, forgetAll };
+  return { send, call, tokenOf, keepToken, deviceSecret, signInWithSecret, forgetAll };
 }

@@ -1,10 +1,14 @@
-import { INVITE_ALPHABET, INVITE_LENGTH } from '@baby-log/core';
+import { INVITE_ALPHABET, INVITE_KEY_LENGTH, INVITE_LENGTH } from '@baby-log/core';
 import { convertHangulToQwerty } from 'es-hangul';
 import { tidy } from './typedText.js';
 
 const LONGEST_MESSAGE = 2000;
 const HALF = `[a-z\\d]{${INVITE_LENGTH / 2}}`;
 const IN_LINK = new RegExp(`join/(${HALF}${HALF})(?![a-z\\d])`, 'gi');
+const KEY_IN_LINK = new RegExp(
+  `join/${HALF}${HALF}/?\\?(?:\\S*&)?key=([a-z\\d]{${INVITE_KEY_LENGTH}})`,
+  'i',
+);
 // A lookahead, so that in "use K7M 4QX" the first two words do not hide the last two.
 const IN_MESSAGE = new RegExp(`(?<![a-z\\d])(?=(${HALF}[ -]?${HALF})(?![a-z\\d]))`, 'gi');
 const AFTER_LABEL = /(code|코드)(\s+is|는)?[\s:"'“‘]*$/i;
@@ -40,13 +44,16 @@ function candidatesIn(text) {
 
 /**
  * Finds the invite code in what a parent typed or pasted: any case or width, with spaces or a dash,
- * typed on a Korean keyboard, or inside a link or a message. Gives `{ code }` or `{ error }`.
+ * typed on a Korean keyboard, or inside a link or a message. Gives `{ code }`, with its `key` if a
+ * link had one, or `{ error }`.
  */
 export function readInviteCode(typed) {
   if (typed.length > LONGEST_MESSAGE) return { error: 'invite_too_long' };
-  const [code, another] = new Set(candidatesIn(tidy(typed)));
+  const text = tidy(typed);
+  const [code, another] = new Set(candidatesIn(text));
   if (!code) return { error: 'invite_incomplete' };
   if (another) return { error: 'invite_ambiguous' };
-  if (isCode(code)) return { code };
+  const key = KEY_IN_LINK.exec(text)?.[1];
+  if (isCode(code)) return { code, ...(key && { key }) };
   return { error: /[01OIL]/.test(code) ? 'invite_lookalike' : 'code_not_valid' };
 }

@@ -81,12 +81,20 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     return t('errors.out_of_range', { ...range, unit: unit(field) });
   }
 
+  /** Words a request that failed. A refusal that will pass says how long to wait. */
+  function failure({ code, retryAfterMs }) {
+    if (code !== 'too_many_tries' || !retryAfterMs) return error(code);
+    const wait = duration(Math.ceil(retryAfterMs / MINUTE_MS) * MINUTE_MS);
+    return t('account.tryAgainIn', { wait });
+  }
+
   return {
     age,
     count,
     day,
     duration,
     error,
+    failure,
     memberName,
     number,
     percentile,

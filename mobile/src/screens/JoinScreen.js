@@ -4,8 +4,8 @@ import JoinPreview from '../components/account/JoinPreview';
 import JoinWaiting from '../components/account/JoinWaiting';
 import useJoin from '../hooks/account/useJoin';
 
-function JoinSteps({ linkedCode }) {
-  const { choice, isWaiting, join, nameForm, check, isChecking, error } = useJoin();
+function JoinSteps({ linkedCode, linkedKey }) {
+  const { choice, isWaiting, join, nameForm, check, isChecking, error } = useJoin(linkedKey);
   const [text, setText] = useState(linkedCode);
   const [checkedText, setCheckedText] = useState(linkedCode);
 
@@ -31,5 +31,5 @@ function JoinSteps({ linkedCode }) {
 export default function JoinScreen({ route }) {
   const linkedCode = route.params?.code ?? '';
   // A newer link, opened while this screen is up, starts over.
-  return <JoinSteps key={linkedCode} linkedCode={linkedCode} />;
+  return <JoinSteps key={linkedCode} linkedCode={linkedCode} linkedKey={route.params?.key} />;
 }

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@baby-log/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
@@ -18,15 +17,13 @@ export default function StepFailure({ error }) {
   const navigation = useNavigation();
   if (!error) return null;
 
-  const { code, retryAfterMs } = error;
-  const wait = retryAfterMs && format.duration(Math.ceil(retryAfterMs / MINUTE_MS) * MINUTE_MS);
-  const isTimed = code === 'too_many_tries' && wait;
+  const { code } = error;
   const way = WAYS_OUT[code];
   return (
     <Notice
       testID="step-failure"
       icon={code === 'offline' ? 'cloud-offline-outline' : undefined}
-      message={isTimed ? t('account.tryAgainIn', { wait }) : format.error(code)}
+      message={format.failure(error)}
     >
       {way && (
         <Chip

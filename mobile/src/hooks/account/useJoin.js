@@ -22,9 +22,10 @@ const isAlreadyIn = (log, { members }) =>
 /**
  * A join from end to end. `check.run(typed)` gives the `choice` to show, `join.run` takes the
  * answer, and `isWaiting` says that the server's reply was lost and the join will finish by itself.
- * `nameForm` takes the name of a joiner who has none yet.
+ * `nameForm` takes the name of a joiner who has none yet. `linkedKey` is that of the link which
+ * opened the screen: with any other code, the server ignores it.
  */
-export default function useJoin() {
+export default function useJoin(linkedKey) {
   const navigation = useNavigation();
   const { account } = usePhone();
   const { state, notices } = useStanding();
@@ -36,18 +37,18 @@ export default function useJoin() {
   const check = useStep(
     async (typed) => {
       if (lateRefusal) await account.dismissNotice(lateRefusal.topic);
-      const { code, error } = readInviteCode(typed);
+      const { code, key = linkedKey, error } = readInviteCode(typed);
       if (error) throw new ApiError(error);
-      const choice = await account.previewInvite(code);
+      const choice = await account.previewInvite(code, { key });
       if (isAlreadyIn(log, choice)) throw new ApiError('already_joined');
-      return { ...choice, code };
+      return { ...choice, code, key };
     },
     { inline: true },
   );
 
   const join = useStep(
     async (answer) => {
-      await account.join(check.data.code, answer);
+      await account.join(check.data.code, { ...answer, key: check.data.key });
       if (navigation.isFocused()) goHome();
     },
     { inline: true },

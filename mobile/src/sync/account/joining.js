@@ -11,8 +11,8 @@ import { checkProfile } from './profile.js';
 
 /** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
 async function finishJoin({ db, call, now }, standing) {
-  const { code, display_name, merge } = standing.intent;
-  const log = await call(standing, routes.redeem({ code, display_name }));
+  const { code, key, display_name, merge } = standing.intent;
+  const log = await call(standing, routes.redeem({ code, key, display_name }));
   await db.write(async (sql) => {
     await enterLog(sql, log, { merge }, now());
     await saveIntent(sql, null);
@@ -41,17 +41,17 @@ async function becomeNewUser(sql) {
   await adoptAccount(sql, { user_id: newId(), email: null });
 }
 
-/** Both steps take the bare code: six characters of `INVITE_ALPHABET`. */
+/** Both steps take the bare code, six characters of `INVITE_ALPHABET`, and the `key` of its link. */
 export function joiningSteps(context) {
   const { db, call, exclusive, syncFully } = context;
 
-  async function fetchPreview(code) {
+  async function fetchPreview(invite) {
     // A lost seat is just what a new code is for.
     await syncFully().catch(allowing('unknown_household'));
     const standing = await db.read(readStanding);
     // The account's own log may not be on this phone yet, and a join would leave it behind.
     if (standing.state === STATE.asking) throw new ApiError('log_changed');
-    return call(standing, routes.redeem({ code, preview: true }));
+    return call(standing, routes.redeem({ ...invite, preview: true }));
   }
 
   return {
@@ -62,12 +62,12 @@ export function joiningSteps(context) {
      *
      * @returns {Promise<import('../../db/question.js').MergeChoice>}
      */
-    previewInvite: (code) =>
+    previewInvite: (code, { key } = {}) =>
       exclusive(async ({ email }) => {
-        const log = await fetchPreview(code).catch(async (error) => {
+        const log = await fetchPreview({ code, key }).catch(async (error) => {
           if (error.code !== 'signed_out' || email) throw error;
           await db.write(becomeNewUser, 'sync');
-          return fetchPreview(code);
+          return fetchPreview({ code, key });
         });
         return db.read(async (sql) => {
           const { log_id, household_id } = await readStanding(sql);
@@ -83,10 +83,10 @@ export function joiningSteps(context) {
      * Fails as the preview does, or with `join_waiting`: the server's answer did not arrive. The
      * join is then saved and finishes by itself; the state is `joining` until then.
      */
-    join: (code, { merge = true, displayName } = {}) =>
+    join: (code, { key, merge = true, displayName } = {}) =>
       exclusive(async (standing) => {
         const profile = checkProfile({ displayName: displayName ?? standing.display_name ?? '' });
-        const intent = { type: 'join', code, merge, ...profile };
+        const intent = { type: 'join', code, key, merge, ...profile };
         await db.write((sql) => saveIntent(sql, intent), 'sync');
         try {
           await finishJoin(context, { ...standing, intent });
