@@ -87,6 +87,7 @@ test('every usual spelling of a time is the same time', () => {
     '2026-02-30 10:00',
     '2026-03-02 25:00',
     '13/13/26 10:00',
+    '26-03-02 10:00',
     '19:40',
   ])
     assert.equal(readTime(text, 'month_first'), null, text);
@@ -119,7 +120,7 @@ test('a row that cannot be added is counted, with its place and its cause', asyn
   const { items, leftOut } = await planOf(
     sleeps(
       'Kid,3/13/26 10:00,30',
-      'Kid,yesterday,30',
+      'Total,yesterday,30',
       '',
       'Kid,3/13/26,30',
       'Kid,3/13/28 10:00,30',

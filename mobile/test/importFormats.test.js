@@ -255,7 +255,7 @@ test('Nara: of two children, only the chosen one is taken', async () => {
     { name: 'child', choices: ['Kid', 'Twin'] },
   ]);
   const log = await imported(files, { child: 'Twin' });
-  assert.deepEqual([log.groups, log.leftOut], [{ diaper: 2 }, { other_child: 15 }]);
+  assert.deepEqual([log.groups, log.leftOut], [{ diaper: 2 }, { profile: 1, other_child: 14 }]);
 });
 
 test('Baby Buddy: no value has a unit, so the parent gives them', async () => {

@@ -114,7 +114,8 @@ const PIECES = [
 ];
 const text = fc
   .array(fc.constantFrom(...PIECES), { minLength: 1, maxLength: 8 })
-  .map((parts) => parts.join(''));
+  .map((parts) => parts.join(''))
+  .filter((typed) => typed.trim());
 const maybe = (value) => fc.option(value, { freq: 3 });
 const quantity = (field, steps = 1e6) =>
   maybe(
@@ -234,6 +235,6 @@ test('export then import changes nothing, in a new log or in the same one', asyn
       [before, { already_here: before.size }],
     );
   };
-  const numRuns = Number(process.env.RUNS ?? 60);
+  const numRuns = Number(process.env.IMPORT_RUNS ?? 60);
   await fc.assert(fc.asyncProperty(records, name, isUnchanged), { seed: 19, numRuns });
 });

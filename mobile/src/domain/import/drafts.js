@@ -1,4 +1,4 @@
-import { isAboveZero } from './quantities.js';
+import { isStated } from './quantities.js';
 import { keyword, plainText } from './words.js';
 
 /**
@@ -67,7 +67,7 @@ export const sideIn = (text) =>
  * right counts as the last. With no side at all none is made up, and the note keeps `label`.
  */
 export function nursing(label, { left = '', right = '', first, last, topUp }, ...words) {
-  const used = [isAboveZero(left) && 'left', isAboveZero(right) && 'right'].filter(Boolean);
+  const used = [isStated(left) && 'left', isStated(right) && 'right'].filter(Boolean);
   const ofBoth = last ?? (first === 'right' ? 'left' : 'right');
   const side = used.length === 2 ? ofBoth : (used[0] ?? last ?? first);
   const fields = { feed_kind: side && `breast_${side}` };
@@ -125,7 +125,7 @@ export function temperature(reading, ...words) {
 
 /** Takes the total, or else adds up the sides. */
 export const pump = ({ total = '', sides = [] }, ...words) =>
-  other('pump', {}, { amount_ml: isAboveZero(total) ? total : sides }, words);
+  other('pump', {}, { amount_ml: isStated(total) ? total : sides }, words);
 
 export const growth = (quantities, ...words) => ({
   group: 'growth',

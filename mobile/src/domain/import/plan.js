@@ -67,19 +67,20 @@ export async function planImport(source, answers, { now, pause, storedName, desc
     }
   });
 
-  const items = [];
+  // Our own export can hold the very record that another of the files gives.
+  const byId = new Map();
   await inBatches([...events.values()], partOf(pause, 0.8, 1), (batch) => {
     for (const sameEvent of batch) {
-      const taken = takeFromOneFile(sameEvent).slice(0, sameEvent[0].id ? 1 : undefined);
-      taken.forEach((item, place) => {
+      takeFromOneFile(sameEvent).forEach((item, place) => {
         item.record.id = item.id ?? stableId(item.event, place);
-        item.isTaken = true;
-        items.push(item);
+        if (!byId.has(item.record.id)) byId.set(item.record.id, item);
       });
-      for (const item of sameEvent) if (!item.isTaken) tally(leftOut, 'repeated', exampleOf(item));
+      for (const item of sameEvent) {
+        if (byId.get(item.record.id) !== item) tally(leftOut, 'repeated', exampleOf(item));
+      }
     }
   });
-  return { items, leftOut };
+  return { items: [...byId.values()], leftOut };
 }
 
 /**

@@ -14,7 +14,8 @@ export function withUnit(text, unit) {
   return unit && lacksUnit(number) ? `${number} ${unit}` : number;
 }
 
-export const isAboveZero = (quantity) => /[1-9]/.test(plainText(quantity));
+/** Whether there is a quantity, and it is not zero. It need not be one that can be read. */
+export const isStated = (quantity) => quantity !== '' && !/^[0:.,]+(?![\d:.,])/.test(quantity);
 
 const LENGTH_PART = /(\d+(?:[.,]\d+)?) ?(h|시간|m|분|s|초)(?:(?:our|r|inute|in|econd|ec)s?)?\.? ?/g;
 const LONGEST_LENGTH = 40;

@@ -1,5 +1,13 @@
-import { checkRecord, DAY_MS, descriptionOf, LIMITS, MINUTE_MS, toInstant } from '@baby-log/core';
-import { FUTURE_ALLOWANCE_MS } from '../entryForm.js';
+import {
+  checkRecord,
+  DAY_MS,
+  descriptionOf,
+  LIMITS,
+  MINUTE_MS,
+  normalise,
+  toInstant,
+} from '@baby-log/core';
+import { FUTURE_ALLOWANCE_MS } from '../calendar.js';
 import { readQuantity, unitOf } from '../units.js';
 import { eventOf } from './ids.js';
 import { readLength, withUnit } from './quantities.js';
@@ -41,7 +49,7 @@ function toEntry(values, draft, refused) {
     };
   }
   if (field === 'note') {
-    const start = [...note.normalize('NFC')].slice(0, LIMITS.noteCharacters - 1).join('');
+    const start = [...normalise(note, 'NFC')].slice(0, LIMITS.noteCharacters - 1).join('');
     const { record: cut } = toEntry(values, { note: `${start}…` }, []);
     return { record: cut, caveat: { reason: 'note_cut', value: note } };
   }
@@ -119,12 +127,12 @@ function readEntry(draft, start, common, context) {
  */
 export function readDraft(draft, context) {
   if (draft.isShifted) return leaveOut('extra_cells');
-  if (draft.child && context.child && draft.child !== context.child) return leaveOut('other_child');
   if (!draft.group) return leaveOut('profile');
 
   const start = readTime(draft.start, context.order, draft.timeZone);
   const isGrowth = draft.group === 'growth';
   if (!start || !(start.hasClock || isGrowth)) return leaveOut('unreadable_time', draft.start);
+  if (draft.child && context.child && draft.child !== context.child) return leaveOut('other_child');
   if (start.instant > context.now + FUTURE_ALLOWANCE_MS) return leaveOut('future', draft.start);
 
   const common = { recorded_by: context.authorOf(draft.author || context.app) };

@@ -47,7 +47,8 @@ function survey(draft, file, { children, units }) {
   const endOrder = draft.end && orderOf(draft.end);
   if (endOrder) file.dates[endOrder] ??= draft.end;
 
-  if (draft.child) {
+  // What a row of totals has in the child's column is nobody's name.
+  if (draft.child && (draft.baby || /\d/.test(draft.start))) {
     const key = childKey(draft.child);
     if (!children.has(key)) children.set(key, { name: draft.child });
     draft.child = Object.assign(children.get(key), draft.baby).name;

@@ -4,7 +4,7 @@ import { ImportRefusal } from './refusal.js';
 import { keyword, plainText, tidyCell } from './words.js';
 
 // A title may stand above the header, so the header is searched for, and it tells the separator.
-const SEPARATORS = [', ', ',', '; ', ';', '\t'];
+const SEPARATORS = [',', ';', '\t'];
 
 const CHUNK_CHARACTERS = 100_000;
 
@@ -84,7 +84,7 @@ export function readRows(name, header, onRow, pause) {
   const asked = new Map();
   const table = {
     headings,
-    hasDecimalCommas: delimiter.startsWith(';'),
+    hasDecimalCommas: delimiter === ';',
     columnOf(heading) {
       if (!asked.has(heading)) asked.set(heading, columns.get(keyword(heading)));
       return asked.get(heading);

@@ -38,6 +38,8 @@ function readDate(text) {
   if (numbers.length !== (month ? 2 : 3)) return {};
   if (month) return { date: isYearFirst ? [first, month, second] : [second, month, first] };
   if (isYearFirst) return { date: [first, second, third] };
+  // 26-03-02 could begin with its year as well as end with it.
+  if (/^\d\d(-|\. )\d+\1\d\d?(?!\d)/.test(text)) return {};
   return { date: [third, first, second], isLoose: true };
 }
 

@@ -1,11 +1,13 @@
+import { normalise } from '@baby-log/core';
+
 const NOT_ASCII = /[^ -~]/;
 
 /** A cell without its spaces at either end, and with each accent and Hangul syllable composed. */
-export const tidyCell = (text) => (NOT_ASCII.test(text) ? text.normalize('NFC') : text).trim();
+export const tidyCell = (text) => (NOT_ASCII.test(text) ? normalise(text, 'NFC') : text).trim();
 
 /** Text in lower case, with full-width letters and unusual spaces made plain. */
 export const plainText = (text) =>
-  (NOT_ASCII.test(text) ? text.normalize('NFKC').replace(/\p{Cf}/gu, '') : text).toLowerCase();
+  (NOT_ASCII.test(text) ? normalise(text, 'NFKC').replace(/\p{Cf}/gu, '') : text).toLowerCase();
 
 /** A heading or a fixed word as its letters and digits alone: "Tummy Time." is `tummytime`. */
 export const keyword = (text) => plainText(text).replace(/[^\p{L}\d]/gu, '');

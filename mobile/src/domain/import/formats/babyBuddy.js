@@ -10,7 +10,7 @@ import {
   solids,
   temperature,
 } from '../drafts.js';
-import { isAboveZero, lacksUnit } from '../quantities.js';
+import { lacksUnit } from '../quantities.js';
 import { keyword } from '../words.js';
 
 // No value has a unit, so the parent is asked.
@@ -28,8 +28,7 @@ function readFeeding(row) {
 }
 
 function readDiaper(row) {
-  const isSet = (heading) =>
-    isAboveZero(row.text(heading)) || keyword(row.text(heading)) === 'true';
+  const isSet = (heading) => /^(1|true)/.test(keyword(row.text(heading)));
   const amount = row.quantity('amount');
   const contents = [isSet('wet') && 'wet', isSet('solid') && 'dirty'].filter(Boolean).join(' ');
   return diaper(contents || 'Dry', row.text('color'), amount && `amount ${amount}`);

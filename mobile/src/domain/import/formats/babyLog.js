@@ -10,7 +10,7 @@ const quantitiesOf = (row, fields) =>
   Object.fromEntries(fields.map((field) => [field, row.quantity(field, unitInName(field))]));
 
 const fixedWord = (row, field) => plainText(row.text(field)).replace(/\.$/, '') || null;
-const freeText = (row, field) => unescapeFormula(row.raw(field)) || null;
+const freeText = (row, field) => (row.text(field) ? unescapeFormula(row.raw(field)) : null);
 const nameUnder = (row, field) => unescapeFormula(row.text(field));
 
 const QUANTITIES = DETAIL_FIELDS.filter((field) => field in RANGES);
@@ -26,7 +26,7 @@ function groupOf(fields) {
 /** The times are written to the second, and their milliseconds apart. */
 const timeUnder = (row, field, millisecondsField) =>
   row.text(field).replace(/:\d\d:\d\d(?![.,\d])/, (clock) => {
-    const milliseconds = String(Number(row.text(millisecondsField)) || 0);
+    const milliseconds = String(parseInt(row.text(millisecondsField), 10) || 0);
     return `${clock}.${milliseconds.padStart(3, '0')}`;
   });
 

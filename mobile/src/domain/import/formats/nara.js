@@ -11,7 +11,7 @@ import {
   solids,
   temperature,
 } from '../drafts.js';
-import { isAboveZero, withUnit } from '../quantities.js';
+import { isStated, withUnit } from '../quantities.js';
 import { keyword, lookUp } from '../words.js';
 
 /** The cells of a row's own type, whose headings are "[Type] Field". */
@@ -30,7 +30,7 @@ function cellsOf(row, type) {
 function readBottle({ text, quantity }) {
   const parts = ['Breast Milk', 'Formula']
     .map((milk) => ({ milk, amount: quantity(`${milk} Volume`) }))
-    .filter(({ amount }) => isAboveZero(amount));
+    .filter(({ amount }) => isStated(amount));
   const amounts = parts.length > 0 ? parts.map(({ amount }) => amount) : quantity('Volume');
   const mix = parts.map(({ milk, amount }) => `${milk} ${amount}`).join(' + ');
   const content = parts.length > 1 ? mix : (parts[0]?.milk ?? text('Type'));
