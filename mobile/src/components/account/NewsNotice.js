@@ -37,7 +37,6 @@ function News({
   notice: { topic, member, code, records = 0 },
   more,
   screen = TOPICS[topic].screen,
-  params,
 }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -65,7 +64,7 @@ function News({
         <Chip
           label={t(LABELS[screen])}
           testID={`follow-${topic}`}
-          onPress={() => navigation.navigate(screen, params)}
+          onPress={() => navigation.navigate(screen)}
         />
       )}
       {Undo && <Undo />}
@@ -77,19 +76,19 @@ function News({
 function MergeNews({ notice }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const pairs = useDuplicateCount(notice.topic);
+  const pairs = useDuplicateCount();
   if (pairs === 0) return <News notice={notice} />;
   const more = t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, {
     n: format.number(pairs),
   });
-  return <News notice={notice} more={more} screen="Review" params={{ notice: notice.topic }} />;
+  return <News notice={notice} more={more} screen="Review" />;
 }
 
 /** One of the `notices` of `useStanding`. It stays until the parent dismisses it. */
 export default function NewsNotice({ notice }) {
   const { t } = useTranslation();
   const { email } = useStanding();
-  if (['merged', 'imported'].includes(notice.topic)) return <MergeNews notice={notice} />;
+  if (notice.topic === 'merged') return <MergeNews notice={notice} />;
   if (notice.topic === 'joined' && !email) {
     return <News notice={notice} more={t('account.notices.link_email')} screen="Email" />;
   }
