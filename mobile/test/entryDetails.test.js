@@ -84,6 +84,11 @@ test('a nursing with only a length shows it on its side, and keeps it there once
   assert.deepEqual([left_seconds, right_seconds, ended_at], [300, 900, at('03:20:17')]);
 });
 
+test("emptying the side that shows a nursing's length takes the length away", () => {
+  const editor = editing({ feed_kind: 'breast_left', ended_at: at('03:15:17') });
+  assert.deepEqual(editor.set('left_seconds', '').result().changes, { ended_at: null });
+});
+
 test('minutes typed before the side was chosen are kept', () => {
   const editor = editing({}).set('duration', '9').set('kind', 'breast_right');
   assert.equal(shownIn(editor).right_seconds, '9');

@@ -11,6 +11,7 @@ import {
 import { inUnit, readNumber, readQuantity, unitOf } from './units.js';
 
 const SIDES = ['left_seconds', 'right_seconds'];
+const hasSides = (entry) => SIDES.some((field) => entry[field] !== null);
 
 const minutesText = (ms) => (ms === null ? '' : String(Math.round(ms / MINUTE_MS)));
 const endAfter = ({ started_at }, ms) => (ms ? toInstant(Date.parse(started_at) + ms) : null);
@@ -94,7 +95,9 @@ function readInput(input, entry, touched, units) {
   const { show, read } = CONTROLS[input.control];
   const opened = show(input.field, entry, units);
   const typed = touched[input.name];
-  if (typed === undefined || typed === opened) return { ...input, value: opened };
+  // An empty side is not how it read, if the nursing's whole length stood there.
+  const isAsItWas = typed === opened && (input.control !== 'side' || hasSides(entry));
+  if (typed === undefined || isAsItWas) return { ...input, value: opened };
   const { value, error } = read(input.field, typed, entry, units);
   return { ...input, value: typed, error, change: !error && { [input.field]: value } };
 }
@@ -105,7 +108,7 @@ function readInput(input, entry, touched, units) {
  */
 function withLengthOnSide(inputs, entry, touched, units) {
   const { side } = descriptionOf(entry);
-  const isSplit = SIDES.some((field) => entry[field] !== null || touched[field] !== undefined);
+  const isSplit = hasSides(entry) || SIDES.some((field) => touched[field] !== undefined);
   if (!side || isSplit) return inputs;
   const length = { ...INPUTS.ended_at, field: 'ended_at' };
   const { value, error, change } = readInput(length, entry, touched, units);

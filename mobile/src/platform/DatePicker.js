@@ -53,6 +53,7 @@ export default function DatePicker(props) {
           <Pressable
             role="button"
             aria-label={t('common.cancel')}
+            testID="picker-cancel"
             style={[styles.scrim, { backgroundColor: palette.scrim }]}
             onPress={close}
           />
@@ -67,6 +68,7 @@ export default function DatePicker(props) {
             />
             <Button
               title={t('common.done')}
+              testID="picker-done"
               color={palette.tones.accent}
               onPress={() => {
                 choose(turnedTo);
