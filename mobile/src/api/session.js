@@ -4,6 +4,8 @@ import { routes } from './routes.js';
 const TOKENS = 'tokens';
 const DEVICE_SECRET = 'device-secret';
 
+const refusedKey = (userId) => `${userId} refused`;
+
 /**
  * Signs requests for a phone, given its `standing`: its `user_id`, and its `email` once it has one.
  *
@@ -15,9 +17,9 @@ export function createSession({ send, secrets, randomSecret }) {
   const readTokens = async () => (tokens ??= JSON.parse((await secrets.get(TOKENS)) ?? '{}'));
   const tokenOf = async ({ user_id }) => (await readTokens())[user_id];
 
-  /** Keeps an account's token, or forgets it when there is none. */
-  async function keepToken({ user_id, token }) {
-    const updated = { ...(await readTokens()), [user_id]: token };
+  /** Keeps an account's token, or forgets it when there is none. A `refused` one is kept apart. */
+  async function keepToken({ user_id, token, refused }) {
+    const updated = { ...(await readTokens()), [user_id]: token, [refusedKey(user_id)]: refused };
     await secrets.set(TOKENS, JSON.stringify(updated));
     tokens = updated;
   }
@@ -38,15 +40,21 @@ export function createSession({ send, secrets, randomSecret }) {
     return reply?.token;
   }
 
-  /** Sends a request as this phone. Fails with `signed_out` when only an email can sign it in. */
+  /**
+   * Sends a request as this phone. Fails with `signed_out` when only an email can sign it in. A token
+   * that was refused is still tried, since a gateway can pass for the server and then be put right.
+   */
   async function call(standing, request, signal) {
-    const stored = await tokenOf(standing);
-    if (stored) {
+    const { user_id } = standing;
+    const { [user_id]: good, [refusedKey(user_id)]: refused } = await readTokens();
+    if (good ?? refused) {
       try {
-        return await send(request, { token: stored, signal });
+        const reply = await send(request, { token: good ?? refused, signal });
+        if (!good) await keepToken({ user_id, token: refused });
+        return reply;
       } catch (error) {
         if (error.status !== 401) throw error;
-        await keepToken({ user_id: standing.user_id });
+        if (good) await keepToken({ user_id, refused: good });
       }
     }
     const token = !standing.email && (await signInWithSecret(standing, signal));

@@ -1,3 +1,4 @@
+import { isWhole } from '../domain/standing.js';
 import { CURRENT_LOG } from './rows.js';
 
 /**
@@ -18,3 +19,7 @@ export async function downloadAfter(sql, count, { has_more, remaining }) {
   const total = remaining === undefined ? (before?.total ?? 0) : received + remaining;
   return { received, total: Math.max(total, received + 1) };
 }
+
+/** Whether all of a log has come down: the current one, unless `logId` names another. */
+export const isLogWhole = async (sql, logId = null) =>
+  isWhole(await sql.first(`SELECT * FROM logs WHERE id = coalesce(?, ${CURRENT_LOG})`, [logId]));

@@ -1,4 +1,5 @@
 import { mergeRecords, RECORD_KINDS, unknownFields } from '@baby-log/core';
+import { noteClashes } from './clashes.js';
 import { findRecords, storeRecords } from './rows.js';
 import { parkRecords, SERVER_TOO_OLD } from './waiting.js';
 
@@ -30,15 +31,18 @@ export async function foldRecords(sql, kind, serverRows, { keepsUnknown }) {
   const synced = [];
   const pending = [];
   const held = [];
+  const clashed = [];
   for (const row of serverRows) {
     const local = localRows.get(row.id);
     if (local?.sync_state === 'synced' && isSameRow(kind, local, row)) continue;
     const merge = local ? mergeRecords(kind, local, row) : { record: row };
     (merge.pending ? pending : synced).push(merge.record);
     if (merge.pending && !keepsUnknown && isBeyond(row, merge)) held.push(merge.record);
+    if (merge.hasClashed && !merge.record.deleted) clashed.push({ kind, id: row.id });
   }
   await storeRecords(sql, kind, synced, 'synced');
   await storeRecords(sql, kind, pending, 'pending');
   await parkRecords(sql, kind, held, SERVER_TOO_OLD);
+  await noteClashes(sql, clashed);
   return synced.length + pending.length > 0;
 }

@@ -1,4 +1,4 @@
-import { PHASE } from '../domain/standing.js';
+import { isWhole } from '../domain/standing.js';
 import { readLog } from './logs.js';
 import { readNotices } from './notices.js';
 import { readStanding } from './standing.js';
@@ -15,8 +15,8 @@ import { readStanding } from './standing.js';
  * }>}
  */
 export async function readOverview(sql) {
-  const { state, email, phase } = await readStanding(sql);
-  const notices = await readNotices(sql, phase);
-  const standing = { state, email, isWhole: phase !== PHASE.catchingUp, notices };
+  const { state, email, ...log } = await readStanding(sql);
+  const notices = await readNotices(sql, log.phase);
+  const standing = { state, email, isWhole: isWhole(log), notices };
   return { log: await readLog(sql), standing };
 }

@@ -30,7 +30,7 @@ export async function adoptAccount(sql, { user_id, email }) {
 
 /** Leaves the phone as on its first launch. */
 export async function clearPhone(sql) {
-  for (const table of [...KINDS, 'members', 'logs', 'notices', 'phone']) {
+  for (const table of [...KINDS, 'members', 'logs', 'notices', 'clashes', 'phone']) {
     await sql.run(`DELETE FROM ${table}`);
   }
   await ensurePhone(sql);

@@ -11,7 +11,7 @@ import { WAITING } from './waiting.js';
 export async function readStanding(sql) {
   const hasWaiting = KINDS.map((kind) => `EXISTS (SELECT 1 FROM ${kind} WHERE ${WAITING})`);
   const row = await sql.first(
-    `SELECT phone.*, household_id, baby_id, phase, cursor, seen, synced_at,
+    `SELECT phone.*, household_id, baby_id, phase, cursor, seen, total, synced_at,
        role, display_name, colour, json_array(${hasWaiting}) AS waiting,
        (SELECT user_id FROM members WHERE log_id = ${CURRENT_LOG} AND to_remove) AS to_remove
      FROM phone

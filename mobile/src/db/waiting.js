@@ -39,6 +39,9 @@ export const listToFix = async (sql) =>
     ({ record }) => !record.deleted,
   );
 
+export const hasParked = async (sql) =>
+  (await countWhere(sql, `${PENDING} AND sync_error IS NOT NULL`)) > 0;
+
 /** How many records wait for an update of the server. */
 export const countHeld = (sql) =>
   countWhere(sql, `${PENDING} AND sync_error = '${SERVER_TOO_OLD}'`);

@@ -33,6 +33,10 @@ export const stateOf = ({ intent, phase }) =>
 
 export const isOnServer = (phase) => phase === PHASE.catchingUp || phase === PHASE.live;
 
+/** Whether all of a log has come down. One that lost its seat half way still has a `total` to reach. */
+export const isWhole = ({ phase, cursor, total }) =>
+  phase !== PHASE.catchingUp && (cursor === null || total === null);
+
 /** Whether records pass between phone and server in this state. A lost seat keeps trying. */
 export const isSyncing = (state) => isOnServer(state) || state === STATE.seatLost;
 

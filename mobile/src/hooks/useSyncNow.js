@@ -11,11 +11,10 @@ export default function useSyncNow() {
 
   async function syncNow() {
     setSyncing(true);
-    await sync.syncNow();
+    const outcome = await sync.retry();
     setSyncing(false);
-    const { offline, signedOut, problem } = sync.status.getState();
-    if (offline || signedOut || problem) showToast({ tone: 'warning', message: t('sync.failed') });
-    else showToast({ tone: 'success', message: t('sync.done') });
+    const tone = outcome === 'synced' ? 'success' : 'warning';
+    showToast({ tone, message: t(`sync.outcomes.${outcome}`) });
   }
 
   return { syncNow, isSyncing };

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
+import { STATE } from '../domain/standing';
 import useBlocker from './account/useBlocker';
 import useStanding from './account/useStanding';
+import useDownload from './useDownload';
 import useFormat from './useFormat';
-import useLog from './useLog';
 import useNow from './useNow';
 import useSyncStatus from './useSyncStatus';
 import useUnsent from './useUnsent';
@@ -16,20 +17,23 @@ const LOOKS = {
   phoneOnly: { icon: 'phone-portrait-outline', tone: 'accent' },
   offline: { icon: 'cloud-offline-outline', tone: 'quiet' },
   receiving: { icon: 'cloud-download-outline', tone: 'accent' },
+  serverOld: { icon: 'server-outline', tone: 'warning' },
   toFix: { icon: 'build-outline', tone: 'warning' },
   sending: { icon: 'cloud-upload-outline', tone: 'accent' },
   saved: { icon: 'cloud-done-outline', tone: 'success' },
 };
 
-function stateOf({ status, log, unsent, blocker, isWhole }) {
+function stateOf({ status, standing, unsent, blocker }) {
   if (blocker) return blocker === 'signed_out' ? 'signedOut' : 'paused';
   if (status.problem) return 'heldUp';
-  if (!log?.onServer) return 'phoneOnly';
+  if (standing.state === STATE.deviceOnly) return 'phoneOnly';
   if (status.offline) return 'offline';
-  if (!isWhole) return 'receiving';
+  if (standing.state === STATE.toUpload) return 'sending';
+  if (!standing.isWhole) return 'receiving';
   if (!unsent) return 'checking';
   if (unsent.parked.length > 0) return 'toFix';
-  return unsent.waiting > 0 ? 'sending' : 'saved';
+  if (unsent.waiting > 0) return 'sending';
+  return unsent.held > 0 ? 'serverOld' : 'saved';
 }
 
 /** The one thing about sync that matters most now: its `state`, `icon`, `tone` and words. */
@@ -39,13 +43,13 @@ export default function useSyncSummary() {
   const status = useSyncStatus();
   const unsent = useUnsent();
   const now = useNow();
-  const { isWhole } = useStanding();
-  const state = stateOf({ status, log: useLog(), unsent, blocker: useBlocker(), isWhole });
+  const download = useDownload();
+  const state = stateOf({ status, standing: useStanding(), unsent, blocker: useBlocker() });
 
   function detail() {
     if (state === 'phoneOnly') return t('sync.notShared');
-    if (state === 'receiving' && status.progress) {
-      const { received, total } = status.progress;
+    if (state === 'receiving' && download) {
+      const { received, total } = download;
       return t('sync.received', { received: format.number(received), total: format.number(total) });
     }
     if (unsent?.waiting)
@@ -57,5 +61,12 @@ export default function useSyncSummary() {
     return t('sync.syncedAgo', { ago: format.ago(age) });
   }
 
-  return { state, ...LOOKS[state], title: t(`sync.titles.${state}`), detail: detail(), unsent };
+  return {
+    state,
+    ...LOOKS[state],
+    title: t(`sync.titles.${state}`),
+    detail: detail(),
+    unsent,
+    download,
+  };
 }

@@ -639,6 +639,8 @@ export default {
         'The owner deleted the shared log. This phone keeps its copy, which no longer syncs.',
       moved:
         'Your account is no longer in this log. This phone keeps its copy, which no longer syncs.',
+      partner_lost:
+        'The server was restored from a backup, and no longer has {{name}} in this log. Send a new invite code.',
       server_restored:
         'The server was restored from a backup. This phone sends back whatever it lost.',
       partner_joined: '{{name}} joined. You now share this log.',
@@ -818,6 +820,7 @@ export default {
       offline: 'Offline',
       receiving: 'Getting the log',
       toFix: 'Some records need fixing',
+      serverOld: 'The server needs an update',
       sending: 'Sending records',
       saved: 'Everything is saved',
     },
@@ -829,6 +832,8 @@ export default {
       offline: 'Keep logging. What you add is saved here, and sent when the server is in reach.',
       receiving: 'You can keep logging while the rest arrives.',
       toFix: 'The server did not take the records below. Open each one to correct or delete it.',
+      serverOld:
+        'The server is older than this app, so some details stay on this phone. They are sent by themselves once whoever runs the server updates it.',
       sending: 'They are saved on this phone, and on their way.',
       saved: 'Every record is on this phone and on the server.',
     },
@@ -843,8 +848,26 @@ export default {
     lastSynced: 'Last synced',
     never: 'Not yet',
     now: 'Sync now',
-    done: 'Synced',
-    failed: 'Could not sync. Your records are safe on this phone.',
+    outcomes: {
+      synced: 'Synced',
+      partly: 'Some records are still on this phone only. The rest are up to date.',
+      failed: 'Could not sync. Your records are safe on this phone.',
+      unfinished: 'Not finished yet. Sync goes on by itself.',
+    },
+    held: 'Waiting for the server’s update',
+    gettingLatest: 'Getting the latest entries…',
+    partial: {
+      notice: '{{progress}}. Some records are not here yet.',
+      reports: 'The figures will show once all of the log is on this phone.',
+      growth: 'Any measurements will show as they arrive.',
+      exportTitle: 'The log is still coming down',
+      export:
+        'Not all of it is on this phone yet, so the file may lack records. Wait until it has arrived to export everything.',
+      exportAnyway: 'Export this part',
+    },
+    clash:
+      '{{record}} was changed on two phones in ways that can’t both hold. The later change was kept.',
+    check: 'Check',
     share: 'Share the log',
     toFix: 'To fix',
     toFixNotice: '{{records}} could not be shared. Everything else still syncs.',
@@ -893,6 +916,9 @@ export default {
     not_read: 'The log could not be read. Nothing was changed.',
     record_gone: 'This record is no longer in the log.',
     invalid_value: 'This value can’t be saved.',
+    server_too_old:
+      'Some details stay on this phone until the server is updated. Everything else still syncs.',
+    too_many_fields: 'This record holds more details than the server accepts.',
     unknown_baby: 'This profile belongs to another log.',
     name_required: 'Enter a name.',
     name_too_long: 'Use 40 characters or fewer.',

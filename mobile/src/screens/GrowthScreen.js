@@ -7,17 +7,23 @@ import Header from '../components/Header';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import Section from '../components/Section';
+import PartialLog from '../components/status/PartialLog';
+import PartialLogNotice from '../components/status/PartialLogNotice';
 import ThemedText from '../components/ThemedText';
+import useStanding from '../hooks/account/useStanding';
 import useGrowth from '../hooks/useGrowth';
 
 export default function GrowthScreen({ navigation }) {
   const { t } = useTranslation();
   const growth = useGrowth();
+  const { isWhole } = useStanding();
   const isEmpty = growth?.measurements.length === 0;
 
   return (
     <Page header={<Header title={t('tabs.growth')} />}>
-      {isEmpty && (
+      {isEmpty && !isWhole && <PartialLog message={t('sync.partial.growth')} />}
+      {!isEmpty && <PartialLogNotice />}
+      {isEmpty && isWhole && (
         <EmptyState
           icon="trending-up-outline"
           title={t('growth.emptyTitle')}

@@ -9,8 +9,10 @@ import HistoryFilters from '../components/history/HistoryFilters';
 import Page from '../components/Page';
 import PickerBox from '../components/PickerBox';
 import Row from '../components/Row';
+import PartialLogNotice from '../components/status/PartialLogNotice';
 import Timeline from '../components/timeline/Timeline';
 import { dayOf, fromDateText, toDateText } from '../domain/calendar';
+import useStanding from '../hooks/account/useStanding';
 import useFormat from '../hooks/useFormat';
 import useHistory from '../hooks/useHistory';
 import useNow from '../hooks/useNow';
@@ -19,6 +21,7 @@ import { space } from '../theme';
 
 function NoEntries({ view, isFound }) {
   const { t } = useTranslation();
+  if (!useStanding().isWhole) return null;
   const advice = view.type || view.date ? 'history.emptyFiltered' : 'history.emptyMessage';
   return (
     <EmptyState
@@ -66,6 +69,7 @@ export default function HistoryScreen({ navigation }) {
       }
     >
       <HistoryFilters view={view} onChange={show} />
+      <PartialLogNotice style={styles.partial} />
       {items && (
         <Timeline
           items={items}
@@ -107,5 +111,6 @@ export default function HistoryScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },
+  partial: { marginHorizontal: space.lg, marginTop: space.sm },
   links: { paddingHorizontal: space.lg },
 });

@@ -6,16 +6,26 @@ import Page from '../components/Page';
 import PeriodStepper from '../components/reports/PeriodStepper';
 import ReportCard from '../components/reports/ReportCard';
 import Segments from '../components/Segments';
+import PartialLog from '../components/status/PartialLog';
 import { FIGURES, PERIODS } from '../domain/report';
+import useStanding from '../hooks/account/useStanding';
 import useReport from '../hooks/useReport';
 import { space } from '../theme';
 
 export default function ReportsScreen() {
   const { t } = useTranslation();
   const { report, period, choosePeriod, step, jump } = useReport();
+  const header = <Header title={t('tabs.reports')} />;
+  if (!useStanding().isWhole) {
+    return (
+      <Page header={header}>
+        <PartialLog message={t('sync.partial.reports')} />
+      </Page>
+    );
+  }
 
   return (
-    <Page header={<Header title={t('tabs.reports')} />}>
+    <Page header={header}>
       <View style={styles.controls}>
         <Segments
           label={t('reports.period')}

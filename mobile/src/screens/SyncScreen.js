@@ -72,12 +72,12 @@ export default function SyncScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { state, icon, tone, title, detail, unsent } = useSyncSummary();
-  const { lastSyncedAt, problem, progress } = useSyncStatus();
+  const { state, icon, tone, title, detail, unsent, download } = useSyncSummary();
+  const { lastSyncedAt, problem } = useSyncStatus();
   const message = t(
     state === 'heldUp' ? [`errors.${problem}`, 'errors.sync_failed'] : `sync.advice.${state}`,
   );
-  const count = state === 'receiving' && progress ? `${detail}\n` : '';
+  const count = state === 'receiving' && download ? `${detail}\n` : '';
 
   return (
     <Page header={<Header back title={t('sync.title')} />}>
@@ -107,6 +107,14 @@ export default function SyncScreen() {
             value={unsent.waiting ? format.count('records', unsent.waiting) : t('sync.none')}
             testID="sync-waiting"
           />
+          {unsent.held > 0 && (
+            <ListRow
+              icon="server-outline"
+              title={t('sync.held')}
+              value={format.count('records', unsent.held)}
+              testID="sync-held"
+            />
+          )}
           <ListRow
             icon="time-outline"
             title={t('sync.lastSynced')}

@@ -6,10 +6,13 @@ import { UPKEEP } from './account/upkeep.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { RECOVERIES } from './recover.js';
-import { noteContact } from './status.js';
+import { HEALTHY, noteContact, updateStatus } from './status.js';
 
 // A restore takes two. Past this, the server is contradicting itself, and backoff takes over.
 const MAX_RECOVERIES = 4;
+
+// With the next try due at once, a server that is back is noticed within 10 s.
+const SILENCE_MS = 8000;
 
 async function readWork(sql) {
   const standing = await readStanding(sql);
@@ -25,13 +28,15 @@ async function readWork(sql) {
  * Gives the phone's standing as it ends, or `null` if its log does not sync.
  */
 export async function exchange(parts, { wantsPull = true, offer, signal } = {}) {
-  const { db, session, now } = parts;
+  const { db, session, status, now } = parts;
   const taken = new Set();
   let contact = null;
 
   async function call(standing, request) {
     const sentAt = now();
-    const reply = await session.call(standing, request, signal);
+    const reply = await session.call(standing, { withinMs: SILENCE_MS, ...request }, signal);
+    // A long sync does not wait for its end to say that the server is back.
+    if (reply.has_more || reply.rejected) updateStatus(status, HEALTHY);
     if (reply.server_time) contact = { sentAt, receivedAt: now(), serverTime: reply.server_time };
     return reply;
   }

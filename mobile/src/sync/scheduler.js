@@ -1,24 +1,30 @@
-import { HOUR_MS } from '@baby-log/core';
+import { MINUTE_MS } from '@baby-log/core';
 import { ApiError, isPassing } from '../api/errors.js';
 import { createQueue } from '../db/queue.js';
 import { readStanding } from '../db/standing.js';
+import { hasParked } from '../db/waiting.js';
 import { exchange } from './exchange.js';
 import { createLongPoll } from './notifiers.js';
 import { HEALTHY, storedStatus, updateStatus } from './status.js';
 
 const POLL_MS = 5000;
-const MAX_BACKOFF_MS = 30_000;
+const RETRY_WAIT_MS = 9000;
+// Nothing but a sign-in is likely to end that, and each try may count against a limit.
+const SIGNED_OUT_POLL_MS = 30_000;
+// A gateway asks for an hour when it cannot know, and the partner's entries should not wait that long.
+const MAX_HOLD_MS = MINUTE_MS;
 
-/** From 1 s up, less a random fifth, so that phones do not come back to a server in step. */
+/** From 1 s up to the poll, less a random fifth, so that phones do not come back in step. */
 const backoffMs = (failures) =>
-  Math.min(1000 * 1.5 ** (failures - 1), MAX_BACKOFF_MS) * (1 - Math.random() / 5);
+  Math.min(1000 * 1.5 ** (failures - 1), POLL_MS) * (1 - Math.random() / 5);
 
-function describeFailure(error) {
-  if (error.code === 'signed_out') return { ...HEALTHY, signedOut: true };
+function describeFailure(error, isConnected) {
   if (isPassing(error)) return { offline: true, problem: null };
-  if (error instanceof ApiError) return { ...HEALTHY, problem: error.code };
-  console.error('Sync failed on this standing', error);
-  return { ...HEALTHY, problem: 'sync_failed' };
+  const known = { ...HEALTHY, offline: !isConnected };
+  if (error.code === 'signed_out') return { ...known, signedOut: true };
+  if (error instanceof ApiError) return { ...known, problem: error.code };
+  console.error('Sync failed on this phone', error);
+  return { ...known, problem: 'sync_failed' };
 }
 
 /** Decides when to sync. One runs at a time: poll, write, reconnect and wake-up all share it. */
@@ -42,9 +48,23 @@ export function createScheduler(parts, notifiers) {
   /** What is left of a `Retry-After`. A clock that is set back ends it. */
   const heldMs = () => (hold && now() >= hold.from ? hold.until - now() : 0);
 
+  function noteFailure(error, startedAt) {
+    failures += 1;
+    if (error.retryAfterMs) {
+      hold = { from: now(), until: now() + Math.min(error.retryAfterMs, MAX_HOLD_MS) };
+    }
+    updateStatus(status, describeFailure(error, isConnected));
+    // A request that hung has done its waiting.
+    const waited = Math.max(now() - startedAt, 0);
+    const wait = error.code === 'signed_out' ? SIGNED_OUT_POLL_MS : backoffMs(failures) - waited;
+    schedule(Math.max(wait, heldMs(), 0));
+  }
+
+  /** Says whether the log is now in step with the server, or nothing if it was not seen through. */
   async function attempt(run) {
     if (heldMs() > 0) return schedule(heldMs());
     const wantsPull = run.wantsPull || failures > 0;
+    const startedAt = now();
     try {
       const standing = await exchange(parts, { ...run, wantsPull });
       failures = 0;
@@ -53,14 +73,11 @@ export function createScheduler(parts, notifiers) {
       updateStatus(status, { ...HEALTHY, offline });
       if (wantsPull) schedule(POLL_MS);
       if (standing && stoppers && !run.signal.aborted) longPoll.listenFrom(standing);
+      return standing !== null;
     } catch (error) {
-      if (run.signal.aborted) return;
-      failures += 1;
-      if (error.retryAfterMs) {
-        hold = { from: now(), until: now() + Math.min(error.retryAfterMs, HOUR_MS) };
-      }
-      updateStatus(status, describeFailure(error));
-      schedule(Math.max(backoffMs(failures), heldMs()));
+      if (run.signal.aborted) return undefined;
+      noteFailure(error, startedAt);
+      return false;
     }
   }
 
@@ -85,7 +102,22 @@ export function createScheduler(parts, notifiers) {
     interruption = new AbortController();
     queued = null;
     failures = 0;
+    hold = null;
     longPoll.hangUp();
+  }
+
+  async function seeThrough() {
+    interrupt();
+    let isInStep;
+    // Coming back to the app drops the sync under way for a new one.
+    while (isInStep === undefined) isInStep = await syncNow();
+    if (!isInStep) return 'failed';
+    return (await db.read(hasParked)) ? 'partly' : 'synced';
+  }
+
+  function syncNow() {
+    hold = null;
+    return request();
   }
 
   const sync = {
@@ -116,7 +148,19 @@ export function createScheduler(parts, notifiers) {
     },
 
     /** Resolves when the sync has ended, and never rejects: `status` says how it went. */
-    syncNow: () => request(),
+    syncNow,
+
+    /**
+     * The parent's "Sync now", which waits for no request that hangs. Resolves within 10 s to
+     * 'synced', 'partly' (some records are parked), 'failed' or 'unfinished' (it goes on).
+     */
+    retry() {
+      let deadline;
+      const waiting = new Promise((resolve) => {
+        deadline = setTimeout(() => resolve('unfinished'), RETRY_WAIT_MS);
+      });
+      return Promise.race([seeThrough(), waiting]).finally(() => clearTimeout(deadline));
+    },
 
     /** Takes netinfo's word. It is only a hint: the server's answers have the last one. */
     setConnected(connected) {

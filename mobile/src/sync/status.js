@@ -10,18 +10,17 @@ const noticeableSkew = (offsetMs) => (Math.abs(offsetMs) > SKEW_NOTICE_MS ? -off
 
 /**
  * What a parent can read about sync. How many records wait, and which are parked, are in
- * db/waiting.js.
+ * db/waiting.js, and a download's progress is in db/download.js.
  *
  * @typedef {object} SyncStatus
  * @property {boolean} offline Show "offline — saved on this phone".
  * @property {boolean} signedOut The server wants this parent to sign in by email. Logging goes on.
  * @property {?string} problem The error code of any other failure that holds sync up.
  * @property {?number} lastSyncedAt Device time in milliseconds, right to the minute.
- * @property {?{ received: number, total: number }} progress Of a pull of more than one page.
  * @property {number} clockSkewMs How far this phone is ahead (+) or behind (-); 0 within 5 minutes.
  */
 
-export const HEALTHY = { offline: false, signedOut: false, problem: null, progress: null };
+export const HEALTHY = { offline: false, signedOut: false, problem: null };
 
 /** The part of the status that outlives a restart. */
 export const storedStatus = (standing) => ({

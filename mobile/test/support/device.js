@@ -149,7 +149,8 @@ export async function openDevice(server, options = {}) {
     async callRaw(method, url, payload) {
       const token = JSON.parse(await secrets.get('tokens'))[(await device.log()).userId];
       const headers = { authorization: `Bearer ${token}` };
-      return (await server.app.inject({ method, url, headers, payload })).json();
+      const { body } = await server.app.inject({ method, url, headers, payload });
+      return body && JSON.parse(body);
     },
 
     pushRaw: (...entries) => device.callRaw('POST', '/sync/push', { entries }),

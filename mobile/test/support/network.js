@@ -23,6 +23,7 @@ export function createNetwork(server) {
         url: axios.getUri({ url: config.url, params: config.params }),
         headers: config.headers.toJSON(),
         body: config.data,
+        timeoutMs: config.timeout,
       };
       network.requests.push(`${request.method} ${request.path}`);
       const deliver = () => inject(request);

@@ -1,11 +1,10 @@
 import useBlocker from '../../hooks/account/useBlocker';
 import useStanding from '../../hooks/account/useStanding';
-import BlockerNotice from './BlockerNotice';
 import NewsNotice from './NewsNotice';
 
-/** Home's word on the account: what needs the parent, or else what has happened. Most days, nothing. */
+/** Home's news of the account. It waits while something else needs the parent. Most days, nothing. */
 export default function AccountNotices() {
   const { notices } = useStanding();
-  if (useBlocker()) return <BlockerNotice />;
+  if (useBlocker()) return null;
   return notices.map((notice) => <NewsNotice key={notice.topic} notice={notice} />);
 }

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useStanding from '../../hooks/account/useStanding';
+import { useProgressWords } from '../../hooks/useDownload';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import { space } from '../../theme';
 import Icon from '../Icon';
 import Row from '../Row';
 import ThemedText from '../ThemedText';
 
+const Progress = () => useProgressWords();
+
 /** One small line while the phone is offline or fetching a long log, and nothing otherwise. */
 export default function SyncLine() {
   const { t } = useTranslation();
   const isOffline = useSyncStatus(({ offline }) => offline);
-  const percent = useSyncStatus(
-    ({ progress }) => progress && Math.floor((100 * progress.received) / progress.total),
-  );
-  if (!isOffline && percent === null) return null;
+  const { isWhole } = useStanding();
+  if (!isOffline && isWhole) return null;
 
   return (
     <Row gap={space.xs} testID="sync-line">
@@ -29,7 +31,7 @@ export default function SyncLine() {
         aria-live="polite"
         style={styles.words}
       >
-        {isOffline ? t('sync.offline') : t('sync.progress', { percent })}
+        {isOffline ? t('sync.offline') : <Progress />}
       </ThemedText>
     </Row>
   );

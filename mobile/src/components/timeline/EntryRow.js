@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { findMember } from '../../domain/members';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
-import useSyncStatus from '../../hooks/useSyncStatus';
+import useSyncMark from '../../hooks/useSyncMark';
 import { describeEntry } from '../../i18n/describeEntry';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
@@ -19,19 +19,17 @@ const LINES_WITH_NOTE = 3;
 export default function EntryRow({ row, isWhole = false, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { members, onServer } = useLog();
+  const { members } = useLog();
   const { entry } = row;
-  // Online, a record waits only for a moment, and its mark would flicker.
-  const isWaiting = useSyncStatus(
-    (status) => status.offline && onServer && entry.sync_state === 'pending',
-  );
+  const mark = useSyncMark(entry);
+  const [isWaiting, needsFixing] = [mark === 'waiting', mark === 'toFix'];
   const member = findMember(members, entry.recorded_by);
   const name = format.memberName(member);
   // The badge already names a parent who ended their own sleep.
   const ender =
     entry.ended_at && entry.ended_by && format.memberName(findMember(members, entry.ended_by));
   const described = describeEntry({ ...row, endedBy: ender !== name && ender }, t, format);
-  const detail = entry.sync_error ? t('entry.needsFixing') : described.detail;
+  const detail = needsFixing ? t('entry.needsFixing') : described.detail;
   const time = format.time(entry.started_at);
   // A spoken label holds all that the row shows, so that voice control finds it.
   const badge = format.badge(member);
@@ -43,8 +41,8 @@ export default function EntryRow({ row, isWhole = false, ...props }) {
       tone={described.tone}
       title={described.title}
       detail={detail}
-      detailTone={row.isStale || entry.sync_error ? 'warning' : 'quiet'}
-      detailLines={entry.note && !entry.sync_error && !isWhole ? LINES_WITH_NOTE : undefined}
+      detailTone={row.isStale || needsFixing ? 'warning' : 'quiet'}
+      detailLines={entry.note && !needsFixing && !isWhole ? LINES_WITH_NOTE : undefined}
       value={time}
       label={[described.title, detail, time, badge, recordedBy, isWaiting && t('entry.waiting')]
         .filter(Boolean)

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
+import useStanding from '../../hooks/account/useStanding';
 import AwakeGap from './AwakeGap';
 import DayHeading from './DayHeading';
 import TimelineRow from './TimelineRow';
@@ -25,6 +26,8 @@ export default function Timeline({
   ...props
 }) {
   const list = useRef(null);
+  // Totals and gaps would be false for a day that has only partly come down.
+  const { isWhole } = useStanding();
   useScrollToTop(list);
   useLayoutEffect(() => {
     list.current.scrollToTop();
@@ -33,10 +36,10 @@ export default function Timeline({
   const renderItem = useCallback(
     ({ item }) => {
       if (item.entry) return <TimelineRow row={item} testPrefix={testPrefix} />;
-      if (item.awakeMs) return <AwakeGap awakeMs={item.awakeMs} />;
-      return <DayHeading day={item.day} totals={showsTotals ? item.totals : null} />;
+      if (item.awakeMs) return isWhole ? <AwakeGap awakeMs={item.awakeMs} /> : null;
+      return <DayHeading day={item.day} totals={showsTotals && isWhole ? item.totals : null} />;
     },
-    [testPrefix, showsTotals],
+    [testPrefix, showsTotals, isWhole],
   );
 
   function tellTopDay() {

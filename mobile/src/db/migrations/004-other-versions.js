@@ -14,5 +14,8 @@ export default `
   ALTER TABLE logs ADD COLUMN received INTEGER;
   ALTER TABLE logs ADD COLUMN total INTEGER;
 
+  -- The records in which two edits could not both hold, until the parent has been told.
+  CREATE TABLE clashes (kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id));
+
   -- Version 1.0 dropped the fields that it did not know, so the log is fetched once more.
   UPDATE logs SET cursor = NULL`;

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { readDownload } from '../db/download';
+import useLogQuery from './useLogQuery';
+
+/** `{ received, total }` while a long log is coming down, and nothing otherwise. */
+export default function useDownload() {
+  return useLogQuery(readDownload);
+}
+
+/** "Getting the log… 39%", for a log that is not yet whole. */
+export function useProgressWords() {
+  const { t } = useTranslation();
+  const download = useDownload();
+  const percent = download ? Math.floor((100 * download.received) / download.total) : 0;
+  return t('sync.progress', { percent });
+}

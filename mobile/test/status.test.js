@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core';
+import { dropClash, readClash } from '../src/db/clashes.js';
+import { assertInStep, openWorld, settle } from './support/family.js';
+import { answer, offline, only } from './support/network.js';
+import { never, until } from './support/until.js';
+
+test('Sync now says "synced" only with nothing left on this phone alone', async (t) => {
+  const { mum } = await (await openWorld(t)).couple();
+  await mum.add();
+  mum.network.tamper = offline;
+  assert.equal(await mum.sync.retry(), 'failed');
+  mum.network.tamper = null;
+  assert.equal(await mum.sync.retry(), 'synced');
+  await mum.addInvalid();
+  assert.equal(await mum.sync.retry(), 'partly');
+});
+
+test('Sync now against a hung server is not "synced" by a switch of apps, and ends in 10 s', async (t) => {
+  const { mum } = await (await openWorld(t)).couple();
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  await mum.add();
+  mum.network.tamper = never;
+  const { requests } = mum.network;
+  requests.length = 0;
+  const outcome = mum.sync.retry();
+  await until(() => requests.length === 1);
+  mum.sync.stop();
+  mum.sync.start();
+  await until(() => requests.length === 2);
+  t.mock.timers.tick(9999);
+  assert.deepEqual([await outcome, await mum.waiting()], ['unfinished', 1]);
+});
+
+test('Sync now does not wait behind a request that hangs', async (t) => {
+  const { mum } = await (await openWorld(t)).couple();
+  await mum.add();
+  mum.network.tamper = never;
+  mum.network.requests.length = 0;
+  mum.sync.syncNow();
+  await until(() => mum.network.requests.length === 1);
+  mum.network.tamper = null;
+  assert.deepEqual([await mum.sync.retry(), await mum.waiting()], ['synced', 0]);
+});
+
+test("a gateway's 401 that lets only /health through ends with the gateway's fault", async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const refuse = answer(401, { error: 'unauthorized' });
+  for (const phone of [mum, dad]) {
+    await phone.add();
+    phone.network.tamper = (request, deliver) =>
+      request.path === '/health' ? deliver() : refuse();
+    await phone.sync.syncNow();
+    phone.network.tamper = null;
+    await phone.sync.syncNow();
+    assert.deepEqual([phone.status().signedOut, await phone.waiting()], [false, 0]);
+  }
+});
+
+test('a phone that is signed out and has no signal says both', async (t) => {
+  const { mum } = await (await openWorld(t)).couple();
+  await mum.callRaw('POST', '/auth/sign-out');
+  await mum.sync.syncNow();
+  assert.deepEqual([mum.status().signedOut, mum.status().offline], [true, false]);
+  mum.sync.setConnected(false);
+  mum.network.tamper = offline;
+  await mum.sync.syncNow();
+  assert.deepEqual([mum.status().signedOut, mum.status().offline], [true, true]);
+});
+
+test('an upload of many batches drops the offline label as the first is taken', async (t) => {
+  const { mum } = await (await openWorld(t)).couple();
+  await mum.addMany(1001);
+  mum.network.tamper = offline;
+  await mum.sync.syncNow();
+  const labels = [];
+  mum.network.tamper = only('/sync/push', (request, deliver) => {
+    labels.push(mum.status().offline);
+    return deliver();
+  });
+  await mum.sync.syncNow();
+  assert.deepEqual(labels, [true, false]);
+});
+
+for (const [first, second] of [
+  ['dad', 'mum'],
+  ['mum', 'dad'],
+]) {
+  test(`Dad is told that his end of a sleep gave way to Mum's start, if ${first} syncs first`, async (t) => {
+    const phones = await (await openWorld(t)).couple();
+    const { mum, dad } = phones;
+    const start = mum.now() - HOUR_MS;
+    const after = (minutes) => toInstant(start + minutes * MINUTE_MS);
+    const { id } = await mum.add({ type: 'sleep', started_at: after(0) });
+    await settle(mum, dad);
+    await dad.edit(id, { ended_at: after(28) });
+    mum.clockErrorMs = 1000;
+    await mum.edit(id, { started_at: after(38) });
+    await settle(phones[first], phones[second]);
+
+    await assertInStep(mum, dad);
+    for (const phone of [dad, phones[second]]) {
+      const { record } = await phone.db.read(readClash);
+      assert.deepEqual([record.id, record.started_at, record.ended_at], [id, after(38), null]);
+    }
+    await dad.db.write((sql) => dropClash(sql, 'entries', id));
+    await mum.edit(id, { ended_at: after(50) });
+    await settle(mum, dad);
+    assert.equal(await dad.db.read(readClash), null);
+  });
+}
+
+test('edits that can both hold, or that replace one another, are no clash', async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const ago = (minutes) => toInstant(mum.now() - minutes * MINUTE_MS);
+  const { id } = await mum.add({ type: 'sleep', started_at: ago(60) });
+  await settle(mum, dad);
+  await dad.edit(id, { ended_at: ago(10) });
+  await mum.edit(id, { started_at: ago(50), ended_at: ago(5) });
+  await settle(dad, mum);
+  for (const phone of [mum, dad]) assert.equal(await phone.db.read(readClash), null);
+});
