@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,14 +6,22 @@ import { isNight } from '../domain/calendar';
 import useNow from '../hooks/useNow';
 import usePalette from '../hooks/usePalette';
 import AdSlot from '../platform/AdSlot';
+import { useToastFloor } from '../stores/toast';
 import { radii, space } from '../theme';
 import ThemedText from './ThemedText';
 
-function DaytimeBanner() {
+const HEIGHT = 50;
+
+// Were a toast to lie over the ad, a tap that came too late for its chip would open the ad.
+function keepToastsAbove() {
+  useToastFloor.setState({ height: HEIGHT + space.xs });
+  return () => useToastFloor.setState({ height: 0 });
+}
+
+function Banner({ onError }) {
   const { t } = useTranslation();
   const { outline } = usePalette();
-  const [hasFailed, setFailed] = useState(false);
-  if (hasFailed) return null;
+  useFocusEffect(keepToastsAbove);
 
   return (
     <AdSlot
@@ -23,12 +32,18 @@ function DaytimeBanner() {
           {t('ads.placeholder')}
         </ThemedText>
       }
-      onError={(error) => {
-        console.warn(error);
-        setFailed(true);
-      }}
+      onError={onError}
     />
   );
+}
+
+function DaytimeBanner() {
+  const [hasFailed, setFailed] = useState(false);
+  function fail(error) {
+    console.warn(error);
+    setFailed(true);
+  }
+  return hasFailed ? null : <Banner onError={fail} />;
 }
 
 /** The ad on Home. At night nothing of it is mounted, so one that failed is tried again next day. */
@@ -38,7 +53,7 @@ export default function AdBanner() {
 
 const styles = StyleSheet.create({
   slot: {
-    height: 50,
+    height: HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: space.lg,

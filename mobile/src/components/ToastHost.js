@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import usePalette from '../hooks/usePalette';
 import useTabBarSpace from '../hooks/useTabBarSpace';
-import { column, space } from '../theme';
+import { useToastFloor } from '../stores/toast';
+import { column, space, TARGET } from '../theme';
 import Card from './Card';
 import Chip from './Chip';
 import Icon from './Icon';
@@ -11,12 +12,21 @@ import Row from './Row';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
-const VISIBLE_MS = 5000;
 // The toast must stay under the four buttons, so its text grows only so far.
 const MAX_SCALE = 1.3;
 const QUICK = { enter: { type: 'timing', duration: 120 } };
 
-function ToastCard({ message, tone = 'success', onEdit, onUndo, chips }) {
+function Action({ id, label, onPress }) {
+  return (
+    <Touchable label={label} testID={`toast-${id}`} onPress={onPress}>
+      <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE} centred>
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, chips, caution }) {
   const { t } = useTranslation();
   const { lift } = usePalette();
   const words = (
@@ -50,15 +60,15 @@ function ToastCard({ message, tone = 'success', onEdit, onUndo, chips }) {
         ) : (
           <View style={styles.words}>{words}</View>
         )}
-        {onUndo && (
-          <Touchable label={t('common.undo')} testID="toast-undo" onPress={onUndo}>
-            <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE} centred>
-              {t('common.undo')}
-            </ThemedText>
-          </Touchable>
-        )}
+        {offer && <Action {...offer} />}
+        {onUndo && <Action id="undo" label={t('common.undo')} onPress={onUndo} />}
       </Row>
-      {chips?.length > 0 && (
+      {Boolean(caution) && (
+        <ThemedText role="alert" variant="caption" maxScale={MAX_SCALE} style={styles.caution}>
+          {caution}
+        </ThemedText>
+      )}
+      {!caution && chips?.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -82,7 +92,8 @@ const config = {
 
 /** Draws what `showToast` asks for, in thumb reach above the tab bar. */
 export default function ToastHost() {
-  const bottom = useTabBarSpace().clearance - space.sm;
+  const floor = useToastFloor(({ height }) => height);
+  const bottom = useTabBarSpace().clearance - space.sm + floor;
   return (
     <View style={[styles.stage, { bottom }]}>
       <Toast
@@ -90,7 +101,6 @@ export default function ToastHost() {
         type="card"
         position="bottom"
         bottomOffset={space.sm}
-        visibilityTime={VISIBLE_MS}
         animationConfig={QUICK}
         swipeable={false}
       />
@@ -110,7 +120,8 @@ const styles = StyleSheet.create({
   },
   frame: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   card: { padding: 0, gap: 0 },
-  line: { minHeight: 50, paddingHorizontal: space.md },
+  line: { minHeight: TARGET, paddingHorizontal: space.md },
   words: { flex: 1, paddingVertical: space.xs },
-  chips: { gap: 6, paddingHorizontal: space.md, paddingBottom: space.sm },
+  chips: { gap: 6, paddingHorizontal: space.md, paddingBottom: space.xs },
+  caution: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -1,8 +1,9 @@
 import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
-import { FUTURE_ALLOWANCE_MS } from '../domain/entryForm.js';
-import { opensSecondSleep, runningSleeps } from '../domain/sleep.js';
+import { isFuture } from '../domain/calendar.js';
+import { hasJustEnded, isOpenSleep, opensSecondSleep, runningSleeps } from '../domain/sleep.js';
 import { createRecord, editRecord, RuleError } from './edits.js';
-import { END_OF_TIME, entriesAround, findEntries, findEntry } from './entries.js';
+import { END_OF_TIME, entriesAround, findEntries, findEntry, selectEntries } from './entries.js';
+import { CURRENT_LOG } from './rows.js';
 
 // A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back.
 
@@ -10,7 +11,7 @@ const recentSleeps = (sql, now) => entriesAround(sql, now - DAY_MS, END_OF_TIME,
 
 /** The sleeps that the rules compare the entry `id` with. */
 export const otherSleeps = async (sql, id, now) =>
-  (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id && sleep.twin?.id !== id);
+  (await recentSleeps(sql, now)).filter((sleep) => sleep.id !== id);
 
 const secondSleep = () => new RuleError({ error: 'sleep_already_open' });
 
@@ -18,9 +19,12 @@ function refuseSecondSleep(sleeps, now) {
   if (runningSleeps(sleeps, now).length > 0) throw secondSleep();
 }
 
+/** The tap that made `entry`. Taking it back leaves nothing in Recently deleted. */
+export const tapOf = (entry) => ({ entries: [entry], undo: { deleted: true, undone: true } });
+
 export async function logEntry(sql, type, now, startedAt = now) {
   const entry = await createRecord(sql, 'entries', { type, started_at: toInstant(startedAt) }, now);
-  return { entries: [entry], undo: { deleted: true, undone: true } };
+  return tapOf(entry);
 }
 
 export async function startSleep(sql, now) {
@@ -28,25 +32,56 @@ export async function startSleep(sql, now) {
   refuseSecondSleep(sleeps, now);
   // The partner's clock may be a little ahead, and a sleep begun before the last one's end is stale.
   const ends = sleeps.filter((sleep) => sleep.ended_at).map((sleep) => Date.parse(sleep.ended_at));
-  const start = Math.max(now, ...ends.filter((end) => end <= now + FUTURE_ALLOWANCE_MS));
+  const start = Math.max(now, ...ends.filter((end) => !isFuture(end, now)));
   return logEntry(sql, 'sleep', now, start);
 }
 
-/** Ends every running sleep. `entries` is empty if there was none. */
-export async function endSleep(sql, userId, now) {
+/** Ends every running sleep, now or `at` an earlier time. `entries` is empty if there was none. */
+export async function endSleep(sql, userId, now, at = now) {
   const entries = [];
   for (const { id, started_at } of runningSleeps(await recentSleeps(sql, now), now)) {
-    const ended_at = toInstant(Math.max(now, Date.parse(started_at) + 1));
+    const ended_at = toInstant(Math.max(at, Date.parse(started_at) + 1));
     entries.push(await editRecord(sql, 'entries', id, { ended_at, ended_by: userId }, now));
   }
   return { entries, undo: { ended_at: null, ended_by: null } };
 }
 
-/** Sleeps that run side by side show as one, so an end given to that one is theirs too. */
-async function endAlongside(sql, sleeps, { ended_at, ended_by }, now) {
-  for (const { id, started_at } of sleeps) {
-    if (started_at < ended_at) await editRecord(sql, 'entries', id, { ended_at, ended_by }, now);
+/**
+ * A tap on Sleep does what its button said, so it ends only if the parent saw a sleep running, the
+ * one with `seenId`. If that has ended a moment ago, the tap writes nothing and gives it as `ended`.
+ */
+export async function tapSleep(sql, seenId, userId, now) {
+  if (!seenId) return startSleep(sql, now);
+  const tap = await endSleep(sql, userId, now);
+  if (tap.entries.length > 0) return tap;
+  const seen = await findEntry(sql, seenId);
+  return seen && hasJustEnded(seen, now) ? { ...tap, ended: seen } : startSleep(sql, now);
+}
+
+/** The open sleeps that went in the same write as this deleted one. */
+const deletedWith = (sql, { id, updated_at }) =>
+  selectEntries(
+    sql,
+    `SELECT * FROM entries WHERE log_id = ${CURRENT_LOG} AND deleted = 1 AND undone IS NOT 1
+     AND updated_at = ? AND id <> ? AND type = 'sleep' AND ended_at IS NULL`,
+    [updated_at, id],
+  );
+
+/**
+ * Sleeps that run side by side show as one, so its end, its deletion and its return are theirs too.
+ * Gives `[sleep, changes]` for each of the others.
+ */
+async function changesAlongside(sql, stored, edited, others, now) {
+  const { deleted, ended_at, ended_by } = edited;
+  if (stored.deleted) {
+    const gone = isOpenSleep(stored) ? await deletedWith(sql, stored) : [];
+    return gone.map((sleep) => [sleep, { deleted }]);
   }
+  const [shown, ...alongside] = runningSleeps([stored, ...others], now);
+  if (shown !== stored) return [];
+  if (deleted) return alongside.map((sleep) => [sleep, { deleted }]);
+  const begun = alongside.filter((sleep) => sleep.started_at < ended_at);
+  return begun.map((sleep) => [sleep, { ended_at, ended_by }]);
 }
 
 /** Edits an entry, but never into a second open sleep. */
@@ -54,11 +89,10 @@ export async function editEntry(sql, id, changes, now) {
   const stored = await findEntry(sql, id);
   if (stored?.type === 'sleep') {
     const edited = { ...stored, ...changes };
-    const others = await otherSleeps(sql, id, now);
+    const others = await otherSleeps(sql, stored.id, now);
     if (opensSecondSleep(stored, edited, others, now)) throw secondSleep();
-    const [shown, ...alongside] = runningSleeps([stored, ...others], now);
-    if (shown === stored && edited.ended_at && !edited.deleted) {
-      await endAlongside(sql, alongside, edited, now);
+    for (const [sleep, shared] of await changesAlongside(sql, stored, edited, others, now)) {
+      await editRecord(sql, 'entries', sleep.id, shared, now);
     }
   }
   return editRecord(sql, 'entries', id, changes, now);
@@ -70,12 +104,13 @@ export async function isChangedSince(sql, { entries }) {
     sql,
     entries.map((entry) => entry.id),
   );
-  const differ = (a, b) =>
-    a.id === b.id && RECORD_KINDS.entries.fields.some((field) => a[field] !== b[field]);
-  return entries.some((entry) => stored.some((now) => differ(entry, now)));
+  const isAsWritten = (entry) =>
+    stored.some((now) => RECORD_KINDS.entries.fields.every((field) => now[field] === entry[field]));
+  return !entries.every(isAsWritten);
 }
 
 export async function undoTap(sql, { entries, undo }, now) {
-  if (undo.ended_at === null) refuseSecondSleep(await recentSleeps(sql, now), now);
+  const reopensSleep = entries[0].type === 'sleep' && undo.ended_at === null;
+  if (reopensSleep) refuseSecondSleep(await recentSleeps(sql, now), now);
   for (const { id } of entries) await editRecord(sql, 'entries', id, undo, now);
 }

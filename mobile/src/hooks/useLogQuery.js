@@ -8,8 +8,9 @@ import usePhone from './usePhone';
 /**
  * The result of `query(sql)`, kept current while the screen is in view, and `undefined` until the
  * first one. `query` must keep its identity between renders: a module's function, or `useCallback`.
+ * A constant `fallback` stands in for a first result that could not be read.
  */
-export default function useLogQuery(query, { goesFirst } = {}) {
+export default function useLogQuery(query, { goesFirst, fallback } = {}) {
   const { db } = usePhone();
   const [data, setData] = useState();
   useFocusEffect(
@@ -19,10 +20,13 @@ export default function useLogQuery(query, { goesFirst } = {}) {
           db,
           query,
           (next) => setData((previous) => replaceEqualDeep(previous, next)),
-          (error) => showFailure(error, 'not_read'),
+          (error) => {
+            showFailure(error, 'not_read');
+            setData((previous) => previous ?? fallback);
+          },
           { goesFirst },
         ),
-      [db, query, goesFirst],
+      [db, query, goesFirst, fallback],
     ),
   );
   return data;

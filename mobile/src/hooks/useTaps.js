@@ -1,26 +1,33 @@
-import { lengthOf } from '@baby-log/core';
 import { impactAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { endSleep, logEntry, startSleep } from '../db/taps';
+import { stepTimer } from '../db/nursing';
+import { endSleep, logEntry, tapOf, tapSleep } from '../db/taps';
 import { findMember } from '../domain/members';
-import { showToast } from '../stores/toast';
+import { interrupts } from '../domain/sleep';
+import { hideToast, showToast } from '../stores/toast';
+import useDoseFromEditor from './useDoseFromEditor';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
-import usePartnerEnding from './usePartnerEnding';
+import useSeenSleep from './useSeenSleep';
 import useTapToast from './useTapToast';
 
-/** Gives `tap(type)`, for Home's four buttons. `home` is what they show. */
+/**
+ * What a tap on Home can do. `home` is what it shows. `log(type)` is for the four buttons,
+ * `wake(entry)` ends the running sleep at that entry's time, and `time(step, changes?)` takes a step
+ * of the nursing timer.
+ */
 export default function useTaps(home) {
   const { t } = useTranslation();
   const format = useFormat();
   const { userId, members } = useLog();
   const write = useLogWrite();
-  const announce = useTapToast();
-  const takePartnerEnding = usePartnerEnding(home, userId);
+  const announce = useTapToast(home);
+  const takeSeenId = useSeenSleep(home, userId);
+  useDoseFromEditor(home.entries, userId, (dose) => announce(tapOf(dose)));
 
   function tellAlreadyEnded(sleep) {
-    const member = findMember(members, sleep?.ended_by);
+    const member = findMember(members, sleep.ended_by);
     const name = format.memberName(member);
     showToast({
       tone: 'warning',
@@ -28,24 +35,43 @@ export default function useTaps(home) {
     });
   }
 
-  // Sleep does what its button said, so a sleep that the partner starts meanwhile is not ended by it.
-  function jobFor(type) {
-    if (type !== 'sleep') return (sql, now) => logEntry(sql, type, now);
-    return home.runningSleep ? (sql, now) => endSleep(sql, userId, now) : startSleep;
+  /** Commits a job that gives a tap, and resolves with the tap if it wrote anything. */
+  async function commit(job) {
+    const tap = await write(job);
+    if (tap.ended) tellAlreadyEnded(tap.ended);
+    if (!tap.entries?.length) return undefined;
+    impactAsync();
+    return tap;
   }
 
-  const messageFor = (entry) =>
-    entry.ended_at
-      ? t('home.sleepEnded', { duration: format.duration(lengthOf(entry)) })
-      : t(`home.logged.${entry.type}`);
+  async function wake(entry) {
+    hideToast();
+    const tap = await commit((sql, now) =>
+      endSleep(sql, userId, now, Date.parse(entry.started_at)),
+    );
+    if (tap) announce(tap);
+  }
 
-  return async function tap(type) {
-    const justEnded = type === 'sleep' && takePartnerEnding();
-    const stored = justEnded ? { entries: [] } : await write(jobFor(type));
-    if (!stored) return;
-    const [entry] = stored.entries;
-    if (!entry) return tellAlreadyEnded(justEnded);
-    impactAsync();
-    announce(stored, messageFor(entry));
-  };
+  function offerFor(entry) {
+    if (!home.runningSleep || !interrupts(entry, home.runningSleep, Date.now())) return undefined;
+    return { id: 'end-sleep', label: t('home.endSleep'), onPress: () => wake(entry) };
+  }
+
+  async function log(type) {
+    const seenId = type === 'sleep' && takeSeenId();
+    const tap = await commit((sql, now) =>
+      type === 'sleep' ? tapSleep(sql, seenId, userId, now) : logEntry(sql, type, now),
+    );
+    if (tap) announce(tap, offerFor(tap.entries[0]));
+  }
+
+  async function time(step, changes) {
+    hideToast();
+    const tap = await commit((sql, now) =>
+      stepTimer(sql, home.timedNursing.id, step, now, changes),
+    );
+    if (tap && step === 'done') announce(tap);
+  }
+
+  return { log, wake, time };
 }

@@ -1,14 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AccountNotices from '../components/account/AccountNotices';
 import AdBanner from '../components/AdBanner';
+import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
+import HomeCards from '../components/home/HomeCards';
 import HomeHeader from '../components/home/HomeHeader';
 import LogButtons from '../components/home/LogButtons';
-import StaleSleepNotice from '../components/home/StaleSleepNotice';
 import StatusStrip from '../components/home/StatusStrip';
 import Page from '../components/Page';
-import SyncNotices from '../components/status/SyncNotices';
 import Timeline from '../components/timeline/Timeline';
 import useHome from '../hooks/useHome';
 import useTabBarSpace from '../hooks/useTabBarSpace';
@@ -19,10 +19,22 @@ import { fontScale, space } from '../theme';
 const ROOMY = 760;
 const PINNED = 620;
 
-function Home({ home }) {
+function NoEntries({ isUnread, onRetry }) {
   const { t } = useTranslation();
+  return isUnread ? (
+    <Button variant="link" label={t('common.retry')} testID="read-again" onPress={onRetry} />
+  ) : (
+    <EmptyState
+      icon="hand-left-outline"
+      title={t('home.emptyTitle')}
+      message={t('home.emptyMessage')}
+    />
+  );
+}
+
+function Home({ home, onRetry }) {
   // Not in the buttons, which mount afresh when a change of height moves them.
-  const tap = useTaps(home);
+  const taps = useTaps(home);
   const { clearance } = useTabBarSpace();
   const room = useWindowDimensions().height / Math.min(fontScale(), 1.3);
 
@@ -31,7 +43,7 @@ function Home({ home }) {
     <View style={[styles.controls, isCompact && styles.compact]}>
       <HomeHeader />
       <StatusStrip home={home} isCompact={isCompact} />
-      <LogButtons home={home} isCompact={isCompact} onTap={tap} />
+      <LogButtons home={home} isCompact={isCompact} onTap={taps.log} />
     </View>
   );
 
@@ -40,24 +52,15 @@ function Home({ home }) {
       <View style={[styles.body, { marginBottom: clearance }]}>
         <Timeline
           items={home.items}
+          startsOver={home.newestId}
           testPrefix="entry"
           ListHeaderComponent={
             <>
               {room < PINNED && controls}
-              <View style={styles.notices}>
-                <AccountNotices />
-                <SyncNotices />
-                {home.staleSleep && <StaleSleepNotice sleep={home.staleSleep} />}
-              </View>
+              <HomeCards home={home} taps={taps} />
             </>
           }
-          ListEmptyComponent={
-            <EmptyState
-              icon="hand-left-outline"
-              title={t('home.emptyTitle')}
-              message={t('home.emptyMessage')}
-            />
-          }
+          ListEmptyComponent={<NoEntries isUnread={home.isUnread} onRetry={onRetry} />}
         />
         <AdBanner />
       </View>
@@ -65,14 +68,18 @@ function Home({ home }) {
   );
 }
 
-export default function HomeScreen() {
+function ReadHome({ onRetry }) {
   const home = useHome();
-  return home ? <Home home={home} /> : <Page />;
+  return home ? <Home home={home} onRetry={onRetry} /> : <Page />;
+}
+
+export default function HomeScreen() {
+  const [attempt, setAttempt] = useState(0);
+  return <ReadHome key={attempt} onRetry={() => setAttempt(attempt + 1)} />;
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
   controls: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.sm, gap: space.md },
-  compact: { paddingTop: space.xs, gap: space.sm },
-  notices: { paddingHorizontal: space.lg, gap: space.sm },
+  compact: { paddingTop: space.xs, paddingBottom: space.xs, gap: space.sm },
 });

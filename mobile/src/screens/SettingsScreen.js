@@ -4,6 +4,7 @@ import AccountSection from '../components/account/AccountSection';
 import ExitSection from '../components/account/ExitSection';
 import ExportRow from '../components/ExportRow';
 import Header from '../components/Header';
+import TimerChoice from '../components/home/TimerChoice';
 import ListRow from '../components/ListRow';
 import Page from '../components/Page';
 import PreferenceChoice from '../components/PreferenceChoice';
@@ -53,6 +54,7 @@ export default function SettingsScreen({ navigation }) {
             onChange={(value) => useSettings.setState({ theme: value })}
           />
         </View>
+        <TimerChoice />
       </Section>
       <UnitsSection />
       <Section>

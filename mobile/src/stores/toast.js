@@ -1,17 +1,27 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import i18n from '../i18n';
+
+const VISIBLE_MS = 5000;
 
 let showing = null;
 
+/** The `height` above the tab bar that a toast keeps clear of. */
+export const useToastFloor = create(() => ({ height: 0 }));
+
 /**
  * Shows one toast for 5 s. `tone` is 'success', 'warning' or 'danger'. `onEdit` and `onUndo` add
- * their buttons, and `chips` is a row of `{ id, label, selected, onPress }`.
+ * their buttons, and so does an `offer` of `{ id, label, onPress }`. Below them goes either a row of
+ * such `chips`, each `selected` or not, or a `caution`, for which the toast stays twice as long.
  */
 export function showToast(toast) {
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  AccessibilityInfo.announceForAccessibility(
+    [toast.message, toast.caution].filter(Boolean).join('. '),
+  );
   showing = toast;
-  Toast.show({ type: 'card', props: toast, onHide: () => (showing = null) });
+  const visibilityTime = toast.caution ? 2 * VISIBLE_MS : VISIBLE_MS;
+  Toast.show({ type: 'card', props: toast, visibilityTime, onHide: () => (showing = null) });
 }
 
 export const isShowing = (toast) => showing === toast;

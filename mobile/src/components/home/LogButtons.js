@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { timeBetween } from '../../domain/lengths';
+import { otherSide } from '../../domain/nursing';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import usePalette from '../../hooks/usePalette';
@@ -26,12 +29,17 @@ const Face = memo(function Face({ type, title, hint, isCompact }) {
       style={[styles.face, isCompact && styles.compactFace, { boxShadow: glow }]}
     >
       <View style={isCompact ? styles.besideIcon : styles.underIcon}>
-        <Icon name={TYPE_ICONS[type]} tone="onFill" size={isCompact ? 24 : 32} />
+        <Icon name={TYPE_ICONS[type]} tone="onFill" size={isCompact ? 24 : 28} />
         <ThemedText variant="heading" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
           {title}
         </ThemedText>
       </View>
-      <ThemedText variant="caption" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
+      <ThemedText
+        variant="caption"
+        tone="onFill"
+        maxScale={isCompact ? 1 : MAX_SCALE}
+        numberOfLines={1}
+      >
         {hint}
       </ThemedText>
     </LinearGradient>
@@ -39,11 +47,17 @@ const Face = memo(function Face({ type, title, hint, isCompact }) {
 });
 
 function LogButton({ onPress, ...face }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const addEarlier = () => navigation.navigate('Entry', { type: face.type });
   return (
     <Touchable
       label={`${face.title}, ${face.hint}`}
       testID={`log-${face.type}`}
       onPress={onPress}
+      onLongPress={addEarlier}
+      accessibilityActions={[{ name: 'longpress', label: t('home.addEarlier') }]}
+      onAccessibilityAction={addEarlier}
       style={styles.button}
     >
       <Face {...face} />
@@ -51,18 +65,45 @@ function LogButton({ onPress, ...face }) {
   );
 }
 
-/** The four buttons. One tap stores an entry; nothing asks, and nothing waits for the network. */
-export default function LogButtons({ home, isCompact, onTap }) {
+/** The line under each button's title. It never wraps, so that no button changes its size. */
+function useHints({ feedsToday, lastNursing, timedNursing, lastDiaper, runningSleep, awakeMs }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { feedsToday, lastDiaper, runningSleep } = home;
-  const hints = {
-    feed: feedsToday ? t('home.feedsToday', { n: feedsToday }) : t('home.tapToLog'),
-    diaper: lastDiaper ? format.ago(now - Date.parse(lastDiaper.started_at)) : t('home.tapToLog'),
-    sleep: t(runningSleep ? 'home.tapToEnd' : 'home.tapToStart'),
+
+  function feed() {
+    if (lastNursing && !timedNursing) return t(`home.nextBreast.${otherSide(lastNursing)}`);
+    return feedsToday ? t('home.feedsToday', { n: feedsToday }) : t('home.tapToLog');
+  }
+
+  function sleep() {
+    if (runningSleep) {
+      const slept = timeBetween(runningSleep.started_at, now);
+      return slept > 0
+        ? t('home.asleep', { duration: format.duration(slept) })
+        : t('home.tapToEnd');
+    }
+    if (awakeMs === null) return t('home.tapToStart');
+    return awakeMs > 0
+      ? t('home.awake', { duration: format.duration(awakeMs) })
+      : t('home.justAwake');
+  }
+
+  return {
+    feed: feed(),
+    diaper: lastDiaper ? format.ago(timeBetween(lastDiaper.started_at, now)) : t('home.tapToLog'),
+    sleep: sleep(),
     other: t('home.otherHint'),
   };
+}
+
+/**
+ * The four buttons. One tap stores an entry; nothing asks, and nothing waits for the network.
+ * A long press opens the editor on a new entry, for what was forgotten.
+ */
+export default function LogButtons({ home, isCompact, onTap }) {
+  const { t } = useTranslation();
+  const hints = useHints(home);
 
   return LAYOUT.map((types) => (
     <View key={types[0]} style={styles.pair}>
@@ -83,13 +124,14 @@ export default function LogButtons({ home, isCompact, onTap }) {
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.md },
   button: { flex: 1 },
-  face: { flexGrow: 1, padding: 14, borderRadius: radii.xl },
+  face: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: space.md, borderRadius: radii.xl },
   compactFace: {
-    minHeight: 80,
-    padding: space.md,
+    minHeight: 72,
+    paddingHorizontal: 10,
+    paddingVertical: space.sm,
     justifyContent: 'center',
     borderRadius: radii.lg,
   },
-  underIcon: { gap: space.sm },
+  underIcon: { gap: 2 },
   besideIcon: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

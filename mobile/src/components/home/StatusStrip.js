@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { timeBetween } from '../../domain/lengths';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import { fontScale, space } from '../../theme';
@@ -13,17 +14,20 @@ export default function StatusStrip({ home, isCompact }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const since = (entry) => now - Date.parse(entry.started_at);
-  const { lastFeed, runningSleep, lastBreast } = home;
+  const since = (entry) => timeBetween(entry.started_at, now);
+  const { lastFeed, runningSleep, lastNursing, isUnread } = home;
+  // Large text leaves the line room for only one of the two.
+  const showsSide = lastNursing && !(runningSleep && fontScale() > 1);
   const details = [
     runningSleep && format.asleepFor(since(runningSleep)),
-    lastBreast && t(`home.lastBreast.${lastBreast}`),
+    showsSide && t(`home.lastBreast.${lastNursing.feed_kind}`),
   ].filter(Boolean);
+  const noFeed = t(isUnread ? 'home.unread' : 'home.noFeed');
 
   return (
     <Card testID="status-strip" style={[styles.strip, isCompact && styles.compact]}>
       <ThemedText role="heading" variant={isCompact ? 'strong' : 'heading'} maxScale={MAX_SCALE}>
-        {lastFeed ? t('home.lastFeed', { ago: format.ago(since(lastFeed)) }) : t('home.noFeed')}
+        {lastFeed ? t('home.lastFeed', { ago: format.ago(since(lastFeed)) }) : noFeed}
       </ThemedText>
       {details.length > 0 && (
         <ThemedText variant="caption" tone="quiet" maxScale={MAX_SCALE}>

@@ -1,0 +1,33 @@
+import { dayOf, isFuture } from './calendar.js';
+import { medicinesOfDay } from './medicine.js';
+import { isNursing, isTiming } from './nursing.js';
+import { awakeFor, interrupts, isStaleSleep, runningSleeps } from './sleep.js';
+import { buildTimeline, homeBegins } from './timeline.js';
+
+/** What Home shows at `now`, from what `readHome` gave. */
+export function buildHome({ entries, openSleeps, earlier }, { now, members }) {
+  const happened = entries.filter((entry) => !isFuture(entry.started_at, now));
+  const latest = (type) => happened.find((entry) => entry.type === type) ?? earlier[type];
+  const items = buildTimeline(entries, { from: homeBegins(now), now, members, isOnce: true });
+  const [runningSleep] = runningSleeps(entries, now);
+  // A newer nursing ends an older one's timer, which was plainly forgotten.
+  const lastNursing = happened.find(isNursing);
+
+  return {
+    entries,
+    items,
+    newestId: happened[0]?.id,
+    lastFeed: latest('feed'),
+    lastDiaper: latest('diaper'),
+    feedsToday: items.find((item) => item.day === dayOf(now))?.totals.feeds ?? 0,
+    lastNursing,
+    timedNursing: lastNursing && isTiming(lastNursing, now) ? lastNursing : undefined,
+    runningSleep,
+    interruptions: runningSleep
+      ? entries.filter((entry) => interrupts(entry, runningSleep, now))
+      : [],
+    staleSleep: openSleeps.find((sleep) => isStaleSleep(sleep, entries, now)),
+    awakeMs: awakeFor(entries, now),
+    medicines: medicinesOfDay(entries, now),
+  };
+}
