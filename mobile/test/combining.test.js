@@ -7,7 +7,7 @@ import { takeBack } from '../src/db/deleted.js';
 import { latestEntry } from '../src/db/entries.js';
 import { readHistory } from '../src/db/history.js';
 import { readReportSource } from '../src/db/reports.js';
-import { readHome } from '../src/db/timeline.js';
+import { readHome } from '../src/db/home.js';
 import { dayOf } from '../src/domain/calendar.js';
 import { disagreements } from '../src/domain/combined.js';
 import { answersOf } from './support/answers.js';

@@ -2,8 +2,8 @@ import { ENTRY_TYPES, timeOrderedId } from '@baby-log/core';
 import { useCallback, useState } from 'react';
 import { newId } from '../db/edits';
 import { findEntry } from '../db/entries';
+import { usualBottle } from '../db/habits';
 import { otherSleeps } from '../db/taps';
-import { lastBottleAmount } from '../db/timeline';
 import { draftEntry } from '../domain/entryForm';
 import useLogQuery from './useLogQuery';
 
@@ -24,7 +24,7 @@ export default function useEntry({ id, type }) {
           entry: stored ?? draft,
           isNew: !stored,
           otherSleeps: await otherSleeps(sql, wanted, Date.now()),
-          usualBottle: { amount_ml: await lastBottleAmount(sql) },
+          usualBottle: await usualBottle(sql),
         };
       },
       [wanted, draft],
