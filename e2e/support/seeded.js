@@ -4,10 +4,10 @@ import { checkCode } from './sharing.js';
 
 /**
  * A phone on Home that has joined a log of Mum's, which already holds `entries` and `measurements`
- * (see backend/test/support/parents.js). The other options are `openApp`'s.
+ * (see backend/test/support/parents.js). `now` is the server's clock, and the other options are `openApp`'s.
  */
-export async function joinFilledLog(t, { born, entries = [], measurements = [], ...options }) {
-  const server = await serve(t);
+export async function joinFilledLog(t, { born, entries = [], measurements = [], now, ...options }) {
+  const server = await serve(t, { now });
   const owner = await soloOwner(server, { baby: baby(born && { birth_date: born }) });
   await ok(owner.push({ measurements }));
   await owner.pushEntries(entries);

@@ -8,12 +8,14 @@ export const START = Date.parse('2027-01-06T12:40:00+09:00');
 export const TYPED = {
   en: {
     baby: 'Jiwoo',
+    medicine: 'Paracetamol',
     longBaby: 'Alexandria Wilhelmina Featherstonehaugh',
     longParent: 'MaximilianAlexanders',
     note: 'Spat up a little afterwards, then settled and fell asleep on my shoulder',
   },
   ko: {
     baby: '지우',
+    medicine: '챔프 시럽',
     longBaby: '하늘별님구름햇님보다사랑스러우리'.repeat(3).slice(0, 40),
     longParent: '사랑스러운우리아기의든든한첫째큰외할머니',
     note: '먹고 나서 조금 게웠는데 트림하고는 어깨에 기대어 금방 잠들었어요',

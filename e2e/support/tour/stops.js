@@ -8,6 +8,7 @@ import { byId, onboard, sees, tap } from '../app.js';
 import { checkCode, enterEmail, ownerOverHttp, previewFromSharing } from '../sharing.js';
 import { databaseFile, exposeDatabase, runSql } from '../storage.js';
 import { historyRows, homeRows } from '../timeline.js';
+import { busyHome } from './busyHome.js';
 import { ownerOfFullLog } from './family.js';
 import { dialog, dropToast, signIn, visit } from './moves.js';
 
@@ -269,4 +270,4 @@ async function* troubles({ page, typed, shows }) {
   }
 }
 
-export const LEGS = { firstDay, inviting, joiningFullLog, merging, troubles };
+export const LEGS = { firstDay, busyHome, inviting, joiningFullLog, merging, troubles };
