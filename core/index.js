@@ -1,4 +1,5 @@
 export * from './accounts.js';
+export * from './combined.js';
 export * from './entryTypes.js';
 export * from './fields.js';
 export * from './limits.js';
@@ -6,3 +7,4 @@ export * from './merge.js';
 export * from './records.js';
 export * from './stamps.js';
 export * from './text.js';
+export * from './widget.js';

@@ -29,3 +29,9 @@ export const RANGES = {
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** How far ahead of a phone's clock a time can be and still mean "now". */
+export const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
+
+/** A second tap within this time is the finger bouncing, in the app and on the widget. */
+export const BOUNCE_MS = 400;

@@ -7,6 +7,7 @@ import { healthRoutes } from './health.js';
 import { householdRoutes } from './households.js';
 import { inviteRoutes } from './invites.js';
 import { syncRoutes } from './sync.js';
+import { widgetRoutes } from './widgets.js';
 
 const ROUTES = [
   healthRoutes,
@@ -15,6 +16,7 @@ const ROUTES = [
   householdRoutes,
   inviteRoutes,
   syncRoutes,
+  widgetRoutes,
   appLinkRoutes,
 ];
 

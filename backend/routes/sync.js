@@ -12,7 +12,7 @@ const byKind = (toRule) =>
   );
 
 // Described, but checked later and one by one, so that a bad record holds up no other.
-function uncheckedList(schema) {
+export function uncheckedList(schema) {
   const { $schema, ...description } = z.toJSONSchema(schema, { io: 'input' });
   return z.array(z.unknown().meta(description)).default([]);
 }

@@ -3,6 +3,7 @@ import { deleteInviteOf } from '../models/invites.js';
 import { listCurrentMembers, listMembers, saveMember, updateMember } from '../models/members.js';
 import { stampMembers } from '../models/stamps.js';
 import { updateUser } from '../models/users.js';
+import { endWidgetTokensOf } from '../models/widgets.js';
 import { Refusal } from '../refusal.js';
 import { writeAsMember } from './access.js';
 import { chargeLog } from './quota.js';
@@ -43,6 +44,7 @@ export async function giveUpSeat(trx, now, member, left_reason) {
   const left_at = await stampMembers(trx, member.household_id, now);
   await updateMember(trx, member, { left_at, left_reason });
   await deleteInviteOf(trx, member.household_id);
+  await endWidgetTokensOf(trx, member.user_id);
 }
 
 export const isShared = async (db, householdId) =>

@@ -75,6 +75,9 @@ const ACCESS = {
     body: { household_id, entries: [entry()] },
     gets: [...OUTSIDERS, '200', '200'],
   },
+  'POST /widget/token': { gets: ANY_ACCOUNT('200') },
+  // No phone's own token opens it. widgets.test.js has the widget's.
+  'POST /widget/sync': { body: { household_id, now: 0 }, gets: ANYONE('401 unauthorized') },
   'GET /sync/pull': { query: `${query}&previous=true`, gets: [...OUTSIDERS, '200', '200'] },
   'GET /sync/wait': { query, gets: [...OUTSIDERS, '200', '200'] },
 };

@@ -1,5 +1,7 @@
-/** A second tap within this time is the finger bouncing, in the app and on the widget. */
-export const BOUNCE_MS = 400;
+import { BOUNCE_MS } from '@baby-log/core';
+
+export { BOUNCE_MS };
+
 // Half a touch target: any further, and the finger was aimed anew.
 const SAME_SPOT = 24;
 

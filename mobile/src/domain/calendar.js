@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@baby-log/core';
+import { FUTURE_ALLOWANCE_MS } from '@baby-log/core';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -20,8 +20,7 @@ export function isNight(instant) {
   return hour >= 22 || hour < MORNING_HOUR;
 }
 
-/** How far ahead of this phone's clock a time can be and still mean "now". */
-export const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
+export { FUTURE_ALLOWANCE_MS };
 
 /** What a partner's fast clock has put in the future is listed, but has not happened yet. */
 export const isFuture = (instant, now) => new Date(instant).getTime() > now + FUTURE_ALLOWANCE_MS;

@@ -1,0 +1,41 @@
+import {
+  entriesOfTaps,
+  FUTURE_ALLOWANCE_MS,
+  KINDS,
+  TAP_TYPES,
+  tapRule,
+  toInstant,
+  withPairsCombined,
+} from '#core';
+import { findRecords } from '../models/records.js';
+import { findLatestEntry, setWidgetToken } from '../models/widgets.js';
+import { push } from './push.js';
+import { hashSecret } from './secrets.js';
+
+const NO_RECORDS = Object.fromEntries(KINDS.map((kind) => [kind, []]));
+
+/** It is made from the phone's own token, so asking again, as after a lost reply, changes nothing. */
+export async function issueWidgetToken({ db }, caller, phoneToken) {
+  const token = hashSecret(`widget ${phoneToken}`);
+  await setWidgetToken(db, caller.token_hash, hashSecret(token));
+  return { token };
+}
+
+/** When the last entry of a type was, as Home has it: a combined pair counts from its earlier start. */
+async function latestTime(db, householdId, type, now) {
+  const entry = await findLatestEntry(db, householdId, type, toInstant(now + FUTURE_ALLOWANCE_MS));
+  if (!entry) return undefined;
+  const twins = await findRecords(db, householdId, 'entries', [entry.combined_with ?? entry.id]);
+  const [shown] = withPairsCombined([entry], [...twins.values()]);
+  return Date.parse(shown.started_at);
+}
+
+/** Stores the taps as any push would, and gives the latest times. A bad tap holds up no other. */
+export async function syncWidget(context, caller, { household_id, taps, now }) {
+  const entries = entriesOfTaps(taps.flatMap((tap) => tapRule.safeParse(tap).data ?? []));
+  await push(context, caller, { household_id, ...NO_RECORDS, entries });
+  const latest = {};
+  for (const type of TAP_TYPES)
+    latest[type] = await latestTime(context.db, household_id, type, now);
+  return { latest };
+}

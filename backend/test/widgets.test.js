@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { MINUTE_MS } from '#core';
+import { AT, entry, family, later, ok, phone, refused, soloOwner } from './support/parents.js';
+import { testServer } from './support/setup.js';
+
+const server = await testServer();
+const NOW = Date.parse(AT);
+const tap = (type, tappedAt = NOW) => ({ id: randomUUID().toUpperCase(), type, tappedAt });
+
+async function widgetOf(parent) {
+  const { token } = await ok(parent.call('POST', '/widget/token'));
+  const { call } = phone(server, { token });
+  const { household_id } = parent;
+  const sync = (taps, rest) =>
+    call('POST', '/widget/sync', { household_id, now: NOW, taps, ...rest });
+  return { token, call, sync };
+}
+
+test("taps become the parent's entries once, without bounces, and a bad one holds up no other", async () => {
+  const { owner, partner } = await family(server);
+  const widget = await widgetOf(partner);
+  const feed = tap('feed', NOW - 1000);
+  const taps = [tap('feed', NOW - 800), feed, tap('sleep'), tap('diaper', 1e15), null];
+
+  assert.deepEqual(await ok(widget.sync(taps)), { latest: { feed: feed.tappedAt } });
+  const cursor = await owner.cursor();
+  await ok(widget.sync(taps));
+  assert.equal(await owner.cursor(), cursor);
+  assert.deepEqual(
+    (await owner.pullEntries()).map(({ id, started_at, recorded_by }) => [
+      id,
+      started_at,
+      recorded_by,
+    ]),
+    [[feed.id.toLowerCase(), later(AT, -1000), partner.user_id]],
+  );
+});
+
+test('the latest times leave out what is deleted or in the future, and count a combined pair as one', async () => {
+  const owner = await soloOwner(server);
+  const widget = await widgetOf(owner);
+  const at = (minutes, fields) => entry({ started_at: later(AT, minutes * MINUTE_MS), ...fields });
+  const [first, second] = [at(-60), at(-57)];
+  const link = (a, b) => ({ ...a, combined_with: b.id });
+  await ok(
+    owner.push({
+      entries: [
+        link(first, second),
+        link(second, first),
+        at(-10, { deleted: true }),
+        at(-5, { type: 'other' }),
+        at(6),
+        at(4, { type: 'diaper' }),
+      ],
+    }),
+  );
+  assert.deepEqual((await ok(widget.sync([]))).latest, {
+    feed: NOW - 60 * MINUTE_MS,
+    diaper: NOW + 4 * MINUTE_MS,
+  });
+
+  await ok(
+    owner.push({ entries: [{ ...link(first, second), deleted: true, updated_at: later(AT, 1) }] }),
+  );
+  assert.equal((await ok(widget.sync([]))).latest.feed, NOW - 57 * MINUTE_MS);
+});
+
+test("a widget's token opens one route, for its own log, and asking again gives the same", async () => {
+  const [owner, stranger] = [await soloOwner(server), await soloOwner(server)];
+  const widget = await widgetOf(owner);
+  for (const route of [
+    'GET /sync/pull',
+    'POST /sync/push',
+    'GET /account',
+    'DELETE /account',
+    'POST /widget/token',
+  ])
+    await refused(widget.call(...route.split(' ')), '401 unauthorized');
+  await refused(widget.sync([], { household_id: stranger.household_id }), '404 unknown_household');
+  assert.equal((await widgetOf(owner)).token, widget.token);
+  await ok(widget.sync([]));
+});
+
+const ENDINGS = {
+  'sign-out': ({ partner }) => partner.call('POST', '/auth/sign-out'),
+  'deleting the account': ({ partner }) => partner.call('DELETE', '/account'),
+  leaving: ({ partner }) => partner.remove(partner),
+  removal: ({ owner, partner }) => owner.remove(partner),
+};
+for (const [name, end] of Object.entries(ENDINGS)) {
+  test(`a widget's token dies with ${name}`, async () => {
+    const parents = await family(server);
+    const widget = await widgetOf(parents.partner);
+    await ok(end(parents));
+    await refused(widget.sync([tap('feed')]), '401 unauthorized');
+    assert.deepEqual(await parents.owner.pullEntries(), []);
+  });
+}
+
+test('a widget hears nothing of a log that its owner has deleted', async () => {
+  const { owner, partner } = await family(server);
+  const widget = await widgetOf(partner);
+  await ok(owner.call('DELETE', '/account'));
+  await refused(widget.sync([tap('feed')]), '403 household_deleted');
+});
