@@ -14,7 +14,6 @@ import useExportCleanup from './src/hooks/useExportCleanup';
 import { FormatContext } from './src/hooks/useFormat';
 import { PaletteContext } from './src/hooks/usePalette';
 import useStartup from './src/hooks/useStartup';
-import useWidget from './src/hooks/useWidget';
 import i18n from './src/i18n';
 import Navigation from './src/navigation/Navigation';
 import { KeyboardProvider } from './src/platform/keyboard';
@@ -22,7 +21,6 @@ import { KeyboardProvider } from './src/platform/keyboard';
 SplashScreen.preventAutoHideAsync();
 
 function OpenApp() {
-  useWidget();
   useExportCleanup();
   return (
     <ServerQueries>

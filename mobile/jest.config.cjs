@@ -21,6 +21,8 @@ const asPhone = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
   moduleNameMapper: {
     '^expo-audio$': standIn('audio'),
+    '^expo-(background-task|task-manager)$': standIn('tasks'),
+    '^expo-secure-store$': standIn('keychain'),
     '^expo-sqlite$': standIn('sqlite'),
     // Metro takes the source. In the compiled copy, Babel cannot find the worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':

@@ -28,6 +28,8 @@ export const routes = {
   account: () => get('/account', {}, 'user_id'),
   deleteAccount: () => ({ method: 'delete', url: '/account' }),
 
+  widgetToken: () => post('/widget/token', {}, 'token'),
+
   createHousehold: ({ household_id, display_name, colour }, baby) => ({
     method: 'put',
     url: `/households/${household_id}`,

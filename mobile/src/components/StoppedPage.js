@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { restart, restartAtHome } from '../platform/restart';
+import { restartAtRest } from '../stores/phone';
 import Button from './Button';
 import HeroPage from './HeroPage';
 import ThemedText from './ThemedText';
@@ -13,7 +14,7 @@ const REASONS = {
   unreadable: { icon: 'file-tray-full-outline', action: RETRY, showsError: true },
   crashed: {
     icon: 'bandage-outline',
-    action: { label: 'stopped.home', run: restartAtHome },
+    action: { label: 'stopped.home', run: () => restartAtRest(restartAtHome) },
     showsError: true,
   },
 };

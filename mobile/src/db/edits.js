@@ -24,10 +24,10 @@ export async function createRecord(sql, kind, values, now) {
   const { user_id, baby_id, server_offset_ms } = await readAuthor(sql);
   const { record, ...refusal } = checkRecord(kind, {
     id: timeOrderedId(newId(), now),
+    updated_at: toInstant(now + server_offset_ms),
     ...values,
     baby_id,
     recorded_by: user_id,
-    updated_at: toInstant(now + server_offset_ms),
   });
   if (!record) throw new RuleError(refusal);
   await storeRecords(sql, kind, [record], 'pending');

@@ -1,30 +1,34 @@
-import { toInstant } from '@baby-log/core';
-import { isShared } from '../domain/members.js';
-import { TAP_TYPES, withoutBounces } from '../domain/widget.js';
+import { BOUNCE_MS, entriesOfTaps, FUTURE_ALLOWANCE_MS, TAP_TYPES } from '@baby-log/core';
 import { createRecord } from './edits.js';
-import { latestEntry } from './entries.js';
+import { entriesBetween, latestEntry } from './entries.js';
 import { readLog } from './logs.js';
 import { findRecord } from './rows.js';
 
-/** What the widget shows of the log. `latest` has the time of the newest entry of each tap type. */
-export async function readWidgetFacts(sql) {
-  const log = await readLog(sql);
-  const latest = {};
-  for (const type of TAP_TYPES) {
-    const entry = await latestEntry(sql, type);
-    if (entry) latest[type] = Date.parse(entry.started_at);
-  }
-  return { hasLog: log !== null, isShared: isShared(log?.members ?? []), latest };
+/** What the widget shows: the `log`, and in `latest` its last entry of each tap type that has one. */
+export async function readWidgetFacts(sql, now) {
+  const latest = [];
+  for (const type of TAP_TYPES)
+    latest.push(await latestEntry(sql, type, now + FUTURE_ALLOWANCE_MS));
+  return { log: await readLog(sql), latest: latest.filter(Boolean) };
+}
+
+/** On Android a tap can be in the log, and out of the queue, before its bounce has arrived. */
+async function isBounce(sql, { type, started_at }, userId) {
+  const at = Date.parse(started_at);
+  const nearby = await entriesBetween(sql, at - BOUNCE_MS + 1, at + BOUNCE_MS, [type]);
+  return nearby.some((entry) => entry.recorded_by === userId);
 }
 
 /**
  * Logs each tap at its own time and under its own id. One that the log has already, edited or
  * deleted too, is left alone: an import that a crash cut short is simply run again.
  */
-export async function storeTaps(sql, taps, now) {
-  if (!(await readLog(sql))) return;
-  for (const { id, type, tappedAt } of withoutBounces(taps)) {
-    if (await findRecord(sql, 'entries', id)) continue;
-    await createRecord(sql, 'entries', { id, type, started_at: toInstant(tappedAt) }, now);
+export async function storeTaps(sql, taps) {
+  const log = await readLog(sql);
+  if (!log) return;
+  for (const entry of entriesOfTaps(taps)) {
+    if (await findRecord(sql, 'entries', entry.id)) continue;
+    if (await isBounce(sql, entry, log.userId)) continue;
+    await createRecord(sql, 'entries', entry, Date.parse(entry.started_at));
   }
 }

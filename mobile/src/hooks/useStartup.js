@@ -18,10 +18,10 @@ export default function useStartup() {
   const [outcome, setOutcome] = useState(null);
 
   useEffect(() => {
-    // The log is still usable in the system's font, and with the suggested settings.
+    // The log is still usable in the system's font.
     const looks = Promise.all([
       loadFonts({ ...FONT_FILES, ...Ionicons.font }).catch(console.error),
-      loadSettings().catch(console.error),
+      loadSettings(),
     ]);
     const show = (stopped) => looks.then(() => setOutcome({ stopped }));
 

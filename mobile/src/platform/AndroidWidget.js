@@ -1,6 +1,7 @@
+import { TAP_TYPES } from '@baby-log/core';
 import { getLocales } from 'expo-localization';
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
-import { latestTime, TAP_TYPES } from '../domain/widget';
+import { latestTime } from '../domain/widget';
 import i18n from '../i18n';
 import { createFormat } from '../i18n/format';
 import { radii, space } from '../theme';

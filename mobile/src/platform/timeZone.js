@@ -1,6 +1,5 @@
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
-import { restart } from './restart';
 import { hasUnsaved } from './unsaved';
 
 const systemZone = () => getCalendars()[0].timeZone;
@@ -11,7 +10,7 @@ const launchZone = systemZone();
  * (facebook/hermes#1751). So after travel the app restarts as it returns to the foreground, unless
  * that would lose typing or `isBusy()`. Returns the function that stops watching.
  */
-export function followTimeZone(isBusy) {
+export function followTimeZone({ isBusy, restart }) {
   function check(state) {
     if (state === 'active' && systemZone() !== launchZone && !hasUnsaved() && !isBusy()) restart();
   }

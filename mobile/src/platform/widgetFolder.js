@@ -1,6 +1,6 @@
+import { tapRule } from '@baby-log/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { checkTap } from '../domain/widget';
 
 // The files that the app shares with its widgets. The iOS widget's side is SharedFolder.swift.
 const root = () =>
@@ -39,11 +39,14 @@ export function readTaps() {
   return tapsFolder()
     .list()
     .filter((file) => file.name.endsWith('.json'))
-    .map((file) => readJson(file, (value) => ({ ...checkTap(value), file })))
+    .map((file) => readJson(file, (value) => ({ ...tapRule.parse(value), file })))
     .filter(Boolean)
     .sort((a, b) => a.tappedAt - b.tappedAt);
 }
 
-export function discardTaps() {
-  if (tapsFolder().exists) tapsFolder().delete();
+/** Deletes all that the widgets have written: their taps, and what the server last told them. */
+export function discardWidgetFiles() {
+  for (const item of [tapsFolder(), new File(widgetFolder(), 'heard.json')]) {
+    if (item.exists) item.delete();
+  }
 }

@@ -1,10 +1,8 @@
+import { TAP_TYPES } from '@baby-log/core';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import { newId } from '../db/edits';
-import { TAP_TYPES } from '../domain/widget';
 import { PALETTES } from '../theme';
 import AndroidWidget from './AndroidWidget';
-// Notes the time zone now, since a widget can start the JavaScript long before the app opens.
-import './timeZone';
 import { queueTap, readSnapshot, readTaps } from './widgetFolder';
 
 // As named in app.config.js.
@@ -26,14 +24,19 @@ function draw({ widgetName }) {
 export const redrawWidgets = () =>
   Promise.all(WIDGETS.map((widgetName) => requestWidgetUpdate({ widgetName, renderWidget: draw })));
 
-/** Android runs this with no screen and no database, also when the app is closed. */
-async function handleWidget({ widgetInfo, clickAction, renderWidget }) {
-  // A click carries no time of its own.
-  const tappedAt = Date.now();
-  const isTap = TAP_TYPES.includes(clickAction) && readSnapshot()?.hasLog;
-  if (isTap) queueTap({ id: newId(), tappedAt, type: clickAction });
-  renderWidget(draw(widgetInfo));
-  if (isTap) await redrawWidgets();
-}
+/** Android's widget is drawn by the app's own JavaScript, which syncs with the app's own token. */
+export const widgetKeychain = null;
 
-export const listenToWidgets = () => registerWidgetTaskHandler(handleWidget);
+/** Android runs the handler with no screen, also when the app is closed, and gives it 30 s. */
+export function listenToWidgets(catchUp) {
+  registerWidgetTaskHandler(async ({ widgetInfo, clickAction, clickActionData, renderWidget }) => {
+    // The patch to the library stamps these at the click. A task that waited over an update has none.
+    const { clickId = newId(), clickedAt = Date.now() } = clickActionData;
+    const isTap = TAP_TYPES.includes(clickAction) && readSnapshot()?.hasLog;
+    // The tap is safe, and shows, before the database or the network is asked for anything.
+    if (isTap) queueTap({ id: clickId, tappedAt: clickedAt, type: clickAction });
+    renderWidget(draw(widgetInfo));
+    if (isTap) await redrawWidgets();
+    await catchUp();
+  });
+}

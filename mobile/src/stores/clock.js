@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { restart } from '../platform/restart';
 import { followTimeZone } from '../platform/timeZone';
+import { restartAtRest } from './phone';
 import { isStopped } from './sound';
 
 const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
@@ -17,7 +19,10 @@ export function startClock() {
     if (minuteOf(Date.now()) !== minuteOf(useClock.getState().now)) tick();
   }, 1000);
   const foreground = AppState.addEventListener('change', tick);
-  const stopFollowing = followTimeZone(() => !isStopped());
+  const stopFollowing = followTimeZone({
+    isBusy: () => !isStopped(),
+    restart: () => restartAtRest(restart),
+  });
   tick();
   return () => {
     clearInterval(timer);

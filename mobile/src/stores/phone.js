@@ -1,18 +1,26 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { readOverview } from '../db/overview';
 import { watchQuery } from '../db/watch';
-import { watchNetwork } from '../platform/network';
 import secrets from '../platform/secrets';
 import { serverUrl } from '../platform/server';
 import { connectToLog } from '../platform/storage';
 import { openPhone } from '../sync/phone';
+import { useSettings } from './settings';
+import { syncAsNeeded } from './syncing';
 import { showFailure } from './toast';
+import { keepWidgetsCurrent, refreshWidgets } from './widgets';
+
+const RESTART_MS = 5000;
 
 /** The open `phone` (see sync/phone), the `log` that it shows and its `standing`, kept current. */
-export const usePhoneStore = create(() => ({ phone: null, log: null, standing: null }));
+export const usePhoneStore = create(() => ({
+  phone: null,
+  log: null,
+  standing: null,
+  opening: null,
+}));
 
 function keepOverviewCurrent(db) {
   const show = (overview) =>
@@ -20,20 +28,44 @@ function keepOverviewCurrent(db) {
   watchQuery(db, readOverview, show, (error) => showFailure(error, 'not_read'));
 }
 
-function syncWhileInView(sync) {
-  const follow = (state) => (state === 'background' ? sync.stop() : sync.start());
-  AppState.addEventListener('change', follow);
-  watchNetwork(sync.setConnected);
-  follow(AppState.currentState);
-}
-
-/** Opens the log. On the web, `onBlocked` is called if that has to wait for another tab. */
-export async function startPhone(onBlocked) {
-  // On Android the JavaScript outlives the app's window, and a new window starts the app again.
-  if (usePhoneStore.getState().phone) return;
+async function open(onBlocked) {
   const connection = await connectToLog(onBlocked);
   const phone = await openPhone({ connection, secrets, serverUrl, randomSecret: randomUUID });
   usePhoneStore.setState({ phone, ...(await phone.db.read(readOverview)) });
   keepOverviewCurrent(phone.db);
-  syncWhileInView(phone.sync);
+  syncAsNeeded(phone);
+  keepWidgetsCurrent(phone);
+  return phone;
 }
+
+/**
+ * Opens the phone once, and gives it to all who ask: a window, a widget and a background task can
+ * each be the first. On the web, `onBlocked` is called if that has to wait for another tab.
+ */
+export function startPhone(onBlocked) {
+  const opening =
+    usePhoneStore.getState().opening ??
+    open(onBlocked).catch((error) => {
+      usePhoneStore.setState({ opening: null });
+      throw error;
+    });
+  usePhoneStore.setState({ opening });
+  return opening;
+}
+
+/** Calls `restart` with no query under way or let in, since a restart closes the database. */
+export async function restartAtRest(restart) {
+  await Promise.allSettled([usePhoneStore.getState().opening]);
+  const { phone } = usePhoneStore.getState();
+  if (!phone) return restart();
+  await phone.db.read(async () => {
+    await restart();
+    // It begins a moment later. Should it never, the log must not stay shut.
+    await new Promise((resolve) => setTimeout(resolve, RESTART_MS));
+  });
+}
+
+useSettings.subscribe(() => {
+  const { phone } = usePhoneStore.getState();
+  if (phone) refreshWidgets(phone);
+});

@@ -31,10 +31,15 @@ export const useSettings = create(
   }),
 );
 
-export async function loadSettings() {
+async function readSettings() {
   await useSettings.persist.rehydrate();
   await i18n.changeLanguage(useSettings.getState().language);
 }
+
+let loading;
+
+/** Reads the stored settings, once. If that fails, the suggested ones stand. */
+export const loadSettings = () => (loading ??= readSettings().catch(console.error));
 
 useSettings.subscribe(({ language }) => {
   if (language !== i18n.language) i18n.changeLanguage(language);

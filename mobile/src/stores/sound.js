@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { fadeShare, SOUNDS, timerDeadline } from '../domain/sounds';
 import i18n from '../i18n';
 import { openPlayer } from '../platform/audio';
+import { catchUpNowAndThen } from './background';
 import { usePhoneStore } from './phone';
 import { showFailure } from './toast';
 
@@ -59,6 +60,7 @@ function onStatus({ paused, error }) {
   } else {
     usePlayback.setState({ status: paused ? 'paused' : 'playing' });
     followClock();
+    catchUpNowAndThen();
   }
 }
 

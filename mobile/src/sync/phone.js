@@ -11,6 +11,7 @@ import { sharingSteps } from './account/sharing.js';
 import { exchange } from './exchange.js';
 import { createScheduler } from './scheduler.js';
 import { createStatus } from './status.js';
+import { createWidgetToken } from './widgetToken.js';
 
 /**
  * Opens everything below the interface, without touching the network. It rejects, and leaves the
@@ -21,6 +22,7 @@ import { createStatus } from './status.js';
  * - `account`: the steps in account/, each failing with an error whose `code` is a key under
  *   `errors`. Any that needs the server can fail with `offline`, `server_error` or `signed_out`.
  *   What they leave behind is read with `readOverview`, from db/overview.js.
+ * - `keepWidgetToken`: see widgetToken.js.
  *
  * @param {object} options
  * @param {object} options.connection An open expo-sqlite database.
@@ -55,5 +57,6 @@ export async function openPhone({
   const { sync, exclusive } = createScheduler(parts, notifiers);
   const context = { ...parts, exclusive, call: session.call, syncFully: () => exchange(parts) };
   const steps = [emailSteps, joiningSteps, questionSteps, sharingSteps, clearingSteps];
-  return { db, sync, account: Object.assign({}, ...steps.map((group) => group(context))) };
+  const account = Object.assign({}, ...steps.map((group) => group(context)));
+  return { db, sync, account, keepWidgetToken: createWidgetToken(parts) };
 }

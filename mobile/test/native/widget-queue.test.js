@@ -1,9 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
 import { disk } from 'expo-sqlite';
-import { Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { createRecord, editRecord, newId } from '../../src/db/edits';
+import { createRecord, editRecord } from '../../src/db/edits';
 import { clearPhone } from '../../src/db/phone';
 import { importWidgetTaps } from '../../src/platform/widget';
 import { useSettings } from '../../src/stores/settings';
@@ -18,28 +16,13 @@ import {
   settle,
   write,
 } from './support/phone';
+import { leaveFile, leaveTap, queued, snapshot } from './support/widgetFiles';
 
 const SWIFT_ENTRY = {
   id: 'e621e1f8-c36c-495a-93fc-0c247a3e6e5f',
   type: 'feed',
   started_at: '2027-01-06T03:05:00.123Z',
 };
-
-const shared = () =>
-  Platform.OS === 'ios' ? Paths.appleSharedContainers['group.app.babylog'] : Paths.document;
-const queued = () => new Directory(shared(), 'widget/taps');
-const snapshot = () => JSON.parse(new File(shared(), 'widget/snapshot.json').textSync());
-
-function leaveFile({ name, text }) {
-  const file = new File(queued(), name);
-  file.create({ intermediates: true });
-  file.write(text);
-}
-
-function leaveTap(type, tappedAt) {
-  const id = newId();
-  leaveFile({ name: `${id}.json`, text: JSON.stringify({ id, tappedAt, type }) });
-}
 
 beforeEach(async () => {
   useSettings.setState({ language: 'en' });
@@ -92,6 +75,13 @@ test('a tap that cannot be stored is reported, and stays queued until it can be'
   await disk.connection.execAsync('PRAGMA query_only = OFF');
   await comeToForeground();
   expect(await readEntries()).toMatchObject([SWIFT_ENTRY]);
+});
+
+test("an entry that a partner's fast clock has put in the future is no last feed", async () => {
+  for (const started_at of [SWIFT_ENTRY.started_at, '2027-01-06T11:00:00Z']) {
+    await write((sql) => createRecord(sql, 'entries', { type: 'feed', started_at }, Date.now()));
+  }
+  expect(snapshot().latest).toEqual({ feed: Date.parse(SWIFT_ENTRY.started_at) });
 });
 
 test('damaged files hold up no other', async () => {

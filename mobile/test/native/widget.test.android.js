@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
 import { clearPhone } from '../../src/db/phone';
 import { useSettings } from '../../src/stores/settings';
-import { launcher } from './support/launcher';
+import { parts, press, send, words } from './support/androidWidget';
 import {
   closeApp,
   newParent,
@@ -12,24 +11,6 @@ import {
   settle,
   write,
 } from './support/phone';
-
-const register = jest.spyOn(AppRegistry, 'registerHeadlessTask');
-require('../../index');
-const runTask = register.mock.lastCall[1]();
-
-const flatten = (node) => [node, ...(node.children ?? []).flatMap(flatten)];
-const parts = (widgetName) => flatten(launcher[widgetName].dark);
-const words = (widgetName) => parts(widgetName).flatMap(({ props }) => props.text ?? []);
-
-async function send(widgetAction, widgetName, clickAction) {
-  await runTask({ widgetAction, widgetName, widgetId: 1, clickAction });
-  await settle();
-}
-
-function press(label) {
-  const button = parts('QuickLog').find(({ props }) => props.accessibilityLabel === label);
-  return send('WIDGET_CLICK', 'QuickLog', button.props.clickAction);
-}
 
 // expo-localization's stand-in is a phone set to the 24-hour clock.
 beforeEach(() => useSettings.setState({ language: 'en' }));

@@ -14,16 +14,3 @@ export const SWIFT_SOURCES = Object.fromEntries(
     .filter((name) => name.endsWith('.swift'))
     .map((name) => [name, readFileSync(new URL(name, folder), 'utf8')]),
 );
-
-/** The fields of a struct in SharedFolder.swift, as `{ name: type }`. */
-export function structFields(name) {
-  const struct = parseSwift(SWIFT_SOURCES['SharedFolder.swift'])
-    .findAll({ rule: { kind: 'class_declaration' } })
-    .find((node) => node.field('name').text() === name);
-  const fields = struct.field('body').children();
-  return Object.fromEntries(
-    fields
-      .filter((node) => node.is('property_declaration'))
-      .map((node) => /^let (\w+): (.+)$/.exec(node.text()).slice(1)),
-  );
-}

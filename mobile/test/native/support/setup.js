@@ -13,8 +13,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// These tests keep the log on the phone, so there is no server.
+// backend.js carries the requests of the tests that make any, so there is no address.
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { serverUrl: '' } } }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 const { NativeModules } = require('react-native');
 
