@@ -2,9 +2,11 @@
 import './setup.js';
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { compressCode } from './compress.js';
 import { expo, MOBILE } from './shell.js';
 import { whenStale } from './whenStale.js';
 
+const DIST = join(MOBILE, 'dist');
 const inApp = [
   'App.js',
   'index.js',
@@ -17,7 +19,9 @@ const inApp = [
 const inputs = [
   'package-lock.json',
   'scripts/build.js',
+  'scripts/compress.js',
   'scripts/serviceWorker.js',
+  'scripts/webFonts.js',
   'core',
   ...inApp.map((name) => `mobile/${name}`),
 ];
@@ -26,10 +30,11 @@ await whenStale({ inputs, stamp: 'mobile/dist/.built' }, async () => {
   console.log('Building the app for the web.');
   expo('export --platform web --output-dir dist');
   // The page and its manifest need these under fixed names.
-  for (const image of ['icon.png', 'splash.png']) {
-    copyFileSync(join(MOBILE, 'assets', image), join(MOBILE, 'dist', image));
+  for (const image of ['icon.png', 'splash.svg']) {
+    copyFileSync(join(MOBILE, 'assets', image), join(DIST, image));
   }
   // Imported only now, since the packages may have been installed a moment ago.
+  const { writeWebFonts } = await import('./webFonts.js');
   const { writeServiceWorker } = await import('./serviceWorker.js');
-  await writeServiceWorker(join(MOBILE, 'dist'));
+  for (const step of [writeWebFonts, writeServiceWorker, compressCode]) await step(DIST);
 });

@@ -39,4 +39,7 @@ for (const [name, [width, drawing]] of Object.entries(PICTURES)) {
     <defs>${DEFINITIONS}</defs>${drawing}</svg>`;
   const png = new Resvg(svg, { fitTo: { mode: 'width', value: width } }).render().asPng();
   writeFileSync(new URL(`../mobile/assets/${name}.png`, import.meta.url), png);
+  // A browser draws the splash itself, from a hundredth of the bytes.
+  if (name === 'splash')
+    writeFileSync(new URL('../mobile/assets/splash.svg', import.meta.url), svg);
 }

@@ -40,6 +40,7 @@ export async function serveWebApp(app) {
   if (isBuilt) {
     await app.register(serveFiles, {
       root,
+      preCompressed: true,
       cacheControl: false,
       setHeaders(response, file) {
         const policy = isHashed(file) ? 'public, max-age=31536000, immutable' : 'no-cache';

@@ -9,6 +9,8 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon.png" />
+    <link rel="stylesheet" href="/fonts/fonts.css" />
+    <link rel="preload" href="/fonts/icons.woff2" as="font" crossorigin />
     <style>
       html,
       body,
@@ -37,7 +39,7 @@
       }
       /* The splash, until the app draws its first screen. */
       #root:empty {
-        background: url('/splash.png') center / 120px no-repeat;
+        background: url('/splash.svg') center / 120px no-repeat;
       }
     </style>
   </head>

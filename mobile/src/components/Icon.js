@@ -1,5 +1,6 @@
 import { TYPES } from '@baby-log/core';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import usePalette from '../hooks/usePalette';
 import { toneColour } from '../theme';
@@ -43,7 +44,13 @@ export default function Icon({ name, size = 22, tone = 'text' }) {
   const color = toneColour(usePalette(), tone);
   if (!DRAWN[name])
     return (
-      <Ionicons aria-hidden name={name} size={size} color={color} style={{ lineHeight: size }} />
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[styles.glyph, { color, fontSize: size, lineHeight: size }]}
+      >
+        {String.fromCodePoint(GLYPHS[name])}
+      </Text>
     );
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
@@ -58,3 +65,7 @@ export default function Icon({ name, size = 22, tone = 'text' }) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: 'ionicons', userSelect: 'none' },
+});

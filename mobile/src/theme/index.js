@@ -1,3 +1,5 @@
+import { BOLD, REGULAR } from './typography';
+
 export { PALETTES, toneColour, wash } from './palettes';
 export { FONT_FILES, fontScale, keepWordsWhole, scalableSize } from './typography';
 
@@ -10,9 +12,6 @@ export const TAB_BAR_HEIGHT = 64;
 /** Keeps a phone's layout on a tablet or in a wide window. */
 export const column = { width: '100%', maxWidth: 560, alignSelf: 'center' };
 export const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
-
-const REGULAR = 'Pretendard-Regular';
-const BOLD = 'Pretendard-Bold';
 
 /** Text that is already large grows less with the system's text size, as on both platforms. */
 export const TEXT_VARIANTS = {

@@ -1,8 +1,12 @@
 import { PixelRatio, Platform } from 'react-native';
 
+export const REGULAR = 'Pretendard-Regular';
+export const BOLD = 'Pretendard-Bold';
+
 export const FONT_FILES = {
-  'Pretendard-Regular': require('pretendard/dist/public/static/Pretendard-Regular.otf'),
-  'Pretendard-Bold': require('pretendard/dist/public/static/Pretendard-Bold.otf'),
+  [REGULAR]: require('pretendard/dist/public/static/Pretendard-Regular.otf'),
+  [BOLD]: require('pretendard/dist/public/static/Pretendard-Bold.otf'),
+  ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
 };
 
 export const fontScale = () => PixelRatio.getFontScale();

@@ -1,9 +1,11 @@
 const REM = 16;
 
-export const FONT_FILES = {
-  'Pretendard-Regular': require('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2'),
-  'Pretendard-Bold': require('pretendard/dist/web/static/woff2/Pretendard-Bold.woff2'),
-};
+// The fonts' slices leave out rare letters, which a name may have.
+export const REGULAR = 'Pretendard-Regular, sans-serif';
+export const BOLD = 'Pretendard-Bold, sans-serif';
+
+/** The page's style sheet brings the fonts: see scripts/webFonts.js. */
+export const FONT_FILES = {};
 
 const rootScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / REM;
 export const fontScale = () => rootScale;

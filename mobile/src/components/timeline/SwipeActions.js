@@ -1,41 +1,40 @@
-import { createContext, memo, use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import usePalette from '../../hooks/usePalette';
 import { radii, space } from '../../theme';
 import IconButton from '../IconButton';
 
 const WIDTH = 136;
+const SLOP = 10;
+// A flick carries on for this many seconds.
+const FLICK = 0.05;
 
-// Swipeable is dear to draw, so what it holds reaches it by context, and it is drawn only once.
-const Parts = createContext(null);
-const Part = ({ name }) => use(Parts)[name];
+/** The drag of one row. The library's Swipeable would cost three times the row itself to draw. */
+function createSwipe(setOpen) {
+  const offset = new Animated.Value(0);
+  let restsAt = 0;
 
-// The row is see-through, so the buttons slide in with it instead of lying beneath it.
-function SlidingButtons({ drag }) {
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: drag.value + WIDTH }] }));
-  return (
-    <Animated.View style={[styles.actions, slide]}>
-      <Part name="buttons" />
-    </Animated.View>
-  );
+  function settle(toValue) {
+    restsAt = toValue;
+    const spring = { toValue, bounciness: 0, useNativeDriver: Platform.OS !== 'web' };
+    Animated.spring(offset, spring).start(({ finished }) => finished && setOpen(toValue < 0));
+  }
+
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SLOP, SLOP])
+    .onStart(() => setOpen(true))
+    .onUpdate(({ translationX }) =>
+      offset.setValue(Math.min(0, Math.max(-WIDTH, restsAt + translationX))),
+    )
+    .onEnd(({ translationX, velocityX }) =>
+      settle(restsAt + translationX + FLICK * velocityX < -WIDTH / 2 ? -WIDTH : 0),
+    );
+
+  return { gesture, close: () => settle(0), slide: { transform: [{ translateX: offset }] } };
 }
-
-const Frame = memo(function Frame({ ref, setOpen }) {
-  return (
-    <Swipeable
-      ref={ref}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpen(true)}
-      onSwipeableClose={() => setOpen(false)}
-      renderRightActions={(_progress, drag) => <SlidingButtons drag={drag} />}
-    >
-      <Part name="row" />
-    </Swipeable>
-  );
-});
 
 /**
  * Shows Edit and Delete on a swipe to the left. `children` is a function of the props that its row
@@ -44,35 +43,37 @@ const Frame = memo(function Frame({ ref, setOpen }) {
 export default function SwipeActions({ id, onEdit, onDelete, children }) {
   const { t } = useTranslation();
   const { mainGradient, dangerFill } = usePalette();
-  const swipeable = useRef(null);
   const [isOpen, setOpen] = useState(false);
+  const [swipe] = useState(() => createSwipe(setOpen));
   const actions = [
     { name: 'edit', icon: 'pencil', label: t('common.edit'), fill: mainGradient[0], run: onEdit },
     { name: 'delete', icon: 'trash', label: t('common.delete'), fill: dangerFill, run: onDelete },
   ];
 
   // The list reuses a row for another entry.
-  const closeIfOpen = useEffectEvent(() => isOpen && swipeable.current.close());
+  const closeIfOpen = useEffectEvent(() => isOpen && swipe.close());
   useEffect(() => {
     closeIfOpen();
   }, [id]);
 
-  const buttons =
-    isOpen &&
-    actions.map(({ name, icon, label, fill, run }) => (
-      <IconButton
-        key={name}
-        icon={icon}
-        tone="onFill"
-        label={label}
-        testID={`swipe-${name}`}
-        style={[styles.action, { backgroundColor: fill }]}
-        onPress={() => {
-          swipeable.current.close();
-          run();
-        }}
-      />
-    ));
+  const buttons = isOpen && (
+    <View style={styles.actions}>
+      {actions.map(({ name, icon, label, fill, run }) => (
+        <IconButton
+          key={name}
+          icon={icon}
+          tone="onFill"
+          label={label}
+          testID={`swipe-${name}`}
+          style={[styles.action, { backgroundColor: fill }]}
+          onPress={() => {
+            swipe.close();
+            run();
+          }}
+        />
+      ))}
+    </View>
+  );
 
   const row = children({
     // With a mouse, the end of a swipe is also a click.
@@ -83,14 +84,25 @@ export default function SwipeActions({ id, onEdit, onDelete, children }) {
   });
 
   return (
-    <Parts value={{ row, buttons }}>
-      <Frame ref={swipeable} setOpen={setOpen} />
-    </Parts>
+    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.frame}>
+        <Animated.View style={swipe.slide}>
+          {row}
+          {buttons}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  // The row is see-through, so the buttons slide in beside it instead of lying beneath it.
   actions: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: -WIDTH,
     width: WIDTH,
     flexDirection: 'row',
     gap: space.sm,
