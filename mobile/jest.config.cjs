@@ -24,9 +24,6 @@ const asPhone = (platform) => ({
     '^expo-(background-task|task-manager)$': standIn('tasks'),
     '^expo-secure-store$': standIn('keychain'),
     '^expo-sqlite$': standIn('sqlite'),
-    // Metro takes the source. In the compiled copy, Babel cannot find the worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 });
 

@@ -36,5 +36,5 @@ await whenStale({ inputs, stamp: 'mobile/dist/.built' }, async () => {
   // Imported only now, since the packages may have been installed a moment ago.
   const { writeWebFonts } = await import('./webFonts.js');
   const { writeServiceWorker } = await import('./serviceWorker.js');
-  for (const step of [writeWebFonts, writeServiceWorker, compressCode]) await step(DIST);
+  for (const step of [writeWebFonts, compressCode, writeServiceWorker]) await step(DIST);
 });

@@ -7,7 +7,7 @@ export async function writeServiceWorker(folder) {
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['**/*.wav'],
+    globIgnores: ['**/*.wav', '**/*.br'],
     maximumFileSizeToCacheInBytes: 20_000_000,
     // A file with a hash in its name comes from the browser's cache instead of loading twice.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
