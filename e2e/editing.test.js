@@ -52,6 +52,26 @@ test("an invalid amount is explained in the parent's unit, and the other edits a
   await sees(homeRows(page), '16.9 fl oz · sleepy');
 });
 
+test('the dialog names every field that was refused', async (t) => {
+  const page = await editingFeed(t, { time: '2027-01-06T16:00:00+09:00' });
+  await byId(page, 'amount').fill('900');
+  await byId(page, 'duration').fill('long');
+  await byId(page, 'start-time').fill('17:00');
+  await byId(page, 'note').fill('kept');
+  await tap(page, 'done');
+  await sees(byId(page, 'dialog'), /Amount: .*Duration: .*Time: .*Everything else is saved/s);
+  await tap(page, 'dialog-confirm');
+  await sees(homeRows(page), /^kept$/);
+});
+
+test('on 7 January at 00:30, Yesterday and then 22:45 is 6 January', async (t) => {
+  const page = await editingFeed(t, { time: '2027-01-07T00:30:00+09:00' });
+  await byId(page, 'start-date').fill('2027-01-06');
+  await byId(page, 'start-time').fill('22:45');
+  await tap(page, 'done');
+  await sees(page, /^Last feed 1 h 4[56] m ago$/);
+});
+
 test("the browser's back button and going to the background both save", async (t) => {
   const page = await editingFeed(t);
   await tap(page, 'amount-more');

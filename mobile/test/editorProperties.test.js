@@ -110,7 +110,14 @@ function remember(set, screen, now, [verb, name, value]) {
   }
 }
 
-const TIMES = { started_at: ['start date', 'start time'], ended_at: ['end date', 'end time'] };
+// The boxes that keep what was stored when a value is refused. Two sides make one length.
+const SIDES = ['left_seconds', 'right_seconds'];
+const BOXES = {
+  started_at: ['start date', 'start time'],
+  ended_at: ['end date', 'end time'],
+  left_seconds: SIDES,
+  right_seconds: SIDES,
+};
 
 test('nothing that a parent has set changes by itself, and what is on screen at Done is stored', async () => {
   const db = await openLog();
@@ -139,7 +146,7 @@ test('nothing that a parent has set changes by itself, and what is on screen at 
     if (isHeldBack) return;
     await db.write((sql) => saveEntry(sql, entry, changes, { isNew: given.isNew, now }));
     const stored = screenOf(openEditor(await db.read((sql) => findEntry(sql, entry.id)), now));
-    const refused = Object.keys(errors).flatMap((name) => TIMES[name] ?? name);
+    const refused = Object.keys(errors).flatMap((name) => BOXES[name] ?? name);
     for (const name of Object.keys(screen).filter((each) => !refused.includes(each))) {
       assert.equal(stored[name], screen[name], `${name}, as stored`);
     }

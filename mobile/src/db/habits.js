@@ -26,7 +26,12 @@ export async function usualTopUp(sql) {
 
 /** The latest entries of the type 'other', newest first, with the fields that make a habit. */
 export const recentOthers = (sql) =>
-  sql.all(recent('other', 'id, type, started_at, other_kind, amount_ml, medicine_name, dose'));
+  sql.all(
+    recent(
+      'other',
+      'id, type, started_at, recorded_by, other_kind, amount_ml, medicine_name, dose',
+    ),
+  );
 
 /** What the chips after a tap of `type` offer again. */
 export async function readHabits(sql, type) {

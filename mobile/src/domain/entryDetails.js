@@ -8,10 +8,10 @@ import {
   MINUTE_MS,
   toInstant,
 } from '@baby-log/core';
+import { hasSides } from './totals.js';
 import { inUnit, readNumber, readQuantity, unitOf } from './units.js';
 
 const SIDES = ['left_seconds', 'right_seconds'];
-const hasSides = (entry) => SIDES.some((field) => entry[field] !== null);
 
 const minutesText = (ms) => (ms === null ? '' : String(Math.round(ms / MINUTE_MS)));
 const endAfter = ({ started_at }, ms) => (ms ? toInstant(Date.parse(started_at) + ms) : null);

@@ -1,16 +1,6 @@
-import { checkRecord, descriptionOf, toInstant, TYPES } from '@baby-log/core';
+import { checkRecord, descriptionOf, toInstant } from '@baby-log/core';
 import { readDetails } from './entryDetails.js';
 import { readTimes } from './entryTimes.js';
-
-export { FUTURE_ALLOWANCE_MS } from './calendar.js';
-
-/** The field that holds each type's kind, and its choices. */
-export const KINDS_OF_TYPE = Object.fromEntries(
-  Object.keys(TYPES).map((type) => {
-    const { kindField, choices } = descriptionOf({ type });
-    return [type, { field: kindField, choices }];
-  }),
-);
 
 /** The entry that the editor opens on when a parent adds one. It is not in the log yet. */
 export function draftEntry(id, type, now) {
@@ -20,7 +10,7 @@ export function draftEntry(id, type, now) {
 
 /**
  * Lays what a parent has `touched` over an entry. Gives what to show (`description`, `inputs`,
- * `times`), the `changes` to store, and an error code for each input or time that can't be stored.
+ * `times`), the `changes` to store, the entry as `edited` by them, and an error code for each input or time that can't be stored.
  * A new entry `isHeldBack` until its times are right, so that it never appears at a false one.
  */
 export function readEntryForm(entry, touched, context) {
@@ -31,6 +21,7 @@ export function readEntryForm(entry, touched, context) {
   const refused = inputs.filter(({ error }) => error).map(({ name, error }) => [name, error]);
   return {
     description: descriptionOf(detailed),
+    edited: { ...detailed, ...timing.changes },
     inputs,
     times,
     changes: Object.fromEntries(changes.filter(([field, value]) => entry[field] !== value)),

@@ -2,7 +2,7 @@ import { ENTRY_TYPES, timeOrderedId } from '@baby-log/core';
 import { useCallback, useState } from 'react';
 import { newId } from '../db/edits';
 import { findEntry } from '../db/entries';
-import { usualBottle } from '../db/habits';
+import { recentOthers, usualBottle, usualTopUp } from '../db/habits';
 import { otherSleeps } from '../db/taps';
 import { draftEntry } from '../domain/entryForm';
 import useLogQuery from './useLogQuery';
@@ -24,7 +24,13 @@ export default function useEntry({ id, type }) {
           entry: stored ?? draft,
           isNew: !stored,
           otherSleeps: await otherSleeps(sql, wanted, Date.now()),
-          usualBottle: await usualBottle(sql),
+          habits: {
+            bottle: await usualBottle(sql),
+            topUp: await usualTopUp(sql),
+            others: (await recentOthers(sql)).filter(
+              (other) => ![wanted, stored?.twin?.id].includes(other.id),
+            ),
+          },
         };
       },
       [wanted, draft],

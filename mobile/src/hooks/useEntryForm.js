@@ -21,7 +21,7 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
  * The editor's state. The form holds only what the parent has touched, laid over the live entry, so
  * that a partner's change shows in the other fields and is never written back over.
  */
-export default function useEntryForm({ entry, isNew, otherSleeps, usualBottle }) {
+export default function useEntryForm({ entry, isNew, otherSleeps, habits }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export default function useEntryForm({ entry, isNew, otherSleeps, usualBottle })
   const touched = useWatch({ control });
   const [wasRefused, setRefused] = useState(false);
 
-  const context = { units: format.units, isNew, otherSleeps, usualBottle, userId };
+  const context = { units: format.units, isNew, otherSleeps, usualBottle: habits.bottle, userId };
   const read = (values, now) => readEntryForm(entry, values, { ...context, now });
   const form = read(touched, useNow());
   const isDirty = !isEmpty(touched) && !isEmpty({ ...form.changes, ...form.errors });
@@ -48,7 +48,7 @@ export default function useEntryForm({ entry, isNew, otherSleeps, usualBottle })
     const reasons = Object.entries(errors).map(([name, code]) =>
       t('entry.refused', { field: labelOf(name), reason: wordError(name, code) }),
     );
-    return [...reasons, t(isHeldBack ? 'entry.notAdded' : 'entry.restIsSaved')].join('\n');
+    return [...reasons, t(isHeldBack ? 'entry.notAdded' : 'entry.restIsSaved')].join('\n\n');
   }
 
   /** What is stored is the partner's to change again, unless the parent has typed on since. */

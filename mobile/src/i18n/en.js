@@ -280,8 +280,7 @@ export default {
     addMessage: 'You set its time next.',
     added: 'Added: {{what}} · {{when}}',
     overlaps: 'This overlaps another sleep ({{from}} to {{to}}). The shared minutes count once.',
-    stopsSleep:
-      'This ends after the running sleep began ({{from}}). Saving it stops that sleep, which will then need an end time.',
+    stopsSleep: 'Saving this stops the running sleep ({{from}}), which began before this one ends.',
     fromNewerVersion: 'A newer version of the app made this entry. Update to see all of it.',
     deleteTitle: 'Delete this entry?',
     deleted: 'Entry deleted',

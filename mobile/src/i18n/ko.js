@@ -275,8 +275,7 @@ export default {
     addMessage: '시각은 다음 화면에서 정해요.',
     added: '추가했어요: {{what}} · {{when}}',
     overlaps: '다른 수면({{from}}~{{to}})과 겹쳐요. 겹치는 시간은 한 번만 계산해요.',
-    stopsSleep:
-      '진행 중인 수면({{from}} 시작)보다 늦게 끝나요. 저장하면 그 수면이 멈추고 종료 시각을 따로 입력해야 해요.',
+    stopsSleep: '진행 중인 수면({{from}} 시작)과 겹쳐서, 저장하면 그 수면이 멈춰요.',
     fromNewerVersion: '새 버전의 앱에서 남긴 기록이에요. 업데이트하면 모두 볼 수 있어요.',
     deleteTitle: '이 기록을 삭제할까요?',
     deleted: '기록을 삭제했어요',

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Chip from '../Chip';
 import Field from '../Field';
 import Row from '../Row';
+
+const FIT_IN_A_ROW = 4;
 
 /** An entry's kind, or a bottle's milk. Tapping the chosen one again clears it. */
 export default function ChoiceField({ label, choices, value, onChange, testID }) {
@@ -13,6 +16,7 @@ export default function ChoiceField({ label, choices, value, onChange, testID })
           <Chip
             key={choice}
             fill
+            style={choices.length > FIT_IN_A_ROW && styles.third}
             label={t([`chips.${choice}`, `kinds.${choice}`])}
             spokenLabel={t(`kinds.${choice}`)}
             testID={`${testID}-${choice}`}
@@ -24,3 +28,8 @@ export default function ChoiceField({ label, choices, value, onChange, testID })
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Three and two, never four and one left over.
+  third: { minWidth: '28%' },
+});

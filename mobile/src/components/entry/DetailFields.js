@@ -6,6 +6,7 @@ import Card from '../Card';
 import TextField from '../TextField';
 import ChoiceField from './ChoiceField';
 import QuantityField from './QuantityField';
+import RecentMedicines from './RecentMedicines';
 
 const CHOICES = { milk: MILKS };
 const NORMAL_TEMPERATURE_C = 37;
@@ -23,26 +24,27 @@ function MinutesField({ label, ...props }) {
 }
 
 /** An entry's kind, and the details that its description gives it. `focus` names one to type in. */
-export default function DetailFields({ form, focus, usualBottle }) {
+export default function DetailFields({ form, focus, habits }) {
   const { t } = useTranslation();
   const { choices, kind } = form.description;
   const inputs = form.inputs.filter(({ control }) => control !== 'note');
   if (choices.length + inputs.length === 0) return null;
 
-  // A bottle is no guide to a top-up, or to what was pumped.
-  const isLikeBottle = form.description.tone === 'feed' && (kind ?? 'bottle') === 'bottle';
+  // Where a stepper starts, by the input's label.
   const usual = {
-    amount_ml: isLikeBottle && usualBottle?.amount_ml,
+    amount_ml: habits.bottle.amount_ml,
+    top_up: habits.topUp,
+    pumped: habits.others.find((other) => other.other_kind === kind && other.amount_ml)?.amount_ml,
     temperature_c: NORMAL_TEMPERATURE_C,
   };
 
-  function draw({ name, field, control }) {
+  function draw({ name, field, control, label }) {
     const props = { ...form.input(name), testID: name.replace('_', '-') };
     if (control === 'choice') return <ChoiceField choices={CHOICES[field]} {...props} />;
     props.autoFocus = field === focus;
     if (control === 'line') return <TextField autoCorrect={false} {...props} />;
     if (control === 'quantity')
-      return <QuantityField field={field} usual={usual[field]} {...props} />;
+      return <QuantityField field={field} usual={usual[label]} {...props} />;
     return <MinutesField {...props} />;
   }
 
@@ -57,6 +59,7 @@ export default function DetailFields({ form, focus, usualBottle }) {
             value={kind}
             onChange={(chosen) => form.set('kind', chosen)}
           />
+          {kind === 'medicine' && <RecentMedicines form={form} others={habits.others} />}
         </View>
       )}
       {inputs.map((input) => (
@@ -70,6 +73,6 @@ export default function DetailFields({ form, focus, usualBottle }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  whole: { width: '100%' },
+  whole: { width: '100%', gap: space.sm },
   half: { flexGrow: 1, flexBasis: 110 * Math.min(fontScale(), 2) },
 });

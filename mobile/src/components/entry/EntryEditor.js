@@ -19,6 +19,7 @@ import Row from '../Row';
 import TextField from '../TextField';
 import ThemedText from '../ThemedText';
 import DetailFields from './DetailFields';
+import DoseCaution from './DoseCaution';
 import InstantField from './InstantField';
 import SleepClashes from './SleepClashes';
 import SleepEndField from './SleepEndField';
@@ -27,7 +28,7 @@ import SleepEndField from './SleepEndField';
 export default function EntryEditor({ focus, ...found }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { entry, isNew, usualBottle } = found;
+  const { entry, isNew, habits } = found;
   const member = findMember(useLog().members, entry.recorded_by);
   const form = useEntryForm(found);
   const deleteEntry = useDeleteEntry();
@@ -61,7 +62,8 @@ export default function EntryEditor({ focus, ...found }) {
     >
       {entry.sync_error && <Notice message={format.error(entry.sync_error, 'amount_ml')} />}
       {isFromNewer && <Notice tone="accent" message={t('entry.fromNewerVersion')} />}
-      <DetailFields form={form} focus={focus} usualBottle={usualBottle} />
+      <DetailFields form={form} focus={focus} habits={habits} />
+      <DoseCaution form={form} others={habits.others} />
       <Card>
         <InstantField name="start" {...start} />
         {hasOwnEnd && <SleepEndField form={form} />}

@@ -12,7 +12,11 @@ import Field from '../Field';
 import PickerBox from '../PickerBox';
 import Row from '../Row';
 
-const EARLIER_MINUTES = [5, 15, 30, 60, 120];
+// On a narrow screen the hours move to a line of their own, together.
+const EARLIER_MINUTES = [
+  [5, 15, 30],
+  [60, 120],
+];
 
 /** A date and a time, with quick steps back. Its props come from `form.time`. */
 export default function InstantField({ name, label, shown, onPick, error, hint }) {
@@ -68,7 +72,11 @@ export default function InstantField({ name, label, shown, onPick, error, hint }
         />
       </Row>
       <Row wrap gap={space.xs}>
-        {EARLIER_MINUTES.map(stepBack)}
+        {EARLIER_MINUTES.map((steps) => (
+          <Row key={steps[0]} wrap gap={space.xs} style={{ flexGrow: steps.length, flexShrink: 1 }}>
+            {steps.map(stepBack)}
+          </Row>
+        ))}
       </Row>
     </Field>
   );
@@ -76,5 +84,5 @@ export default function InstantField({ name, label, shown, onPick, error, hint }
 
 const styles = StyleSheet.create({
   pickers: { rowGap: space.sm },
-  picker: { flexGrow: 1, flexShrink: 1, minWidth: 122 * Math.min(fontScale(), 2) },
+  picker: { flex: 1, minWidth: 122 * Math.min(fontScale(), 2) },
 });
