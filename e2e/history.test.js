@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS, HOUR_MS, toInstant } from '@baby-log/core';
+import { entry } from '../backend/test/support/parents.js';
 import { makeEntries } from '../bench/records.js';
-import { byId, tap } from './support/app.js';
+import { authorIdOf } from '../mobile/src/domain/authors.js';
+import { until } from '../mobile/test/support/until.js';
+import { byId, sees, tap } from './support/app.js';
 import { joinFilledLog } from './support/seeded.js';
-import { historyRows } from './support/timeline.js';
+import { historyRows, homeRows, log, waitForCount } from './support/timeline.js';
 
 test('History keeps its place behind the editor, and draws no more rows there', async (t) => {
   const { page } = await joinFilledLog(t, { entries: makeEntries(300) });
@@ -31,4 +35,75 @@ test('the keyboard reaches nothing on a tab that is out of view', async (t) => {
   await byId(page, 'filter-all').focus();
   await page.getByTestId('log-feed').focus();
   assert.equal(await page.evaluate(() => document.activeElement.dataset.testid), 'filter-all');
+});
+
+/** Whether rows stand in the page, which is what a screen reader follows, from the top down. */
+const isInOrder = (rows) =>
+  rows.evaluateAll((all) => {
+    const tops = all.map((row) => row.getBoundingClientRect().top);
+    return tops.length > 3 && tops.every((top, at) => at === 0 || top > tops[at - 1]);
+  });
+
+test('a screen reader meets the rows in the order shown, after taps and after a scroll', async (t) => {
+  const { page } = await joinFilledLog(t, { entries: makeEntries(300) });
+  for (const type of ['feed', 'diaper', 'other', 'feed']) await log(page, type);
+  await until(() => isInOrder(homeRows(page)));
+
+  await tap(page, 'tab-history');
+  const first = await historyRows(page).first().getAttribute('data-testid');
+  await historyRows(page).first().hover();
+  await page.mouse.wheel(0, 1500);
+  await byId(page, first).waitFor({ state: 'detached' });
+  await until(() => isInOrder(historyRows(page)));
+});
+
+test('the date box names the day in view, and picking today goes back to it', async (t) => {
+  const time = Date.parse('2027-01-06T12:00+09:00');
+  const entries = Array.from({ length: 24 }, (_, at) =>
+    entry({ started_at: toInstant(time - (at + 10) * HOUR_MS) }),
+  );
+  const { page } = await joinFilledLog(t, { entries, time });
+  await tap(page, 'tab-history');
+  const dateBox = byId(page, 'history-date');
+  assert.equal(await dateBox.inputValue(), '2027-01-06');
+  await historyRows(page).first().hover();
+  await page.mouse.wheel(0, 600);
+  await until(async () => (await dateBox.inputValue()) === '2027-01-05');
+
+  await dateBox.fill('2027-01-06');
+  await until(async () => (await byId(page, `history-entry-${entries[0].id}`).boundingBox()).y > 0);
+  assert.equal(await dateBox.inputValue(), '2027-01-06');
+});
+
+test('History has totals, the time awake and who ended a sleep, and finds old words', async (t) => {
+  const time = Date.parse('2027-01-06T20:00+09:00');
+  const ago = (hours) => toInstant(time - hours * HOUR_MS);
+  const entries = [
+    entry({ type: 'sleep', started_at: ago(2), ended_at: ago(1), ended_by: authorIdOf('Gran') }),
+    entry({ type: 'sleep', started_at: ago(5), ended_at: ago(3.75) }),
+    ...['wet', 'dirty', 'both'].map((diaper_kind, at) =>
+      entry({ type: 'diaper', diaper_kind, started_at: ago(6 + at) }),
+    ),
+    entry({
+      type: 'other',
+      other_kind: 'medicine',
+      medicine_name: '타이레놀',
+      started_at: toInstant(time - 40 * DAY_MS),
+    }),
+  ];
+  const { page } = await joinFilledLog(t, { entries, time });
+  await tap(page, 'tab-history');
+  await sees(page, '3 diapers: 2 wet, 2 dirty · 2 h 15 m asleep');
+  await sees(page, 'Awake 1 h 45 m');
+  await sees(historyRows(page), 'ended by Gran');
+
+  await tap(page, 'filter-sleep');
+  await tap(page, 'open-search');
+  await byId(page, 'history-search').fill('타이ㄹ');
+  await sees(historyRows(page), '타이레놀');
+  await waitForCount(historyRows(page), 1);
+  await byId(page, 'history-search').fill('aspirin');
+  await sees(page, 'Nothing found');
+  await tap(page, 'end-search');
+  await waitForCount(historyRows(page), entries.length);
 });

@@ -88,6 +88,62 @@ test('open sleeps show as one from the earliest start, and a stale one counts fo
   assert.deepEqual(hoursAsleep(items), [1, 0]);
 });
 
+test('History gives the time awake between sleeps, unless a sleep may be missing', async () => {
+  const db = await logOf(
+    ['sleep', '2027-01-03T07:00', '2027-01-03T08:00'],
+    ['sleep', '2027-01-03T21:00', '2027-01-04T03:00:50'],
+    ['sleep', '2027-01-04T02:00', '2027-01-04T02:30'],
+    ['feed', '2027-01-04T04:00'],
+    ['sleep', '2027-01-04T04:45:10', '2027-01-04T06:00'],
+    ['sleep', '2027-01-04T08:00'],
+    ['sleep', '2027-01-04T12:00', '2027-01-04T13:00'],
+    ['sleep', '2027-01-04T22:00', '2027-01-05T02:00'],
+  );
+  const page = await db.read((sql) => readHistory(sql, { count: 60, types: ENTRY_TYPES }));
+  const items = buildTimeline(page.entries, {
+    ...page,
+    now: at('2027-01-05T12:00'),
+    withGaps: true,
+  });
+  const gaps = items.flatMap(({ awakeMs }, index) =>
+    awakeMs ? [[Date.parse(items[index - 1].entry.started_at), awakeMs / HOUR_MS]] : [],
+  );
+  assert.deepEqual(gaps, [
+    [at('2027-01-04T22:00'), 9],
+    [at('2027-01-04T08:00'), 2],
+    [at('2027-01-04T04:45:10'), 1.75],
+  ]);
+});
+
+test("a day's totals count each detail, and grams and pumping are no feed volume", async () => {
+  const db = await logOf(
+    ...[
+      ['feed', { feed_kind: 'bottle', amount_ml: 120 }],
+      ['feed', { feed_kind: 'solids', amount_g: 80 }],
+      ['feed', { feed_kind: 'breast_right', left_seconds: 840, right_seconds: 720, amount_ml: 40 }],
+      ['feed', { feed_kind: 'breast_left', ended_at: toInstant(at('2027-01-05T08:04')) }],
+      ['feed', { feed_kind: 'breast_left' }],
+      ['feed', { feed_kind: 'bottle', ended_at: toInstant(at('2027-01-05T08:10')) }],
+      ['feed', {}],
+      ['other', { other_kind: 'pump', amount_ml: 110 }],
+      ...['wet', 'dirty', 'both', null].map((diaper_kind) => ['diaper', { diaper_kind }]),
+    ].map(([type, values]) => [type, '2027-01-05T08:00', null, values]),
+  );
+  const [{ totals }] = (await history(db, '2027-01-05T12:00')).items;
+  const { nightFeeds, sleepMs, longestSleepMs, ...counted } = totals;
+  assert.deepEqual(counted, {
+    feeds: 7,
+    feedsWithoutAmount: 2,
+    volumeMl: 160,
+    solidsG: 80,
+    nursingMs: HOUR_MS / 2,
+    pumpedMl: 110,
+    diapers: 4,
+    wetDiapers: 2,
+    dirtyDiapers: 2,
+  });
+});
+
 test('History reads whole days, filters by type and goes back from a date', async () => {
   const days = ['2027-01-01', '2027-01-02', '2027-01-03'];
   const db = await logOf(

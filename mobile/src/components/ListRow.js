@@ -9,8 +9,8 @@ import Touchable from './Touchable';
 const LARGEST_WITH_ICON = 1.6;
 
 /**
- * An icon tile (or `leading`), a title over its detail, and a value. A row that can be pressed ends
- * in a chevron, unless `trailing` takes its place. The 'danger' tone also colours the title.
+ * An icon tile (or `leading`), then a title and a value over their detail. A row that can be pressed
+ * ends in a chevron, unless `trailing` takes its place. The 'danger' tone also colours the title.
  */
 export default function ListRow({
   icon,
@@ -23,32 +23,37 @@ export default function ListRow({
   value,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" tone="quiet" size={18} />,
-  label = [title, detail, value].filter(Boolean).join(', '),
+  label = [title, value, detail].filter(Boolean).join(', '),
   ...props
 }) {
   const Container = onPress ? Touchable : View;
-  const valueText = Boolean(value) && (
-    <ThemedText variant="caption" tone="quiet">
-      {value}
-    </ThemedText>
-  );
   // Large text leaves no room for two columns.
   const isStacked = fontScale() > 1.3;
   return (
     <Container style={styles.row} {...(onPress && { onPress, label })} {...props}>
       {leading}
       <View style={styles.words}>
-        <ThemedText variant="strong" maxScale={1.8} tone={tone === 'danger' ? tone : 'text'}>
-          {title}
-        </ThemedText>
+        <View style={!isStacked && styles.headline}>
+          <ThemedText
+            variant="strong"
+            maxScale={1.8}
+            tone={tone === 'danger' ? tone : 'text'}
+            style={!isStacked && styles.words}
+          >
+            {title}
+          </ThemedText>
+          {Boolean(value) && (
+            <ThemedText variant="caption" tone="quiet">
+              {value}
+            </ThemedText>
+          )}
+        </View>
         {Boolean(detail) && (
           <ThemedText variant="caption" tone={detailTone} numberOfLines={detailLines}>
             {detail}
           </ThemedText>
         )}
-        {isStacked && valueText}
       </View>
-      {!isStacked && valueText}
       {trailing}
     </Container>
   );
@@ -63,4 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

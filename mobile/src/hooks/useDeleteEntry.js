@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editEntry } from '../db/taps';
 import { describeEntry } from '../i18n/describeEntry';
@@ -15,23 +16,26 @@ export default function useDeleteEntry() {
   const format = useFormat();
   const write = useLogWrite();
 
-  return async function deleteEntry(entry, changes) {
-    const edit = (fields) => write((sql, now) => editEntry(sql, entry.id, fields, now));
-    const { title } = describeEntry({ entry }, t, format);
-    const isWanted = await confirm({
-      icon: 'trash-outline',
-      title: t('entry.deleteTitle'),
-      message: `${title} · ${format.dayAndTime(entry.started_at, Date.now())}`,
-      action: t('common.delete'),
-    });
-    if (!isWanted || !(await edit({ ...changes, deleted: true }))) return false;
-    showToast({
-      message: t('entry.deleted'),
-      onUndo() {
-        hideToast();
-        edit({ deleted: false });
-      },
-    });
-    return true;
-  };
+  return useCallback(
+    async (entry, changes) => {
+      const edit = (fields) => write((sql, now) => editEntry(sql, entry.id, fields, now));
+      const { title } = describeEntry({ entry }, t, format);
+      const isWanted = await confirm({
+        icon: 'trash-outline',
+        title: t('entry.deleteTitle'),
+        message: `${title} · ${format.dayAndTime(entry.started_at, Date.now())}`,
+        action: t('common.delete'),
+      });
+      if (!isWanted || !(await edit({ ...changes, deleted: true }))) return false;
+      showToast({
+        message: t('entry.deleted'),
+        onUndo() {
+          hideToast();
+          edit({ deleted: false });
+        },
+      });
+      return true;
+    },
+    [t, format, write],
+  );
 }

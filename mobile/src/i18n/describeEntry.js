@@ -3,7 +3,7 @@ import { shownLength } from '../domain/lengths.js';
 import { hasSides } from '../domain/totals.js';
 
 /** Parts of a line of detail, without those that are empty. */
-export const inOneLine = (parts) => parts.filter(Boolean).join(' · ');
+const inOneLine = (parts) => parts.filter(Boolean).join(' · ');
 
 const asTyped = (text) => text?.replace(/\s+/g, ' ').trim();
 
@@ -30,7 +30,9 @@ export function describeDetail(entry, field, t, format) {
   return descriptionOf(entry).labels[field] === 'top_up' ? t('row.topUp', { amount }) : amount;
 }
 
-function kindWords(entry, { kind, isTitle }, t) {
+function kindWords(entry, { kind, kindField, isKnown, isTitle }, t) {
+  // A newer version's type or kind has no words here, so its own name has to do.
+  if (!isKnown) return (entry[kindField] ?? entry.type).replaceAll('_', ' ');
   if (!kind || isTitle || hasSides(entry)) return null;
   return t([`kinds.${entry.milk}`, `kinds.${kind}`]);
 }

@@ -64,7 +64,7 @@ export default function HistoryScreen({ navigation }) {
             }
             style={styles.date}
           />
-          <AddEntryButton />
+          <AddEntryButton style={styles.add} />
         </Header>
       }
     >
@@ -111,6 +111,8 @@ export default function HistoryScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },
+  // In line with the search button below it.
+  add: { marginRight: -space.md },
   partial: { marginHorizontal: space.lg, marginTop: space.sm },
   links: { paddingHorizontal: space.lg },
 });

@@ -7,7 +7,6 @@ import { describeEntry } from '../../i18n/describeEntry';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import MemberBadge from '../MemberBadge';
-import Row from '../Row';
 
 // A note may be long, so a row in a list shows only so many lines.
 const LINES_WITH_NOTE = 3;
@@ -44,14 +43,14 @@ export default function EntryRow({ row, isWhole = false, ...props }) {
       detailTone={row.isStale || needsFixing ? 'warning' : 'quiet'}
       detailLines={entry.note && !needsFixing && !isWhole ? LINES_WITH_NOTE : undefined}
       value={time}
-      label={[described.title, detail, time, badge, recordedBy, isWaiting && t('entry.waiting')]
+      label={[described.title, time, detail, badge, recordedBy, isWaiting && t('entry.waiting')]
         .filter(Boolean)
         .join(', ')}
       trailing={
-        <Row gap={6}>
+        <>
           {isWaiting && <Icon name="cloud-offline-outline" tone="quiet" size={14} />}
           <MemberBadge member={member} />
-        </Row>
+        </>
       }
       {...props}
     />

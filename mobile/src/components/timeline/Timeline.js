@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import useStanding from '../../hooks/account/useStanding';
+import useDeleteEntry from '../../hooks/useDeleteEntry';
 import AwakeGap from './AwakeGap';
 import DayHeading from './DayHeading';
 import TimelineRow from './TimelineRow';
@@ -26,6 +27,7 @@ export default function Timeline({
   ...props
 }) {
   const list = useRef(null);
+  const deleteEntry = useDeleteEntry();
   // Totals and gaps would be false for a day that has only partly come down.
   const { isWhole } = useStanding();
   useScrollToTop(list);
@@ -35,11 +37,12 @@ export default function Timeline({
 
   const renderItem = useCallback(
     ({ item }) => {
-      if (item.entry) return <TimelineRow row={item} testPrefix={testPrefix} />;
+      if (item.entry)
+        return <TimelineRow row={item} testPrefix={testPrefix} onDelete={deleteEntry} />;
       if (item.awakeMs) return isWhole ? <AwakeGap awakeMs={item.awakeMs} /> : null;
       return <DayHeading day={item.day} totals={showsTotals && isWhole ? item.totals : null} />;
     },
-    [testPrefix, showsTotals, isWhole],
+    [testPrefix, showsTotals, isWhole, deleteEntry],
   );
 
   function tellTopDay() {

@@ -3,17 +3,27 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useDeleteEntry from '../../hooks/useDeleteEntry';
 import usePalette from '../../hooks/usePalette';
 import { space } from '../../theme';
 import Chip from '../Chip';
 import EntryRow from './EntryRow';
 import SwipeActions from './SwipeActions';
 
-function TimelineRow({ row, testPrefix }) {
+function TwiceMark({ twice, onPress }) {
   const { t } = useTranslation();
+  return (
+    <Chip
+      icon={twice === 'given' ? 'alert-circle-outline' : 'copy-outline'}
+      label={t(`review.marks.${twice}`)}
+      testID="review-mark"
+      onPress={onPress}
+      style={styles.mark}
+    />
+  );
+}
+
+function TimelineRow({ row, testPrefix, onDelete }) {
   const navigation = useNavigation();
-  const deleteEntry = useDeleteEntry();
   const { id } = row.entry;
 
   return (
@@ -21,18 +31,12 @@ function TimelineRow({ row, testPrefix }) {
       <SwipeActions
         id={id}
         onEdit={() => navigation.navigate('Entry', { id })}
-        onDelete={() => deleteEntry(row.entry)}
+        onDelete={() => onDelete(row.entry)}
       >
         {(props) => <EntryRow row={row} testID={`${testPrefix}-${id}`} {...props} />}
       </SwipeActions>
       {row.twice && (
-        <Chip
-          icon={row.twice === 'given' ? 'alert-circle-outline' : 'copy-outline'}
-          label={t(`review.marks.${row.twice}`)}
-          testID="review-mark"
-          onPress={() => navigation.navigate('Review', { id })}
-          style={styles.mark}
-        />
+        <TwiceMark twice={row.twice} onPress={() => navigation.navigate('Review', { id })} />
       )}
     </View>
   );

@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE_MS, toInstant } from '@baby-log/core';
+import { entry, measurement } from '../backend/test/support/parents.js';
+import { authorIdOf } from '../mobile/src/domain/authors.js';
+import { byId, sees, tap } from './support/app.js';
+import { joinFilledLog } from './support/seeded.js';
+import { historyRows, waitForCount } from './support/timeline.js';
+
+const ago = (minutes) => toInstant(Date.now() - minutes * MINUTE_MS);
+
+/** History, with an entry of Mum's and one that her mother logged two minutes later. */
+async function loggedTwice(t, hers, theirs) {
+  const entries = [
+    entry({ started_at: ago(32), ...hers }),
+    entry({ started_at: ago(30), recorded_by: authorIdOf('Gran'), ...theirs }),
+  ];
+  const { page } = await joinFilledLog(t, { entries });
+  await tap(page, 'tab-history');
+  await tap(page, 'review-mark');
+  return page;
+}
+
+test('Combine asks which amount stays, shows the result first, and can be undone', async (t) => {
+  const page = await loggedTwice(t, { feed_kind: 'bottle', amount_ml: 120 }, { amount_ml: 90 });
+  await tap(page, 'combine');
+  await sees(page, 'Choose one to combine them.');
+
+  async function combine() {
+    await page.getByRole('radio', { name: '90 ml' }).click();
+    await sees(byId(page, 'review-result'), 'Bottle · 90 ml');
+    await tap(page, 'combine');
+    await waitForCount(historyRows(page), 1);
+  }
+  await combine();
+  await byId(page, 'toast-undo').dispatchEvent('click');
+  await waitForCount(historyRows(page), 2);
+
+  await tap(page, 'review-mark');
+  await combine();
+  await sees(byId(page, 'day-totals'), '90 ml');
+  await historyRows(page).click();
+  assert.equal(await byId(page, 'amount').inputValue(), '90');
+  await tap(page, 'separate');
+  await sees(historyRows(page), '120 ml');
+});
+
+test('of two doses Review asks whether they were given twice, and leans neither way', async (t) => {
+  const dose = { type: 'other', other_kind: 'medicine', medicine_name: 'Tylenol' };
+  const page = await loggedTwice(t, dose, dose);
+  await sees(page, 'may have been given twice');
+  const lookOf = (testID) =>
+    byId(page, testID).evaluate((button) => {
+      const { backgroundColor, borderColor, boxShadow } = getComputedStyle(button);
+      return [backgroundColor, borderColor, boxShadow];
+    });
+  assert.deepEqual(await lookOf('combine'), await lookOf('keep-both'));
+  await page.getByRole('button', { name: 'Given twice', exact: true }).click();
+  await waitForCount(historyRows(page), 2);
+  await byId(page, 'review-mark').waitFor({ state: 'detached' });
+});
+
+test("Recently deleted brings back the partner's entry and measurement", async (t) => {
+  const gone = { deleted: true, updated_at: ago(5) };
+  const feed = entry({ started_at: ago(60), amount_ml: 120, ...gone });
+  const weight = measurement(gone);
+  const undoneTap = entry({ undone: true, ...gone });
+  const { page } = await joinFilledLog(t, { entries: [feed, undoneTap], measurements: [weight] });
+  await tap(page, 'tab-history');
+  await tap(page, 'open-deleted');
+  await waitForCount(byId(page, /^restore-/), 2);
+  for (const { id } of [feed, weight]) await tap(page, `restore-${id}`);
+  await sees(page, 'Nothing to restore');
+  await tap(page, 'back');
+  await sees(historyRows(page), '120 ml');
+  await tap(page, 'tab-growth');
+  await byId(page, `measurement-${weight.id}`).waitFor();
+});
