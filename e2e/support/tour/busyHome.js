@@ -1,5 +1,5 @@
 import { HOUR_MS, toInstant } from '@baby-log/core';
-import { entry, ok, soloOwner } from '../../../backend/test/support/parents.js';
+import { baby, entry, ok, soloOwner } from '../../../backend/test/support/parents.js';
 import { byId, tap } from '../app.js';
 import { checkCode } from '../sharing.js';
 import { START } from './family.js';
@@ -10,7 +10,7 @@ const hoursIn = (hours) => toInstant(START + hours * HOUR_MS);
 
 /** Home with everything showing: after a long absence, during a sleep, with a medicine and a timer. */
 export async function* busyHome({ page, server, typed }) {
-  const owner = await soloOwner(server);
+  const owner = await soloOwner(server, { baby: baby({ name: typed.baby }) });
   await tap(page, 'have-code');
   await checkCode(page, (await ok(owner.invite())).code);
   await tap(page, 'join-confirm');
