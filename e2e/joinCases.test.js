@@ -18,7 +18,7 @@ import {
 } from './support/sharing.js';
 
 test('each reason that a code is refused has its own words, and keeps what was typed', async (t) => {
-  const server = await serve(t, { realLimits: true });
+  const server = await serve(t, { realLimits: true, env: { INVITE_GUESSES_PER_HOUR: '10' } });
   const other = await ownerOverHttp(server);
   const mum = await parentWith(t, server, []);
   await linkEmail(mum, server, 'mum@example.com');
@@ -44,9 +44,14 @@ test('each reason that a code is refused has its own words, and keeps what was t
   await ok(partner.redeem(ownCode));
   await isRefused(other.code, 'You already share a log');
 
-  // Guesses count for the network address too.
+  // Other people's guesses count too, on a server that allows so few.
   for (let guess = 0; guess < 10; guess++) await partner.redeem('222222');
   await isRefused(other.code, /Too many tries\. Try again in \d+ [hm]/);
+  await sees(mum, 'link or QR code');
+  // A link gets past the limit, and so to the reason that was there before.
+  await mum.goto(`/join/${other.code}?key=${other.key}`);
+  await tap(mum, 'join-check');
+  await sees(mum, 'You already share a log');
 });
 
 test('the parent who loses the race for a code is told, and keeps their log', async (t) => {

@@ -22,7 +22,7 @@ const opening = ({ cursor }) => ({ count: 1, latest_since: cursor ?? toInstant(0
 
 export const routes = {
   anonymous: (user_id, secret) => post('/auth/anonymous', { user_id, secret }, 'token'),
-  startEmail: (email, language) => post('/auth/email/start', { email, language }),
+  startEmail: (data) => post('/auth/email/start', data),
   verifyEmail: (data) => post('/auth/email/verify', data, 'token'),
   signOut: () => post('/auth/sign-out', {}),
   account: () => get('/account', {}, 'user_id'),

@@ -5,6 +5,8 @@ import { space } from '../../theme';
 import Field, { useFieldBox } from '../Field';
 import ThemedText from '../ThemedText';
 
+const range = (from, length) => Array.from({ length }, (_, at) => from + at);
+
 function Box({ digit, ...state }) {
   return (
     <View style={[useFieldBox(state), styles.box]}>
@@ -15,18 +17,21 @@ function Box({ digit, ...state }) {
   );
 }
 
-/** Six boxes drawn under one real input, so that paste and autofill work. */
-export default function DigitBoxes({ label, error, hint, value, onChange, ...props }) {
+/** A box for each digit, under one real input, so that paste and autofill work. */
+export default function DigitBoxes({ length, label, error, hint, value, onChange, ...props }) {
   const [isFocused, setFocused] = useState(false);
-  const caret = Math.min(value.length, EMAIL_CODE_LENGTH - 1);
+  const caret = Math.min(value.length, length - 1);
+  const perRow = length > EMAIL_CODE_LENGTH ? length / 2 : length;
   return (
     <Field label={label} error={error} hint={hint}>
-      <View>
-        <View aria-hidden style={styles.boxes}>
-          {Array.from({ length: EMAIL_CODE_LENGTH }, (_, at) => (
-            <Box key={at} digit={value[at]} error={error} isFocused={isFocused && at === caret} />
-          ))}
-        </View>
+      <View style={styles.rows}>
+        {range(0, length / perRow).map((row) => (
+          <View key={row} aria-hidden style={styles.boxes}>
+            {range(row * perRow, perRow).map((at) => (
+              <Box key={at} digit={value[at]} error={error} isFocused={isFocused && at === caret} />
+            ))}
+          </View>
+        ))}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -47,6 +52,7 @@ export default function DigitBoxes({ label, error, hint, value, onChange, ...pro
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: space.sm },
   boxes: { flexDirection: 'row', gap: space.sm },
   box: { flex: 1, minHeight: 58, padding: 0, justifyContent: 'center' },
   // iOS sends no touches to a native view that is any fainter. Under 16 px, Safari zooms on focus.

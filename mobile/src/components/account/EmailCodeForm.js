@@ -16,20 +16,21 @@ const ABOUT_THE_CODE = ['code_wrong', 'code_expired'];
 
 /** Takes the mailed code, and checks it as the last digit arrives. */
 export default function EmailCodeForm({ mail, send, verify, onChangeAddress }) {
+  const { codeLength = EMAIL_CODE_LENGTH } = mail;
   const { t } = useTranslation();
   const format = useFormat();
   const [digits, setDigits] = useState('');
   const seconds = useCountdown(mail.sentAt, RESEND_SECONDS);
   const error = verify.error ?? send.error;
   const isAboutCode = ABOUT_THE_CODE.includes(error?.code);
-  const isComplete = digits.length === EMAIL_CODE_LENGTH;
+  const isComplete = digits.length === codeLength;
   const submit = () => isComplete && verify.run(digits);
 
   function edit(typed) {
-    const next = readEmailDigits(typed, digits);
+    const next = readEmailDigits(typed, digits, codeLength);
     if (next === digits || verify.isPending) return;
     setDigits(next);
-    if (next.length === EMAIL_CODE_LENGTH) verify.run(next);
+    if (next.length === codeLength) verify.run(next);
     else verify.reset();
   }
 
@@ -47,8 +48,9 @@ export default function EmailCodeForm({ mail, send, verify, onChangeAddress }) {
     >
       <Card>
         <DigitBoxes
-          label={t('email.code')}
-          hint={t('email.codeHint')}
+          length={codeLength}
+          label={t('email.code', { digits: codeLength })}
+          hint={t(codeLength > EMAIL_CODE_LENGTH ? 'email.longCodeHint' : 'email.codeHint')}
           error={isAboutCode ? format.error(error.code) : undefined}
           testID="email-code"
           value={digits}

@@ -49,6 +49,11 @@ export default function JoinForm({ text, onChange, onCheck, isChecking, error, i
           </ThemedText>
         )}
         {!isAboutText(error) && <StepFailure error={error} />}
+        {error?.code === 'too_many_tries' && (
+          <ThemedText variant="caption" tone="quiet">
+            {t('join.useLink')}
+          </ThemedText>
+        )}
         <Button label={t('join.check')} testID="join-check" busy={isChecking} onPress={onCheck} />
       </Card>
       {isFromLink && code && openInPhoneApp && (

@@ -13,8 +13,8 @@ import useStep from './useStep';
 const MAIL_KEPT_MS = 60 * MINUTE_MS;
 
 /**
- * Mailing a code and checking it. `mail` is `{ email, sentAt }` between the two. It outlives a
- * restart, because the phone may close this app while the parent is in their mail.
+ * Mailing a code and checking it. `mail` is `{ email, codeLength, sentAt }` between the two.
+ * It outlives a restart, because the phone may close this app while the parent is in their mail.
  */
 export default function useEmailSteps() {
   const { t, i18n } = useTranslation();
@@ -57,8 +57,8 @@ export default function useEmailSteps() {
 
   const send = useStep(
     async (typed) => {
-      await account.startEmail(typed, i18n.language);
-      keep(KEPT.mail, { email: emailRule.parse(typed), sentAt: Date.now() });
+      const codeLength = await account.startEmail(typed, i18n.language);
+      keep(KEPT.mail, { email: emailRule.parse(typed), codeLength, sentAt: Date.now() });
     },
     { inline: true },
   );

@@ -1,4 +1,4 @@
-import { emailRule } from '@baby-log/core';
+import { EMAIL_CODE_LENGTH, emailRule, LONG_EMAIL_CODE_LENGTH } from '@baby-log/core';
 import { ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { updateLog } from '../../db/logs.js';
@@ -65,9 +65,20 @@ export function emailSteps({ db, session, status, exclusive, now }) {
   }
 
   return {
-    /** Mails a code. Fails with `email_invalid`, `too_many_tries` or `mail_failed`. */
+    /**
+     * Mails a code that works on this phone only, and resolves to its length. Fails with
+     * `email_invalid`, `too_many_tries` or `mail_failed`.
+     */
     async startEmail(email, language) {
-      await session.send(routes.startEmail(cleanEmail(email), language));
+      const request = { email: cleanEmail(email), language, secret: await session.deviceSecret() };
+      try {
+        await session.send(routes.startEmail(request));
+        return EMAIL_CODE_LENGTH;
+      } catch (error) {
+        if (error.code !== 'long_code_needed') throw error;
+        await session.send(routes.startEmail({ ...request, long_code: true }));
+        return LONG_EMAIL_CODE_LENGTH;
+      }
     },
 
     /**
@@ -83,7 +94,8 @@ export function emailSteps({ db, session, status, exclusive, now }) {
       exclusive(async (standing) => {
         const email = cleanEmail(typedEmail);
         const token = await bearerFor(standing, email);
-        const request = routes.verifyEmail({ email, code, keep_seat: !asOwner });
+        const secret = await session.deviceSecret();
+        const request = routes.verifyEmail({ email, code, secret, keep_seat: !asOwner });
         const account = await session.send(request, { token });
         await db.read((sql) => refuseTwoSharedLogs(sql, standing, account));
         await session.keepToken(account);
