@@ -1,6 +1,6 @@
 import { HOUR_MS, toInstant } from '@baby-log/core';
 import { baby, entry, ok, soloOwner } from '../../../backend/test/support/parents.js';
-import { byId, tap } from '../app.js';
+import { byId, sees, tap } from '../app.js';
 import { checkCode } from '../sharing.js';
 import { START } from './family.js';
 import { dropToast, visit } from './moves.js';
@@ -36,6 +36,7 @@ export async function* busyHome({ page, server, typed }) {
   await page.clock.fastForward('14:00');
   await page.context().setOffline(true);
   await tap(page, 'nursing-switch');
+  await sees(byId(page, 'nursing-timer'), / 0:\d\d$/);
   await page.clock.fastForward('12:00');
   yield 'home-everything';
 

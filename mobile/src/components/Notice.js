@@ -5,11 +5,15 @@ import Icon from './Icon';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
-/** A tinted band with one message. Children, usually chips, are what the parent can do about it. */
+/**
+ * A tinted band with one message. Children, usually chips, are what the parent can do about it.
+ * A message that `isBrief` leaves them more of its line.
+ */
 export default function Notice({
   icon = 'alert-circle-outline',
   tone = 'warning',
   message,
+  isBrief,
   children,
   ...props
 }) {
@@ -17,7 +21,7 @@ export default function Notice({
   const backgroundColor = bands[tone] ?? wash(tones[tone]);
   return (
     <Row wrap style={[styles.notice, { backgroundColor }]} {...props}>
-      <Row style={styles.words}>
+      <Row style={[styles.words, isBrief && styles.brief]}>
         <Icon name={icon} tone={tone} size={20} />
         <ThemedText variant="caption" aria-live="polite" style={styles.message}>
           {message}
@@ -41,6 +45,7 @@ const styles = StyleSheet.create({
   },
   // The actions stay beside the message while that leaves it room.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * fontScale(), paddingVertical: space.sm },
+  brief: { flexBasis: 90 * fontScale() },
   actions: { flexShrink: 1, justifyContent: 'flex-end' },
   message: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { findMember } from '../domain/members';
 import { isDose, repeatedDose } from '../domain/medicine';
 import { nameOfDetails } from '../i18n/describeTap';
 import useMembers from './account/useMembers';
+import useStanding from './account/useStanding';
 import useFormat from './useFormat';
 import useLog from './useLog';
 import useNow from './useNow';
@@ -25,10 +26,11 @@ export default function useDoseWords() {
   const now = useNow();
   const { members } = useLog();
   const { partner } = useMembers();
-  const isBehind = useSyncStatus(
-    ({ offline, progress, lastSyncedAt }) =>
-      offline || progress !== null || now - lastSyncedAt > LATELY_MS,
+  const { isWhole } = useStanding();
+  const isOutOfTouch = useSyncStatus(
+    ({ offline, lastSyncedAt }) => offline || now - lastSyncedAt > LATELY_MS,
   );
+  const isBehind = isOutOfTouch || !isWhole;
   const doubt =
     partner && isBehind ? t('home.medicine.doubt', { name: format.memberName(partner) }) : null;
 

@@ -18,7 +18,7 @@ export default function StillAsleepNotice({ interruptions, onWake }) {
   const [newest, first] = [doubtful[0], doubtful.at(-1)];
 
   return (
-    <Notice icon={TYPE_ICONS.sleep} testID="still-asleep" message={t('home.stillAsleep')}>
+    <Notice icon={TYPE_ICONS.sleep} testID="still-asleep" isBrief message={t('home.stillAsleep')}>
       <Chip
         label={t('home.wokeAt', { time: format.time(first.started_at) })}
         testID="woke"
