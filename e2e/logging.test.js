@@ -185,7 +185,7 @@ test('Home keeps last evening after midnight, and starts the new day at 07:00', 
   await sees(page, /^Today$/);
   await page.clock.fastForward('15:00');
   await sees(page, /^Yesterday$/);
-  await sees(page, '90 days old');
+  await sees(page, '12 weeks 6 days');
   await page.clock.fastForward('07:00:00');
   await sees(page, 'Nothing logged today');
 });

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { startClock } from '../stores/clock';
@@ -19,10 +18,7 @@ export default function useStartup() {
 
   useEffect(() => {
     // The log is still usable in the system's font.
-    const looks = Promise.all([
-      loadFonts({ ...FONT_FILES, ...Ionicons.font }).catch(console.error),
-      loadSettings(),
-    ]);
+    const looks = Promise.all([loadFonts(FONT_FILES).catch(console.error), loadSettings()]);
     const show = (stopped) => looks.then(() => setOutcome({ stopped }));
 
     startPhone(() => show({ reason: 'otherTab' }))

@@ -43,6 +43,7 @@ const PATHS = {
   Import: 'import',
 };
 
+// With `getComponent`, a screen's code runs when it is first opened, and not at launch.
 export default function Navigation() {
   const { t } = useTranslation();
   const { scheme, page } = usePalette();
@@ -60,22 +61,22 @@ export default function Navigation() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasLog ? (
           <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Entry" component={EntryScreen} />
-            <Stack.Screen name="Measurement" component={MeasurementScreen} />
-            <Stack.Screen name="Review" component={ReviewScreen} />
-            <Stack.Screen name="Deleted" component={DeletedScreen} />
-            <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="Sharing" component={SharingScreen} />
-            <Stack.Screen name="Sync" component={SyncScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+            <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
+            <Stack.Screen name="Measurement" getComponent={() => MeasurementScreen} />
+            <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+            <Stack.Screen name="Deleted" getComponent={() => DeletedScreen} />
+            <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+            <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
+            <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
         {/* The key closes these when a log arrives or goes. */}
         <Stack.Group navigationKey={String(hasLog)}>
-          <Stack.Screen name="Join" component={JoinScreen} />
-          <Stack.Screen name="Email" component={EmailScreen} />
+          <Stack.Screen name="Join" getComponent={() => JoinScreen} />
+          <Stack.Screen name="Email" getComponent={() => EmailScreen} />
           <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         </Stack.Group>
       </Stack.Navigator>

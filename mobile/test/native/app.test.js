@@ -67,7 +67,7 @@ test('a parent onboards, logs and edits a feed, and uses every tab', async () =>
   await tap('unit-ml');
   await tap('unit-kg');
   await tap('start-log');
-  sees('90 days old');
+  sees('12 weeks 6 days');
 
   await tap('log-feed');
   sees('Last feed 0 m ago');
