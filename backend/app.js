@@ -7,9 +7,12 @@ import { deleteExpired } from './models/expiry.js';
 import { answerError, describeError } from './plugins/errors.js';
 import { readJsonBodies } from './plugins/jsonBodies.js';
 import { serveWebApp } from './plugins/webApp.js';
+import { guardWrites } from './plugins/writes.js';
 import { api } from './routes/index.js';
 import { createEraser } from './services/eraser.js';
+import { createHealth } from './services/health.js';
 import { createMailer } from './services/mailer.js';
+import { readKeyFile } from './services/secrets.js';
 import { createWaiters } from './services/waiters.js';
 
 const SHUTDOWN_GRACE_MS = 2000;
@@ -31,10 +34,12 @@ export async function buildApp(
 
   const waiters = createWaiters();
   const database = await openDatabase(config, { waiters, log: app.log });
+  config.secretKey ??= readKeyFile(config.keyFile);
   const context = {
     config,
     db: database.db,
     waiters,
+    health: createHealth(database.db),
     eraser: createEraser(database, app.log),
     mailer: mailer ?? createMailer(config, app.log),
     now,
@@ -59,6 +64,7 @@ export async function buildApp(
   });
 
   readJsonBodies(app);
+  guardWrites(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   await app.register(compress, {

@@ -5,6 +5,9 @@ import { setFlagsFromString } from 'node:v8';
 import { buildApp } from './app.js';
 import { readConfig } from './config.js';
 import { backUp } from './database/backup.js';
+import { placeOf } from './database/index.js';
+import { restore } from './database/restore.js';
+import { dataDirToServe, onlyDataDir } from './dataDir.js';
 import { VERSION } from './version.js';
 
 const HELP = `Baby Log: a baby care log that two parents share live.
@@ -12,6 +15,7 @@ const HELP = `Baby Log: a baby care log that two parents share live.
 Usage:
   baby-log                 serve the backend and the app
   baby-log backup <file>   copy the database to a new file, also while the server runs
+  baby-log restore <file>  put a backup in the database's place, while no server runs
   baby-log --help
   baby-log --version
 
@@ -23,15 +27,27 @@ Settings, from the environment or from .env in the current folder:
   SMTP_URL, MAIL_FROM      send sign-in codes by mail instead of printing them
   PUBLIC_URL               the address in invite links
   TRUST_PROXY              the reverse proxy's addresses, such as loopback
-  SECRET_KEY               keys the stored hashes of email codes
+  SECRET_KEY               keys the stored hashes of email codes: a file in DATA_DIR
   INVITE_GUESSES_PER_HOUR  wrong invite codes allowed overall: 1000
   LOG_QUOTA_MB             how much may be written to one log in all: 1000
   APP_ID, APPLE_TEAM_ID,   the phone app that invite links open
   ANDROID_CERT_SHA256`;
 
-function loadConfig() {
+// Docker kills a process 10 s after asking it to stop.
+const SHUTDOWN_MS = 8000;
+
+function loadConfig(defaultDataDir) {
   if (existsSync('.env')) process.loadEnvFile();
-  return readConfig(process.env);
+  const isDefault = !process.env.DATA_DIR?.trim() && !process.env.DATABASE_URL?.trim();
+  return readConfig({ ...process.env, ...(isDefault && { DATA_DIR: defaultDataDir() }) });
+}
+
+function shutDown(app) {
+  setTimeout(() => {
+    app.log.error(`Still busy ${SHUTDOWN_MS / 1000} s after the signal to stop`);
+    process.exit(1);
+  }, SHUTDOWN_MS).unref();
+  return app.close();
 }
 
 async function serve(config) {
@@ -40,9 +56,21 @@ async function serve(config) {
   const app = await buildApp(config);
   // Thousands of phones reconnect at once after a restart.
   const url = await app.listen({ port: config.port, host: config.host, backlog: 4096 });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutDown(app));
   console.log(`Baby Log is running at ${url}`);
 }
+
+const COMMANDS = {
+  async backup(config, file) {
+    await backUp(config, file);
+    console.log(`Backed up the database ${placeOf(config)} to ${file}`);
+  },
+  async restore(config, file) {
+    const kept = await restore(config, file);
+    console.log(`Restored ${file} to the database ${placeOf(config)}`);
+    if (kept) console.log(`What it replaced is kept in ${kept}`);
+  },
+};
 
 async function run() {
   const { values, positionals } = parseArgs({
@@ -52,11 +80,11 @@ async function run() {
   const [command, file] = positionals;
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(VERSION);
-  if (!command) return serve(loadConfig());
-  if (command !== 'backup') throw new Error(`unknown command "${command}": see baby-log --help`);
-  if (positionals.length !== 2) throw new Error('backup takes one file name');
-  await backUp(loadConfig(), file);
-  console.log(`Backed up to ${file}`);
+  if (!command) return serve(loadConfig(dataDirToServe));
+  if (!Object.hasOwn(COMMANDS, command))
+    throw new Error(`unknown command "${command}": see baby-log --help`);
+  if (positionals.length !== 2) throw new Error(`${command} takes one file name`);
+  return COMMANDS[command](loadConfig(onlyDataDir), file);
 }
 
 const LISTEN_ADVICE = {

@@ -1,7 +1,7 @@
-import { homedir } from 'node:os';
 import path from 'node:path';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
+import { DATABASE_NAME, HOME_DATA_DIR } from './dataDir.js';
 
 const wholeNumber = (min, max) => {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -24,7 +24,7 @@ const settings = z
     NODE_ENV: z.string().optional(),
     PORT: wholeNumber(0, 65535).default(3000),
     HOST: z.string().default('127.0.0.1'),
-    DATA_DIR: z.string().default(path.join(homedir(), '.baby-log')),
+    DATA_DIR: z.string().default(HOME_DATA_DIR),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
@@ -65,6 +65,16 @@ const settings = z
     error: 'must be set in production, where sign-in codes are never printed',
   });
 
+/**
+ * Processes on several machines cannot share a key file. The mail password is a secret that they
+ * all have and no backup holds, and a server that has no mail prints its codes anyway.
+ */
+function sharedKey({ SMTP_URL }) {
+  if (!SMTP_URL) return 'development';
+  if (new URL(SMTP_URL).password) return SMTP_URL;
+  throw new Error('SECRET_KEY must be set when DATABASE_URL is and SMTP_URL has no password');
+}
+
 /** Reads the settings, or throws one line that names the wrong one and never repeats its value. */
 export function readConfig(environment) {
   const given = Object.entries(environment)
@@ -77,15 +87,16 @@ export function readConfig(environment) {
   return {
     port: env.PORT,
     host: env.HOST,
-    databaseFile: path.resolve(env.DATA_DIR, 'baby-log.sqlite'),
+    dataDir: path.resolve(env.DATA_DIR),
+    databaseFile: path.resolve(env.DATA_DIR, DATABASE_NAME),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: parseAddresses(env.MAIL_FROM ?? `no-reply@${publicHost}`)[0],
     mailWaitMs: 12_000,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: env.TRUST_PROXY.length > 0 && env.TRUST_PROXY,
-    // The mail password is a secret that every process has and no database or backup holds.
-    secretKey: env.SECRET_KEY ?? env.SMTP_URL ?? 'development',
+    secretKey: env.SECRET_KEY ?? (env.DATABASE_URL && sharedKey(env)),
+    keyFile: path.resolve(env.DATA_DIR, 'secret.key'),
     webDir: path.resolve(import.meta.dirname, '../mobile/dist'),
     logQuotaMb: env.LOG_QUOTA_MB,
     phoneApp: {
@@ -94,6 +105,10 @@ export function readConfig(environment) {
       androidCertificates: env.ANDROID_CERT_SHA256,
     },
     waitMs: 25_000,
+    // PostgreSQL ends a transaction that has gone quiet for this long. A write waits a little longer.
+    abandonedMs: 5000,
+    lockWaitMs: 8000,
+    silentDatabaseMs: 15_000,
     tries: {
       inviteGuesses: 10,
       // Many parents can share an address, and no one address may use up the overall limit.

@@ -1,31 +1,31 @@
-import { Migrator } from 'kysely';
-import { MIGRATIONS } from '../migrations/index.js';
-import { openPostgres } from './postgres.js';
+import { isDamage } from './damage.js';
+import { openPostgres, withOwnConnection } from './postgres.js';
+import { prepare } from './schema.js';
 import { openSqlite } from './sqlite.js';
 
-async function migrate(db) {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (/executed migration .* is missing/.test(error?.message))
-    throw new Error('it was written by a newer version of Baby Log');
-  if (error) throw error;
-}
+const RESTORE_ADVICE =
+  'It is damaged, and has been left as it is. Put a backup in its place: baby-log restore <file>';
+
+export const placeOf = ({ databaseUrl, databaseFile }) =>
+  databaseUrl ? 'at DATABASE_URL' : `${databaseFile} in DATA_DIR`;
 
 /**
  * Resolves to `{ db, purge, close }`. `db` runs the same queries on either database, and `purge`
  * clears what is left on disk of deleted rows. It resolves to false if a reader is in the way.
  */
 export async function openDatabase(config, listeners) {
+  const { databaseUrl, databaseFile } = config;
   let database;
   try {
-    database = config.databaseUrl
-      ? await openPostgres(config.databaseUrl, listeners)
-      : openSqlite(config.databaseFile, listeners);
-    await migrate(database.db);
+    database = databaseUrl
+      ? await openPostgres(config, listeners)
+      : openSqlite(databaseFile, listeners);
+    await (databaseUrl ? withOwnConnection(databaseUrl, prepare) : prepare(database.db));
     return database;
   } catch (cause) {
     await database?.close();
-    const place = config.databaseUrl ? 'at DATABASE_URL' : `${config.databaseFile} in DATA_DIR`;
-    throw new Error(`cannot open the database ${place}: ${cause.message || cause.code}`, { cause });
+    const reason = [cause.message || cause.code, isDamage(cause) && RESTORE_ADVICE];
+    const message = `cannot open the database ${placeOf(config)}: ${reason.filter(Boolean).join('. ')}`;
+    throw new Error(message, { cause });
   }
 }

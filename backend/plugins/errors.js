@@ -1,4 +1,7 @@
+import { isLockTimeout } from '../database/postgres.js';
 import { Refusal } from '../refusal.js';
+
+const LOCKED_RETRY_SECONDS = 5;
 
 /** What the log keeps of an error. A database error's other fields can quote a parent's note. */
 export const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
@@ -25,7 +28,9 @@ export function answerError(error, request, reply) {
   const refusal = asRefusal(error, request);
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-    return reply.code(500).send({ error: 'server_error' });
+    if (isLockTimeout(error)) reply.code(503).header('retry-after', LOCKED_RETRY_SECONDS);
+    else reply.code(500);
+    return reply.send({ error: 'server_error' });
   }
   // Hanging up in the middle of an upload would lose the answer.
   if (refusal.status === 413) reply.removeHeader('connection');

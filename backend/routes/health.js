@@ -1,18 +1,21 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { OPEN } from './schemas.js';
 
-export function healthRoutes(app, { db }) {
+export function healthRoutes(app, { health }) {
   app.get('/health', {
     schema: {
-      summary: 'Answers 200 while the database does, and 503 otherwise',
+      summary: 'Answers 200 while the database can be read and written, and 503 otherwise',
       security: OPEN,
       response: { 200: z.object({ status: z.literal('ok') }) },
     },
-    handler: (_request, reply) =>
-      sql`select 1`.execute(db).then(
-        () => ({ status: 'ok' }),
-        () => reply.code(503).send({ error: 'server_error' }),
-      ),
+    async handler({ log }, reply) {
+      try {
+        await health.check();
+        return { status: 'ok' };
+      } catch (err) {
+        log.error({ err }, 'Health check failed');
+        return reply.code(503).send({ error: 'server_error' });
+      }
+    },
   });
 }

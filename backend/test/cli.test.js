@@ -1,21 +1,20 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { readConfig } from '../config.js';
 import { VERSION } from '../version.js';
-import { temporaryFolder } from './support/databases.js';
-import { entry, idsOf, ok, soloOwner } from './support/parents.js';
-import { runCommand, settingsFor, startProcess } from './support/processes.js';
+import { SQLITE_ONLY, temporaryFolder } from './support/databases.js';
+import { entry, idsOf, newEmail, ok, phone, refused, soloOwner } from './support/parents.js';
+import {
+  copyCheckout,
+  runCommand,
+  settingsFor,
+  startProcess,
+  stopsWith,
+} from './support/processes.js';
 import { testDatabase, testServer } from './support/setup.js';
-
-async function stopsWith(pattern, ...command) {
-  const { code, stdout, stderr } = await runCommand(...command);
-  assert.deepEqual([code, stdout], [1, '']);
-  assert.match(stderr, /^baby-log: .*\n$/);
-  assert.match(stderr, pattern);
-}
 
 test('--help and --version answer, whatever the settings', async () => {
   const broken = { PORT: 'none' };
@@ -61,6 +60,7 @@ test('the command stops with one line that says what is wrong', async (t) => {
   });
   await stopsWith(/unknown command "serf"/, ['serf']);
   await stopsWith(/backup takes one file name/, ['backup']);
+  await stopsWith(/restore takes one file name/, ['restore', 'one', 'two']);
   await stopsWith(/there is no database/, ['backup', 'copy.sqlite']);
 });
 
@@ -82,9 +82,41 @@ test('a database from a newer version is refused', async (t) => {
 test('settings come from .env, and the data is in the home folder by default', async (t) => {
   const home = temporaryFolder();
   writeFileSync(path.join(home, '.env'), 'PUBLIC_URL=https://log.example.com\n');
-  const owner = await soloOwner(await startProcess(t, {}, home));
+  const owner = await soloOwner(await startProcess(t, { DATA_DIR: '' }, home, copyCheckout()));
   assert.match((await ok(owner.invite())).link, /^https:\/\/log.example.com\/join\//);
   assert.ok(existsSync(path.join(home, '.baby-log/baby-log.sqlite')));
+});
+
+test(
+  'the default key is random, outlives a restart and stays out of backups',
+  SQLITE_ONLY,
+  async (t) => {
+    const [{ start, settings, dataDir }, email] = [await testDatabase(t), newEmail()];
+    const server = await start();
+    await ok(phone(server).askForCode(email));
+    const code = await server.codeFor(email);
+    const file = path.join(temporaryFolder(), 'backup');
+    await runCommand(['backup', file], settings);
+    await server.stop('SIGTERM');
+
+    const keyFile = path.join(dataDir, 'secret.key');
+    assert.equal(statSync(keyFile).mode & 0o077, 0);
+    assert.equal(readFileSync(file).includes(readFileSync(keyFile)), false);
+    const thief = await testDatabase(t);
+    await runCommand(['restore', file], thief.settings);
+    await refused(phone(await thief.start()).verify(email, code), '400 code_expired');
+    await ok(phone(await start()).verify(email, code));
+  },
+);
+
+test('a mail address that holds no secret is never the key', () => {
+  const [DATABASE_URL, SMTP_URL] = ['postgres://localhost/log', 'smtp://localhost'];
+  assert.equal(readConfig({ SMTP_URL }).secretKey, undefined);
+  assert.throws(() => readConfig({ DATABASE_URL, SMTP_URL }), /SECRET_KEY must be set/);
+  const SECRET_KEY = 'k'.repeat(32);
+  assert.equal(readConfig({ DATABASE_URL, SMTP_URL, SECRET_KEY }).secretKey, SECRET_KEY);
+  const withPassword = 'smtps://log:password@localhost';
+  assert.equal(readConfig({ DATABASE_URL, SMTP_URL: withPassword }).secretKey, withPassword);
 });
 
 test('the server stops cleanly on SIGTERM, and has everything after a restart', async (t) => {

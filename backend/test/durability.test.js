@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { SQLITE_ONLY, restoreBackup, temporaryFolder } from './support/databases.js';
+import { SQLITE_ONLY, temporaryFolder } from './support/databases.js';
 import { assertHasAll, startWriters } from './support/load.js';
 import { entry, family, ok, refused } from './support/parents.js';
 import { runCommand } from './support/processes.js';
@@ -48,7 +48,7 @@ test('a backup made under write load restores whole, and phones that are ahead g
   const seen = (await ok(owner.push({ entries: [entry()] }))).changed_at;
   assert.match((await runCommand(['backup', file], live.settings)).stderr, /already exists/);
 
-  restoreBackup(file, spare);
+  assert.equal((await runCommand(['restore', file], spare.settings)).code, 0);
   const restored = await spare.start();
   assertHasAll(await partner.through(restored).pullEntries(), before);
   await ok(partner.through(restored).push({ entries: [entry()] }));

@@ -1,38 +1,17 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from './support/mail.js';
 import { linked, newEmail, ok, phone, refused } from './support/parents.js';
 import { until } from './support/processes.js';
 import { testServer } from './support/setup.js';
 
-/** The backend, sending through a real mail server that asks for a password. */
+/** The backend, sending through a real mail server. */
 async function withMailServer(t, { MAIL_FROM = 'log@example.com' } = {}) {
-  const post = { inbox: [], isRefusing: false, log: '' };
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _session, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-    async onData(stream, _session, done) {
-      const mail = await simpleParser(stream);
-      post.inbox.push(mail);
-      await post.held;
-      done(post.isRefusing ? new Error(`No "${mail.subject}" for ${mail.to.text}`) : null);
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  post.stop = () => once(smtp.server.close(), 'close');
-  t.after(post.stop);
-
-  const env = {
-    SMTP_URL: `smtp://log:p%40ss@127.0.0.1:${smtp.server.address().port}`,
-    MAIL_FROM,
-  };
+  const post = Object.assign(await startMailServer(t), { log: '' });
+  const env = { SMTP_URL: post.smtpUrl, MAIL_FROM };
   const logStream = { write: (line) => (post.log += line) };
   const { url, app } = await testServer({ env, logStream, realLimits: true }, t);
-  return Object.assign(post, { url, app, codeFor: () => /\d{6}/.exec(post.inbox.at(-1).text)[0] });
+  return Object.assign(post, { url, app });
 }
 
 for (const [language, words, sender] of [

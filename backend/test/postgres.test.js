@@ -51,7 +51,9 @@ test('a code mailed by one process signs in on another', POSTGRES_ONLY, async (t
 
 test('the server rides out a crash and a restart of the database', POSTGRES_ONLY, async (t) => {
   const cluster = await startCluster();
-  const server = await startServer({ databaseUrl: cluster.url, logStream: { write() {} } });
+  let log = '';
+  const logStream = { write: (line) => (log += line) };
+  const server = await startServer({ databaseUrl: cluster.url, logStream });
   t.after(() => server.close().finally(cluster.stop));
   const { owner, partner } = await family(server);
 
@@ -62,6 +64,8 @@ test('the server rides out a crash and a restart of the database', POSTGRES_ONLY
     const acknowledged = await load.stop();
     await refused(owner.call('GET', '/health'), '503 server_error');
     await refused(owner.pull(), '500 server_error');
+    assert.match(log, /"message".*Health check failed/);
+    await until(() => /ECONNREFUSED.*Cannot listen for changes/.test(log));
 
     await cluster.start();
     assertHasAll(await owner.pullEntries(), acknowledged);

@@ -17,7 +17,7 @@ function run(program, ...options) {
   return promisify(execFile)(command[0], command.slice(1), { cwd: '/' });
 }
 
-async function freePort() {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

@@ -1,9 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
+import { withOwnConnection } from '../../database/postgres.js';
+import { connectSqlite } from '../../database/sqlite.js';
+import { DATABASE_NAME } from '../../dataDir.js';
 
 const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -35,8 +37,9 @@ export async function createDatabase() {
   return { databaseUrl: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
-/** Fills an empty database from a backup, as docs/server.md says to. */
-export function restoreBackup(file, { dataDir, databaseUrl }) {
-  if (dataDir) copyFileSync(file, path.join(dataDir, 'baby-log.sqlite'));
-  else execFileSync('pg_restore', ['--no-owner', '--single-transaction', '-d', databaseUrl, file]);
+/** Runs `work(db)` beside any server, on a connection of its own. */
+export function withDatabase({ dataDir, databaseUrl }, work) {
+  if (databaseUrl) return withOwnConnection(databaseUrl, work);
+  const { db } = connectSqlite(path.join(dataDir, DATABASE_NAME));
+  return work(db).finally(() => db.destroy());
 }

@@ -37,7 +37,7 @@ export async function refused(pending, expected) {
 /** A bare HTTP client, with what it knows of its account: `token`, `user_id`, `household_id`. */
 export function phone(server, identity = {}) {
   async function call(method, path, body, headers) {
-    const response = await fetch(server.url + path, {
+    const response = await (server.fetch ?? fetch)(server.url + path, {
       method,
       headers: {
         'content-type': 'application/json',

@@ -1,10 +1,12 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { temporaryFolder } from './databases.js';
 
-const THIS_CHECKOUT = path.resolve(import.meta.dirname, '../../..');
+export const THIS_CHECKOUT = path.resolve(import.meta.dirname, '../../..');
 
 /** Resolves to the first truthy result of `check`. */
 export async function until(check) {
@@ -15,15 +17,26 @@ export async function until(check) {
   throw new Error(`Gave up waiting for ${check}`);
 }
 
-export const settingsFor = ({ dataDir, databaseUrl }) => ({
+export const settingsFor = ({ dataDir = temporaryFolder(), databaseUrl }) => ({
   DATA_DIR: dataDir,
   DATABASE_URL: databaseUrl,
 });
 
+/** The server's sources in a folder of their own, where `./data` is nobody's real data. */
+export function copyCheckout() {
+  const checkout = temporaryFolder();
+  const [from, to] = [THIS_CHECKOUT, checkout].map((root) => (name) => path.join(root, name));
+  const filter = (source) => path.basename(source) !== 'test';
+  for (const name of ['package.json', 'backend', 'core', 'scripts/start.js'])
+    cpSync(from(name), to(name), { recursive: true, filter });
+  symlinkSync(from('node_modules'), to('node_modules'));
+  return checkout;
+}
+
 function launch(options, env, cwd = temporaryFolder(), checkout = THIS_CHECKOUT) {
   const child = spawn(process.execPath, [path.join(checkout, 'backend/cli.js'), ...options], {
     cwd,
-    env: { PATH: process.env.PATH, HOME: cwd, PORT: '0', ...env },
+    env: { PATH: process.env.PATH, HOME: cwd, DATA_DIR: cwd, PORT: '0', ...env },
   });
   const output = { stdout: '', stderr: '' };
   for (const name in output)
@@ -33,6 +46,14 @@ function launch(options, env, cwd = temporaryFolder(), checkout = THIS_CHECKOUT)
 
 /** Runs the `baby-log` command to its end. Resolves to `{ code, stdout, stderr }`. */
 export const runCommand = (...options) => launch(...options).ended;
+
+/** Runs the command, which must fail with one line that matches `pattern`. */
+export async function stopsWith(pattern, ...command) {
+  const { code, stdout, stderr } = await runCommand(...command);
+  assert.deepEqual([code, stdout], [1, '']);
+  assert.match(stderr, /^baby-log: .*\n$/);
+  assert.match(stderr, pattern);
+}
 
 /** Serves from a process of its own, until `stop` or the end of test `t`. */
 export async function startProcess(t, env, cwd, checkout) {

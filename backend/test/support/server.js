@@ -1,6 +1,7 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { buildApp } from '../../app.js';
 import { readConfig } from '../../config.js';
+import { listTables } from '../../database/schema.js';
 import { createFaults } from './faults.js';
 
 /** Builds the app with the faults ahead of all its own hooks, as a network would be. */
@@ -12,12 +13,6 @@ function buildWithFaults(install, ...options) {
   return building;
 }
 
-async function listTables(db) {
-  const names = (await db.introspection.getTables()).map((table) => table.name);
-  // The tables that others refer to come first.
-  return [...new Set(['households', 'users', ...names])];
-}
-
 /**
  * The real backend for tests, on loopback and an in-memory database unless told otherwise.
  *
@@ -27,13 +22,15 @@ async function listTables(db) {
  * - `web`: serve the web build, or the folder given.
  * - `realLimits`: keep the limits on guesses and mails, which are otherwise out of reach.
  * - `waitMs`: how long a long poll lasts. `env`: any other setting.
+ * - `config`: values that no setting reaches.
  */
 export async function startServer(options = {}) {
   const { dataDir, databaseUrl, port = 0, listen = true, now = Date.now, web, env } = options;
   const config = readConfig({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
-  if (!dataDir) config.databaseFile = ':memory:';
+  if (!dataDir) Object.assign(config, { databaseFile: ':memory:', secretKey: 'development' });
   if (web !== true) config.webDir = web;
   config.waitMs = options.waitMs ?? config.waitMs;
+  Object.assign(config, options.config);
   if (!options.realLimits) for (const name in config.tries) config.tries[name] = 1e9;
 
   let offset = 0;
@@ -48,7 +45,8 @@ export async function startServer(options = {}) {
   });
   const url = listen ? await app.listen({ port, host: '127.0.0.1' }) : undefined;
   const { db } = app.context;
-  const tables = await listTables(db);
+  // The tables that others refer to come first.
+  const tables = [...new Set(['households', 'users', 'tokens', ...(await listTables(db))])];
 
   return {
     url,
