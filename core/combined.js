@@ -9,7 +9,8 @@ export const DUPLICATE_WINDOW_MS = 5 * MINUTE_MS;
 
 // These say together how long an entry took, so they all come from one of the two.
 const LENGTH = ['ended_at', 'ended_by', 'left_seconds', 'right_seconds'];
-const TIMES = ['started_at', ...LENGTH];
+const TIMER = ['timer', 'timer_at'];
+const TIMES = ['started_at', ...LENGTH, ...TIMER];
 
 // Where these differ, the two are different things. Other details may just be remembered differently.
 const NAMES = ['milk', 'medicine_name'];
@@ -93,8 +94,8 @@ export function combinedEntry(pair, choices) {
   const entry = { twin: pick(second, ['id', 'recorded_by']) };
   for (const field of Object.keys(first)) entry[field] = sourceOf(field)[field];
   // The stamps go with the length, because the sleep rules ask when an end was logged.
-  const timed = sourceOf('ended_at');
-  Object.assign(entry, pick(timed, [...LENGTH, 'field_at', 'updated_at']));
+  const timed = sourceOf(pair.some((row) => states(row, 'ended_at')) ? 'ended_at' : 'timer');
+  Object.assign(entry, pick(timed, [...LENGTH, ...TIMER, 'field_at', 'updated_at']));
   [entry.started_at] = [first.started_at, second.started_at].sort();
   if (timed.ended_at && endIsLength(timed)) {
     entry.ended_at = toInstant(Date.parse(entry.started_at) + lengthOf(timed));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ENTRY_TYPES, MINUTE_MS } from '@baby-log/core';
+import { disagreements, ENTRY_TYPES, MINUTE_MS } from '@baby-log/core';
 import Papa from 'papaparse';
 import { buildCsv } from '../src/db/csvExport.js';
 import { takeBack } from '../src/db/deleted.js';
@@ -9,7 +9,6 @@ import { readHistory } from '../src/db/history.js';
 import { readReportSource } from '../src/db/reports.js';
 import { readHome } from '../src/db/home.js';
 import { dayOf } from '../src/domain/calendar.js';
-import { disagreements } from '../src/domain/combined.js';
 import { answersOf } from './support/answers.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { loadReleased } from './support/versions.js';
@@ -236,6 +235,16 @@ test("a running nursing goes on running once it is combined with the partner's b
     valuesOf(await shownOnBoth(), 'feed_kind', 'left_seconds', 'timer', 'timer_at'),
     [['breast_right', 600, 'running', at('03:10')]],
   );
+});
+
+test("a nursing that was finished is not set running again by the partner's timer", async (t) => {
+  const { mum, ids, shownOnBoth } = await bothLogged(
+    t,
+    { feed_kind: 'breast_left', left_seconds: 600, ended_at: at('03:10') },
+    { feed_kind: 'breast_left', timer: 'running', timer_at: at('03:02') },
+  );
+  await mum.combine(ids);
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'left_seconds', 'timer'), [[600, null]]);
 });
 
 test('a phone of 1.0 still has both entries whole, and its edit leaves them combined', async (t) => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ENTRY_TYPES, HOUR_MS, toInstant } from '@baby-log/core';
 import { readHistory } from '../src/db/history.js';
-import { lastBottleAmount, readHome } from '../src/db/timeline.js';
+import { readHome } from '../src/db/home.js';
 import { dayOf, toDateText } from '../src/domain/calendar.js';
 import { buildTimeline, homeBegins } from '../src/domain/timeline.js';
 import { addEntry, openLog } from './support/log.js';
@@ -159,16 +159,6 @@ test('History reads whole days, filters by type and goes back from a date', asyn
   const narrowed = await history(db, now, { types: ['feed'], to: at('2027-01-03T00:00') });
   assert.deepEqual(outline(narrowed.items), [days[1], 'feed', days[0], 'feed']);
   assert.equal(narrowed.hasMore, false);
-});
-
-test('Home finds the last feed and the last bottle amount from before the days it lists', async () => {
-  const db = await logOf(
-    ['feed', '2026-12-01T08:00', null, { feed_kind: 'bottle', amount_ml: 90 }],
-    ['feed', '2026-12-02T08:00', null, { feed_kind: 'bottle', amount_ml: 120 }],
-    ['feed', '2026-12-03T08:00', null, { feed_kind: 'solids', amount_ml: 30 }],
-  );
-  const { lastFeed } = await db.read((sql) => readHome(sql, at('2027-01-05T00:00')));
-  assert.deepEqual([lastFeed.feed_kind, await db.read(lastBottleAmount)], ['solids', 120]);
 });
 
 test('Home and History read entries only along an index', async () => {

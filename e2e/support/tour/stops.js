@@ -10,6 +10,7 @@ import { databaseFile, exposeDatabase, runSql } from '../storage.js';
 import { historyRows, homeRows } from '../timeline.js';
 import { busyHome } from './busyHome.js';
 import { ownerOfFullLog } from './family.js';
+import { puttingRight } from './history.js';
 import { dialog, dropToast, signIn, visit } from './moves.js';
 
 async function* firstDay({ page, typed, t, shows }) {
@@ -270,4 +271,12 @@ async function* troubles({ page, typed, shows }) {
   }
 }
 
-export const LEGS = { firstDay, busyHome, inviting, joiningFullLog, merging, troubles };
+export const LEGS = {
+  firstDay,
+  busyHome,
+  inviting,
+  joiningFullLog,
+  merging,
+  puttingRight,
+  troubles,
+};

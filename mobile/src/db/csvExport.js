@@ -1,4 +1,4 @@
-import { withPairsCombined } from '../domain/combined.js';
+import { withPairsCombined } from '@baby-log/core';
 import { csvFields, csvHeader, csvLines, oldestFirst } from '../domain/csv.js';
 import { findMember } from '../domain/members.js';
 import { selectRecords } from './rows.js';

@@ -1,5 +1,11 @@
-import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
-import { DUPLICATE_WINDOW_MS, inOrder, yieldsFor } from '../domain/combined.js';
+import {
+  DAY_MS,
+  DUPLICATE_WINDOW_MS,
+  ENTRY_TYPES,
+  inOrder,
+  toInstant,
+  yieldsFor,
+} from '@baby-log/core';
 import { isOpenPair, pairDuplicates } from '../domain/duplicates.js';
 import { editRow } from './edits.js';
 import {

@@ -1,6 +1,14 @@
-import { applyEdit, checkChanges, checkRecord, timeOrderedId, toInstant } from '@baby-log/core';
+import {
+  applyEdit,
+  checkChanges,
+  checkRecord,
+  combinedEntry,
+  isCombined,
+  shareChanges,
+  timeOrderedId,
+  toInstant,
+} from '@baby-log/core';
 import { v4 } from 'react-native-uuid/dist/v4.js';
-import { combinedEntry, isCombined, shareChanges } from '../domain/combined.js';
 import { findRecord, storeRecords } from './rows.js';
 
 /** A write that the record rules refuse. `code` is the key of its message under `errors`. */

@@ -1,5 +1,4 @@
-import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
-import { withPairsCombined } from '../domain/combined.js';
+import { DAY_MS, ENTRY_TYPES, toInstant, withPairsCombined } from '@baby-log/core';
 import { CURRENT_LOG, findRecords, selectRecords } from './rows.js';
 
 export const LIVE_ENTRIES = `entries WHERE log_id = ${CURRENT_LOG} AND deleted = 0`;

@@ -1,6 +1,11 @@
-import { descriptionOf, endIsLength } from '@baby-log/core';
+import {
+  areAlike,
+  combinedEntry,
+  descriptionOf,
+  DUPLICATE_WINDOW_MS,
+  endIsLength,
+} from '@baby-log/core';
 import { isImported } from './authors.js';
-import { areAlike, combinedEntry, DUPLICATE_WINDOW_MS } from './combined.js';
 import { personOf } from './members.js';
 
 /**

@@ -1,5 +1,4 @@
-import { DAY_MS } from '@baby-log/core';
-import { spelling } from './combined.js';
+import { DAY_MS, spelling } from '@baby-log/core';
 
 const RECENT_MS = 30 * DAY_MS;
 

@@ -333,7 +333,7 @@ export default {
   review: {
     marks: { logged: 'Logged twice?', given: 'Given twice?' },
     title: 'Logged twice?',
-    intro: 'These two entries are within 5 minutes of each other, and may be one event.',
+    intro: 'Two entries within 5 minutes of each other may be one event.',
     which: {
       amount: 'Which amount stays?',
       ended_at: 'Which length stays?',

@@ -5,17 +5,21 @@ import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import DeletedRow from '../components/history/DeletedRow';
 import Page from '../components/Page';
+import PartialLogNotice from '../components/status/PartialLogNotice';
 import ThemedText from '../components/ThemedText';
+import useStanding from '../hooks/account/useStanding';
 import useDeleted from '../hooks/useDeleted';
 
 export default function DeletedScreen() {
   const { t } = useTranslation();
   const { days, deleted, showMore, restore } = useDeleted();
+  const { isWhole } = useStanding();
   const intro = t('deleted.intro', { days });
 
   return (
     <Page header={<Header back title={t('deleted.title')} />}>
-      {deleted?.length === 0 && (
+      <PartialLogNotice />
+      {deleted?.length === 0 && isWhole && (
         <EmptyState icon="trash-outline" title={t('deleted.emptyTitle')} message={intro} />
       )}
       {deleted?.length > 0 && <ThemedText tone="quiet">{intro}</ThemedText>}

@@ -1,8 +1,8 @@
+import { combinedEntry, disagreements } from '@baby-log/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
-import { combinedEntry, disagreements } from '../../domain/combined';
 import { isDosePair } from '../../domain/duplicates';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
