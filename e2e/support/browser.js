@@ -4,11 +4,16 @@ import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchOptions() {
+/** The program that the `setting` names, or else the first of `names` on PATH. */
+export function findBrowser(setting, names) {
   const onPath = process.env.PATH.split(delimiter).flatMap((dir) =>
-    NAMES.map((name) => join(dir, name)),
+    names.map((name) => join(dir, name)),
   );
-  const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
+  return process.env[setting] ?? onPath.find(existsSync);
+}
+
+export function launchOptions() {
+  const executablePath = findBrowser('CHROMIUM', NAMES);
   if (!executablePath)
     throw new Error('No Chromium on PATH. Install it, or set CHROMIUM to its path.');
   return { executablePath, args: ['--disable-quic', '--font-render-hinting=none'] };
