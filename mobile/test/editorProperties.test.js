@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, FEED_KINDS, HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core';
+import { DAY_MS, FEED_KINDS, HOUR_MS, toInstant } from '@baby-log/core';
 import fc from 'fast-check';
 import { findEntry } from '../src/db/entries.js';
 import { saveEntry } from '../src/db/saveEntry.js';

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { descriptionOf, lengthOf, MINUTE_MS, toInstant, TYPES } from '@baby-log/core';
+import { dayOf } from '../src/domain/calendar.js';
+import { shownLength } from '../src/domain/lengths.js';
 import { stepQuantity } from '../src/domain/stepper.js';
+import { totalsOfDay } from '../src/domain/totals.js';
 import { entryOf, openEditor } from './support/editor.js';
 
 const ML = { volume_unit: 'ml', temperature_unit: 'c' };
@@ -63,7 +66,12 @@ test('14 minutes left, 12 right and a top-up of 40 ml are one feed, timed from i
 });
 
 test("typing one side leaves the other side's seconds alone", () => {
-  const timed = { feed_kind: 'breast_left', left_seconds: 615, right_seconds: 300 };
+  const timed = {
+    feed_kind: 'breast_left',
+    left_seconds: 615,
+    right_seconds: 300,
+    ended_at: at('03:15:32'),
+  };
   assert.deepEqual(editing(timed).set('right_seconds', '10').result().changes, {
     right_seconds: 600,
     ended_at: at('03:20:32'),
@@ -87,6 +95,35 @@ test('a nursing with only a length shows it on its side, and keeps it there once
 test("emptying the side that shows a nursing's length takes the length away", () => {
   const editor = editing({ feed_kind: 'breast_left', ended_at: at('03:15:17') });
   assert.deepEqual(editor.set('left_seconds', '').result().changes, { ended_at: null });
+});
+
+test("a running timer's minutes show as they stand, and typing one side keeps the other's", () => {
+  const timer = { feed_kind: 'breast_left', timer: 'running', timer_at: at('05:46') };
+  const editor = editing({ ...timer, started_at: at('05:46') }).set('amount', '40');
+  assert.deepEqual(
+    [shownIn(editor).left_seconds, editor.result().changes],
+    ['14', { amount_ml: 40 }],
+  );
+  assert.deepEqual(editor.set('right_seconds', '5').result().changes, {
+    amount_ml: 40,
+    left_seconds: 840,
+    right_seconds: 300,
+    ended_at: at('06:05'),
+    timer: null,
+    timer_at: null,
+  });
+});
+
+test('a nursing is as long as the minutes shown for its sides, and a day as its nursings', () => {
+  const nursing = stored({ feed_kind: 'breast_left', left_seconds: 860, right_seconds: 740 });
+  assert.deepEqual(Object.values(shownIn(openEditor(nursing, at('06:00')))), ['14', '12', '', '']);
+  assert.equal(shownLength(nursing), 26 * MINUTE_MS);
+  const { nursingMs } = totalsOfDay(
+    [nursing, nursing],
+    dayOf(nursing.started_at),
+    Date.parse(at('06:00')),
+  );
+  assert.equal(nursingMs, 52 * MINUTE_MS);
 });
 
 test('minutes typed before the side was chosen are kept', () => {

@@ -8,7 +8,8 @@ import {
   MINUTE_MS,
   toInstant,
 } from '@baby-log/core';
-import { hasSides } from './totals.js';
+import { hasSides } from './lengths.js';
+import { isTiming, secondsAt, TIMER_STEPS } from './nursing.js';
 import { inUnit, readNumber, readQuantity, unitOf } from './units.js';
 
 const SIDES = ['left_seconds', 'right_seconds'];
@@ -95,8 +96,9 @@ function readInput(input, entry, touched, units) {
   const { show, read } = CONTROLS[input.control];
   const opened = show(input.field, entry, units);
   const typed = touched[input.name];
-  // An empty side is not how it read, if the nursing's whole length stood there.
-  const isAsItWas = typed === opened && (input.control !== 'side' || hasSides(entry));
+  // A side always counts as typed if the whole length stood there, or a timer is moving it on.
+  const isSettled = input.control !== 'side' || (hasSides(entry) && entry.ended_at !== null);
+  const isAsItWas = typed === opened && isSettled;
   if (typed === undefined || isAsItWas) return { ...input, value: opened };
   const { value, error } = read(input.field, typed, entry, units);
   return { ...input, value: typed, error, change: !error && { [input.field]: value } };
@@ -119,15 +121,16 @@ function withLengthOnSide(inputs, entry, touched, units) {
   }));
 }
 
+const setsSide = ({ change }) => change && SIDES.some((field) => field in change);
+
 /** A nursing lasts as long as its two sides together. */
 function withSidesAdded(inputs, entry) {
-  const typed = inputs.findLast(({ change }) => change && SIDES.some((field) => field in change));
-  if (!typed) return inputs;
+  if (!inputs.some(setsSide)) return inputs;
   const edited = Object.assign({}, entry, ...inputs.map(({ change }) => change));
   const length = (edited.left_seconds + edited.right_seconds) * 1000;
   const ended_at = endAfter(entry, length);
   return inputs.map((input) => {
-    if (input.control !== 'side' || !input.change) return input;
+    if (!setsSide(input)) return input;
     return length < DAY_MS
       ? { ...input, change: { ...input.change, ended_at } }
       : { ...input, change: null, error: 'duration_out_of_range' };
@@ -136,12 +139,17 @@ function withSidesAdded(inputs, entry) {
 
 /**
  * Reads what a parent has `touched` of an entry's kind, details and note. Each of `inputs` is
- * `{ name, field, control, label, value, error, pins }`, in the order shown.
+ * `{ name, field, control, label, value, error, pins }`, in the order shown. While the entry
+ * `hasTimer` on, its sides are the timer's as they stand, and typing one ends the timer there.
  */
-export function readDetails(stored, touched, { units, usualBottle }) {
+export function readDetails(stored, touched, { units, usualBottle, now }) {
   const ofKind = changeKind(stored, touched.kind, usualBottle);
-  const entry = { ...stored, ...ofKind };
+  const chosen = { ...stored, ...ofKind };
+  const hasTimer = isTiming(chosen, now);
+  const entry = hasTimer ? { ...chosen, ...secondsAt(chosen, now) } : chosen;
   const plain = inputsOf(entry).map((input) => readInput(input, entry, touched, units));
   const inputs = withSidesAdded(withLengthOnSide(plain, entry, touched, units), entry);
-  return { inputs, changes: Object.assign(ofKind, ...inputs.map(({ change }) => change)) };
+  const ofTimer = hasTimer && inputs.some(setsSide) && TIMER_STEPS.done(chosen, now);
+  const changes = Object.assign(ofKind, ofTimer, ...inputs.map(({ change }) => change));
+  return { inputs, changes, hasTimer };
 }

@@ -10,11 +10,12 @@ export function draftEntry(id, type, now) {
 
 /**
  * Lays what a parent has `touched` over an entry. Gives what to show (`description`, `inputs`,
- * `times`), the `changes` to store, the entry as `edited` by them, and an error code for each input or time that can't be stored.
- * A new entry `isHeldBack` until its times are right, so that it never appears at a false one.
+ * `times`, `hasTimer`), the `changes` to store, the entry as `edited` by them, and an error code for
+ * each input or time that can't be stored. A new entry `isHeldBack` until its times are right, so
+ * that it never appears at a false one.
  */
 export function readEntryForm(entry, touched, context) {
-  const { inputs, ...details } = readDetails(entry, touched, context);
+  const { inputs, hasTimer, ...details } = readDetails(entry, touched, context);
   const detailed = { ...entry, ...details.changes };
   const { times, ...timing } = readTimes(detailed, touched, context);
   const changes = Object.entries({ ...details.changes, ...timing.changes });
@@ -24,6 +25,7 @@ export function readEntryForm(entry, touched, context) {
     edited: { ...detailed, ...timing.changes },
     inputs,
     times,
+    hasTimer,
     changes: Object.fromEntries(changes.filter(([field, value]) => entry[field] !== value)),
     errors: { ...Object.fromEntries(refused), ...timing.errors },
     isHeldBack: Boolean(context.isNew) && Object.keys(timing.errors).length > 0,

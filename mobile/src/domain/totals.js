@@ -1,5 +1,6 @@
-import { descriptionOf, lengthOf } from '@baby-log/core';
+import { descriptionOf } from '@baby-log/core';
 import { isNight, shiftDay } from './calendar.js';
+import { hasSides, shownLength } from './lengths.js';
 import { spanOf } from './sleep.js';
 
 /** The time that `spans` cover between two instants, counting an overlap once. */
@@ -25,14 +26,8 @@ export function timeAsleep(entries, from, to, now) {
 const sum = (entries, valueOf) =>
   entries.reduce((total, entry) => total + (valueOf(entry) ?? 0), 0);
 
-export const hasSides = (entry) => entry.left_seconds > 0 || entry.right_seconds > 0;
-
 /** The time at the breast. A nursing that was not timed side by side may still have a length. */
-function nursingMs(feed) {
-  if (hasSides(feed))
-    return sum([feed.left_seconds, feed.right_seconds], (seconds) => seconds * 1000);
-  return descriptionOf(feed).side ? lengthOf(feed) : 0;
-}
+const nursingMs = (feed) => (hasSides(feed) || descriptionOf(feed).side ? shownLength(feed) : 0);
 
 /** A nursing or solids are whole without an amount in ml. A bottle, or a feed of no kind, is not. */
 const lacksAmount = (feed) => feed.amount_ml === null && (feed.feed_kind ?? 'bottle') === 'bottle';

@@ -1,6 +1,5 @@
 import { DETAIL_FIELDS, descriptionOf, endIsLength, hasUnknownDetail } from '@baby-log/core';
-import { shownLength } from '../domain/lengths.js';
-import { hasSides } from '../domain/totals.js';
+import { hasSides, shownLength } from '../domain/lengths.js';
 
 /** Parts of a line of detail, without those that are empty. */
 const inOneLine = (parts) => parts.filter(Boolean).join(' · ');

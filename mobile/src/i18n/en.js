@@ -281,6 +281,7 @@ export default {
     added: 'Added: {{what}} · {{when}}',
     overlaps: 'This overlaps another sleep ({{from}} to {{to}}). The shared minutes count once.',
     stopsSleep: 'Saving this stops the running sleep ({{from}}), which began before this one ends.',
+    timerOn: 'The timer is on. Typing minutes ends it.',
     fromNewerVersion: 'A newer version of the app made this entry. Update to see all of it.',
     deleteTitle: 'Delete this entry?',
     deleted: 'Entry deleted',

@@ -276,6 +276,7 @@ export default {
     added: '추가했어요: {{what}} · {{when}}',
     overlaps: '다른 수면({{from}}~{{to}})과 겹쳐요. 겹치는 시간은 한 번만 계산해요.',
     stopsSleep: '진행 중인 수면({{from}} 시작)과 겹쳐서, 저장하면 그 수면이 멈춰요.',
+    timerOn: '타이머가 켜져 있어요. 시간을 직접 입력하면 타이머가 끝나요.',
     fromNewerVersion: '새 버전의 앱에서 남긴 기록이에요. 업데이트하면 모두 볼 수 있어요.',
     deleteTitle: '이 기록을 삭제할까요?',
     deleted: '기록을 삭제했어요',

@@ -62,6 +62,9 @@ export default function EntryEditor({ focus, ...found }) {
     >
       {entry.sync_error && <Notice message={format.error(entry.sync_error, 'amount_ml')} />}
       {isFromNewer && <Notice tone="accent" message={t('entry.fromNewerVersion')} />}
+      {form.hasTimer && (
+        <Notice tone="accent" icon="stopwatch-outline" message={t('entry.timerOn')} />
+      )}
       <DetailFields form={form} focus={focus} habits={habits} />
       <DoseCaution form={form} others={habits.others} />
       <Card>
