@@ -9,6 +9,19 @@ export function textStyle(variant, maxScale = TEXT_VARIANTS[variant].maxScale) {
   return { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.35) };
 }
 
+const looks = new Map();
+
+/** A text's style, made once: a browser then shares one class, and a phone has nothing to compare. */
+function lookOf(variant, maxScale, color) {
+  const key = `${variant} ${maxScale} ${color}`;
+  if (!looks.has(key)) {
+    // On the web, text in a row would otherwise be as wide as its longest word, such as an email.
+    const look = { ...textStyle(variant, maxScale), color, minWidth: 0 };
+    looks.set(key, StyleSheet.create({ look }).look);
+  }
+  return looks.get(key);
+}
+
 /** All text in the app. `tone` is one of the palette's tones, or 'onFill'. */
 export default function ThemedText({
   variant = 'body',
@@ -24,13 +37,7 @@ export default function ThemedText({
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxScale}
-      style={[
-        styles.text,
-        textStyle(variant, maxScale),
-        { color },
-        centred && styles.centred,
-        style,
-      ]}
+      style={[lookOf(variant, maxScale, color), centred && styles.centred, style]}
       {...props}
     >
       {typeof children === 'string' ? keepWordsWhole(children) : children}
@@ -39,7 +46,5 @@ export default function ThemedText({
 }
 
 const styles = StyleSheet.create({
-  // On the web, text in a row would otherwise be as wide as its longest word, such as an email.
-  text: { minWidth: 0 },
   centred: { textAlign: 'center' },
 });
