@@ -10,7 +10,6 @@ import ServerQueries from './src/components/ServerQueries';
 import StoppedPage from './src/components/StoppedPage';
 import ToastHost from './src/components/ToastHost';
 import useAppearance from './src/hooks/useAppearance';
-import useExportCleanup from './src/hooks/useExportCleanup';
 import { FormatContext } from './src/hooks/useFormat';
 import { PaletteContext } from './src/hooks/usePalette';
 import useStartup from './src/hooks/useStartup';
@@ -21,7 +20,6 @@ import { KeyboardProvider } from './src/platform/keyboard';
 SplashScreen.preventAutoHideAsync();
 
 function OpenApp() {
-  useExportCleanup();
   return (
     <ServerQueries>
       <Navigation />

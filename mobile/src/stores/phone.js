@@ -5,6 +5,7 @@ import { readOverview } from '../db/overview';
 import { watchQuery } from '../db/watch';
 import secrets from '../platform/secrets';
 import { serverUrl } from '../platform/server';
+import { discardExports } from '../platform/shareCsv';
 import { connectToLog } from '../platform/storage';
 import { openPhone } from '../sync/phone';
 import { useSettings } from './settings';
@@ -64,6 +65,11 @@ export async function restartAtRest(restart) {
     await new Promise((resolve) => setTimeout(resolve, RESTART_MS));
   });
 }
+
+// Exported files go with the log, and at a launch with no log too, in case a kill came first.
+usePhoneStore.subscribe(({ phone, log }, before) => {
+  if (phone && !log && (before.log || !before.phone)) discardExports().catch(console.error);
+});
 
 useSettings.subscribe(() => {
   const { phone } = usePhoneStore.getState();
