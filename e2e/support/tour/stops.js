@@ -8,6 +8,7 @@ import { byId, onboard, sees, tap } from '../app.js';
 import { checkCode, enterEmail, ownerOverHttp, previewFromSharing } from '../sharing.js';
 import { databaseFile, exposeDatabase, runSql } from '../storage.js';
 import { historyRows, homeRows } from '../timeline.js';
+import { adding } from './adding.js';
 import { busyHome } from './busyHome.js';
 import { ownerOfFullLog } from './family.js';
 import { puttingRight } from './history.js';
@@ -273,6 +274,7 @@ async function* troubles({ page, typed, shows }) {
 
 export const LEGS = {
   firstDay,
+  adding,
   busyHome,
   inviting,
   joiningFullLog,
