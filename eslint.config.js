@@ -13,6 +13,18 @@ const UI = ['**/screens/*', '**/components/*', '**/navigation/*'];
 const REACT = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
 const DATA = ['**/db/*', '**/sync/*', '**/api/*'];
 const EDGES = [...DATA, '**/platform/*'];
+const NATIVE = [
+  ...UI,
+  ...REACT,
+  '!react-native-uuid',
+  '**/hooks/*',
+  '**/stores/*',
+  '**/platform/*',
+];
+const HTTP = ['**/routes/*', '**/plugins/*', 'fastify'];
+
+const RUNS_UNDER_NODE = 'This layer also runs under Node: take what is native as an argument.';
+const BELOW_SYNC = 'Only sync/ brings the database and the server together.';
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios']),
@@ -41,20 +53,33 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules/(?!@baby-log)'] },
   },
 
-  // Imports run one way: screens → hooks → db, sync, api, platform → domain → core.
+  // Imports run one way: screens → hooks → sync, platform → db, api → domain → core.
   refuseImports(inApp('screens'), EDGES, 'Reach these through a hook.'),
   refuseImports(inApp('components'), [...DATA, '**/screens/*'], 'Reach these through a hook.'),
   refuseImports(inApp('hooks', 'stores'), UI, 'Hooks serve the interface, and never import it.'),
   refuseImports(inApp('platform'), [...UI, '**/hooks/*'], 'An edge knows nothing of its callers.'),
+  refuseImports(inApp('sync'), NATIVE, RUNS_UNDER_NODE),
   refuseImports(
-    inApp('db', 'sync', 'api'),
-    [...UI, ...REACT, '!react-native-uuid', '**/hooks/*', '**/stores/*', '**/platform/*'],
-    'This layer also runs under Node: take what is native as an argument.',
+    inApp('db'),
+    [...NATIVE, '**/sync/*', '**/api/*'],
+    `${RUNS_UNDER_NODE} ${BELOW_SYNC}`,
+  ),
+  refuseImports(
+    inApp('api'),
+    [...NATIVE, '**/sync/*', '**/db/*'],
+    `${RUNS_UNDER_NODE} ${BELOW_SYNC}`,
   ),
   refuseImports(
     ['core/*.js', ...inApp('domain')],
     [...UI, ...REACT, ...EDGES, '**/hooks/*', '**/stores/*', 'node:*'],
     'Rules are pure: no React and no I/O.',
+  ),
+  // And on the server: routes, plugins → services → models.
+  refuseImports(['backend/services/**'], HTTP, 'A service knows nothing of HTTP.'),
+  refuseImports(
+    ['backend/{models,migrations,database}/**'],
+    [...HTTP, '**/services/*'],
+    'Storage knows nothing of its callers.',
   ),
   {
     files: ['mobile/App.js', 'mobile/src/**'],

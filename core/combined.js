@@ -1,6 +1,7 @@
 import { DETAIL_FIELDS, descriptionOf, endIsLength } from './entryTypes.js';
 import { MINUTE_MS } from './limits.js';
 import { lengthOf, toInstant } from './records.js';
+import { normalise } from './text.js';
 
 // Combine rewrites neither entry: it links the two, and they are shown as one while the link holds.
 // Whatever the partner does to either meanwhile, nothing is doubled and nothing is lost.
@@ -27,7 +28,7 @@ const states = (entry, question) => fieldsOf(question).some((field) => isStated(
 const pick = (entry, fields) => Object.fromEntries(fields.map((field) => [field, entry[field]]));
 
 /** A name as it is compared, whatever its case, width and spaces. */
-export const spelling = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+export const spelling = (text) => normalise(text, 'NFKC').toLowerCase().replace(/\s/g, '');
 const agree = (a, b) => !isStated(a) || !isStated(b) || spelling(a) === spelling(b);
 
 /** The same order on every phone. The first gives the combined entry its id. */

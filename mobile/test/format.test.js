@@ -21,6 +21,17 @@ const formatIn = (language, settings) =>
 const both = (say, settings) => ['en', 'ko'].map((language) => say(formatIn(language, settings)));
 const at = (text) => Date.parse(text);
 
+test('a refusal that will pass says how long to wait, and never less than that', () => {
+  const refusal = (retryAfterMs) =>
+    both((f) => f.failure({ code: 'too_many_tries', retryAfterMs }));
+  assert.deepEqual(refusal(19 * MINUTE_MS + 1000), [
+    'Too many tries. Try again in 20 m.',
+    '너무 여러 번 시도했어요. 20분 뒤에 다시 시도해 주세요.',
+  ]);
+  assert.match(refusal(1000)[0], /in 1 m/);
+  assert.match(refusal(24 * HOUR_MS)[1], /24시간 뒤에/);
+});
+
 test("clock times follow the language and the phone's 24-hour setting", () => {
   assert.deepEqual(
     both((f) => f.time(at('2026-03-08T03:05'))),

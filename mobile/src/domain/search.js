@@ -1,3 +1,4 @@
+import { normalise } from '@baby-log/core';
 import { tidy } from './typedText.js';
 
 // Hangul's syllables are numbered by their first consonant, in this order, 588 to each.
@@ -27,7 +28,7 @@ const patternOf = (word) => `*${[...word].map(patternOfLetter).join('')}*`;
 export function searchWords(typed) {
   const words = tidy(typed).trim().slice(0, LONGEST_SEARCH).toLowerCase().split(' ');
   return words.filter(Boolean).map((word) => ({
-    patterns: [...new Set([word, word.normalize('NFD')])].map(patternOf),
+    patterns: [...new Set([word, normalise(word, 'NFD')])].map(patternOf),
     ignoresSpaces: /[ㄱ-ㅎ가-힣]/.test(word),
   }));
 }

@@ -1,4 +1,4 @@
-import { RANGES } from '@baby-log/core';
+import { normalise, RANGES } from '@baby-log/core';
 
 /**
  * `metric` is one of the unit in stored units, and `zero` what it reads when they read nought.
@@ -69,8 +69,7 @@ export function rangeInUnit(field, unit) {
 }
 
 const plain = (typed) =>
-  typed
-    .normalize('NFKC')
+  normalise(typed, 'NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim()
     .toLowerCase();

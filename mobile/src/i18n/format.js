@@ -82,8 +82,9 @@ export function createFormat({ t, language, uses24HourClock, units }) {
   }
 
   /** Words a request that failed. A refusal that will pass says how long to wait. */
-  function failure({ code, retryAfterMs }) {
-    if (code !== 'too_many_tries' || !retryAfterMs) return error(code);
+  function failure({ code, retryAfterMs }, fallback = 'unexpected') {
+    if (code !== 'too_many_tries' || !retryAfterMs)
+      return t([`errors.${code}`, `errors.${fallback}`]);
     const wait = duration(Math.ceil(retryAfterMs / MINUTE_MS) * MINUTE_MS);
     return t('account.tryAgainIn', { wait });
   }

@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import i18n from '../i18n';
+import { createFormat } from '../i18n/format';
 
 const VISIBLE_MS = 5000;
 
@@ -29,11 +30,11 @@ export const isShowing = (toast) => showing === toast;
 export const hideToast = () => Toast.hide();
 
 /** Tells the parent why an action failed. An error with no words of its own is also logged. */
-export function showFailure(error, fallback = 'unexpected') {
+export function showFailure(error, fallback) {
   const isWorded = i18n.exists(`errors.${error.code}`);
   if (!isWorded) console.error(error);
   showToast({
     tone: isWorded ? 'warning' : 'danger',
-    message: i18n.t(`errors.${isWorded ? error.code : fallback}`),
+    message: createFormat({ t: i18n.t }).failure(error, fallback),
   });
 }
