@@ -42,3 +42,6 @@ export class Refusal extends Error {
     this.body = { error: code, ...details };
   }
 }
+
+/** A 401 like any other, to a client that does not look for the reason. */
+export const deletedAccount = () => new Refusal('unauthorized', { reason: 'account_deleted' });

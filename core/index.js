@@ -1,5 +1,6 @@
 export * from './accounts.js';
 export * from './combined.js';
+export * from './copies.js';
 export * from './entryTypes.js';
 export * from './fields.js';
 export * from './limits.js';

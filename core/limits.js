@@ -1,5 +1,8 @@
 /** What one request may carry. The app batches to stay below these; the server refuses past them. */
 export const LIMITS = {
+  // Of the other parents whose names go up with an uploaded log.
+  authors: 20,
+  compareRecords: 1000,
   pushRecords: 1000,
   pushBytes: 8 * 1024 * 1024,
   bodyBytes: 16 * 1024,

@@ -1,8 +1,8 @@
 import { DAY_MS } from '#core';
 
-/** Drops the counters and email codes whose time is over, and the accounts that came to nothing. */
+/** Drops the rows whose time is over, and the accounts that came to nothing. */
 export async function deleteExpired(db, now) {
-  for (const table of ['tries', 'email_codes'])
+  for (const table of ['tries', 'email_codes', 'deletions'])
     await db.deleteFrom(table).where('expires_at', '<=', now).execute();
   // Such an account holds nothing, and its phone registers the same id again when it needs to.
   await db

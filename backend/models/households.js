@@ -21,7 +21,7 @@ export async function addWritten(trx, id, kilobytes) {
 /** Leaves only the id, so that the partner can be told. The eraser then deletes the records. */
 export async function eraseHousehold(trx, id) {
   await addErasure(trx, id);
-  for (const table of ['invites', 'members'])
+  for (const table of ['invites', 'members', 'authors'])
     await trx.deleteFrom(table).where('household_id', '=', id).execute();
   await trx
     .updateTable('households')

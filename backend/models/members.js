@@ -44,8 +44,8 @@ export const listCurrentMembers = async (db, householdId) =>
   (await listMembers(db, householdId)).filter((member) => member.left_at === null);
 
 /**
- * Every membership that an account has had, under its own id or an earlier one. One that a sign-in
- * passed on to another account stays this one's too, since the phone can back out of that sign-in.
+ * Every membership that an account has had, under its own id or an earlier one. One that was passed
+ * on to another account stays this one's too, since the phone may have missed the reply.
  */
 export async function listMembershipsOf(db, accountId) {
   const { rows } = await sql`

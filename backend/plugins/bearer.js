@@ -1,14 +1,18 @@
+import { wasDeleted } from '../models/deletions.js';
 import { findCaller } from '../models/tokens.js';
-import { Refusal } from '../refusal.js';
+import { deletedAccount, Refusal } from '../refusal.js';
 import { hashSecret } from '../services/secrets.js';
 
 export const bearerOf = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
 
 /** A hook that sets `request.caller` to whom `find(db, hash)` takes the bearer for, or refuses. */
 export const authenticateWith = (find) => async (request) => {
+  const { db } = request.server.context;
   const token = bearerOf(request);
-  request.caller = token && (await find(request.server.context.db, hashSecret(token)));
-  if (!request.caller) throw new Refusal('unauthorized');
+  const hash = token && hashSecret(token);
+  request.caller = hash && (await find(db, hash));
+  if (request.caller) return;
+  throw hash && (await wasDeleted(db, hash)) ? deletedAccount() : new Refusal('unauthorized');
 };
 
 /**

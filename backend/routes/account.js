@@ -1,10 +1,26 @@
-import { deleteAccount, describeAccount } from '../services/accounts.js';
-import { account, nothing } from './schemas.js';
+import { z } from 'zod';
+import { userIdRule } from '#core';
+import { describeAccount } from '../services/accounts.js';
+import { deleteAccount } from '../services/deletion.js';
+import { claimEarlierId } from '../services/emailSignIn.js';
+import { account, deviceSecret, nothing } from './schemas.js';
 
 export function accountRoutes(app, context) {
   app.get('/account', {
     schema: { summary: 'The caller, and the log that they are in', response: { 200: account } },
     handler: ({ caller }) => describeAccount(context.db, caller),
+  });
+
+  app.post('/account/earlier-ids', {
+    schema: {
+      summary: "Counts an anonymous id, and the name that it left in any log, as the caller's",
+      body: z.object({ user_id: userIdRule, secret: deviceSecret }),
+      response: { 204: nothing },
+    },
+    async handler({ caller, body }, reply) {
+      await claimEarlierId(context, caller.user_id, body);
+      reply.code(204);
+    },
   });
 
   app.delete('/account', {

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { LANGUAGES, emailRule, idRule, userIdRule } from '#core';
 import { bearerOf } from '../plugins/bearer.js';
-import { signInAnonymously, signOut } from '../services/accounts.js';
+import { signInAnonymously, signOut, signOutOthers } from '../services/accounts.js';
 import { sendEmailCode } from '../services/emailCodes.js';
 import { signInByEmail } from '../services/emailSignIn.js';
-import { BEARER_OPTIONAL, OPEN, account, nothing, omittable, typedCode } from './schemas.js';
+import {
+  account,
+  BEARER_OPTIONAL,
+  deviceSecret,
+  instant,
+  nothing,
+  omittable,
+  OPEN,
+  typedCode,
+} from './schemas.js';
 
-const secret = omittable(z.string().min(16));
+const secret = omittable(deviceSecret);
 
 export function authRoutes(app, context) {
   app.post('/auth/anonymous', {
@@ -65,5 +74,14 @@ export function authRoutes(app, context) {
       await signOut(context, caller);
       reply.code(204);
     },
+  });
+
+  app.post('/auth/sign-out-others', {
+    schema: {
+      summary: "Ends the tokens of the account's other phones",
+      body: z.object({ before: omittable(instant) }),
+      response: { 200: z.object({ ended_at: instant }) },
+    },
+    handler: ({ caller, body }) => signOutOthers(context, caller, body),
   });
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { displayNameRule } from '#core';
+import { displayNameRule, idRule, LIMITS } from '#core';
+import { SMALL_BODY_BYTES } from '../plugins/jsonBodies.js';
+import { compareCopy } from '../services/copies.js';
 import { createInvite, redeemInvite, showInvite } from '../services/invites.js';
-import { givenInvite, householdParams, instant, log, omittable } from './schemas.js';
+import { count, givenInvite, householdParams, instant, log, omittable } from './schemas.js';
 
 const invite = z.object({
   code: z.string(),
@@ -9,6 +11,13 @@ const invite = z.object({
   expires_at: instant,
   link: z.url().nullable(),
 });
+
+const copy = z.object({
+  id: idRule,
+  field_at: omittable(z.object({ rest: instant }).catchall(instant)),
+});
+// The length is checked before any item is.
+const stamps = z.array(z.unknown()).max(LIMITS.compareRecords).pipe(z.array(copy)).default([]);
 
 export function inviteRoutes(app, context) {
   app.post('/households/:id/invites', {
@@ -40,5 +49,16 @@ export function inviteRoutes(app, context) {
     },
     handler: ({ caller, ip, body }) =>
       redeemInvite(context, { user_id: caller.user_id, address: ip }, body),
+  });
+
+  app.post('/invites/compare', {
+    bodyLimit: SMALL_BODY_BYTES,
+    schema: {
+      summary: "Counts what a joiner's copy of the log would add and change. It stores nothing",
+      body: givenInvite.extend({ entries: stamps, measurements: stamps }),
+      response: { 200: z.object({ entries: count, measurements: count, changed: count }) },
+    },
+    handler: ({ caller, ip, body }) =>
+      compareCopy(context, { user_id: caller.user_id, address: ip }, body),
   });
 }

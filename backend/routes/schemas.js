@@ -34,14 +34,30 @@ export const appearance = z.object({
   colour: omittable(z.enum(MEMBER_COLOURS)),
 });
 
+export const deviceSecret = z.string().min(16);
+
+export const count = z.int().min(0);
+
+/** What a member last merged or imported, or took back. `at` has one spelling, to compare as text. */
+export const brought = z.object({
+  how: z.enum(['merged', 'imported', 'undone']),
+  entries: count,
+  measurements: count,
+  changed: count,
+  at: z.iso.datetime({ precision: 3 }),
+});
+
 export const member = z.object({
   user_id: userIdRule,
+  account_id: userIdRule.nullable(),
   display_name: z.string(),
   colour: z.enum(MEMBER_COLOURS),
   role: z.enum(['owner', 'member']),
   joined_at: instant,
   left_at: instant.nullable(),
   left_reason: z.enum(['left', 'removed', 'moved']).nullable(),
+  profile_at: instant.nullable(),
+  brought: brought.nullable(),
 });
 
 export const log = z.object({
@@ -55,6 +71,10 @@ export const account = log.extend({
   email: z.email().nullable(),
   household_id: log.shape.household_id.nullable(),
   baby: log.shape.baby.nullable(),
+  why_no_log: z.enum(['left', 'removed', 'moved', 'household_deleted']).nullable(),
+  phones: count,
+  partner_phones: count.nullable(),
+  named_elsewhere: z.boolean(),
 });
 
 export const refusal = z

@@ -1,23 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { eraseHousehold } from '../models/households.js';
+import { toInstant } from '#core';
+import { listLogsNaming } from '../models/authors.js';
+import { wasDeleted } from '../models/deletions.js';
 import { lockHouseholds } from '../models/locks.js';
-import { findMembership, listMembershipsOf, updateMember } from '../models/members.js';
-import { announceChange, stampMembers } from '../models/stamps.js';
+import { findMembership, findSeat, listMembershipsOf } from '../models/members.js';
+import { stampMembers } from '../models/stamps.js';
 import { addToken, deleteToken, deleteTokensOf, listTokensOf } from '../models/tokens.js';
-import { addUser, deleteUser } from '../models/users.js';
-import { Refusal } from '../refusal.js';
+import { addUser, findUser } from '../models/users.js';
+import { deletedAccount, Refusal } from '../refusal.js';
 import { lockAccount } from './access.js';
 import { describeLog } from './households.js';
-import { giveUpSeat } from './members.js';
 import { hashSecret, randomToken } from './secrets.js';
 import { networkOf, spendTries } from './tries.js';
 
 // An anonymous account is one phone, which asks again only when it has lost its token or a reply.
 const MOST_ANONYMOUS_TOKENS = 10;
 
-export async function issueToken(db, userId) {
+export async function issueToken(db, userId, now) {
   const token = randomToken();
-  await addToken(db, hashSecret(token), userId);
+  await addToken(db, hashSecret(token), userId, now);
   return token;
 }
 
@@ -27,47 +28,72 @@ export function signInAnonymously(context, address, identity) {
   const secret_hash = hashSecret(secret);
   return context.db.transaction().execute(async (trx) => {
     await spendTries(context, trx, [['anonymousFromNetwork', networkOf(address)]]);
+    if (await wasDeleted(trx, hashSecret(user_id))) throw deletedAccount();
     await addUser(trx, { id: user_id, secret_hash, created_at: context.now() });
     const user = await lockAccount(trx, user_id);
     if (user.secret_hash !== secret_hash) throw new Refusal('unauthorized');
     const tokens = await listTokensOf(trx, user_id);
     if (tokens.length >= MOST_ANONYMOUS_TOKENS) await deleteTokensOf(trx, user_id);
-    return { token: await issueToken(trx, user_id), user_id };
+    return { token: await issueToken(trx, user_id, context.now()), user_id };
   });
 }
 
 export const signOut = ({ db }, caller) => deleteToken(db, caller.token_hash);
+
+/**
+ * Ends the tokens of the account's other phones. With `before`, it repeats that for a restored
+ * server, and spares the phones that have signed in since.
+ */
+export function signOutOthers({ db, now }, { user_id, token_hash }, { before }) {
+  return db.transaction().execute(async (trx) => {
+    await lockAccount(trx, user_id);
+    const until = before ? Date.parse(before) : undefined;
+    await deleteTokensOf(trx, user_id, { except: token_hash, until });
+    // The stamp ends their long polls, and lets this phone notice a restore to before now.
+    const seat = await findMembership(trx, user_id);
+    if (seat) await stampMembers(trx, seat.household_id, now());
+    return { ended_at: before ?? toInstant(now()) };
+  });
+}
+
+/** Why an account is no longer in the log that it was last in, if it has been in one. */
+async function whyNoLog(db, userId) {
+  const seat = await findSeat(db, (await findUser(db, userId))?.household_id ?? null, userId);
+  if (!seat) return null;
+  return seat.baby_id ? seat.left_reason : 'household_deleted';
+}
+
+/** Whether the account's name stands on records of a log other than `householdId`. */
+async function isNamedElsewhere(db, userId, householdId) {
+  const joined = (await listMembershipsOf(db, userId)).filter(({ role }) => role === 'member');
+  const ids = [
+    ...joined.map((member) => member.household_id),
+    ...(await listLogsNaming(db, userId)),
+  ];
+  return ids.some((id) => id !== householdId);
+}
 
 export async function describeAccount(db, { user_id, email }) {
   const current = await findMembership(db, user_id);
   const log = current
     ? await describeLog(db, current.household_id)
     : { household_id: null, baby: null, members: [] };
-  return { user_id, email, ...log };
+  const partner = log.members.find((member) => !member.left_at && member.user_id !== user_id);
+  const countPhones = async (id) => (await listTokensOf(db, id)).length;
+  return {
+    user_id,
+    email,
+    ...log,
+    why_no_log: current ? null : await whyNoLog(db, user_id),
+    phones: await countPhones(user_id),
+    partner_phones: partner ? await countPhones(partner.user_id) : null,
+    named_elsewhere: await isNamedElsewhere(db, user_id, log.household_id),
+  };
 }
 
-/** Locks every log that the account has been in, and one other if given. Lists its memberships. */
-export async function lockLogsOf(trx, userId, otherHouseholdId) {
+/** Locks every log that the account has been in, and any others given. Lists its memberships. */
+export async function lockLogsOf(trx, userId, ...otherIds) {
   const memberships = await listMembershipsOf(trx, userId);
-  await lockHouseholds(trx, otherHouseholdId, ...memberships.map((row) => row.household_id));
+  await lockHouseholds(trx, ...otherIds, ...memberships.map((row) => row.household_id));
   return listMembershipsOf(trx, userId);
-}
-
-/** Erases the account, its name in every log, and the logs that it owns. */
-export async function deleteAccount({ db, eraser, now }, userId) {
-  await db.transaction().execute(async (trx) => {
-    await lockAccount(trx, userId);
-    const memberships = await lockLogsOf(trx, userId);
-    for (const member of memberships.filter(({ role }) => role === 'member')) {
-      await updateMember(trx, member, { display_name: '', account_id: null });
-      if (member.left_at) await stampMembers(trx, member.household_id, now());
-      else await giveUpSeat(trx, now(), member, 'left');
-    }
-    for (const { household_id } of memberships.filter(({ role }) => role === 'owner')) {
-      await eraseHousehold(trx, household_id);
-      await announceChange(trx, household_id);
-    }
-    await deleteUser(trx, userId);
-  });
-  await eraser.run();
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { lockUsers } from '../models/locks.js';
 import { findLastMove, findMembership, updateMember } from '../models/members.js';
+import { stampMembers } from '../models/stamps.js';
 import { deleteTokensOf, findCaller } from '../models/tokens.js';
-import { addUser, findUserByEmail, updateUser } from '../models/users.js';
+import { addUser, findUser, findUserByEmail, updateUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
 import { describeAccount, issueToken, lockLogsOf } from './accounts.js';
 import { withEmailCode } from './emailCodes.js';
@@ -15,14 +16,24 @@ async function replaceSecret(trx, guest, { email = null, keepToken } = {}) {
   await deleteTokensOf(trx, guest.user_id, { except: keepToken });
 }
 
+/** Makes an anonymous id's memberships, which are locked, an account's: they are one parent's. */
+async function passOn(trx, now, memberships, account_id) {
+  for (const member of memberships) {
+    await updateMember(trx, member, { account_id });
+    await stampMembers(trx, member.household_id, now);
+  }
+}
+
 /** The email's account takes over what the phone's anonymous one had. Tells if a seat moved. */
 async function absorbGuest(trx, now, { guest, account, keep_seat }) {
   const memberships = await lockLogsOf(trx, guest.user_id, account.household_id);
-  for (const member of memberships) await updateMember(trx, member, { account_id: account.id });
   const seat = memberships.find((member) => !member.left_at);
+  const own = await findMembership(trx, account.id);
+  // The phone has yet to ask whose account this is, and calls `claimEarlierId` once it knows.
+  if (!seat && own && keep_seat) return false;
+  await passOn(trx, now, memberships, account.id);
   if (!seat) return false;
 
-  const own = await findMembership(trx, account.id);
   const isElsewhere = own && own.household_id !== seat.household_id;
   if (isElsewhere && (await isShared(trx, own.household_id))) throw new Refusal('different_logs');
   if (own && !isElsewhere && keep_seat) throw new Refusal('owners_email');
@@ -58,7 +69,7 @@ async function signIn(trx, now, token, { email, keep_seat }) {
     return {
       outcome: hasSeatMoved ? 'seat_moved' : 'signed_in',
       user_id,
-      token: caller?.user_id === user_id ? token : await issueToken(trx, user_id),
+      token: caller?.user_id === user_id ? token : await issueToken(trx, user_id, now),
     };
   }
   if (guest) {
@@ -67,7 +78,7 @@ async function signIn(trx, now, token, { email, keep_seat }) {
     return { outcome: 'linked', user_id: guest.user_id, token };
   }
   const { id } = await addUser(trx, { id: randomUUID(), email, created_at: now });
-  return { outcome: 'created', user_id: id, token: await issueToken(trx, id) };
+  return { outcome: 'created', user_id: id, token: await issueToken(trx, id, now) };
 }
 
 export function signInByEmail(context, token, body) {
@@ -77,5 +88,17 @@ export function signInByEmail(context, token, body) {
     // Told at every sign-in, since the reply that moved the seat may have been lost.
     const previous = await findLastMove(trx, result.user_id);
     return { ...result, ...account, previous_household_id: previous?.household_id ?? null };
+  });
+}
+
+/** Counts an anonymous id that has no seat as the caller's, given its secret. */
+export function claimEarlierId({ db, now }, callerId, { user_id, secret }) {
+  return db.transaction().execute(async (trx) => {
+    await lockUsers(trx, callerId, user_id);
+    const guest = await findUser(trx, user_id);
+    if (guest?.secret_hash !== hashSecret(secret)) throw new Refusal('self_only');
+    const memberships = await lockLogsOf(trx, user_id);
+    if (memberships.some((member) => !member.left_at)) throw new Refusal('different_logs');
+    await passOn(trx, now(), memberships, callerId);
   });
 }

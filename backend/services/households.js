@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '#core';
+import { addAuthor } from '../models/authors.js';
+import { wasDeleted } from '../models/deletions.js';
 import { addHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
-import { findMembership, findSeat, listMembers } from '../models/members.js';
+import { findMembership, findSeat } from '../models/members.js';
 import { findRecords, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { lockAccount, requireSeat } from './access.js';
-import { describeMember, takeSeat } from './members.js';
+import { describeMembers, takeSeat } from './members.js';
+import { hashSecret } from './secrets.js';
 
 /** Whose log it is, for a parent who is about to enter it. */
 export async function describeLog(db, household_id) {
   const { baby_id } = await findSeat(db, household_id, null);
   const babies = await findRecords(db, household_id, 'babies', [baby_id]);
-  const members = await listMembers(db, household_id);
-  return { household_id, baby: babies.get(baby_id) ?? null, members: members.map(describeMember) };
+  const members = await describeMembers(db, household_id);
+  return { household_id, baby: babies.get(baby_id) ?? null, members };
 }
 
 async function requireOwnLog(trx, userId, householdId) {
@@ -26,16 +29,27 @@ async function requireOwnLog(trx, userId, householdId) {
   throw new Refusal('owner_only');
 }
 
+/** A copy of a log may still name a parent whose account has been deleted since. */
+async function addAuthors(trx, household_id, authors) {
+  for (const { account_id, ...author } of authors) {
+    const named = { household_id, ...author, account_id: account_id ?? author.user_id };
+    const isDeleted = await wasDeleted(trx, hashSecret(named.account_id));
+    await addAuthor(trx, isDeleted ? { ...named, display_name: '', account_id: null } : named);
+  }
+}
+
 /** Puts a phone's log on the server. Its owner may repeat this, or come back to it from no log. */
-export function createHousehold({ db, now }, callerId, id, { baby: given, ...appearance }) {
+export function createHousehold({ db, now }, callerId, id, body) {
+  const { baby: given, authors, ...appearance } = body;
   const baby = { id: randomUUID(), updated_at: toInstant(now()), ...given };
   return db.transaction().execute(async (trx) => {
     const { email } = await lockAccount(trx, callerId);
     if (!email) throw new Refusal('email_required');
 
-    if (await addHousehold(trx, id, baby.id))
+    if (await addHousehold(trx, id, baby.id)) {
       await saveRecords(trx, id, 'babies', [baby], (await issueStamps(trx, id, 1, now())).clock);
-    else await requireOwnLog(trx, callerId, id);
+      await addAuthors(trx, id, authors);
+    } else await requireOwnLog(trx, callerId, id);
 
     const current = await findMembership(trx, callerId);
     if (!current)

@@ -1,4 +1,5 @@
 import { MEMBER_COLOURS, toInstant } from '#core';
+import { listAuthors } from '../models/authors.js';
 import { deleteInviteOf } from '../models/invites.js';
 import { listCurrentMembers, listMembers, saveMember, updateMember } from '../models/members.js';
 import { stampMembers } from '../models/stamps.js';
@@ -6,17 +7,38 @@ import { updateUser } from '../models/users.js';
 import { endWidgetTokensOf } from '../models/widgets.js';
 import { Refusal } from '../refusal.js';
 import { writeAsMember } from './access.js';
-import { chargeLog } from './quota.js';
 
 export const describeMember = (member) => ({
   user_id: member.user_id,
+  account_id: member.account_id,
   display_name: member.display_name,
   colour: member.colour,
   role: member.role,
   joined_at: toInstant(member.joined_at),
   left_at: member.left_at && toInstant(member.left_at),
   left_reason: member.left_reason,
+  profile_at: member.profile_at && toInstant(member.profile_at),
+  brought: JSON.parse(member.brought),
 });
+
+// To a phone, an author is a member who left before the log began.
+const AS_FORMER_MEMBER = {
+  role: 'member',
+  joined_at: toInstant(0),
+  left_at: toInstant(0),
+  left_reason: 'left',
+  profile_at: null,
+  brought: null,
+};
+
+/** Everyone whose name a log's records can show. */
+export async function describeMembers(db, householdId) {
+  const members = await listMembers(db, householdId);
+  const authors = (await listAuthors(db, householdId))
+    .filter(({ user_id }) => !members.some((member) => member.user_id === user_id))
+    .map(({ household_id, ...author }) => ({ ...author, ...AS_FORMER_MEMBER }));
+  return [...authors, ...members.map(describeMember)];
+}
 
 /** Seats a user in a locked household. Someone who comes back keeps their name and colour. */
 export async function takeSeat(trx, now, { household_id, user_id, role, display_name, colour }) {
@@ -49,24 +71,6 @@ export async function giveUpSeat(trx, now, member, left_reason) {
 
 export const isShared = async (db, householdId) =>
   (await listCurrentMembers(db, householdId)).length > 1;
-
-export function editMember(context, callerId, { id, userId }, changes) {
-  return writeAsMember(context, callerId, id, async (trx) => {
-    if (userId !== callerId) throw new Refusal('self_only');
-    const members = await listMembers(trx, id);
-    const self = members.find((member) => member.user_id === callerId);
-    const partner = members.find((member) => member !== self && !member.left_at);
-    const { display_name = self.display_name, colour = self.colour } = changes;
-    if (partner?.colour === colour) throw new Refusal('colour_taken');
-
-    await chargeLog(context, trx, id, 1);
-    // The ids that this account had before are the same parent.
-    for (const member of members.filter(({ account_id }) => account_id === callerId))
-      await updateMember(trx, member, { display_name, colour });
-    await stampMembers(trx, id, context.now());
-    return describeMember({ ...self, display_name, colour });
-  });
-}
 
 export function removeMember(context, callerId, { id, userId }) {
   return writeAsMember(context, callerId, id, async (trx, { role }) => {

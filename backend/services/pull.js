@@ -1,11 +1,11 @@
 import { KINDS, LIMITS, toInstant } from '#core';
-import { findSeat, listMembers } from '../models/members.js';
+import { findSeat } from '../models/members.js';
 import { countChanges, listChanges, listLatest } from '../models/records.js';
 import { findCaller } from '../models/tokens.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, requireSeat } from './access.js';
 import { describeHead } from './head.js';
-import { describeMember } from './members.js';
+import { describeMembers } from './members.js';
 
 // About a week of the busiest lane, and little enough to cross a weak signal in a second or two.
 const LATEST = { aLane: 100, bytes: 250_000 };
@@ -61,9 +61,9 @@ async function readPage({ db, now }, seat, { since = 0, count, latest_since }) {
 
   const has_more = rows.length < found.length;
   const next = isCut ? rows.at(-1).changed_at : clock;
-  const members = since < seat.members_changed_at ? await listMembers(db, household_id) : [];
+  const members = since < seat.members_changed_at ? await describeMembers(db, household_id) : [];
   const rest = JSON.stringify({
-    members: members.map(describeMember),
+    members,
     next_since: toInstant(next),
     has_more,
     remaining: count && has_more ? await countChanges(db, household_id, next) : undefined,

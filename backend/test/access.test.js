@@ -54,11 +54,25 @@ const ACCESS = {
   'POST /auth/email/start': { body: { email: owner.email }, gets: ANYONE('204') },
   'POST /auth/email/verify': { body: { email, code }, gets: ANYONE('200') },
   'POST /auth/sign-out': { gets: ANY_ACCOUNT('204') },
+  'POST /auth/sign-out-others': { body: {}, gets: ANY_ACCOUNT('200') },
+  'POST /account/earlier-ids': {
+    body: { user_id: removed.user_id, secret: 'not the secret of that phone' },
+    gets: ANY_ACCOUNT('403 self_only'),
+  },
   'GET /account': { gets: ANY_ACCOUNT('200') },
   'DELETE /account': { gets: ANY_ACCOUNT('204') },
   'PUT /households/:id': {
     body: { baby: owner.baby },
     gets: ['401 unauthorized', '403 not_member', '403 email_required', '403 email_required', '200'],
+  },
+  'DELETE /households/:id': {
+    gets: [
+      '401 unauthorized',
+      '404 unknown_household',
+      '403 owner_only',
+      '403 owner_only',
+      '403 owner_cannot_leave',
+    ],
   },
   'PATCH /households/:id/members/:userId': {
     body: { display_name: 'changed' },
@@ -68,6 +82,10 @@ const ACCESS = {
   'GET /households/:id/invites': { gets: [...OUTSIDERS, '403 owner_only', '200'] },
   'POST /households/:id/invites': { gets: [...OUTSIDERS, '403 owner_only', '409 household_full'] },
   'POST /invites/redeem': {
+    body: { code: usedCode },
+    gets: ['401 unauthorized', '404 code_not_valid', '404 code_not_valid', '200', '409 own_code'],
+  },
+  'POST /invites/compare': {
     body: { code: usedCode },
     gets: ['401 unauthorized', '404 code_not_valid', '404 code_not_valid', '200', '409 own_code'],
   },
