@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@baby-log/core';
-import { anonymous, linked, ok } from '../backend/test/support/parents.js';
-import { byId, openApp, sees, seesNo, serve, tap } from './support/app.js';
+import { anonymous, linked, ok, refused } from '../backend/test/support/parents.js';
+import { until } from '../mobile/test/support/until.js';
+import { byId, inView, openApp, sees, seesNo, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
 import {
   checkCode,
@@ -17,6 +18,7 @@ import {
   shareLog,
   signInAs,
 } from './support/sharing.js';
+import { storedBytes } from './support/storage.js';
 
 const storageOf = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 const dropTokens = (server) => server.app.context.db.deleteFrom('tokens').execute();
@@ -123,7 +125,6 @@ test('a partner who links an email with a solo log is offered that log', async (
 
   await tap(dad, 'follow-joined');
   await enterEmail(dad, server, earlier.email);
-  await tap(dad, 'follow-question');
   await sees(dad, 'Add your earlier log?');
   await tap(dad, 'join-confirm');
   await serverEntries(mum, 2);
@@ -193,7 +194,7 @@ test('signing out offline says what would be lost, and offers cancel, export or 
   await tap(page, 'log-diaper');
 
   await openInSettings(page, 'sign-out');
-  await sees(page, '1 record only on this phone');
+  await sees(page, 'Signing out would lose 1 record');
   await tap(page, 'dialog-cancel');
   await tap(page, 'sign-out');
   assert.match((await download(page, 'dialog-export')).text, /,diaper,/);
@@ -234,7 +235,10 @@ test('a removed partner is told and keeps a copy, and the used code does not ret
 
   await openSharing(mum);
   await tap(mum, 'remove-partner');
-  await sees(mum, 'Their entries stay in this log. Their phone keeps a copy');
+  await sees(
+    mum,
+    'Their entries stay in this log. A phone that they are signed in on keeps its copy',
+  );
   await tap(mum, 'dialog-confirm');
   await byId(mum, 'create-invite').waitFor();
 
@@ -268,11 +272,13 @@ test('an owner’s deletion erases the log, and the partner is told and keeps a 
   await tap(mum, 'log-feed');
   await homeEntries(dad, 1);
 
-  server.faults.fail({ path: '/account', times: 1 });
   await openInSettings(mum, 'delete-account');
   await sees(mum, 'Dad is told, and keeps a copy on their phone only');
+  assert.match((await download(mum, 'dialog-export')).text, /,feed,/);
+  server.faults.fail({ path: '/account' });
   await tap(mum, 'dialog-confirm');
   await sees(mum, 'The server has a problem');
+  server.faults.clear();
   await tap(mum, 'delete-account');
   await tap(mum, 'dialog-confirm');
 
@@ -309,7 +315,7 @@ test('a partner’s deletion leaves their entries in the log, without their name
   await homeEntries(mum, 1);
 
   await openInSettings(dad, 'delete-account');
-  await sees(dad, 'Mum keeps the log, with your entries');
+  await sees(dad, 'Mum keeps the log, where your entries will read “Former member”');
   await tap(dad, 'dialog-confirm');
 
   await byId(dad, 'start-log').waitFor();
@@ -321,7 +327,7 @@ test('a partner’s deletion leaves their entries in the log, without their name
 });
 
 test('a parent whom the server never knew deletes everything with no network', async (t) => {
-  const page = await parentWith(t, await serve(t), ['feed']);
+  const page = await parentWith(t, await serve(t), ['feed'], { baby: { name: 'Erasable' } });
   await page.context().setOffline(true);
 
   await openInSettings(page, 'delete-account');
@@ -329,4 +335,83 @@ test('a parent whom the server never knew deletes everything with no network', a
   await tap(page, 'dialog-confirm');
 
   await byId(page, 'start-log').waitFor();
+  await until(async () => !(await storedBytes(page)).includes('Erasable'));
+});
+
+test('Dad, who links the email that Mum uses, is asked who he is and led to an invite', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const dad = await parentWith(t, server, ['diaper'], { baby: { who: 'dad' } });
+  await openInSettings(dad, 'link-email');
+  await enterEmail(dad, server, owner.email);
+  await sees(dad, `${owner.email} signs in to Jiwoo’s log as Mum`);
+  await tap(dad, 'who-other');
+
+  await checkCode(dad, owner.code);
+  await tap(dad, 'join-confirm');
+  await homeEntries(dad, 2);
+  await inView(dad.getByRole('img', { name: 'Dad' }))
+    .first()
+    .waitFor();
+});
+
+test('Settings counts the phones, and signs the others out', async (t) => {
+  const { owner, page } = await signedIn(t);
+  await tap(page, 'tab-settings');
+  await sees(page, 'Signed in on 2 phones');
+  await tap(page, 'signed-in-phones');
+  await tap(page, 'dialog-confirm');
+  await sees(page, 'Signed in on this phone only');
+  await refused(owner.pull(), '401 unauthorized');
+});
+
+test('a partner whose log was deleted while he was signed out is told when he signs in', async (t) => {
+  const server = await serve(t);
+  const [owner, partner] = [await ownerOverHttp(server), await linked(server)];
+  await partner.join(owner);
+  await ok(owner.call('DELETE', '/account'));
+  const page = await openApp(t, server);
+  await signInAs(page, server, partner.email);
+  await sees(page, 'The shared log was deleted');
+});
+
+test('a phone whose account was deleted on another says so, and keeps its copy', async (t) => {
+  const { owner, page } = await signedIn(t);
+  await ok(owner.call('DELETE', '/account'));
+  await sees(page, 'Your account was deleted on another phone');
+  await homeEntries(page, 1);
+  await seesNo(page, 'Sign in again');
+});
+
+test('every way in shows on the first screen of a small phone, in both languages', async (t) => {
+  const server = await serve(t);
+  for (const locale of ['en-GB', 'ko-KR']) {
+    const page = await openApp(t, server, { locale, viewport: { width: 360, height: 640 } });
+    for (const testID of ['start-log', 'have-code', 'have-log', 'import-start']) {
+      const { y, height } = await byId(page, testID).boundingBox();
+      const footer = await byId(page, 'start-log').boundingBox();
+      assert.ok(y + height <= (y < footer.y ? footer.y : 640), `${testID} in ${locale}`);
+    }
+  }
+});
+
+test('a profile is saved offline, and a slow reply closes no other screen', async (t) => {
+  const { owner, page } = await signedIn(t);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/members/*', (route) => held.then(() => route.continue()));
+  await page.context().setOffline(true);
+  await openInSettings(page, 'settings-profile');
+  await byId(page, 'baby-name').fill('Bean');
+  await byId(page, 'who-name').fill('Mina');
+  await tap(page, 'save-profile');
+  await sees(byId(page, 'settings-profile'), 'Bean');
+
+  await page.context().setOffline(false);
+  await tap(page, 'tab-home');
+  await (await homeEntries(page, 1))[0].click();
+  await byId(page, 'note').fill('half typed');
+  release();
+  await until(async () => (await ok(owner.pull())).members[0].display_name === 'Mina');
+  assert.equal(await byId(page, 'note').inputValue(), 'half typed');
 });

@@ -165,7 +165,7 @@ test('a partner whose sign-in is gone is told so on Home and in Sharing, and can
   await serverEntries(owner, 3);
 });
 
-test('the joiner’s other phone is asked the same question, and follows', async (t) => {
+test('the joiner’s other phone follows, and asks about what only it has', async (t) => {
   const server = await serve(t);
   const owner = await ownerOverHttp(server);
   const [phone, tablet] = await Promise.all([
@@ -178,14 +178,18 @@ test('the joiner’s other phone is asked the same question, and follows', async
   await signInAs(tablet, server, 'dad@example.com');
   await homeEntries(tablet, 1);
 
+  await tablet.context().setOffline(true);
+  await tap(tablet, 'log-sleep');
   await previewFromSharing(phone, owner.code);
   await tap(phone, 'join-confirm');
-
-  await tap(tablet, 'follow-question');
-  await sees(tablet, 'You joined this log on another phone');
-  await tap(tablet, 'join-confirm');
-  await homeEntries(tablet, 2);
   await serverEntries(owner, 2);
+
+  await tablet.context().setOffline(false);
+  await tap(tablet, 'follow-question');
+  await sees(byId(tablet, 'own-records'), 'new entry');
+  await tap(tablet, 'join-confirm');
+  await homeEntries(tablet, 3);
+  await serverEntries(owner, 3);
 });
 
 test('a partner whose seat a restore lost is sent for a new code, and loses nothing', async (t) => {

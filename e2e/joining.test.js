@@ -56,9 +56,10 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   await seesNo(mum, 'Your partner enters this code');
   await tap(mum, 'back');
   await sees(mum, 'Dad joined');
+  await sees(mum, 'Dad added earlier records to this log. 2 new.');
 
   await sees(dad, 'You joined the shared log. Link an email');
-  await sees(dad, 'Your records were added. 1 event may be logged twice.');
+  await sees(dad, 'Your records were added. 2 new. 1 event may be logged twice.');
   const timeline = await timelineOf(mum, 3);
   assert.deepEqual(await timelineOf(dad, 3), timeline);
   assert.deepEqual(timeline.map(({ name }) => name).sort(), ['Dad', 'Dad', 'Mum']);
@@ -68,7 +69,7 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   await tap(dad, 'combine');
   await homeEntries(mum, 2);
   await tap(dad, 'review-done');
-  await sees(dad, /^Your records were added\.$/);
+  await sees(dad, /^Your records were added\. 2 new\.$/);
 });
 
 test('acceptance 5: a code that is 25 hours old is not valid, and makes no member', async (t) => {
@@ -110,29 +111,32 @@ test('a link opens Join with the code, and a new parent says who they are', asyn
   await sees(dad, '이미 참여 중인 기록이에요.');
 });
 
-test('the live code is kept for offline, until it is replaced or runs out', async (t) => {
+test('a code can be sent while the server says that it is live, and until it runs out', async (t) => {
   const server = await serve(t);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const mum = await parentWith(t, server, [], { time: Date.now(), permissions });
   await linkEmail(mum, server, 'mum@example.com');
   const code = await createInvite(mum);
 
-  for (const path of ['/sync', '/households']) server.faults.portal({ path });
   await mum.goto('/sharing');
-  await sees(mum, code);
   await tap(mum, 'invite-copy');
   await until(async () => (await clipboardOf(mum)) === code);
   await tap(mum, 'invite-show-qr');
   await byId(mum, 'invite-qr').locator('svg').waitFor();
+
+  // The code is replaced, but this phone does not hear of it.
+  server.faults.dropReply({ path: '/households' });
   await tap(mum, 'invite-replace');
   await tap(mum, 'dialog-confirm');
   await sees(mum, 'No connection to the server');
+  await mum.reload();
+  await sees(mum, 'we can’t check whether this code still works');
   await sees(mum, code);
+  assert.equal(await byId(mum, 'invite-send').count(), 0);
 
   server.faults.clear();
-  await tap(mum, 'invite-replace');
-  await tap(mum, 'dialog-confirm');
   await byId(mum, 'invite-value').filter({ hasNotText: code }).waitFor();
+  await byId(mum, 'invite-send').waitFor();
 
   await mum.clock.fastForward(DAY_MS + HOUR_MS);
   await sees(mum, 'Your last code ran out');
@@ -184,12 +188,13 @@ test('a waiting join goes on to Home, or says that the code was replaced meanwhi
   await seesNo(dad, 'did not go through');
 });
 
-test('leaving keeps both copies, and rejoining doubles nothing', async (t) => {
+test('leaving keeps both copies, and rejoining adds only what is new, which can be undone', async (t) => {
   const { mum, dad } = await shareLog(t);
   await tap(mum, 'log-feed');
   await homeEntries(dad, 1);
 
   await openSharing(dad);
+  await sees(dad, 'A log holds two parents');
   await tap(dad, 'leave-log');
   await sees(dad, 'Mum keeps the whole log, with your entries. This phone keeps a copy');
   await tap(dad, 'dialog-confirm');
@@ -200,6 +205,15 @@ test('leaving keeps both copies, and rejoining doubles nothing', async (t) => {
 
   await previewFromSharing(dad, await createInvite(mum));
   await sees(dad, 'This phone has a copy of this log');
+  assert.match(await byId(dad, 'own-records').innerText(), /^1\s+new entry$/);
   await tap(dad, 'join-confirm');
   assert.deepEqual(await timelineOf(dad, 2), await timelineOf(mum, 2));
+
+  await tap(dad, 'undo-merged');
+  await sees(dad, 'What it brought (1 new) leaves this log');
+  await tap(dad, 'dialog-confirm');
+  await sees(mum, 'Dad took back records');
+  await homeEntries(mum, 1);
+  await tap(dad, 'follow-set_aside');
+  await sees(dad, '1 record · on this phone only');
 });

@@ -67,3 +67,14 @@ export async function databaseFile(page, { offset = 0, bytes } = {}) {
   );
   return Buffer.from(contents);
 }
+
+/** Every byte of the open app's database and its journals, as text. */
+export const storedBytes = (page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    let text = '';
+    for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+      text += await (await handle.getFile()).text();
+    }
+    return text;
+  });

@@ -35,7 +35,7 @@ async function breakJoin(t, makeJoiner, merge, breakAt) {
     const setAside = (await dad.db.read(listSetAside)).map((log) => log.entries);
     assert.deepEqual(setAside, merge ? [] : [3]);
     assert.equal((await mum.log()).members.length, 2);
-    assert.deepEqual(await dad.notices(), ['joined', merge ? 'merged' : 'set_aside']);
+    assert.deepEqual(await dad.notices(), merge ? ['merged', 'joined'] : ['joined', 'set_aside']);
     return wasBroken;
   });
 }
@@ -64,7 +64,7 @@ test('a join whose reply was lost finishes after the code expires, with the taps
   await dad.reopen();
   await settle(dad, mum);
   assert.equal((await mum.rows()).length, 2);
-  assert.deepEqual(await dad.notices(), ['joined', 'merged']);
+  assert.deepEqual(await dad.notices(), ['merged', 'joined']);
 });
 
 test('a resumed join of a phone with no records does not say that any were added', async (t) => {

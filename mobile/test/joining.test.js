@@ -19,12 +19,12 @@ async function twoHistories(t, serverOptions) {
   return { world, mum, dad, code };
 }
 
-test('a merge keeps ids, stamps, authors, measurements and tombstones', async (t) => {
+test('a merge keeps ids, stamps, authors and measurements, and brings nothing that was deleted', async (t) => {
   const { mum, dad, code } = await twoHistories(t);
   const first = await dad.add({ started_at: '2026-10-09T03:00:00.000Z' });
   await dad.add({ measured_on: '2026-11-08', weight_kg: 4.2 }, 'measurements');
   await dad.edit((await dad.add()).id, { deleted: true });
-  const before = await dad.rows();
+  const before = (await dad.rows()).filter((row) => !row.deleted);
 
   const { own, baby, members, suggestMerge, isRejoin } = await dad.account.previewInvite(code);
   assert.deepEqual([own.entries, own.measurements, own.from], [4, 1, first.started_at]);
@@ -38,7 +38,7 @@ test('a merge keeps ids, stamps, authors, measurements and tombstones', async (t
   for (const row of before) {
     assert.deepEqual(await mum.find(row.id), { ...row, baby_id: baby.id, sync_state: 'synced' });
   }
-  assert.equal((await mum.rows()).length, 7);
+  assert.equal((await mum.rows()).length, 6);
   assert.equal((await mum.rows('measurements')).length, 1);
   assert.deepEqual(await dad.db.read(listSetAside), []);
 });
@@ -49,7 +49,7 @@ test('the owner is told who joined, until the notice is dismissed', async (t) =>
   const [{ topic, member }] = (await mum.standing()).notices;
   assert.deepEqual([topic, member.display_name], ['partner_joined', 'Dad']);
   await mum.account.dismissNotice(topic);
-  await dad.account.updateProfile({ displayName: 'Jun' });
+  await dad.editProfile({ displayName: 'Jun' });
   await settle(mum, dad);
   assert.deepEqual([await mum.notices(), await dad.notices()], [[], ['joined']]);
 });
@@ -199,7 +199,7 @@ test("the joiner's solo log comes whole from the server, and their other phone i
   assert.ok(await mum.find(onServerOnly.id));
   await tablet.reopen();
   const question = await tablet.db.read(readQuestion);
-  assert.deepEqual([question.reason, question.own.entries], ['moved', 5]);
+  assert.deepEqual([question.reason, question.brings.entries], ['moved', 1]);
   assert.equal(await mum.find(onTabletOnly.id), undefined);
 
   await tablet.account.answerQuestion({ merge: true });

@@ -53,7 +53,8 @@ for (const [notice, end] of Object.entries({
     await assertKeptAsOwn(dad, shared, 3);
     dad.network.requests.length = 0;
     await dad.sync.syncNow();
-    assert.deepEqual(dad.network.requests, []);
+    // A linked phone still looks whether its account has gone into a log.
+    assert.deepEqual(dad.network.requests, notice === 'left' ? ['GET /account'] : []);
   });
 }
 
@@ -139,15 +140,15 @@ test('a linked parent who has left can put their copy on the server', async (t) 
 test('a name and a colour set on a device-only log go up with it, and changes follow', async (t) => {
   const world = await openWorld(t);
   const mum = await world.solo('');
-  await mum.account.updateProfile({ displayName: 'Mina', colour: 'amber' });
+  await mum.editProfile({ displayName: 'Mina', colour: 'amber' });
   await mum.signIn(MUM);
   const dad = await world.solo('Dad');
   await invite(mum, dad);
-  await assert.rejects(dad.account.updateProfile({ colour: 'amber' }), { code: 'colour_taken' });
+  await assert.rejects(dad.editProfile({ colour: 'amber' }), { code: 'colour_taken' });
   const tooLong = { displayName: '가'.repeat(21) };
-  await assert.rejects(dad.account.updateProfile(tooLong), { code: 'name_too_long' });
-  await dad.account.updateProfile({ colour: 'slate' });
-  await settle(mum);
+  await assert.rejects(dad.editProfile(tooLong), { code: 'name_too_long' });
+  await dad.editProfile({ colour: 'slate' });
+  await settle(dad, mum);
   const badges = (await mum.log()).members.map((member) => member.display_name + member.colour);
   assert.deepEqual(badges, ['Minaamber', 'Dadslate']);
 });

@@ -28,7 +28,7 @@ for (const step of ['leave', 'deleteAccount']) {
     }
 
     await mum.account.dismissNotice('partner_left');
-    await mum.account.updateProfile({ displayName: 'Mina' });
+    await mum.editProfile({ displayName: 'Mina' });
     await settle(mum);
     assert.deepEqual(await mum.notices(), []);
   });

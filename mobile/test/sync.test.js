@@ -9,7 +9,7 @@ test('nothing leaves a phone that has no email and has entered no code', async (
   const mum = await (await openWorld(t)).solo('Mum', 3);
   mum.sync.start();
   await mum.add();
-  await mum.account.updateProfile({ displayName: 'Mina' });
+  await mum.editProfile({ displayName: 'Mina' });
   await mum.sync.stop();
   assert.deepEqual(mum.network.requests, []);
 });

@@ -5,7 +5,7 @@ import { toInstant } from '@baby-log/core';
 import { anonymous, entry, ok } from '../../../backend/test/support/parents.js';
 import { until } from '../../../mobile/test/support/until.js';
 import { byId, onboard, sees, tap } from '../app.js';
-import { checkCode, enterEmail, ownerOverHttp, previewFromSharing } from '../sharing.js';
+import { checkCode, ownerOverHttp, previewFromSharing } from '../sharing.js';
 import { databaseFile, exposeDatabase, runSql } from '../storage.js';
 import { historyRows, homeRows } from '../timeline.js';
 import { adding } from './adding.js';
@@ -86,9 +86,10 @@ async function* inviting({ page, server, typed, shows }) {
   // Codes are random, so show the widest in place of the real one.
   let code;
   await page.route('**/households/*/invites', async (route) => {
-    const invite = await (await route.fetch()).json();
-    code = invite.code;
-    await route.fulfill({ json: { ...invite, code: 'WWWWWW' } });
+    const reply = await (await route.fetch()).json();
+    const invite = route.request().method() === 'GET' ? reply.invite : reply;
+    if (invite) [code, invite.code] = [invite.code, 'WWWWWW'];
+    await route.fulfill({ json: reply });
   });
   await byId(page, 'email-code').fill(server.codeFor(email));
   yield* visit(page, 'invite', 'invite-show-qr', 'invite-qr');
@@ -207,7 +208,8 @@ async function* merging({ page, server, typed, shows }) {
   await dropToast(page);
   await tap(page, 'tab-settings');
   await tap(page, 'link-email');
-  yield* signIn(page, 'question-signed-in', server, owner.email, 'question-cancel');
+  yield* signIn(page, 'question-who', server, owner.email, 'who-holder');
+  yield* visit(page, 'question-signed-in', 'who-holder', 'join-confirm');
   await tap(page, 'question-cancel');
 
   await previewFromSharing(page, owner.code);
@@ -222,6 +224,8 @@ async function* merging({ page, server, typed, shows }) {
   yield 'settings-set-aside';
   await tap(page, 'set-aside-log');
   await tap(page, 'dialog-merge');
+  yield* dialog(page, 'undo-merge', 'undo-merged');
+  yield 'home-merged';
   await tap(page, 'follow-merged');
   yield* visit(page, 'review-empty', 'combine', 'review-done');
   await tap(page, 'review-done');
@@ -229,8 +233,10 @@ async function* merging({ page, server, typed, shows }) {
   await tap(page, 'follow-joined');
   yield* signIn(page, 'dialog-owners-email', server, owner.email, 'dialog');
   await tap(page, 'dialog-cancel');
-  await enterEmail(page, server, earlier.email);
-  yield* visit(page, 'question-earlier-log', 'follow-question', 'join-confirm');
+  yield* signIn(page, 'question-earlier-log', server, earlier.email, 'join-confirm');
+  await tap(page, 'join-confirm');
+  yield* visit(page, 'settings-phones', 'tab-settings', 'signed-in-phones');
+  yield* dialog(page, 'sign-others-out', 'signed-in-phones');
 }
 
 async function* troubles({ page, typed, shows }) {

@@ -19,7 +19,8 @@ const isOurCode = (status, code) =>
 function toError({ status, data, headers }) {
   const details = { retryAfterMs: retryAfterMs(headers) };
   if (status >= 400 && isOurCode(status, data?.error)) {
-    return new ApiError(data.error, { status, ...details });
+    const code = data.reason === 'account_deleted' ? data.reason : data.error;
+    return new ApiError(code, { status, ...details });
   }
   if (status >= 500) return new ApiError('server_error', { status, ...details });
   // A captive portal or a proxy answered, so not even a 200 or a 401 means anything.

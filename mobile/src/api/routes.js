@@ -25,17 +25,20 @@ export const routes = {
   startEmail: (data) => post('/auth/email/start', data),
   verifyEmail: (data) => post('/auth/email/verify', data, 'token'),
   signOut: () => post('/auth/sign-out', {}),
+  signOutOthers: (before) => post('/auth/sign-out-others', { before }, 'ended_at'),
+  claimEarlierId: (user_id, secret) => post('/account/earlier-ids', { user_id, secret }),
   account: () => get('/account', {}, 'user_id'),
   deleteAccount: () => ({ method: 'delete', url: '/account' }),
 
   widgetToken: () => post('/widget/token', {}, 'token'),
 
-  createHousehold: ({ household_id, display_name, colour }, baby) => ({
+  createHousehold: ({ household_id, display_name, colour }, baby, authors) => ({
     method: 'put',
     url: `/households/${household_id}`,
-    data: { baby, display_name, colour },
+    data: { baby, display_name, colour, authors },
     expects: 'members',
   }),
+  deleteHousehold: ({ household_id }) => ({ method: 'delete', url: `/households/${household_id}` }),
   updateMember: (standing, data) => ({
     method: 'patch',
     url: memberUrl(standing, standing.user_id),
@@ -44,6 +47,9 @@ export const routes = {
   }),
   removeMember: (standing, userId) => ({ method: 'delete', url: memberUrl(standing, userId) }),
   createInvite: ({ household_id }) => post(`/households/${household_id}/invites`, {}, 'code'),
+  invite: ({ household_id }) => get(`/households/${household_id}/invites`, {}, 'invite'),
+  compare: (invite, kind, stamps) =>
+    post('/invites/compare', { ...invite, [kind]: stamps }, 'changed'),
   redeem: (data) => post('/invites/redeem', data, 'household_id'),
 
   push: (from, kind, records, options) => ({

@@ -53,7 +53,7 @@ export function createSession({ send, secrets, randomSecret }) {
         if (!good) await keepToken({ user_id, token: refused });
         return reply;
       } catch (error) {
-        if (error.status !== 401) throw error;
+        if (error.code !== 'unauthorized') throw error;
         if (good) await keepToken({ user_id, refused: good });
       }
     }

@@ -9,7 +9,7 @@ const ICONS = { entries: 'list-outline', measurements: 'trending-up-outline' };
 /** Shares the current log's 'entries' or 'measurements' as a CSV file. */
 export default function ExportRow({ kind }) {
   const { t } = useTranslation();
-  const exportCsv = useExport();
+  const { exportCsv } = useExport();
   const [isBusy, setBusy] = useState(false);
 
   async function share() {

@@ -48,6 +48,9 @@ export async function openDatabase(connection) {
       return result;
     },
 
+    /** Writes the file anew: SQLite leaves a deleted row's bytes in its pages, and in its journal. */
+    purge: () => enqueue(() => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,7 +1,8 @@
-import { DAY_MS, toInstant } from '@baby-log/core';
-import { editRecord, editRow } from './edits.js';
+import { applyEdit, DAY_MS, toInstant } from '@baby-log/core';
+import { editRecord } from './edits.js';
 import { selectEntries } from './entries.js';
-import { CURRENT_LOG, findRecords, selectRecords } from './rows.js';
+import { readServerTime } from './phone.js';
+import { CURRENT_LOG, findRecords, selectRecords, storeRecords } from './rows.js';
 import { editEntry } from './taps.js';
 
 export const RESTORABLE_DAYS = 30;
@@ -36,7 +37,8 @@ export const restore = (sql, kind, id, now) =>
  * combined with one of these stays, on its own.
  */
 export async function takeBack(sql, kind, ids, now) {
-  for (const row of await findRecords(sql, kind, ids)) {
-    if (!row.deleted) await editRow(sql, kind, row, { deleted: true, undone: true }, now);
-  }
+  const at = await readServerTime(sql, now);
+  const live = (await findRecords(sql, kind, ids)).filter((row) => !row.deleted);
+  const undone = live.map((row) => applyEdit(kind, row, { deleted: true, undone: true }, at));
+  await storeRecords(sql, kind, undone, 'pending');
 }

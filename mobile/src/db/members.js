@@ -1,36 +1,41 @@
-import { CURRENT_LOG } from './rows.js';
+import { findMember, foldMember } from '../domain/members.js';
+import { CURRENT_LOG, updateRows } from './rows.js';
 
-const COLUMNS = ['user_id', 'display_name', 'colour', 'role', 'joined_at', 'left_at'];
+const SHOWN = ['user_id', 'account_id', 'display_name', 'colour', 'role', 'joined_at', 'left_at'];
+const COLUMNS = [...SHOWN, 'profile_at', 'brought', 'to_send', 'to_remove'];
+const OWN = '(log_id, user_id) = (SELECT log_id, user_id FROM phone)';
 
 /** The current log's members, former ones included. */
 export const readMembers = (sql) =>
-  sql.all(`SELECT ${COLUMNS} FROM members WHERE log_id = ${CURRENT_LOG} ORDER BY joined_at`);
+  sql.all(`SELECT ${SHOWN} FROM members WHERE log_id = ${CURRENT_LOG} ORDER BY joined_at`);
 
-/**
- * Takes the server's whole list. A restored server can be behind this phone in two ways: it lacks a
- * member, who becomes a former one, or it has one back whom this phone saw go. That one stays gone
- * here, and is marked for the owner to remove again.
- */
+/** As `readMembers`, with what only sync needs. */
+export async function readMemberRows(sql, condition = `log_id = ${CURRENT_LOG}`) {
+  const rows = await sql.all(`SELECT ${COLUMNS} FROM members WHERE ${condition}`);
+  return rows.map((row) => ({ ...row, brought: JSON.parse(row.brought) }));
+}
+
+export const readOwnMember = async (sql) => (await readMemberRows(sql, OWN))[0];
+
+export const updateOwnMember = (sql, values) => updateRows(sql, 'members', values, OWN);
+
+/** Takes the server's whole list. A member whom it lacks, as after a restore, becomes a former one. */
 export async function storeMembers(sql, members) {
-  const list = JSON.stringify(members);
+  const { user_id } = await sql.first('SELECT user_id FROM phone');
+  const stored = await readMemberRows(sql);
+  const rows = [
+    ...members.map((given) =>
+      foldMember(findMember(stored, given.user_id), given, given.user_id === user_id),
+    ),
+    // A seat that ends as it began was lost, and nobody's doing.
+    ...stored
+      .filter((member) => !findMember(members, member.user_id))
+      .map((member) => ({ ...member, left_at: member.joined_at, to_remove: 0 })),
+  ];
   await sql.run(
-    `UPDATE members SET left_at = coalesce(left_at, joined_at), to_remove = 0
-     WHERE log_id = ${CURRENT_LOG}
-       AND user_id NOT IN (SELECT value ->> 'user_id' FROM json_each(?))`,
-    [list],
-  );
-  const isUndone = `excluded.left_at IS NULL AND excluded.joined_at < members.left_at
-    AND excluded.user_id != (SELECT user_id FROM phone)`;
-  await sql.run(
-    `INSERT INTO members (log_id, ${COLUMNS})
-     SELECT ${CURRENT_LOG}, ${COLUMNS.map((column) => `value ->> '${column}'`)}
-     FROM json_each(?) WHERE TRUE
-     ON CONFLICT DO UPDATE SET
-       display_name = excluded.display_name, colour = excluded.colour, role = excluded.role,
-       joined_at = excluded.joined_at,
-       left_at = iif(${isUndone}, members.left_at, excluded.left_at),
-       to_remove = iif(${isUndone}, 1, 0)`,
-    [list],
+    `INSERT OR REPLACE INTO members (log_id, ${COLUMNS})
+     SELECT ${CURRENT_LOG}, ${COLUMNS.map((column) => `value ->> '${column}'`)} FROM json_each(?)`,
+    [JSON.stringify(rows)],
   );
 }
 

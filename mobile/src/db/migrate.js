@@ -2,8 +2,15 @@ import firstRelease from './migrations/001-first-release.js';
 import entryDetails from './migrations/002-entry-details.js';
 import combiningAndSearch from './migrations/003-combining-and-search.js';
 import otherVersions from './migrations/004-other-versions.js';
+import mergesAndProfiles from './migrations/005-merges-and-profiles.js';
 
-const MIGRATIONS = [firstRelease, entryDetails, combiningAndSearch, otherVersions];
+const MIGRATIONS = [
+  firstRelease,
+  entryDetails,
+  combiningAndSearch,
+  otherVersions,
+  mergesAndProfiles,
+];
 
 // In a browser each page read or written is a slow call to the file system, so pages are large, and
 // a long log's indexes (16 MB) stay in memory. The page size must be set before WAL fixes it.

@@ -1,12 +1,13 @@
-import { KINDS, mergeRecords } from '@baby-log/core';
-import { PHASE } from '../domain/standing.js';
+import { KINDS } from '@baby-log/core';
+import { isOnServer, PHASE } from '../domain/standing.js';
 import { newId } from './edits.js';
 import { addLog, updateLog } from './logs.js';
-import { storeMembers } from './members.js';
+import { storeMembers, updateOwnMember } from './members.js';
+import { forgetMerge } from './merges.js';
 import { addNotice, dropLogNotices } from './notices.js';
-import { updateOwnMember, updatePhone } from './phone.js';
-import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords, storeRecords } from './rows.js';
-import { dropLog, summariseLog } from './setAside.js';
+import { updatePhone } from './phone.js';
+import { CURRENT_LOG, storeRecords } from './rows.js';
+import { dropLog, PLAN, planLog, summariseLog } from './setAside.js';
 import { readStanding } from './standing.js';
 
 /** Forgets all that the server is known to have: everything is pulled, and pushed, again. */
@@ -18,6 +19,7 @@ export async function restartSync(sql, phase) {
     );
   }
   await updateLog(sql, { phase, cursor: null, seen: null });
+  await sql.run('UPDATE phone SET to_end_others = others_ended_at IS NOT NULL');
 }
 
 /** Cuts the current log loose from its household, and keeps all of it as this parent's own. */
@@ -28,57 +30,45 @@ export async function detachLog(sql, phase = PHASE.deviceOnly) {
     `UPDATE members SET role = 'member', left_at = coalesce(left_at, joined_at), to_remove = 0
      WHERE log_id = ${CURRENT_LOG}`,
   );
-  await updateOwnMember(sql, { role: 'owner', left_at: null });
+  await updateOwnMember(sql, { role: 'owner', left_at: null, brought: null });
+  await forgetMerge(sql);
   await dropLogNotices(sql);
 }
 
-/** As `detachLog`, for a parent who did not ask for it. `why` is the topic of the notice that they get. */
+/** As `detachLog`, for a parent who did not ask for it. `why` is the topic of their notice. */
 export async function loseLog(sql, why) {
   await detachLog(sql);
   await addNotice(sql, why);
 }
 
-/** Moves a set-aside log's records into the current log, with their ids, stamps and tombstones. */
-export async function mergeLog(sql, logId) {
-  const { records, from, to } = await summariseLog(sql, logId);
-  if (records > 0) await addNotice(sql, 'merged', { from, to });
-  for (const kind of LOGGED_KINDS) {
-    await sql.run(
-      `UPDATE OR IGNORE ${kind}
-       SET (log_id, baby_id) = (SELECT id, baby_id FROM logs WHERE id = ${CURRENT_LOG})
-       WHERE log_id = ?`,
-      [logId],
-    );
-    // What stayed behind is in both logs, as after leaving and rejoining.
-    const copies = await selectRecords(sql, `SELECT * FROM ${kind} WHERE log_id = ?`, [logId]);
-    const copyOf = new Map(copies.map((copy) => [copy.id, copy]));
-    const changed = (await findRecords(sql, kind, [...copyOf.keys()]))
-      .map((record) => mergeRecords(kind, copyOf.get(record.id), record))
-      .filter((merge) => merge.pending)
-      .map((merge) => merge.record);
-    await storeRecords(sql, kind, changed, 'pending');
-  }
-  await dropLog(sql, logId);
+const NOTICE_OF_PLAN = { [PLAN.merge]: 'merge_waiting', [PLAN.keep]: 'set_aside' };
+
+/** Keeps a log that the phone does not show, for `plan`, unless it is empty. */
+export async function setAside(sql, logId, plan) {
+  if ((await summariseLog(sql, logId)).records === 0) return dropLog(sql, logId);
+  await planLog(sql, logId, plan);
+  return NOTICE_OF_PLAN[plan] && addNotice(sql, NOTICE_OF_PLAN[plan]);
 }
 
-/** Keeps a log that the phone no longer shows, and says so, unless it is empty. */
-export async function setAside(sql, logId) {
-  if ((await summariseLog(sql, logId)).records === 0) await dropLog(sql, logId);
-  else await addNotice(sql, 'set_aside');
-}
-
-/** Makes the server's `log` the one that the phone shows, with or without the records it had. */
-export async function enterLog(sql, { household_id, baby, members }, { merge }, now) {
+/** Makes the server's `log` the one that the phone shows, and sets the one it had aside for `plan`. */
+export async function enterLog(sql, { household_id, baby, members }, plan, now) {
   const before = await readStanding(sql);
   if (before.household_id === household_id) {
     await restartSync(sql, PHASE.catchingUp);
     await storeMembers(sql, members);
     return;
   }
-  if (before.log_id) await detachLog(sql);
+  // The server keeps a solo log that its owner moves out of, and the phone remembers that it does.
+  const staysOnServer = before.role === 'owner' && isOnServer(before.phase);
+  if (before.log_id && !staysOnServer) await updateLog(sql, { phase: PHASE.deviceOnly });
+  await forgetMerge(sql);
+  await dropLogNotices(sql);
+  // A merge that is still waiting was agreed to for another log.
+  await sql.run('UPDATE logs SET plan = ? WHERE plan = ?', [PLAN.moved, PLAN.merge]);
+
   const log = { householdId: household_id, babyId: baby.id, phase: PHASE.catchingUp };
   await updatePhone(sql, { log_id: await addLog(sql, log, now) });
   await storeRecords(sql, 'babies', [baby], 'synced');
   await storeMembers(sql, members);
-  if (before.log_id) await (merge ? mergeLog : setAside)(sql, before.log_id);
+  if (before.log_id) await setAside(sql, before.log_id, plan);
 }

@@ -1,7 +1,7 @@
 import { isShared } from '../domain/members.js';
 import { PHASE } from '../domain/standing.js';
 import { readMembers } from './members.js';
-import { hasSetAside } from './setAside.js';
+import { hasSetAside, PLAN } from './setAside.js';
 
 /** Keeps word of something that happened, one of each topic, until the parent dismisses it. */
 export const addNotice = (sql, topic, detail = {}) =>
@@ -18,12 +18,15 @@ async function isStillTrue(sql, topic, phase) {
     case 'left':
     case 'household_deleted':
     case 'moved':
+    case 'account_deleted':
       return phase === PHASE.deviceOnly;
     case 'joined':
     case 'partner_joined':
       return isShared(await readMembers(sql));
     case 'set_aside':
-      return hasSetAside(sql);
+      return hasSetAside(sql, PLAN.keep, null);
+    case 'merge_waiting':
+      return hasSetAside(sql, PLAN.merge);
     default:
       return true;
   }

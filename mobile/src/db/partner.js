@@ -1,20 +1,40 @@
-import { currentMembers, findMember } from '../domain/members.js';
-import { readMembers, storeMembers } from './members.js';
+import { currentMembers, findMember, personOf } from '../domain/members.js';
+import { readMemberRows, storeMembers } from './members.js';
 import { addNotice, dropNotice } from './notices.js';
 
-const readPartner = async (sql) =>
-  currentMembers(await readMembers(sql)).find(({ role }) => role !== 'owner');
+const partnerAmong = (members) => currentMembers(members).find(({ role }) => role !== 'owner');
 
-/** Stores the server's `members`, and tells an owner when the other seat is taken or given up. */
-export async function followMembers(sql, { role }, members) {
-  const earlier = findMember(members, (await readPartner(sql))?.user_id);
-  await storeMembers(sql, members);
-  const partner = await readPartner(sql);
-  // A seat that moves to the same parent's account keeps its colour, and a newcomer gets another.
-  if (role !== 'owner' || partner?.colour === earlier?.colour) return;
+/** Tells an owner when the other seat is taken or given up. `given` is the server's list. */
+async function noticeSeat(sql, before, after, given) {
+  const [earlier, partner] = [before, after].map(partnerAmong);
+  // A seat that moves to the same parent's account has not changed hands.
+  if (personOf(after, earlier?.user_id) === personOf(after, partner?.user_id)) return;
 
   for (const topic of ['partner_joined', 'partner_left']) await dropNotice(sql, topic);
-  if (partner) await addNotice(sql, 'partner_joined', { member: partner });
-  // It names no one, since a deleted account's name is erased.
-  else if (earlier.left_reason === 'left') await addNotice(sql, 'partner_left');
+  if (partner) {
+    const { display_name, role } = partner;
+    await addNotice(sql, 'partner_joined', { member: { display_name, role } });
+  } else if (findMember(given, earlier.user_id)?.left_reason === 'left') {
+    // It names no one, since a deleted account's name is erased.
+    await addNotice(sql, 'partner_left');
+  }
+}
+
+/** Tells a parent what the other one has merged, imported or taken back. */
+async function noticeBrought(sql, before, after, ownId) {
+  for (const { user_id, brought } of after) {
+    const isNews = brought?.at > (findMember(before, user_id)?.brought?.at ?? '');
+    if (isNews && personOf(after, user_id) !== ownId) {
+      await addNotice(sql, 'partner_brought', { user_id, ...brought });
+    }
+  }
+}
+
+/** Stores the server's `members`, and leaves a notice of what the other parent has done. */
+export async function followMembers(sql, { role, user_id }, members) {
+  const before = await readMemberRows(sql);
+  await storeMembers(sql, members);
+  const after = await readMemberRows(sql);
+  await noticeBrought(sql, before, after, user_id);
+  if (role === 'owner') await noticeSeat(sql, before, after, members);
 }

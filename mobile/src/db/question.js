@@ -1,6 +1,14 @@
+import { LIMITS } from '@baby-log/core';
+import { findMember } from '../domain/members.js';
 import { STATE } from '../domain/standing.js';
+import { mayBeSomeoneElse } from '../domain/transitions.js';
+import { previewMerge } from './merges.js';
+import { CURRENT_LOG } from './rows.js';
 import { summariseLog } from './setAside.js';
 import { readStanding } from './standing.js';
+
+// An id and its JSON, with room to spare.
+const BYTES_A_RECORD = 100;
 
 /**
  * What a parent needs to see to answer "merge?", for a join and for a sign-in alike.
@@ -8,12 +16,13 @@ import { readStanding } from './standing.js';
  * @typedef {object} MergeChoice
  * @property {?object} baby The baby of the log being entered, who wins.
  * @property {object[]} members That log's members, former ones included.
- * @property {?import('./setAside.js').LogSummary} own What this phone would add, and its own baby.
+ * @property {?import('./setAside.js').LogSummary} own The records in question, and their own baby.
  *   `null` when there is nothing to ask.
+ * @property {?import('./merges.js').Brought} brings What merging them would add and change.
  * @property {boolean} isRejoin `own` is an earlier copy of that very log: merging doubles nothing.
  * @property {boolean} suggestMerge False when the birth dates differ: offer "without" first.
  *
- * @returns {Promise<MergeChoice>}
+ * @returns {Promise<MergeChoice>} With every record taken as new. For a copy, the caller compares.
  */
 export async function describeMerge(sql, { baby, members }, ownLogId) {
   const summary = ownLogId && (await summariseLog(sql, ownLogId));
@@ -22,23 +31,56 @@ export async function describeMerge(sql, { baby, members }, ownLogId) {
     baby,
     members,
     own,
+    brings: own,
     isRejoin: Boolean(own && baby?.id === own.baby.id),
     suggestMerge: !own || !baby || baby.birth_date === own.baby.birth_date,
   };
 }
 
+/** The ids and stamps of the current log's live records, in lists that each suit one comparison. */
+export async function listStamps(sql, kind) {
+  const rows = await sql.all(
+    `SELECT id, field_at FROM ${kind} WHERE log_id = ${CURRENT_LOG} AND deleted = 0`,
+  );
+  const lists = [];
+  let room = 0;
+  for (const { id, field_at } of rows) {
+    const size = BYTES_A_RECORD + (field_at?.length ?? 0);
+    if (size > room) {
+      lists.push([]);
+      room = LIMITS.compareRecords * BYTES_A_RECORD;
+    }
+    lists.at(-1).push({ id, field_at: JSON.parse(field_at) });
+    room -= size;
+  }
+  return lists;
+}
+
 /**
  * The open merge question, or `null`: a `MergeChoice` with an `email` and a `reason`. Sync waits for
  * `account.answerQuestion` or `account.cancelQuestion`. Logging goes on.
+ *
+ * These two are asked before the phone signs in. `holder` is the member whose email it is, if the
+ * parent is first to be asked whether that is who they are.
  * - `signed_in`: the email's account has a log of its own.
- * - `other_account`: the email is not the one that was signed out. `own` may be `null`. `baby` is
- *   `null` if that account has no log: "merge" then uploads this one, and "without" sets it aside.
- * - `moved`: another phone of this account has gone into a different log.
- * - `previous_log`: the account took this phone's seat, and `own` is the solo log it had before.
+ * - `other_account`: the email is not the one that was signed out. `baby` is `null` if that account
+ *   has no log: "merge" then uploads this one, and "without" sets it aside.
+ *
+ * These two are asked inside the account's log, about records that it turns out to lack.
+ * - `moved`: the phone has followed its account out of the log that it showed.
+ * - `previous_log`: the account took this phone's seat, and had a solo log before.
  */
 export async function readQuestion(sql) {
-  const { state, intent, log_id } = await readStanding(sql);
-  if (state !== STATE.asking) return null;
-  const { reason, account, setAsideId = log_id } = intent;
-  return { reason, email: account.email, ...(await describeMerge(sql, account, setAsideId)) };
+  const standing = await readStanding(sql);
+  if (standing.state !== STATE.asking) return null;
+  const { reason, account, setAsideId } = standing.intent;
+  const choice = await describeMerge(sql, account, setAsideId ?? standing.log_id);
+  const question = { reason, email: account.email, ...choice };
+  if (setAsideId) return { ...question, brings: await previewMerge(sql, setAsideId) };
+
+  const holder = findMember(account.members, account.user_id);
+  if (mayBeSomeoneElse(standing, holder)) question.holder = holder;
+  // What a copy adds is known once the log itself has come down, and is asked about then.
+  const isAskedLater = choice.isRejoin && account.household_id !== standing.household_id;
+  return isAskedLater ? { ...question, own: null, brings: null } : question;
 }

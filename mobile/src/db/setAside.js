@@ -1,8 +1,21 @@
 import { KINDS } from '@baby-log/core';
+import { isOnServer } from '../domain/standing.js';
 import { readBaby } from './logs.js';
 import { CURRENT_LOG } from './rows.js';
 
-const SET_ASIDE = `logs WHERE id IS NOT ${CURRENT_LOG}`;
+/** What is to become of a set-aside log once the current one is whole, and the two can be compared. */
+export const PLAN = {
+  merge: 'merge',
+  keep: 'keep',
+  // These two ask the parent, and are the question's reason.
+  moved: 'moved',
+  previousLog: 'previous_log',
+  /** Done. The emptied log stays out of sight, for Undo to fill again. */
+  merged: 'merged',
+};
+
+const SET_ASIDE = `logs WHERE id IS NOT ${CURRENT_LOG} AND plan IS NOT '${PLAN.merged}'`;
+export const PLANNED = `${SET_ASIDE} AND plan IS NOT NULL`;
 
 /**
  * What a log holds, tombstones aside.
@@ -29,22 +42,33 @@ export async function summariseLog(sql, id) {
   return { id, baby: await readBaby(sql, id), records, ...totals };
 }
 
+export const summariseCurrent = async (sql) =>
+  summariseLog(sql, (await sql.first('SELECT log_id FROM phone')).log_id);
+
 /**
- * The logs that a declined merge left on this phone, oldest first.
+ * The logs that this phone keeps apart, oldest first. One that is `onServer` is the parent's own
+ * earlier log, which the server still holds.
  *
- * @returns {Promise<LogSummary[]>}
+ * @returns {Promise<(LogSummary & { onServer: boolean })[]>}
  */
 export async function listSetAside(sql) {
-  const logs = await sql.all(`SELECT id FROM ${SET_ASIDE} ORDER BY id`);
   const summaries = [];
-  for (const { id } of logs) summaries.push(await summariseLog(sql, id));
+  for (const { id, phase } of await sql.all(`SELECT id, phase FROM ${SET_ASIDE} ORDER BY id`)) {
+    summaries.push({ ...(await summariseLog(sql, id)), onServer: isOnServer(phase) });
+  }
   return summaries;
 }
 
-export const hasSetAside = async (sql) => Boolean(await sql.first(`SELECT 1 FROM ${SET_ASIDE}`));
+/** Whether any log is set aside for one of `plans`. With `null`, nothing more is due for it. */
+export const hasSetAside = async (sql, ...plans) =>
+  (await sql.all(`SELECT plan FROM ${SET_ASIDE}`)).some(({ plan }) => plans.includes(plan));
 
-export const isSetAside = async (sql, id) =>
-  Boolean(await sql.first(`SELECT 1 FROM ${SET_ASIDE} AND id = ?`, [id]));
+export const findSetAside = (sql, id) => sql.first(`SELECT * FROM ${SET_ASIDE} AND id = ?`, [id]);
+
+export const findPlanned = (sql) => sql.first(`SELECT * FROM ${PLANNED} ORDER BY id`);
+
+export const planLog = (sql, id, plan) =>
+  sql.run('UPDATE logs SET plan = ? WHERE id = ?', [plan, id]);
 
 export async function dropLog(sql, id) {
   for (const table of [...KINDS, 'members']) {

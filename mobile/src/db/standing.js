@@ -1,6 +1,7 @@
 import { KINDS } from '@baby-log/core';
 import { stateOf } from '../domain/standing.js';
 import { CURRENT_LOG } from './rows.js';
+import { PLANNED } from './setAside.js';
 import { WAITING } from './waiting.js';
 
 /**
@@ -12,7 +13,8 @@ export async function readStanding(sql) {
   const hasWaiting = KINDS.map((kind) => `EXISTS (SELECT 1 FROM ${kind} WHERE ${WAITING})`);
   const row = await sql.first(
     `SELECT phone.*, household_id, baby_id, phase, cursor, seen, total, synced_at,
-       role, display_name, colour, json_array(${hasWaiting}) AS waiting,
+       role, display_name, colour, joined_at, to_send,
+       EXISTS (SELECT 1 FROM ${PLANNED}) AS has_plan, json_array(${hasWaiting}) AS waiting,
        (SELECT user_id FROM members WHERE log_id = ${CURRENT_LOG} AND to_remove) AS to_remove
      FROM phone
      LEFT JOIN logs ON logs.id = phone.log_id

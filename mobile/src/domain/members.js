@@ -16,6 +16,36 @@ export function findMember(members, userId) {
 /** One id for a parent, whose records can stand under an anonymous id and then an account's. */
 export const personOf = (members, userId) => findMember(members, userId)?.account_id ?? userId;
 
+/** Whether a restored server has a seat back that this phone saw end. */
+const isSeatBack = (stored, given) =>
+  !given.left_at && stored.left_at > stored.joined_at && given.joined_at <= stored.joined_at;
+
+/** A server of 1.0 keeps no stamps, and is behind only until it has been sent the edit. */
+const isServerBehind = (stored, ours, theirs) =>
+  Boolean(ours) && (theirs === undefined ? Boolean(stored.to_send) : ours > (theirs ?? ''));
+
+/**
+ * Folds the server's row of a member into the phone's, if it has one. The server can be behind, after
+ * a restore or an edit made offline. A partner who is back is marked `to_remove`, for the owner to
+ * remove again, and this parent's own row is marked `to_send`.
+ */
+export function foldMember(stored, given, isOwn) {
+  const row = { ...given, to_send: 0, to_remove: 0 };
+  if (!stored) return row;
+  if (!isOwn && isSeatBack(stored, given)) {
+    Object.assign(row, { joined_at: stored.joined_at, left_at: stored.left_at, to_remove: 1 });
+  }
+  if (isOwn && isServerBehind(stored, stored.profile_at, given.profile_at)) {
+    const { display_name, colour, profile_at } = stored;
+    Object.assign(row, { display_name, colour, profile_at, to_send: 1 });
+  }
+  if (isServerBehind(stored, stored.brought?.at, given.brought && given.brought.at)) {
+    row.brought = stored.brought;
+    if (isOwn) row.to_send = 1;
+  }
+  return row;
+}
+
 /** 'mum' or 'dad' if the name is one of the presets. */
 export const presetOf = (displayName) =>
   Object.keys(NAME_PRESETS).find((preset) => NAME_PRESETS[preset] === displayName);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { buildCsv } from '../db/csvExport';
 import { isLogWhole } from '../db/download';
+import { LOGGED_KINDS } from '../db/rows';
 import { toDateText } from '../domain/calendar';
 import { shareCsv } from '../platform/shareCsv';
 import { confirm } from '../stores/dialog';
@@ -11,7 +12,7 @@ import usePhone from './usePhone';
 /**
  * Gives `exportCsv(kind, { logId })`, which shares the 'entries' or 'measurements' of a log, the
  * current one by default. It asks before it shares a part of a log. If no file was made it tells the
- * parent.
+ * parent. `exportLogs(summaries)` does that for each kind of record that each of the logs holds.
  */
 export default function useExport() {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export default function useExport() {
       variant: 'main',
     });
 
-  return async function exportCsv(kind, { logId } = {}) {
+  async function exportCsv(kind, { logId } = {}) {
     try {
       const isPart = !(await db.read((sql) => isLogWhole(sql, logId)));
       if (isPart && !(await acceptsPart())) return;
@@ -36,5 +37,14 @@ export default function useExport() {
     } catch (error) {
       showFailure(error, 'not_exported');
     }
-  };
+  }
+
+  async function exportLogs(summaries) {
+    for (const summary of summaries) {
+      const kinds = LOGGED_KINDS.filter((kind) => summary[kind] > 0);
+      for (const kind of kinds) await exportCsv(kind, { logId: summary.id });
+    }
+  }
+
+  return { exportCsv, exportLogs };
 }

@@ -1,19 +1,17 @@
 import { useForm } from 'react-hook-form';
 import { editRecord } from '../db/edits';
+import { editProfile } from '../db/profile';
 import { currentMembers, findMember } from '../domain/members';
 import { readProfile } from '../domain/profile';
-import { showFailure } from '../stores/toast';
 import resolverFor from './resolverFor';
 import useLeaveGuard from './useLeaveGuard';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
-import usePhone from './usePhone';
 
 const resolver = resolverFor(readProfile);
 
-/** The baby's profile, which saves offline, and this parent's name and colour, which may not. */
+/** The baby's profile, and this parent's name and colour. They are saved on the phone, together. */
 export default function useProfileForm() {
-  const { account } = usePhone();
   const { baby, members, userId } = useLog();
   const write = useLogWrite();
   const me = findMember(members, userId);
@@ -28,13 +26,11 @@ export default function useProfileForm() {
   async function save(values) {
     const touched = Object.entries(values).filter(([field]) => dirtyFields[field]);
     const { displayName, colour, ...changes } = Object.fromEntries(touched);
-    if (!(await write((sql, now) => editRecord(sql, 'babies', baby.id, changes, now)))) return;
-    try {
-      if (dirtyFields.displayName || colour) await account.updateProfile({ displayName, colour });
-      leave();
-    } catch (error) {
-      showFailure(error);
-    }
+    const isSaved = await write(async (sql, now) => {
+      await editRecord(sql, 'babies', baby.id, changes, now);
+      await editProfile(sql, { displayName, colour }, now);
+    });
+    if (isSaved) leave();
   }
 
   return {

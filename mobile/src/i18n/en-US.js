@@ -12,6 +12,10 @@ export default {
 
   profile: { colour: 'Your color' },
 
+  account: {
+    notices: { colour_taken: 'Your partner chose the same color first, so yours has not changed.' },
+  },
+
   errors: {
     unauthorized: 'The server did not recognize this phone. Try again.',
     colour_taken: 'Your partner has this color. Choose another.',

@@ -370,13 +370,14 @@ export default {
     waiting: 'Waiting for your partner',
     waitingDetail: 'They appear here when they join',
     sharedWith: 'Shared with {{name}}',
-    sharedDetail: 'What one of you logs, the other sees at once.',
+    sharedDetail:
+      'What one of you logs, the other sees at once. A log holds two parents, so no one else can be invited.',
     joinDetail: 'Your records can come along',
     remove: {
       row: 'Remove partner',
       title: 'Remove {{name}}?',
       message:
-        'Their entries stay in this log. Their phone keeps a copy of the log as it is now, and gets nothing new. You can invite them again.',
+        'Their entries stay in this log. A phone that they are signed in on keeps its copy of the log, and gets nothing new. You can invite them again.',
       action: 'Remove',
       done: '{{name}} was removed',
     },
@@ -398,6 +399,7 @@ export default {
     create: 'Create invite code',
     needsEmail: 'First you link an email, so that the server can hold the log.',
     enterThis: 'Your partner enters this code',
+    unchecked: 'The server is out of reach, so we can’t check whether this code still works.',
     until: 'Works once · until {{time}} {{day}}',
     copy: 'Copy',
     copied: 'Copied',
@@ -515,12 +517,24 @@ export default {
     hasRecords: 'This phone has its own records',
     hasCopy: 'This phone has a copy of this log',
     earlierLog: 'Your earlier log',
-    entries: { one: 'entry', other: 'entries' },
-    measurements: { one: 'measurement', other: 'measurements' },
+    figures: {
+      entries: { one: 'entry', other: 'entries' },
+      measurements: { one: 'measurement', other: 'measurements' },
+    },
+    newFigures: {
+      entries: { one: 'new entry', other: 'new entries' },
+      measurements: { one: 'new measurement', other: 'new measurements' },
+      changed: { one: 'would change', other: 'would change' },
+    },
+    counts: { new: '{{n}} new', changed: '{{n}} changed' },
+    nothingNew: 'Nothing here is new to the log.',
     span: '{{from}} – {{to}}',
     effect:
       'Adding them keeps your name on each. If you both logged the same thing, you can review it afterwards.',
-    rejoinEffect: 'Only what is new or changed is added. Nothing is doubled.',
+    effectAsAccount:
+      'What you logged on this phone goes under this account’s name. If something is logged twice, you can review it afterwards.',
+    rejoinEffect:
+      'Only what is new or changed is added. Nothing is doubled, and what you deleted in your copy stays in the log.',
     otherName: 'The names differ. The log’s name is kept.',
     otherBirthDate: 'The birth dates differ. Is it the same baby? The log’s date is kept.',
     ownBaby: 'These records',
@@ -531,6 +545,28 @@ export default {
     without: 'Keep them apart',
     proceed: 'Continue',
     cancel: 'Don’t sign in',
+    undo: {
+      section: 'Last merge',
+      row: 'Undo the merge',
+      title: 'Undo the merge?',
+      message:
+        'What it brought ({{counts}}) leaves this log, for everyone in it, and is set aside on this phone. You can add it again from Settings.',
+    },
+    who: {
+      title: 'Whose email is this?',
+      named: {
+        message: '{{email}} signs in to {{baby}}’s log as {{name}}.',
+        holder: 'I’m {{name}}',
+      },
+      unnamed: {
+        message: '{{email}} already signs in to {{baby}}’s log.',
+        holder: 'That account is mine',
+      },
+      holderEffect: 'This phone signs in, and what you log on it goes under that account’s name.',
+      other: 'I’m the other parent',
+      otherEffect:
+        'Ask your partner for an invite code, and enter it next. Your records then keep your own name.',
+    },
     reasons: {
       signed_in: { title: 'Open {{baby}}’s log', message: '{{email}} already has this log.' },
       other_account: {
@@ -544,8 +580,9 @@ export default {
           'This phone was signed in with a different email. {{email}} has no log yet. Nothing has been sent to it.',
       },
       moved: {
-        title: 'Open {{baby}}’s log',
-        message: 'You joined this log on another phone, so this one follows.',
+        title: 'Add this phone’s records?',
+        message:
+          'Your account is in {{baby}}’s log, so this phone now shows it. What the phone had before is kept apart until you choose.',
       },
       previous_log: {
         title: 'Add your earlier log?',
@@ -588,11 +625,23 @@ export default {
     change: 'Use another email',
     outcomes: { linked: 'Linked to {{email}}', signed_in: 'Signed in as {{email}}' },
     noLog: {
-      title: 'No log under this email',
-      message:
-        'You are signed in as {{email}}, which has no log yet. Start one, or try the email that you linked on your other phone.',
-      start: 'Start a log',
+      no_log: {
+        title: 'No log under this email',
+        message:
+          'You are signed in as {{email}}, which has no log yet. Start one, or try the email that you linked on your other phone.',
+      },
+      was_removed: {
+        title: 'You were removed from the shared log',
+        message:
+          'You are signed in as {{email}}. The owner keeps the log, with your entries. Ask for a new invite code, or start a log of your own.',
+      },
+      log_was_deleted: {
+        title: 'The shared log was deleted',
+        message:
+          'You are signed in as {{email}}. The owner deleted the log, and the server no longer has it. You can start a log of your own.',
+      },
     },
+    startLog: 'Start a log',
     ownersEmail: {
       title: 'This is the owner’s email',
       message:
@@ -624,6 +673,12 @@ export default {
       other: '{{n}} events may be logged twice.',
     },
     tryAgainIn: 'Too many tries. Try again in {{wait}}.',
+    counts: '{{counts}}.',
+    partnerBrought: {
+      merged: '{{name}} added earlier records to this log.',
+      imported: '{{name}} imported records from a file.',
+      undone: '{{name}} took back records that they had added.',
+    },
     notices: {
       question:
         'Sync is waiting for you to choose whether to merge two logs. You can keep logging.',
@@ -644,6 +699,15 @@ export default {
         'Your account is no longer in this log. This phone keeps its copy, which no longer syncs.',
       partner_lost:
         'The server was restored from a backup, and no longer has {{name}} in this log. Send a new invite code.',
+      account_deleted:
+        'Your account was deleted on another phone. This phone keeps its copy, which no longer syncs. You can erase it in Settings.',
+      was_removed:
+        'This email’s account was removed from its shared log. To go back, ask for a new invite code.',
+      log_was_deleted:
+        'The shared log that this email’s account was in has been deleted by its owner.',
+      colour_taken: 'Your partner chose the same colour first, so yours has not changed.',
+      merge_waiting:
+        'Your own records are added as soon as this log has arrived. They are safe on this phone.',
       server_restored:
         'The server was restored from a backup. This phone sends back whatever it lost.',
       partner_joined: '{{name}} joined. You now share this log.',
@@ -662,6 +726,8 @@ export default {
     title: 'Set aside',
     name: '{{baby}}’s earlier log',
     detail: '{{records}} · on this phone only',
+    detailOnServer: '{{records}} · here and on the server',
+    brings: 'Adding brings {{counts}}.',
     message:
       '{{records}}, kept apart from {{current}}’s log. Adding them shows them to everyone in it.',
     messageOtherBaby:
@@ -670,6 +736,8 @@ export default {
     deleteTitle: 'Delete the earlier log?',
     deleteMessage:
       'This erases {{records}} from this phone for good. The log in use is not changed.',
+    deleteMessageOnServer:
+      'This erases {{records}} from this phone and from the server for good. The log in use is not changed.',
     deleted: 'The earlier log was deleted',
   },
 
@@ -678,25 +746,44 @@ export default {
     title: 'Sign out?',
     solo: 'The log is cleared from this phone, and stays on the server. Sign in as {{email}} to get it back.',
     shared:
-      'The log is cleared from this phone. It stays on the server and on your partner’s phone. Sign in as {{email}} to get it back.',
-    unsentTitle: '{{records}} only on this phone',
+      'The log is cleared from this phone. It stays on the server, where your partner goes on using it. Sign in as {{email}} to get it back.',
+    unsentTitle: 'Signing out would lose {{records}}',
     unsent: 'Not on the server yet: {{records}}',
     setAside: 'Set aside: {{records}}',
-    lost: 'Signing out erases these for good.',
+    lost: 'Signing out erases these from this phone, and signing in does not bring them back.',
     discard: 'Discard and sign out',
+  },
+
+  phones: {
+    one: 'Signed in on this phone only',
+    several: 'Signed in on {{n}} phones',
+    signOutOthers: 'Lost one? Sign the others out',
+    title: 'Sign out your other phones?',
+    message:
+      'They get nothing new and can change nothing, until someone signs in as {{email}} on them. What is already on them stays there.',
+    action: 'Sign them out',
+    done: 'Your other phones are signed out',
   },
 
   deleteAccount: {
     row: 'Delete account',
     title: 'Delete your account?',
+    export: 'Export as CSV first',
     effects: {
       phoneOnly:
         '{{baby}}’s log and every other record are erased from this phone. With no email, nothing can bring them back.',
-      solo: 'Your email and {{baby}}’s log are erased from the server, and every record from this phone. This can’t be undone.',
-      owner:
-        'Your email and {{baby}}’s shared log are erased from the server, and every record from this phone. {{name}} is told, and keeps a copy on their phone only. This can’t be undone.',
-      partner:
-        'Your name and any email are erased from the server, and every record from this phone. {{name}} keeps the log, with your entries. This can’t be undone.',
+      phone: 'Your name is erased from the server, and every record from this phone.',
+      emailAndPhone:
+        'Your name and email are erased from the server, and every record from this phone.',
+      log: '{{baby}}’s log is erased from the server.',
+      partnerKeepsCopy: '{{name}} is told, and keeps a copy on their phone only.',
+      partnerLoses:
+        '{{name}} is not signed in on any phone, so the log is lost to them too. They are told when they next sign in.',
+      ownerKeeps: '{{name}} keeps the log, where your entries will read “Former member”.',
+      earlierShared:
+        'A log that you shared earlier stays with the other parent. Your entries in it will read “Former member”.',
+      otherPhones: 'Your other phones stop syncing, and keep their copies.',
+      final: 'This can’t be undone.',
     },
     done: 'Your account was deleted',
   },
@@ -950,6 +1037,8 @@ export default {
     offline: 'No connection to the server. Try again when you are online.',
     server_error: 'The server has a problem. Try again in a moment.',
     signed_out: 'Sign in again first. Your records are safe on this phone.',
+    account_deleted:
+      'This account was deleted on another phone. Your records are safe on this one. Linking the email again makes a new account.',
     unauthorized: 'The server did not recognise this phone. Try again.',
     too_many_tries: 'Too many tries. Try again later.',
     not_copied: 'Could not copy. Select the code and copy it by hand.',

@@ -5,8 +5,10 @@ import Button from '../components/Button';
 import Card from '../components/Card';
 import HeroPage from '../components/HeroPage';
 import { TYPE_ICONS } from '../components/Icon';
+import ListRow from '../components/ListRow';
 import Notice from '../components/Notice';
 import PreferenceChoice from '../components/PreferenceChoice';
+import Row from '../components/Row';
 import Section from '../components/Section';
 import UnitsSection from '../components/UnitsSection';
 import WhoField from '../components/WhoField';
@@ -37,35 +39,39 @@ export default function OnboardingScreen({ navigation }) {
             busy={isStarting}
             onPress={submit}
           />
-          <Button
-            variant="link"
-            label={t('onboarding.haveCode')}
-            testID="have-code"
-            onPress={() => navigation.navigate('Join')}
-          />
+          <Row style={styles.ways}>
+            <Button
+              variant="link"
+              label={t('onboarding.haveCode')}
+              testID="have-code"
+              onPress={() => navigation.navigate('Join')}
+              style={styles.way}
+            />
+            <Button
+              variant="link"
+              label={t('onboarding.haveLog')}
+              testID="have-log"
+              onPress={() => navigation.navigate('Email')}
+              style={styles.way}
+            />
+          </Row>
         </View>
       }
     >
       <Section>
         <PreferenceChoice setting="language" />
+        <ListRow
+          icon="download-outline"
+          title={t('import.fromFile')}
+          testID="import-start"
+          onPress={() => navigation.navigate('Import')}
+        />
       </Section>
       <Card>
         <BabyFields control={control} />
         <WhoField control={control} />
       </Card>
       <UnitsSection except="temperature_unit" />
-      <Button
-        variant="outline"
-        label={t('onboarding.haveLog')}
-        testID="have-log"
-        onPress={() => navigation.navigate('Email')}
-      />
-      <Button
-        variant="link"
-        label={t('import.fromFile')}
-        testID="import-start"
-        onPress={() => navigation.navigate('Import')}
-      />
     </HeroPage>
   );
 }
@@ -79,5 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderTopWidth: 1,
   },
+  ways: { gap: 0 },
+  way: { flex: 1, paddingHorizontal: space.xs },
   problem: { marginBottom: space.sm },
 });

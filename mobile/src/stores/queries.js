@@ -18,11 +18,15 @@ export const persistOptions = {
   }),
   maxAge: Infinity,
   // A step's input can be an email code.
-  dehydrateOptions: { shouldDehydrateMutation: () => false },
+  dehydrateOptions: {
+    shouldDehydrateMutation: () => false,
+    // An answer is kept also while the server is out of reach.
+    shouldDehydrateQuery: (query) => query.state.data !== undefined,
+  },
 };
 
 /** What the server has said, kept for offline and across restarts. Never a token or an email code. */
-export const KEPT = { invite: ['invite'], mail: ['mail'] };
+export const KEPT = { invite: ['invite'], mail: ['mail'], phones: ['phones'] };
 
 export const useKept = (queryKey) => useQuery({ queryKey, queryFn: skipToken }).data;
 

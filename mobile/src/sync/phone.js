@@ -6,7 +6,9 @@ import { readStanding } from '../db/standing.js';
 import { clearingSteps } from './account/clearing.js';
 import { emailSteps } from './account/email.js';
 import { joiningSteps } from './account/joining.js';
+import { phonesSteps } from './account/phones.js';
 import { questionSteps } from './account/question.js';
+import { setAsideSteps } from './account/setAside.js';
 import { sharingSteps } from './account/sharing.js';
 import { exchange } from './exchange.js';
 import { createScheduler } from './scheduler.js';
@@ -56,7 +58,15 @@ export async function openPhone({
   const parts = { db, session, now, status: createStatus(standing) };
   const { sync, exclusive } = createScheduler(parts, notifiers);
   const context = { ...parts, exclusive, call: session.call, syncFully: () => exchange(parts) };
-  const steps = [emailSteps, joiningSteps, questionSteps, sharingSteps, clearingSteps];
+  const steps = [
+    emailSteps,
+    joiningSteps,
+    questionSteps,
+    setAsideSteps,
+    sharingSteps,
+    phonesSteps,
+    clearingSteps,
+  ];
   const account = Object.assign({}, ...steps.map((group) => group(context)));
   return { db, sync, account, keepWidgetToken: createWidgetToken(parts) };
 }

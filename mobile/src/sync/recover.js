@@ -3,8 +3,10 @@ import { routes } from '../api/routes.js';
 import { updateLog } from '../db/logs.js';
 import { detachLog, loseLog, restartSync } from '../db/moves.js';
 import { addNotice, dropLogNotices } from '../db/notices.js';
+import { PLAN } from '../db/setAside.js';
 import { PHASE } from '../domain/standing.js';
-import { offerLog } from './account/question.js';
+import { forgetAccount } from './account/clearing.js';
+import { followAccount } from './account/question.js';
 import { pull } from './pull.js';
 
 const outOfLog = ({ db }, standing, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
@@ -14,6 +16,7 @@ export const RECOVERIES = {
   removed: outOfLog,
   left: outOfLog,
   household_deleted: outOfLog,
+  account_deleted: forgetAccount,
 
   reset: ({ db }) =>
     db.write(async (sql) => {
@@ -55,7 +58,9 @@ export const RECOVERIES = {
     const account = await call(standing, routes.account());
     await db.write(
       (sql) =>
-        account.household_id ? offerLog(sql, 'moved', account, now()) : loseLog(sql, 'moved'),
+        account.household_id
+          ? followAccount(sql, account, PLAN.moved, now())
+          : loseLog(sql, 'moved'),
       'sync',
     );
   },

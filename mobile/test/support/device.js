@@ -3,6 +3,7 @@ import { toInstant } from '@baby-log/core';
 import { createRecord, editRecord } from '../../src/db/edits.js';
 import { readLog, startLog } from '../../src/db/logs.js';
 import { readOverview } from '../../src/db/overview.js';
+import { editProfile } from '../../src/db/profile.js';
 import { CURRENT_LOG, findRecord, selectRecords } from '../../src/db/rows.js';
 import { countWaiting } from '../../src/db/waiting.js';
 import { openPhone } from '../../src/sync/phone.js';
@@ -128,6 +129,8 @@ export async function openDevice(server, options = {}) {
 
     edit: (id, changes, kind = 'entries') =>
       device.db.write((sql) => editRecord(sql, kind, id, changes, device.now())),
+
+    editProfile: (changes) => device.db.write((sql) => editProfile(sql, changes, device.now())),
 
     find: (id, kind = 'entries') => device.db.read((sql) => findRecord(sql, kind, id)),
 

@@ -16,7 +16,7 @@ export async function readWhole(phone) {
       catchingUp: !isWhole,
       notices: notices.map(({ topic, ...detail }) => ({ kind: topic, ...detail })),
     },
-    setAside: await phone.db.read(listSetAside),
+    setAside: (await phone.db.read(listSetAside)).map(({ onServer, ...summary }) => summary),
     status: { lastSyncedAt, clockSkewMs },
   };
   for (const kind of KINDS) whole[kind] = await phone.rows(kind);

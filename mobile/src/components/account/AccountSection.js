@@ -10,6 +10,7 @@ import useSyncStatus from '../../hooks/useSyncStatus';
 import BusyRow from '../BusyRow';
 import ListRow from '../ListRow';
 import Section from '../Section';
+import PhonesRow from './PhonesRow';
 import SetAsideLogs from './SetAsideLogs';
 
 function EmailRow({ email }) {
@@ -17,7 +18,12 @@ function EmailRow({ email }) {
   const navigation = useNavigation();
   const isSignedOut = useSyncStatus((status) => status.signedOut);
   if (email && !isSignedOut) {
-    return <ListRow icon="mail-outline" title={t('account.emailLinked')} detail={email} />;
+    return (
+      <>
+        <ListRow icon="mail-outline" title={t('account.emailLinked')} detail={email} />
+        <PhonesRow />
+      </>
+    );
   }
   return (
     <ListRow

@@ -31,7 +31,7 @@ export default function ExitSection() {
         title={t('deleteAccount.row')}
         testID="delete-account"
         busy={deletion.isPending}
-        onPress={deletion.start}
+        onPress={() => deletion.run()}
       />
     </Section>
   );

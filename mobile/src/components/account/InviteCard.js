@@ -10,7 +10,7 @@ import SharingCard from './SharingCard';
 import StepFailure from './StepFailure';
 
 /** Shows what `useInvite` gives: the live code, or the way to make one. */
-export default function InviteCard({ invite, hasExpired, isCreating, error, create }) {
+export default function InviteCard({ invite, hasExpired, isCreating, error, create, ...check }) {
   const { t } = useTranslation();
   const { email } = useStanding();
 
@@ -27,8 +27,11 @@ export default function InviteCard({ invite, hasExpired, isCreating, error, crea
 
   if (invite) {
     return (
-      <SharingCard icon="key" message={t('invite.enterThis')}>
-        <InviteCode invite={invite} />
+      <SharingCard
+        icon="key"
+        message={t(check.isUnchecked ? 'invite.unchecked' : 'invite.enterThis')}
+      >
+        <InviteCode invite={invite} {...check} />
         <StepFailure error={error} />
         <Button
           variant="link"

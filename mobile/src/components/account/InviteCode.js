@@ -14,8 +14,8 @@ import ThemedText from '../ThemedText';
 
 const LETTER_SPACING = 7;
 
-/** A live invite: the code, when it ends, and the three ways to hand it over. */
-export default function InviteCode({ invite }) {
+/** An invite: the code, when it ends, and, while it is known to work, three ways to hand it over. */
+export default function InviteCode({ invite, isChecking, isUnchecked }) {
   const { t } = useTranslation();
   const { qr } = usePalette();
   const format = useFormat();
@@ -29,7 +29,7 @@ export default function InviteCode({ invite }) {
         testID="invite-value"
         aria-label={[...invite.code].join(' ')}
         variant="display"
-        tone="accent"
+        tone={isUnchecked ? 'quiet' : 'accent'}
         centred
         selectable
         adjustsFontSizeToFit
@@ -38,35 +38,44 @@ export default function InviteCode({ invite }) {
       >
         {invite.code}
       </ThemedText>
-      <ThemedText variant="caption" tone="quiet" centred>
-        {t('invite.until', { day, time: format.time(invite.expires_at) })}
-      </ThemedText>
-      <Row wrap style={styles.chips}>
-        <Chip
-          icon={isCopied ? 'checkmark' : 'copy-outline'}
-          label={t(isCopied ? 'invite.copied' : 'invite.copy')}
-          testID="invite-copy"
-          onPress={copy}
-        />
-        <Chip
-          icon="qr-code-outline"
-          label={t('invite.qr')}
-          testID="invite-show-qr"
-          selected={showsQr}
-          onPress={() => setShowsQr(!showsQr)}
-        />
-      </Row>
-      {showsQr && (
-        <View
-          role="img"
-          aria-label={t('invite.qrLabel')}
-          testID="invite-qr"
-          style={[styles.qr, { backgroundColor: qr.paper }]}
-        >
-          <QRCode value={invite.link} size={168} color={qr.ink} backgroundColor={qr.paper} />
-        </View>
+      {!isUnchecked && (
+        <>
+          <ThemedText variant="caption" tone="quiet" centred>
+            {t('invite.until', { day, time: format.time(invite.expires_at) })}
+          </ThemedText>
+          <Row wrap style={styles.chips}>
+            <Chip
+              icon={isCopied ? 'checkmark' : 'copy-outline'}
+              label={t(isCopied ? 'invite.copied' : 'invite.copy')}
+              testID="invite-copy"
+              onPress={copy}
+            />
+            <Chip
+              icon="qr-code-outline"
+              label={t('invite.qr')}
+              testID="invite-show-qr"
+              selected={showsQr}
+              onPress={() => setShowsQr(!showsQr)}
+            />
+          </Row>
+          {showsQr && (
+            <View
+              role="img"
+              aria-label={t('invite.qrLabel')}
+              testID="invite-qr"
+              style={[styles.qr, { backgroundColor: qr.paper }]}
+            >
+              <QRCode value={invite.link} size={168} color={qr.ink} backgroundColor={qr.paper} />
+            </View>
+          )}
+          <Button
+            label={t('invite.send')}
+            testID="invite-send"
+            disabled={isChecking}
+            onPress={send}
+          />
+        </>
       )}
-      <Button label={t('invite.send')} testID="invite-send" onPress={send} />
     </>
   );
 }

@@ -11,9 +11,9 @@ import OwnRecords from './OwnRecords';
  * The merge question, for a join and a sign-in alike. `choice` is a `MergeChoice`, `labels` words
  * the `merge` and `without` buttons, and `step` is the step that `onAnswer(merge)` starts.
  */
-export default function MergeCard({ choice, heading, labels, step, onAnswer, children }) {
+export default function MergeCard({ choice, heading, effect, labels, step, onAnswer, children }) {
   const { t } = useTranslation();
-  const { own, baby, isRejoin, suggestMerge } = choice;
+  const { own, brings, baby, isRejoin, suggestMerge } = choice;
   const answers = own ? [suggestMerge, !suggestMerge] : [true];
 
   return (
@@ -23,11 +23,11 @@ export default function MergeCard({ choice, heading, labels, step, onAnswer, chi
           <ThemedText role="heading" aria-level={2} variant="strong">
             {heading ?? t(isRejoin ? 'merge.hasCopy' : 'merge.hasRecords')}
           </ThemedText>
-          <OwnRecords summary={own} />
+          {brings && <OwnRecords summary={brings} />}
           {baby && <BabyDifference own={own.baby} shared={baby} />}
           {baby && (
             <ThemedText variant="caption" tone="quiet">
-              {t(isRejoin ? 'merge.rejoinEffect' : 'merge.effect')}
+              {effect ?? t(isRejoin ? 'merge.rejoinEffect' : 'merge.effect')}
             </ThemedText>
           )}
         </>

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { findMember } from '../../domain/members';
 import useDuplicateCount from '../../hooks/account/useDuplicateCount';
 import useStanding from '../../hooks/account/useStanding';
 import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
+import useLog from '../../hooks/useLog';
 import usePhone from '../../hooks/usePhone';
+import { describeBrought } from '../../i18n/describeBrought';
 import Chip from '../Chip';
 import UndoImportChip from '../import/UndoImportChip';
 import Notice from '../Notice';
+import UndoMergeChip from './UndoMergeChip';
 
 const OUT_OF_LOG = { icon: 'phone-portrait-outline', tone: 'warning', screen: 'Sharing' };
 const TOPICS = {
@@ -15,12 +19,18 @@ const TOPICS = {
   left: OUT_OF_LOG,
   household_deleted: OUT_OF_LOG,
   moved: OUT_OF_LOG,
+  account_deleted: { ...OUT_OF_LOG, screen: 'Settings' },
+  was_removed: { icon: 'person-outline', tone: 'warning', screen: 'Join' },
+  log_was_deleted: { icon: 'person-outline', tone: 'warning' },
   server_restored: { icon: 'server-outline', tone: 'quiet' },
   partner_joined: { icon: 'people-outline', tone: 'success' },
   partner_left: { icon: 'person-outline', tone: 'quiet', screen: 'Sharing' },
+  partner_brought: { icon: 'git-merge-outline', tone: 'quiet' },
+  colour_taken: { icon: 'person-outline', tone: 'quiet', screen: 'Profile' },
   joined: { icon: 'people-outline', tone: 'success' },
   join_failed: { tone: 'warning', screen: 'Join' },
-  merged: { icon: 'git-merge-outline', tone: 'success' },
+  merge_waiting: { icon: 'hourglass-outline', tone: 'quiet' },
+  merged: { icon: 'git-merge-outline', tone: 'success', Undo: UndoMergeChip },
   imported: { icon: 'download-outline', tone: 'success', Undo: UndoImportChip },
   set_aside: { icon: 'archive-outline', tone: 'quiet', screen: 'Settings' },
 };
@@ -28,30 +38,18 @@ const LABELS = {
   Sharing: 'account.openSharing',
   Join: 'account.enterCode',
   Settings: 'account.openSettings',
+  Profile: 'profile.title',
   Email: 'account.linkEmail',
   Review: 'account.review',
 };
 
-/** `more` is a further sentence, and `screen` is where the parent can act on it. */
-function News({
-  notice: { topic, member, code, records = 0 },
-  more,
-  screen = TOPICS[topic].screen,
-}) {
+/** `sentences` may have gaps. `screen`, with its `params`, is where the parent can act on them. */
+function News({ topic, sentences, screen = TOPICS[topic].screen, params }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const { account } = usePhone();
   const dismiss = useStep(() => account.dismissNotice(topic));
   const { icon, tone, Undo } = TOPICS[topic];
-  const sentences = [
-    t(`account.notices.${topic}`, {
-      name: format.memberName(member),
-      records: format.count('records', records),
-    }),
-    code && format.error(code),
-    more,
-  ];
 
   return (
     <Notice
@@ -64,7 +62,7 @@ function News({
         <Chip
           label={t(LABELS[screen])}
           testID={`follow-${topic}`}
-          onPress={() => navigation.navigate(screen)}
+          onPress={() => navigation.navigate(screen, params)}
         />
       )}
       {Undo && <Undo />}
@@ -73,24 +71,49 @@ function News({
   );
 }
 
-function MergeNews({ notice }) {
+/** What this parent's own merge or import brought, and how much of it may now be there twice. */
+function OwnBrought({ notice }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const pairs = useDuplicateCount();
-  if (pairs === 0) return <News notice={notice} />;
-  const more = t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, {
-    n: format.number(pairs),
-  });
-  return <News notice={notice} more={more} screen="Review" />;
+  const { topic, records = 0 } = notice;
+  const pairs = useDuplicateCount(topic);
+  const counts = describeBrought(notice, t, format);
+  const sentences = [
+    t(`account.notices.${topic}`, { records: format.count('records', records) }),
+    counts && t('account.counts', { counts }),
+    pairs > 0 &&
+      t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, { n: format.number(pairs) }),
+  ];
+  const screen = pairs > 0 ? 'Review' : undefined;
+  return <News topic={topic} sentences={sentences} screen={screen} params={{ notice: topic }} />;
+}
+
+function PartnerBrought({ notice }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = format.memberName(findMember(useLog().members, notice.user_id));
+  const counts = notice.how !== 'undone' && describeBrought(notice, t, format);
+  const sentences = [
+    t(`account.partnerBrought.${notice.how}`, { name }),
+    counts && t('account.counts', { counts }),
+  ];
+  return <News topic={notice.topic} sentences={sentences} />;
 }
 
 /** One of the `notices` of `useStanding`. It stays until the parent dismisses it. */
 export default function NewsNotice({ notice }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { email } = useStanding();
-  if (notice.topic === 'merged') return <MergeNews notice={notice} />;
-  if (notice.topic === 'joined' && !email) {
-    return <News notice={notice} more={t('account.notices.link_email')} screen="Email" />;
-  }
-  return <News notice={notice} />;
+  const { topic, member, code } = notice;
+  if (TOPICS[topic].Undo) return <OwnBrought notice={notice} />;
+  if (topic === 'partner_brought') return <PartnerBrought notice={notice} />;
+
+  const suggestsEmail = topic === 'joined' && !email;
+  const sentences = [
+    t(`account.notices.${topic}`, { name: format.memberName(member) }),
+    code && format.error(code),
+    suggestsEmail && t('account.notices.link_email'),
+  ];
+  return <News topic={topic} sentences={sentences} screen={suggestsEmail ? 'Email' : undefined} />;
 }

@@ -19,12 +19,17 @@ function Figure({ value, caption }) {
   );
 }
 
-/** What a merge would add, from a `LogSummary`: the counts, and the days that they span. */
-export default function OwnRecords({ summary: { entries, measurements, from, to } }) {
+/** What a merge or an import would bring (`Brought`, in db/merges.js): the counts, and the days that they span. */
+export default function OwnRecords({ summary }) {
+  const { entries, measurements, changed, from, to } = summary;
   const { t } = useTranslation();
   const format = useFormat();
   const days = from ? differenceInCalendarDays(to, from) + 1 : 0;
-  const counts = Object.entries({ entries, measurements }).filter(([, n]) => n > 0);
+  const counts = Object.entries({ entries, measurements, changed }).filter(([, n]) => n > 0);
+  if (counts.length === 0)
+    return <ThemedText testID="own-records">{t('merge.nothingNew')}</ThemedText>;
+  // Beside a count of changes, the others have to say that they are new.
+  const words = changed === undefined ? 'figures' : 'newFigures';
 
   return (
     <Row wrap testID="own-records" style={styles.figures}>
@@ -32,7 +37,7 @@ export default function OwnRecords({ summary: { entries, measurements, from, to 
         <Figure
           key={noun}
           value={format.number(n)}
-          caption={t(`merge.${noun}.${n === 1 ? 'one' : 'other'}`)}
+          caption={t(`merge.${words}.${noun}.${n === 1 ? 'one' : 'other'}`)}
         />
       ))}
       {days > 0 && (

@@ -1,29 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import useSetAside from '../../hooks/account/useSetAside';
+import useUndoMerge from '../../hooks/account/useUndoMerge';
 import useFormat from '../../hooks/useFormat';
-import Section from '../Section';
 import BusyRow from '../BusyRow';
+import Section from '../Section';
 
-/** The logs that a declined merge left on this phone. With none it draws nothing. */
+/** The logs that this phone keeps apart, and the last merge, which can be. Most days, nothing. */
 export default function SetAsideLogs() {
   const { t } = useTranslation();
   const format = useFormat();
   const { logs, open, busyId } = useSetAside();
-  if (logs.length === 0) return null;
+  const undo = useUndoMerge();
+  if (logs.length === 0 && !undo.counts) return null;
 
   return (
-    <Section title={t('setAside.title')}>
+    <Section title={t(logs.length > 0 ? 'setAside.title' : 'merge.undo.section')}>
       {logs.map((log) => (
         <BusyRow
           key={log.id}
           icon="archive-outline"
           title={t('setAside.name', { baby: log.baby.name })}
-          detail={t('setAside.detail', { records: format.count('records', log.records) })}
+          detail={t(log.onServer ? 'setAside.detailOnServer' : 'setAside.detail', {
+            records: format.count('records', log.records),
+          })}
           testID="set-aside-log"
           busy={busyId === log.id}
           onPress={() => open(log)}
         />
       ))}
+      {Boolean(undo.counts) && (
+        <BusyRow
+          icon="arrow-undo-outline"
+          title={t('merge.undo.row')}
+          detail={undo.counts}
+          testID="undo-merge"
+          busy={undo.isPending}
+          onPress={undo.start}
+        />
+      )}
     </Section>
   );
 }

@@ -1,40 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../stores/dialog';
+import { listSetAside, summariseCurrent } from '../../db/setAside';
+import { STATE } from '../../domain/standing';
+import { ask } from '../../stores/dialog';
 import { showToast } from '../../stores/toast';
+import useExport from '../useExport';
 import useFormat from '../useFormat';
 import useLog from '../useLog';
 import usePhone from '../usePhone';
-import useMembers from './useMembers';
 import useStanding from './useStanding';
 import useStep from './useStep';
 
-/** `start()` says what deleting does to the records on each phone, and deletes if the parent agrees. */
+const summariseAll = async (sql) => [await summariseCurrent(sql), ...(await listSetAside(sql))];
+
+/** Says what deleting does on the server and on each phone, offers an export, and deletes if told to. */
 export default function useDeleteAccount() {
   const { t } = useTranslation();
-  const { account } = usePhone();
-  const { email } = useStanding();
-  const { partner, isOwner } = useMembers();
-  const name = useFormat().memberName(partner);
+  const format = useFormat();
+  const { db, account } = usePhone();
+  const { state } = useStanding();
   const log = useLog();
+  const { exportLogs } = useExport();
 
-  const step = useStep(async () => {
+  async function agrees(deletion) {
+    const { effects, baby, partner } = deletion;
+    const words = { name: format.memberName(partner), baby: (baby ?? log.baby).name };
+    const logs = await db.read(summariseAll);
+    const exportChoice = { id: 'export', label: t('deleteAccount.export'), variant: 'outline' };
+    const answer = await ask({
+      icon: 'trash-outline',
+      title: t('deleteAccount.title'),
+      message: effects.map((effect) => t(`deleteAccount.effects.${effect}`, words)).join(' '),
+      choices: [
+        ...(logs.some(({ records }) => records > 0) ? [exportChoice] : []),
+        { id: 'confirm', label: t('common.delete'), variant: 'danger' },
+      ],
+    });
+    if (answer !== 'export') return answer === 'confirm';
+    await exportLogs(logs);
+    return agrees(deletion);
+  }
+
+  return useStep(async () => {
+    // A deletion that is waiting for the server has been agreed to.
+    if (state !== STATE.deleting && !(await agrees(await account.prepareDeletion()))) return;
     await account.deleteAccount();
     showToast({ message: t('deleteAccount.done') });
   });
-
-  function situation() {
-    if (partner) return isOwner ? 'owner' : 'partner';
-    return email ? 'solo' : 'phoneOnly';
-  }
-
-  async function start() {
-    const isSure = await confirm({
-      icon: 'trash-outline',
-      title: t('deleteAccount.title'),
-      message: t(`deleteAccount.effects.${situation()}`, { name, baby: log.baby.name }),
-      action: t('common.delete'),
-    });
-    if (isSure) step.run();
-  }
-  return { start, isPending: step.isPending };
 }

@@ -12,6 +12,8 @@ import useStep from './useStep';
 // Well past the code's ten minutes, so that the screen does not change under a slow typist.
 const MAIL_KEPT_MS = 60 * MINUTE_MS;
 
+const WITHOUT_LOG = ['no_log', 'was_removed', 'log_was_deleted'];
+
 /**
  * Mailing a code and checking it. `mail` is `{ email, codeLength, sentAt }` between the two.
  * It outlives a restart, because the phone may close this app while the parent is in their mail.
@@ -26,12 +28,12 @@ export default function useEmailSteps() {
   const mail = useNow((now) => (now - kept?.sentAt < MAIL_KEPT_MS ? kept : null));
   const forgetMail = () => keep(KEPT.mail, null);
 
-  async function explainNoLog(email) {
+  async function explainNoLog(outcome, email) {
     const isStarting = await confirm({
       icon: 'mail-outline',
-      title: t('email.noLog.title'),
-      message: t('email.noLog.message', { email }),
-      action: t('email.noLog.start'),
+      title: t(`email.noLog.${outcome}.title`),
+      message: t(`email.noLog.${outcome}.message`, { email }),
+      action: t('email.startLog'),
       variant: 'main',
       cancelLabel: t('email.other'),
     });
@@ -69,7 +71,7 @@ export default function useEmailSteps() {
       const outcome = await checkCode(email, code);
       forgetMail();
       if (!outcome) return;
-      if (outcome === 'no_log') return explainNoLog(email);
+      if (WITHOUT_LOG.includes(outcome)) return explainNoLog(outcome, email);
       // A question takes over this screen, and a first log closes it.
       if (outcome === 'question' || !hasLog || !navigation.isFocused()) return;
       if (params?.next === 'invite') return navigation.popTo('Sharing', { invite: true });

@@ -1,39 +1,53 @@
+import { inviteLink } from '@baby-log/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { readLog } from '../../db/logs';
 import { serverUrl } from '../../platform/server';
-import { keep, KEPT, useKept } from '../../stores/queries';
+import { keep, KEPT, queryClient } from '../../stores/queries';
 import useLog from '../useLog';
 import useNow from '../useNow';
 import usePhone from '../usePhone';
 import useMembers from './useMembers';
+import useServerAnswer from './useServerAnswer';
 import useStanding from './useStanding';
 import useStep from './useStep';
 
-/** Changes when anyone joins, so that a used code does not come back after they have left. */
-function seatOf({ householdId, members }) {
+/** Changes when anyone joins, so that a used code is not what is kept after they have left. */
+function keyOf({ householdId, members }) {
   const joins = members.filter(({ role }) => role !== 'owner').map(({ joined_at }) => joined_at);
-  return [householdId, ...joins].join();
+  return [...KEPT.invite, householdId, ...joins];
 }
 
-/** The log's unused invite, and `create()`, which goes by way of the Email screen if it must. */
+/**
+ * The log's unused invite, and `create()`, which goes by way of the Email screen if it must. An invite
+ * `isUnchecked` while the server cannot be asked whether it still works.
+ */
 export default function useInvite() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { db, account } = usePhone();
   const { email } = useStanding();
   const { isOwner, partner } = useMembers();
-  const log = useLog();
-  const kept = useKept(KEPT.invite);
-  const invite = kept?.seat === seatOf(log) ? kept : null;
-  const hasExpired = useNow((now) => invite !== null && Date.parse(invite.expires_at) <= now);
   const canInvite = isOwner && !partner;
+  const { data, error, isFetchedAfterMount } = useServerAnswer(
+    keyOf(useLog()),
+    account.readInvite,
+    {
+      enabled: canInvite,
+    },
+  );
+  const hasExpired = useNow((now) => Date.parse(data?.expires_at) <= now);
 
   const step = useStep(
     async () => {
-      const { code, expires_at, link } = await account.createInvite();
-      const seat = seatOf(await db.read(readLog));
-      keep(KEPT.invite, { code, expires_at, seat, link: link ?? `${serverUrl}/join/${code}` });
+      const key = keyOf(await db.read(readLog));
+      const created = await account.createInvite().finally(async () => {
+        // An answer that is on its way may be about the code before.
+        await queryClient.cancelQueries({ queryKey: key });
+        // And with no reply, the code may have been replaced all the same.
+        queryClient.invalidateQueries({ queryKey: key });
+      });
+      keep(key, created);
     },
     { inline: true },
   );
@@ -50,8 +64,12 @@ export default function useInvite() {
 
   return {
     canInvite,
-    invite: hasExpired ? null : invite,
+    invite:
+      data && !hasExpired ? { ...data, link: data.link ?? inviteLink(serverUrl, data) } : null,
     hasExpired,
+    isChecking: !isFetchedAfterMount,
+    // A server of 1.0 cannot say, and there the code that this phone made is the best word.
+    isUnchecked: Boolean(error) && error.code !== 'not_found',
     isCreating: step.isPending,
     error: step.error,
     create: () => (email ? step.run() : navigation.navigate('Email', { next: 'invite' })),

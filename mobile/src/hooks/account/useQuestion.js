@@ -13,11 +13,13 @@ export default function useQuestion() {
 
   const answer = useStep(async ({ merge }) => {
     await account.answerQuestion({ merge });
-    goHome();
+    if (navigation.isFocused()) goHome();
   });
-  const cancel = useStep(async () => {
+  const cancel = useStep(async ({ next } = {}) => {
     await account.cancelQuestion();
-    navigation.goBack();
+    if (!navigation.isFocused()) return;
+    if (next) navigation.replace(next);
+    else navigation.goBack();
   });
   return { question: useLogQuery(readQuestion), answer, cancel };
 }

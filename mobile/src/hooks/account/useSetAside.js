@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { previewMerge } from '../../db/merges';
 import { listSetAside } from '../../db/setAside';
+import { describeBrought } from '../../i18n/describeBrought';
 import { ask, confirm } from '../../stores/dialog';
 import { showToast } from '../../stores/toast';
+import useExport from '../useExport';
 import useFormat from '../useFormat';
 import useLog from '../useLog';
 import useLogQuery from '../useLogQuery';
 import usePhone from '../usePhone';
-import useExportLog from './useExportLog';
+import useStanding from './useStanding';
 import useStep from './useStep';
 
-/** The `logs` that a declined merge left here, and `open(log)`, which asks what to do with one. */
+/** The `logs` that this phone keeps apart, and `open(log)`, which asks what to do with one. */
 export default function useSetAside() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { account } = usePhone();
+  const { db, account } = usePhone();
   const current = useLog();
-  const exportLog = useExportLog();
+  const { exportLogs } = useExport();
+  const { isWhole } = useStanding();
   const logs = useLogQuery(listSetAside) ?? [];
 
   const wordsFor = ({ baby, records }) => ({
@@ -28,7 +32,7 @@ export default function useSetAside() {
   });
 
   const actions = {
-    export: exportLog,
+    export: (log) => exportLogs([log]),
     async merge(log) {
       await account.mergeSetAside(log.id);
       navigation.navigate('Home');
@@ -37,7 +41,10 @@ export default function useSetAside() {
       const isSure = await confirm({
         icon: 'trash-outline',
         title: t('setAside.deleteTitle'),
-        message: t('setAside.deleteMessage', wordsFor(log)),
+        message: t(
+          log.onServer ? 'setAside.deleteMessageOnServer' : 'setAside.deleteMessage',
+          wordsFor(log),
+        ),
         action: t('common.delete'),
       });
       if (!isSure) return;
@@ -49,10 +56,17 @@ export default function useSetAside() {
 
   async function open(log) {
     const isSameBaby = log.baby.birth_date === current.baby.birth_date;
+    const counts =
+      isWhole && describeBrought(await db.read((sql) => previewMerge(sql, log.id)), t, format);
     const action = await ask({
       icon: 'archive-outline',
       title: t('setAside.name', wordsFor(log)),
-      message: t(isSameBaby ? 'setAside.message' : 'setAside.messageOtherBaby', wordsFor(log)),
+      message: [
+        t(isSameBaby ? 'setAside.message' : 'setAside.messageOtherBaby', wordsFor(log)),
+        isWhole && (counts ? t('setAside.brings', { counts }) : t('merge.nothingNew')),
+      ]
+        .filter(Boolean)
+        .join(' '),
       choices: [
         { id: 'merge', label: t('setAside.merge'), variant: isSameBaby ? 'main' : 'outline' },
         { id: 'export', label: t('account.export'), variant: 'outline' },

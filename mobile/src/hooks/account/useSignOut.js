@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { summariseLog } from '../../db/setAside';
-import { readStanding } from '../../db/standing';
+import { summariseCurrent } from '../../db/setAside';
 import { importWidgetTaps } from '../../platform/widget';
 import { ask, confirm } from '../../stores/dialog';
+import useExport from '../useExport';
 import useFormat from '../useFormat';
 import usePhone from '../usePhone';
-import useExportLog from './useExportLog';
 import useMembers from './useMembers';
 import useStanding from './useStanding';
 import useStep from './useStep';
-
-const summariseCurrent = async (sql) => summariseLog(sql, (await readStanding(sql)).log_id);
 
 /** Sends what it can, says what would be lost, and clears the phone if the parent agrees. */
 export default function useSignOut() {
@@ -19,7 +16,7 @@ export default function useSignOut() {
   const { db, account } = usePhone();
   const { email } = useStanding();
   const { partner } = useMembers();
-  const exportLog = useExportLog();
+  const { exportLogs } = useExport();
 
   const agreesToGo = () =>
     confirm({
@@ -29,8 +26,8 @@ export default function useSignOut() {
       action: t('signOut.action'),
     });
 
-  async function agreesToLose(unsent) {
-    const { records, setAside, total } = unsent;
+  async function agreesToLose(atRisk) {
+    const { records, setAside, total } = atRisk;
     const answer = await ask({
       icon: 'warning-outline',
       title: t('signOut.unsentTitle', { records: format.count('records', total) }),
@@ -48,16 +45,15 @@ export default function useSignOut() {
       ],
     });
     if (answer !== 'export') return answer === 'discard';
-    if (records > 0) await exportLog(await db.read(summariseCurrent));
-    for (const log of setAside) await exportLog(log);
-    return agreesToLose(unsent);
+    await exportLogs(records > 0 ? [await db.read(summariseCurrent), ...setAside] : setAside);
+    return agreesToLose(atRisk);
   }
 
   return useStep(async () => {
     await importWidgetTaps(db);
-    const unsent = await account.prepareSignOut();
-    const discard = unsent.total > 0;
-    if (!(await (discard ? agreesToLose(unsent) : agreesToGo()))) return;
+    const atRisk = await account.prepareSignOut();
+    const discard = atRisk.total > 0;
+    if (!(await (discard ? agreesToLose(atRisk) : agreesToGo()))) return;
     await account.signOut({ discard });
   });
 }

@@ -1,10 +1,14 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { clearPhone, saveIntent } from '../../db/phone.js';
+import { newId } from '../../db/edits.js';
+import { loseLog } from '../../db/moves.js';
+import { adoptAccount, clearPhone, hasShared, purgeErased, saveIntent } from '../../db/phone.js';
 import { listSetAside, summariseLog } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
+import { currentMembers } from '../../domain/members.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
+import { effectsOfDeletion } from '../../domain/transitions.js';
 import { HEALTHY, storedStatus, updateStatus } from '../status.js';
 import { ignoreRefusal, ignoreServerFailure } from './failures.js';
 
@@ -38,6 +42,7 @@ async function startAfresh({ db, session, status }, check) {
     return readStanding(sql);
   }, 'sync');
   updateStatus(status, { ...HEALTHY, ...storedStatus(standing) });
+  await purgeErased(db);
 }
 
 /**
@@ -45,13 +50,32 @@ async function startAfresh({ db, session, status }, check) {
  * deletion was saved, so a dead one means that an earlier try got through.
  */
 export async function finishDeletion(context, standing) {
-  await context.call(standing, routes.deleteAccount()).catch(allowing('signed_out'));
+  await context
+    .call(standing, routes.deleteAccount())
+    .catch(allowing('signed_out', 'account_deleted'));
   await startAfresh(context);
+}
+
+/** For a phone whose account was deleted on another. It keeps its log, and has no email. */
+export function forgetAccount({ db }) {
+  return db.write(async (sql) => {
+    const { log_id } = await readStanding(sql);
+    if (log_id) await loseLog(sql, 'account_deleted');
+    await adoptAccount(sql, { user_id: newId(), email: null });
+    await saveIntent(sql, null);
+  }, 'sync');
 }
 
 /** The two ways to clear the phone: signing out, and deleting the account. */
 export function clearingSteps(context) {
   const { db, session, call, exclusive, syncFully } = context;
+
+  /** An id that was registered to try a code, and got no seat, holds nothing and ends by itself. */
+  async function isKnownToServer(standing) {
+    if (standing.email || isOnServer(standing.phase)) return true;
+    const mayHaveJoined = standing.state === STATE.joining || (await db.read(hasShared));
+    return mayHaveJoined && Boolean(await session.tokenOf(standing));
+  }
 
   return {
     /**
@@ -85,8 +109,22 @@ export function clearingSteps(context) {
       }),
 
     /**
+     * Says what deleting the account would do now, which only the server knows for sure.
+     *
+     * @returns {Promise<{ effects: string[], baby?: object, partner?: object }>} See
+     *   `effectsOfDeletion`. `baby` and `partner` are those of the account's log on the server.
+     */
+    prepareDeletion: () =>
+      exclusive(async (standing) => {
+        if (!(await isKnownToServer(standing))) return { effects: effectsOfDeletion(null) };
+        const account = await call(standing, routes.account());
+        const partner = currentMembers(account.members).find((m) => m.user_id !== account.user_id);
+        return { effects: effectsOfDeletion(account), baby: account.baby, partner };
+      }),
+
+    /**
      * Erases the account, and an owner's household, on the server; then clears the phone. A parent
-     * whom the server never knew needs no network.
+     * whose records never left the phone needs no network.
      *
      * Fails with `deletion_waiting` if the server's answer did not arrive. The deletion is then
      * saved, and finishes by itself. Any other failure leaves everything as it was.
@@ -94,9 +132,7 @@ export function clearingSteps(context) {
     deleteAccount: () =>
       exclusive(async (standing) => {
         if (standing.state !== STATE.deleting) {
-          const isKnown =
-            standing.email || isOnServer(standing.phase) || (await session.tokenOf(standing));
-          if (!isKnown) return startAfresh(context);
+          if (!(await isKnownToServer(standing))) return startAfresh(context);
           // The other parent keeps the log, so it should have all of this one's entries.
           if (isOnServer(standing.phase)) await syncFully().catch(ignoreRefusal);
           // Only a phone that reaches the server now may go on to delete later, unwatched.

@@ -1,12 +1,12 @@
 import { KINDS } from '@baby-log/core';
 import { routes } from '../../api/routes.js';
-import { addLog, readLog } from '../../db/logs.js';
+import { addLog } from '../../db/logs.js';
+import { setAside } from '../../db/moves.js';
 import { saveIntent } from '../../db/phone.js';
 import { storeRecords } from '../../db/rows.js';
-import { dropLog, summariseLog } from '../../db/setAside.js';
+import { PLAN } from '../../db/setAside.js';
 import { PHASE } from '../../domain/standing.js';
 import { ignoreRefusal } from './failures.js';
-import { saveQuestion } from './question.js';
 
 async function fetchPages(call, standing) {
   const pages = [];
@@ -17,27 +17,24 @@ async function fetchPages(call, standing) {
   return pages;
 }
 
-async function offerPages(sql, standing, pages, now) {
+async function storePages(sql, standing, pages, now) {
   const [{ id: babyId }] = pages.flatMap((page) => page.babies);
-  const log = { householdId: standing.intent.householdId, babyId, phase: PHASE.deviceOnly };
+  const log = { householdId: standing.intent.householdId, babyId, phase: PHASE.live };
   const logId = await addLog(sql, log, now);
   for (const page of pages) {
-    for (const kind of KINDS) await storeRecords(sql, kind, page[kind], 'pending', logId);
+    for (const kind of KINDS) await storeRecords(sql, kind, page[kind], 'synced', logId);
   }
-  if ((await summariseLog(sql, logId)).records === 0) return dropLog(sql, logId);
-  const { baby, members } = await readLog(sql);
-  const account = { user_id: standing.user_id, email: standing.email, baby, members };
-  return saveQuestion(sql, 'previous_log', account, logId);
+  await setAside(sql, logId, PLAN.previousLog);
 }
 
 /**
  * An account that takes this phone's seat may leave a solo log behind on the server. This brings it
- * down as a set-aside log, and asks whether to merge it.
+ * down as a set-aside log, to be asked about.
  */
 export async function fetchEarlierLog({ db, call, now }, standing) {
   const pages = await fetchPages(call, standing).catch(ignoreRefusal);
   await db.write(async (sql) => {
     await saveIntent(sql, null);
-    if (pages) await offerPages(sql, standing, pages, now());
+    if (pages) await storePages(sql, standing, pages, now());
   }, 'sync');
 }

@@ -4,14 +4,18 @@ import { routes } from '../../api/routes.js';
 import { updateLog } from '../../db/logs.js';
 import { readMembers } from '../../db/members.js';
 import { loseLog } from '../../db/moves.js';
+import { addNotice } from '../../db/notices.js';
 import { followMembers } from '../../db/partner.js';
-import { adoptAccount, saveIntent } from '../../db/phone.js';
+import { adoptAccount, hasShared, saveIntent } from '../../db/phone.js';
+import { PLAN, summariseCurrent } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
 import { isShared } from '../../domain/members.js';
-import { isOnServer, PHASE } from '../../domain/standing.js';
+import { isOnServer, PHASE, STATE } from '../../domain/standing.js';
 import { decideSignIn } from '../../domain/transitions.js';
 import { HEALTHY, updateStatus } from '../status.js';
-import { saveQuestion, offerLog } from './question.js';
+import { forgetAccount } from './clearing.js';
+import { ignoreServerFailure } from './failures.js';
+import { followAccount, saveQuestion } from './question.js';
 
 function cleanEmail(typed) {
   const { data } = emailRule.safeParse(typed);
@@ -30,13 +34,15 @@ async function refuseTwoSharedLogs(sql, standing, account) {
 /** Carries out what a verified email means for this phone, and gives the outcome. */
 async function settleSignIn(sql, account, now) {
   const standing = await readStanding(sql);
-  const plan = decideSignIn(standing, account);
+  const hasPast = (await hasShared(sql)) || (await summariseCurrent(sql)).records > 0;
+  const plan = decideSignIn(standing, account, { hasPast });
   if (plan.question) {
     await saveQuestion(sql, plan.question, account);
     return 'question';
   }
   if (plan.entersLog) {
-    return (await offerLog(sql, 'signed_in', account, now)) ? 'question' : 'signed_in';
+    await followAccount(sql, account, PLAN.moved, now);
+    return 'signed_in';
   }
 
   if (plan.losesSeat) await loseLog(sql, 'moved');
@@ -49,11 +55,14 @@ async function settleSignIn(sql, account, now) {
     await saveIntent(sql, { type: 'fetch_previous', householdId: account.previous_household_id });
   }
   if (plan.uploads) await updateLog(sql, { phase: PHASE.toUpload });
+  if (plan.notice) await addNotice(sql, plan.notice);
   return plan.outcome;
 }
 
 /** Linking an email, signing in on a new phone and signing in again are the same two steps. */
-export function emailSteps({ db, session, status, exclusive, now }) {
+export function emailSteps(context) {
+  const { db, session, status, exclusive, syncFully, now } = context;
+
   /**
    * Shows the server who this phone has been, so that the email can take over its id or its seat.
    * The secret is asked afresh: a dead token would be ignored, and a restore can lose the id.
@@ -61,7 +70,14 @@ export function emailSteps({ db, session, status, exclusive, now }) {
   async function bearerFor(standing, email) {
     const isOtherAccount = standing.email && standing.email !== email;
     if (!standing.log_id || isOtherAccount) return undefined;
-    return session.signInWithSecret(standing);
+    try {
+      // Failing that, the token that it has saves the account from counting this phone twice.
+      return (await session.signInWithSecret(standing)) ?? (await session.tokenOf(standing));
+    } catch (error) {
+      // Going on would make the account anew, and the parent is told before that.
+      if (error.code === 'account_deleted') await forgetAccount(context);
+      throw error;
+    }
   }
 
   return {
@@ -86,9 +102,10 @@ export function emailSteps({ db, session, status, exclusive, now }) {
      * the account are in two shared logs: leave one first). Records then move in the background.
      * A partner who gives the owner's email gets `owners_email`, until `asOwner` says that they are.
      *
-     * @returns {Promise<'linked' | 'signed_in' | 'no_log' | 'question'>}
+     * @returns {Promise<'linked' | 'signed_in' | 'no_log' | 'question' | string>}
      *   `linked`: this phone's log now has an email. `signed_in`: the phone shows the account's log.
      *   `no_log`: neither has one, so go on to onboarding. `question`: see `readQuestion`.
+     *   `was_removed` and `log_was_deleted`: as `no_log`, for an account that had one.
      */
     verifyEmail: (typedEmail, code, { asOwner = false } = {}) =>
       exclusive(async (standing) => {
@@ -101,7 +118,10 @@ export function emailSteps({ db, session, status, exclusive, now }) {
         await session.keepToken(account);
         const outcome = await db.write((sql) => settleSignIn(sql, account, now()), 'sync');
         updateStatus(status, HEALTHY);
-        return outcome;
+        if ((await db.read(readStanding)).state !== STATE.fetchingEarlier) return outcome;
+        // The earlier log's question pauses sync, so it is asked while the parent is still here.
+        await syncFully().catch(ignoreServerFailure);
+        return (await db.read(readStanding)).state === STATE.asking ? 'question' : outcome;
       }),
   };
 }

@@ -1,20 +1,23 @@
 import { allowing, ApiError, isRefusal } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { describeMerge } from '../../db/question.js';
+import { checkDisplayName } from '../../db/profile.js';
+import { describeMerge, listStamps } from '../../db/question.js';
 import { newId } from '../../db/edits.js';
 import { detachLog, enterLog, loseLog } from '../../db/moves.js';
 import { addNotice } from '../../db/notices.js';
 import { adoptAccount, saveIntent } from '../../db/phone.js';
+import { LOGGED_KINDS } from '../../db/rows.js';
+import { PLAN } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
+import { findMember } from '../../domain/members.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
-import { checkProfile } from './profile.js';
 
 /** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
 async function finishJoin({ db, call, now }, standing) {
   const { code, key, display_name, merge } = standing.intent;
   const log = await call(standing, routes.redeem({ code, key, display_name }));
   await db.write(async (sql) => {
-    await enterLog(sql, log, { merge }, now());
+    await enterLog(sql, log, merge ? PLAN.merge : PLAN.keep, now());
     await saveIntent(sql, null);
     await addNotice(sql, 'joined');
   }, 'sync');
@@ -54,6 +57,18 @@ export function joiningSteps(context) {
     return call(standing, routes.redeem({ ...invite, preview: true }));
   }
 
+  /** Has the server count what this phone's records would bring. It is sent only ids and stamps. */
+  async function compare(standing, invite) {
+    const brings = { entries: 0, measurements: 0, changed: 0 };
+    for (const kind of LOGGED_KINDS) {
+      for (const stamps of await db.read((sql) => listStamps(sql, kind))) {
+        const counts = await call(standing, routes.compare(invite, kind, stamps));
+        for (const name of Object.keys(brings)) brings[name] += counts[name];
+      }
+    }
+    return brings;
+  }
+
   return {
     /**
      * Looks a code up without using it. Fails with `code_not_valid`, `own_code`, `has_partner`,
@@ -69,24 +84,28 @@ export function joiningSteps(context) {
           await db.write(becomeNewUser, 'sync');
           return fetchPreview({ code, key });
         });
-        return db.read(async (sql) => {
-          const { log_id, household_id } = await readStanding(sql);
-          return describeMerge(sql, log, household_id === log.household_id ? null : log_id);
-        });
+        const standing = await db.read(readStanding);
+        const ownLogId = standing.household_id === log.household_id ? null : standing.log_id;
+        const choice = await db.read((sql) => describeMerge(sql, log, ownLogId));
+        // A parent who has been in the log may have some of its records, or it some of theirs.
+        if (choice.isRejoin || (choice.own && findMember(log.members, standing.user_id))) {
+          choice.brings = await compare(standing, { code, key }).catch(allowing('not_found'));
+        }
+        return choice;
       }),
 
     /**
      * Joins, after a preview. Without `merge`, this phone's records are set aside. `displayName`
-     * defaults to the one in use. Once this resolves the phone shows the shared log, and records
-     * move in the background.
+     * defaults to the one in use. Once this resolves the phone shows the shared log. Its own records
+     * are merged in the background, when that log has come down.
      *
      * Fails as the preview does, or with `join_waiting`: the server's answer did not arrive. The
      * join is then saved and finishes by itself; the state is `joining` until then.
      */
     join: (code, { key, merge = true, displayName } = {}) =>
       exclusive(async (standing) => {
-        const profile = checkProfile({ displayName: displayName ?? standing.display_name ?? '' });
-        const intent = { type: 'join', code, key, merge, ...profile };
+        const display_name = checkDisplayName(displayName ?? standing.display_name ?? '');
+        const intent = { type: 'join', code, key, merge, display_name };
         await db.write((sql) => saveIntent(sql, intent), 'sync');
         try {
           await finishJoin(context, { ...standing, intent });

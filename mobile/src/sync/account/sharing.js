@@ -3,13 +3,11 @@ import { routes } from '../../api/routes.js';
 import { updateLog } from '../../db/logs.js';
 import { detachLog } from '../../db/moves.js';
 import { dropNotice } from '../../db/notices.js';
-import { updateOwnMember } from '../../db/phone.js';
 import { readStanding } from '../../db/standing.js';
 import { isOnServer, PHASE } from '../../domain/standing.js';
 import { ignoreServerFailure } from './failures.js';
-import { checkProfile } from './profile.js';
 
-/** The steps behind Sharing and the profile: they change who is in the log, and how they appear. */
+/** The steps behind Sharing: they change who is in the log. */
 export function sharingSteps({ db, call, exclusive, syncFully }) {
   async function upload({ email, phase }) {
     if (!email) throw new ApiError('email_required');
@@ -41,16 +39,14 @@ export function sharingSteps({ db, call, exclusive, syncFully }) {
       }),
 
     /**
-     * Changes this parent's `displayName`, `colour` or both. It needs the network only for a log on
-     * the server. Fails with `name_too_long` or `colour_taken`.
+     * The log's unused invite, an expired one too, or `null`. A newer code, a join and a restore
+     * each end one, so only the server can say.
      */
-    updateProfile: (profile) =>
-      exclusive(async (standing) => {
-        const columns = checkProfile(profile);
-        if (isOnServer(standing.phase))
-          await call(standing, routes.updateMember(standing, columns));
-        await db.write((sql) => updateOwnMember(sql, columns), 'sync');
-      }),
+    async readInvite() {
+      const standing = await db.read(readStanding);
+      if (!isOnServer(standing.phase)) return null;
+      return (await call(standing, routes.invite(standing))).invite;
+    },
 
     /** The owner removes the partner. Their entries stay, on both phones. */
     removeMember: (userId) =>

@@ -1,20 +1,39 @@
+import { LIMITS } from '@baby-log/core';
 import { routes } from '../../api/routes.js';
-import { readBaby, updateLog } from '../../db/logs.js';
-import { markRemoved, storeMembers } from '../../db/members.js';
+import { readLog, updateLog } from '../../db/logs.js';
+import { markRemoved, readOwnMember, storeMembers } from '../../db/members.js';
+import { addNotice } from '../../db/notices.js';
+import { purgeErased, updatePhone } from '../../db/phone.js';
+import { markProfileSent } from '../../db/profile.js';
+import { PLAN } from '../../db/setAside.js';
 import { PHASE } from '../../domain/standing.js';
+import { followsAccount } from '../../domain/transitions.js';
 import { finishDeletion } from './clearing.js';
 import { fetchEarlierLog } from './earlierLog.js';
+import { ignoreRefusal } from './failures.js';
 import { resumeJoin } from './joining.js';
+import { followAccount } from './question.js';
+import { settlePlan } from './setAside.js';
 
 /** What a sync does for the account, with no one waiting. `chooseUpkeep` says which is due. */
 export const UPKEEP = {
   resumeJoin,
   fetchEarlierLog,
   finishDeletion,
+  settlePlan,
+  purgeErased: ({ db }) => purgeErased(db),
+
+  /** A linked phone that is in no log looks whether another of its account's has gone into one. */
+  async checkAccount({ db, call, now }, standing) {
+    const account = await call(standing, routes.account());
+    if (!followsAccount(standing, account)) return;
+    await db.write((sql) => followAccount(sql, account, PLAN.moved, now()), 'sync');
+  },
 
   async createHousehold({ db, call }, standing) {
-    const baby = await db.read((sql) => readBaby(sql, standing.log_id));
-    const { members } = await call(standing, routes.createHousehold(standing, baby));
+    const { baby, members: before } = await db.read(readLog);
+    const authors = before.filter((member) => member.left_at).slice(-LIMITS.authors);
+    const { members } = await call(standing, routes.createHousehold(standing, baby, authors));
     await db.write(async (sql) => {
       await storeMembers(sql, members);
       await updateLog(sql, { phase: PHASE.catchingUp });
@@ -24,5 +43,34 @@ export const UPKEEP = {
   async repeatRemoval({ db, call }, standing) {
     await call(standing, routes.removeMember(standing, standing.to_remove));
     await db.write((sql) => markRemoved(sql, standing.to_remove), null);
+  },
+
+  async endOthersAgain({ db, call }, standing) {
+    await call(standing, routes.signOutOthers(standing.others_ended_at));
+    await db.write((sql) => updatePhone(sql, { to_end_others: 0 }), null);
+  },
+
+  async claimEarlierId({ db, session, call }, standing) {
+    const request = routes.claimEarlierId(standing.to_claim, await session.deviceSecret());
+    await call(standing, request).catch(ignoreRefusal);
+    await db.write((sql) => updatePhone(sql, { to_claim: null }), null);
+  },
+
+  /** If the partner took the same colour meanwhile, they keep it, and the name goes alone. */
+  async sendProfile({ db, call }, standing) {
+    const sent = await db.read(readOwnMember);
+    const { display_name, colour, profile_at, brought } = sent;
+    const send = (profile) =>
+      call(standing, routes.updateMember(standing, { ...profile, profile_at, brought }));
+    let isColourTaken = false;
+    const member = await send(profile_at && { display_name, colour }).catch((error) => {
+      isColourTaken = error.code === 'colour_taken';
+      if (!isColourTaken) throw error;
+      return send({ display_name });
+    });
+    await db.write(async (sql) => {
+      await markProfileSent(sql, sent, member);
+      if (isColourTaken) await addNotice(sql, 'colour_taken');
+    }, 'sync');
   },
 };

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../stores/dialog';
+import { keep, KEPT } from '../../stores/queries';
+import { showToast } from '../../stores/toast';
+import usePhone from '../usePhone';
+import useServerAnswer from './useServerAnswer';
+import useStanding from './useStanding';
+import useStep from './useStep';
+
+/** The `count` of phones that are signed in, once known, and `start()`, which signs the others out. */
+export default function usePhones() {
+  const { t } = useTranslation();
+  const { account } = usePhone();
+  const { email } = useStanding();
+  const key = [...KEPT.phones, email];
+  const { data: count } = useServerAnswer(key, account.countPhones);
+
+  const step = useStep(async () => {
+    await account.signOutOthers();
+    keep(key, 1);
+    showToast({ message: t('phones.done') });
+  });
+
+  async function start() {
+    const isSure = await confirm({
+      icon: 'phone-portrait-outline',
+      title: t('phones.title'),
+      message: t('phones.message', { email }),
+      action: t('phones.action'),
+    });
+    if (isSure) step.run();
+  }
+  return { count, start, isPending: step.isPending };
+}

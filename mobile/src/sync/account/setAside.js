@@ -1,0 +1,68 @@
+import { allowing, ApiError } from '../../api/errors.js';
+import { routes } from '../../api/routes.js';
+import { readLog } from '../../db/logs.js';
+import { bringsAnything, dropCopies, mergeLog, previewMerge, undoMerge } from '../../db/merges.js';
+import { setAside } from '../../db/moves.js';
+import { purgeErased, saveIntent, updatePhone } from '../../db/phone.js';
+import { dropLog, findPlanned, findSetAside, PLAN, planLog } from '../../db/setAside.js';
+import { isOnServer, PHASE, STATE } from '../../domain/standing.js';
+import { saveQuestion } from './question.js';
+
+async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
+  if (plan === PLAN.merge) return mergeLog(sql, id, now);
+  await dropCopies(sql, id);
+  if (plan === PLAN.keep) return setAside(sql, id, null);
+  // A phone that is out of the log again has nothing to ask about it.
+  if (state !== STATE.live) return setAside(sql, id, PLAN.keep);
+  if (!bringsAnything(await previewMerge(sql, id))) return dropLog(sql, id);
+  await planLog(sql, id, null);
+  const { baby, members } = await readLog(sql);
+  return saveQuestion(sql, plan, { user_id, email, baby, members }, id);
+}
+
+/** Does what was planned for a set-aside log, now that it can be compared with the current one. */
+export const settlePlan = ({ db, now }, standing) =>
+  db.write(async (sql) => carryOut(sql, await findPlanned(sql), standing, now()), 'sync');
+
+/** The steps for the logs of `listSetAside` (db/setAside.js). Each fails with `record_gone`. */
+export function setAsideSteps({ db, call, exclusive, now }) {
+  /** Runs `step(log, standing)`, which gives a job that settles the log, and ends its question. */
+  const withSetAside = (id, step) =>
+    exclusive(async (standing) => {
+      const log = await db.read((sql) => findSetAside(sql, id));
+      if (!log) throw new ApiError('record_gone');
+      const settle = await step(log, standing);
+      await db.write(async (sql) => {
+        await settle(sql);
+        if (standing.intent?.setAsideId === id) await saveIntent(sql, null);
+      }, 'sync');
+    });
+
+  return {
+    /** Works offline. While the current log is still coming down, the merge waits for it. */
+    mergeSetAside: (id) =>
+      withSetAside(
+        id,
+        (_log, { phase }) =>
+          (sql) =>
+            phase === PHASE.catchingUp ? setAside(sql, id, PLAN.merge) : mergeLog(sql, id, now()),
+      ),
+
+    /** Erases the log for good. One that is also on the server needs the network. */
+    async deleteSetAside(id) {
+      await withSetAside(id, async (log, standing) => {
+        if (isOnServer(log.phase)) {
+          await call(standing, routes.deleteHousehold(log)).catch(allowing('unknown_household'));
+        }
+        return async (sql) => {
+          await dropLog(sql, id);
+          await updatePhone(sql, { to_purge: 1 });
+        };
+      });
+      await purgeErased(db);
+    },
+
+    /** Sets aside again what the last merge brought. It works offline. */
+    undoMerge: () => exclusive(() => db.write((sql) => undoMerge(sql, now()), 'sync')),
+  };
+}
