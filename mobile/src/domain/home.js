@@ -4,16 +4,21 @@ import { isNursing, isTiming } from './nursing.js';
 import { awakeFor, interrupts, isStaleSleep, runningSleeps } from './sleep.js';
 import { buildTimeline, homeBegins } from './timeline.js';
 
-/** What Home shows at `now`, from what `readHome` gave. */
-export function buildHome({ entries, openSleeps, earlier }, { now, members }) {
+/**
+ * What Home shows at `now`, from what `readHome` gave. Until the log `isWhole`, an entry from before
+ * the last two days may not be the latest: a server of 1.0 sends the oldest first.
+ */
+export function buildHome({ entries, openSleeps, earlier }, { now, members, isWhole = true }) {
   const happened = entries.filter((entry) => !isFuture(entry.started_at, now));
-  const latest = (type) => happened.find((entry) => entry.type === type) ?? earlier[type];
+  const latest = (type) =>
+    happened.find((entry) => entry.type === type) ?? (isWhole ? earlier[type] : undefined);
   const items = buildTimeline(entries, { from: homeBegins(now), now, members, isOnce: true });
   const [runningSleep] = runningSleeps(entries, now);
   // A newer nursing ends an older one's timer, which was plainly forgotten.
   const lastNursing = happened.find(isNursing);
 
   return {
+    isWhole,
     entries,
     items,
     newestId: happened[0]?.id,

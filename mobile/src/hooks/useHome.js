@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { readHome } from '../db/home';
 import { dayOf } from '../domain/calendar';
 import { buildHome } from '../domain/home';
+import useStanding from './account/useStanding';
 import useLog from './useLog';
 import useLogQuery from './useLogQuery';
 import useNow from './useNow';
@@ -14,11 +15,12 @@ export default function useHome() {
   const now = useNow();
   const today = dayOf(now);
   const members = useLog()?.members;
+  const { isWhole } = useStanding();
   const query = useCallback((sql) => readHome(sql, today), [today]);
   const read = useLogQuery(query, { goesFirst: true, fallback: UNREAD });
 
   return useMemo(
-    () => read && { ...buildHome(read, { now, members }), isUnread: read === UNREAD },
-    [read, now, members],
+    () => read && { ...buildHome(read, { now, members, isWhole }), isUnread: read === UNREAD },
+    [read, now, members, isWhole],
   );
 }

@@ -9,6 +9,7 @@ import HomeHeader from '../components/home/HomeHeader';
 import LogButtons from '../components/home/LogButtons';
 import StatusStrip from '../components/home/StatusStrip';
 import Page from '../components/Page';
+import StopNotice from '../components/status/StopNotice';
 import Timeline from '../components/timeline/Timeline';
 import useHome from '../hooks/useHome';
 import useTabBarSpace from '../hooks/useTabBarSpace';
@@ -19,8 +20,9 @@ import { fontScale, space } from '../theme';
 const ROOMY = 760;
 const PINNED = 620;
 
-function NoEntries({ isUnread, onRetry }) {
+function NoEntries({ home: { isUnread, isWhole }, onRetry }) {
   const { t } = useTranslation();
+  if (!isWhole && !isUnread) return null;
   return isUnread ? (
     <Button variant="link" label={t('common.retry')} testID="read-again" onPress={onRetry} />
   ) : (
@@ -39,6 +41,7 @@ function Home({ home, onRetry }) {
   const room = useWindowDimensions().height / Math.min(fontScale(), 1.3);
 
   const isCompact = room < ROOMY;
+  const isPinned = room >= PINNED;
   const controls = (
     <View style={[styles.controls, isCompact && styles.compact]}>
       <HomeHeader />
@@ -48,20 +51,23 @@ function Home({ home, onRetry }) {
   );
 
   return (
-    <Page scrolls={false} header={room >= PINNED && controls}>
+    <Page scrolls={false} header={isPinned && controls}>
       <View style={[styles.body, { marginBottom: clearance }]}>
+        {isPinned && <StopNotice style={styles.stop} />}
         <Timeline
           items={home.items}
           startsOver={home.newestId}
           testPrefix="entry"
           ListHeaderComponent={
             <>
-              {room < PINNED && controls}
+              {!isPinned && controls}
               <HomeCards home={home} taps={taps} />
             </>
           }
-          ListEmptyComponent={<NoEntries isUnread={home.isUnread} onRetry={onRetry} />}
+          ListEmptyComponent={<NoEntries home={home} onRetry={onRetry} />}
         />
+        {/* Above the list it would push the buttons down, where they scroll with it. */}
+        {!isPinned && <StopNotice style={styles.stop} />}
         <AdBanner />
       </View>
     </Page>
@@ -80,6 +86,7 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  stop: { marginHorizontal: space.lg, marginVertical: space.xs },
   controls: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.sm, gap: space.md },
   compact: { paddingTop: space.xs, paddingBottom: space.xs, gap: space.sm },
 });

@@ -7,6 +7,7 @@ import secrets from '../platform/secrets';
 import { serverUrl } from '../platform/server';
 import { discardExports } from '../platform/shareCsv';
 import { connectToLog } from '../platform/storage';
+import { createLocalNotifier } from '../sync/notifiers';
 import { openPhone } from '../sync/phone';
 import { useSettings } from './settings';
 import { syncAsNeeded } from './syncing';
@@ -14,6 +15,9 @@ import { showFailure } from './toast';
 import { keepWidgetsCurrent, refreshWidgets } from './widgets';
 
 const RESTART_MS = 5000;
+
+/** The app's local `Notifier`. A message that is emitted on it sets off a sync, while in view. */
+export const notifier = createLocalNotifier();
 
 /** The open `phone` (see sync/phone), the `log` that it shows and its `standing`, kept current. */
 export const usePhoneStore = create(() => ({
@@ -31,7 +35,13 @@ function keepOverviewCurrent(db) {
 
 async function open(onBlocked) {
   const connection = await connectToLog(onBlocked);
-  const phone = await openPhone({ connection, secrets, serverUrl, randomSecret: randomUUID });
+  const phone = await openPhone({
+    connection,
+    secrets,
+    serverUrl,
+    randomSecret: randomUUID,
+    notifiers: [notifier],
+  });
   usePhoneStore.setState({ phone, ...(await phone.db.read(readOverview)) });
   keepOverviewCurrent(phone.db);
   syncAsNeeded(phone);

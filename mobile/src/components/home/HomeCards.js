@@ -20,7 +20,7 @@ export default function HomeCards({ home, taps }) {
       <AccountNotices />
       <SyncNotices />
       {home.medicines.length > 0 && <LastDoses medicines={home.medicines} />}
-      <HandoverCard entries={home.entries} />
+      {home.isWhole && <HandoverCard entries={home.entries} />}
       <StillAsleepNotice interruptions={home.interruptions} onWake={taps.wake} />
       {home.staleSleep && <StaleSleepNotice sleep={home.staleSleep} />}
     </View>

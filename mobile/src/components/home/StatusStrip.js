@@ -15,14 +15,15 @@ export default function StatusStrip({ home, isCompact }) {
   const format = useFormat();
   const now = useNow();
   const since = (entry) => timeBetween(entry.started_at, now);
-  const { lastFeed, runningSleep, lastNursing, isUnread } = home;
+  const { lastFeed, runningSleep, lastNursing, isUnread, isWhole } = home;
   // Large text leaves the line room for only one of the two.
   const showsSide = lastNursing && !(runningSleep && fontScale() > 1);
   const details = [
     runningSleep && format.asleepFor(since(runningSleep)),
     showsSide && t(`home.lastBreast.${lastNursing.feed_kind}`),
   ].filter(Boolean);
-  const noFeed = t(isUnread ? 'home.unread' : 'home.noFeed');
+  const unknown = isUnread ? 'home.unread' : 'sync.gettingLatest';
+  const noFeed = t(isWhole && !isUnread ? 'home.noFeed' : unknown);
 
   return (
     <Card testID="status-strip" style={[styles.strip, isCompact && styles.compact]}>
