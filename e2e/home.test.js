@@ -1,0 +1,184 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { toInstant } from '@baby-log/core';
+import { until } from '../mobile/test/support/until.js';
+import { byId, newParent, sees, seesNo, tap } from './support/app.js';
+import { dose, joinDay, logged, NOON } from './support/day.js';
+import { shareLog } from './support/sharing.js';
+import { exposeDatabase, runSql } from './support/storage.js';
+import { homeRows, log, waitForCount } from './support/timeline.js';
+
+const bottomOf = ({ y, height }) => y + height;
+const boxesOf = (page, ...testIDs) =>
+  Promise.all(testIDs.map((id) => byId(page, id).boundingBox()));
+const gone = (page, testID) => byId(page, testID).waitFor({ state: 'detached' });
+
+test('the partner sees a nursing timer live, after a restart too, and can end it', async (t) => {
+  const { mum, dad } = await shareLog(t);
+  await tap(mum, 'log-feed');
+  await tap(mum, 'toast-breast_left');
+  await sees(byId(dad, 'nursing-timer'), /^Left 0:/);
+  await tap(mum, 'nursing-switch');
+  await sees(byId(dad, 'nursing-timer'), /^Right 0:/);
+  await dad.reload();
+  await tap(dad, 'nursing-done');
+  await gone(mum, 'nursing-timer');
+  await sees(byId(mum, 'log-feed'), 'Next: left');
+});
+
+test('an ignored timer goes after an hour with no length, and Settings turns the timer off', async (t) => {
+  const page = await newParent(t, { time: NOON });
+  await tap(page, 'log-feed');
+  await tap(page, 'toast-breast_left');
+  await byId(page, 'nursing-timer').waitFor();
+  await page.clock.fastForward('01:02:00');
+  await gone(page, 'nursing-timer');
+  await sees(homeRows(page), /^Left breast$/);
+
+  await tap(page, 'tab-settings');
+  await tap(page, 'nursing-timer-setting');
+  await tap(page, 'tab-home');
+  await tap(page, 'log-feed');
+  await tap(page, 'toast-breast_right');
+  await sees(byId(page, 'log-feed'), 'Next: left');
+  assert.equal(await byId(page, 'nursing-timer').count(), 0);
+});
+
+test('a second dose is pointed out at once, with Undo, from a chip and from the editor', async (t) => {
+  const { page } = await joinDay(t, [dose(2, 'Tylenol', '2.5 ml')]);
+  const warning = /Already given: Tylenol 2\.5 ml · 2 h [01] m ago · Mum/;
+  await tap(page, 'log-other');
+  await tap(page, 'toast-medicine-0');
+  await sees(byId(page, 'toast'), 'Tylenol logged');
+  await sees(byId(page, 'toast'), warning);
+  await sees(byId(page, 'last-doses'), '2 doses in 24 h');
+  await tap(page, 'toast-undo');
+  await waitForCount(homeRows(page), 1);
+
+  await page.context().setOffline(true);
+  await sees(byId(page, 'last-doses'), 'Mum’s doses may be missing');
+  await byId(page, 'log-other').click({ delay: 700 });
+  await tap(page, 'kind-medicine');
+  await byId(page, 'medicine-name').fill('tylenol');
+  await tap(page, 'done');
+  await sees(byId(page, 'toast'), warning);
+  await sees(byId(page, 'toast'), 'Mum’s doses may be missing');
+  await tap(page, 'toast-undo');
+  await waitForCount(homeRows(page), 1);
+});
+
+test('the toast names what was logged, in Korean too', async (t) => {
+  const page = await newParent(t, { locale: 'ko-KR' });
+  await tap(page, 'log-other');
+  await tap(page, 'toast-medicine');
+  await sees(byId(page, 'toast'), '투약 기록을 남겼어요');
+  await tap(page, 'toast-bath');
+  await sees(byId(page, 'toast'), '목욕 기록을 남겼어요');
+});
+
+test('a feed during a sleep offers to end it, and after two Home asks', async (t) => {
+  const { page } = await joinDay(t, [logged(5, { type: 'sleep' }), logged(3, { type: 'diaper' })]);
+  await sees(byId(page, 'log-sleep'), /^Asleep 5 h/);
+  assert.equal(await byId(page, 'still-asleep').count(), 0);
+  await tap(page, 'log-feed');
+  await tap(page, 'toast-end-sleep');
+  await sees(byId(page, 'toast'), /Sleep ended, 5 h [01] m/);
+  await tap(page, 'toast-undo');
+
+  await sees(byId(page, 'still-asleep'), 'Woke at 9:00 AM');
+  await tap(page, 'woke');
+  await sees(byId(page, 'toast'), 'Sleep ended, 2 h 0 m');
+  await tap(page, 'toast-undo');
+  await tap(page, 'slept-through');
+  await gone(page, 'still-asleep');
+  await sees(page, 'Asleep for');
+});
+
+test('a tap on Sleep as an old ending arrives starts a new sleep', async (t) => {
+  const sleep = logged(6, { type: 'sleep' });
+  const { page, owner } = await joinDay(t, [sleep]);
+  await sees(page, 'Asleep for 6 h');
+  await page.clock.pauseAt(NOON + 5 * 60_000);
+  const ending = { ended_at: logged(4).started_at, ended_by: owner.user_id };
+  await owner.pushEntries([{ ...sleep, ...ending, updated_at: toInstant(NOON) }]);
+  await seesNo(page, 'Asleep for');
+  await byId(page, 'log-sleep').dispatchEvent('click');
+  await page.clock.resume();
+  await sees(page, 'Asleep for 0 m');
+});
+
+test('with everything showing the buttons have not moved, and the newest entry is in view', async (t) => {
+  const { page, owner, passHours } = await joinDay(t, [logged(1)]);
+  const [before] = await boxesOf(page, 'log-other');
+  await passHours(4);
+  await owner.pushEntries([
+    logged(-1, { feed_kind: 'bottle', amount_ml: 80 }),
+    logged(-1.1, { type: 'diaper' }),
+    logged(-1.2, { type: 'sleep' }, 2),
+    dose(-3.5, 'Tylenol', '2.5 ml'),
+  ]);
+  await byId(page, 'handover').waitFor();
+  await tap(page, 'log-feed');
+  await tap(page, 'toast-breast_left');
+  await byId(page, 'nursing-timer').waitFor();
+  const [after, ad] = await boxesOf(page, 'log-other', 'ad-slot');
+  assert.deepEqual(after, before);
+  await until(async () => bottomOf(await homeRows(page).first().boundingBox()) <= ad.y);
+
+  await page.reload();
+  await tap(page, 'dismiss-handover');
+  await gone(page, 'handover');
+  await page.reload();
+  await byId(page, 'last-doses').waitFor();
+  assert.equal(await byId(page, 'handover').count(), 0);
+});
+
+test('if the first read fails the buttons still log, and the log can be read again', async (t) => {
+  const page = await newParent(t);
+  await exposeDatabase(page);
+  await page.reload();
+  await byId(page, 'log-feed').waitFor();
+  // Home's read names this index, and no write needs it. It cannot be dropped during a read.
+  const drop = () => runSql(page, 'DROP INDEX entries_open_sleeps');
+  await until(() =>
+    drop().then(
+      () => true,
+      () => false,
+    ),
+  );
+  await page.reload();
+  await sees(byId(page, 'status-strip'), 'The log could not be read');
+  await tap(page, 'log-feed');
+  await sees(byId(page, 'toast'), 'Feed logged');
+
+  await runSql(page, 'CREATE INDEX entries_open_sleeps ON entries (log_id, started_at)');
+  await tap(page, 'read-again');
+  await waitForCount(homeRows(page), 1);
+});
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 320, height: 568 },
+]) {
+  test(`at ${viewport.width} px a tap scrolls back to the top, and its toast is clear of the buttons and the ad`, async (t) => {
+    const diapers = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((hours) => logged(hours, { type: 'diaper' }));
+    const { page } = await joinDay(t, diapers, { viewport });
+    await homeRows(page).first().waitFor();
+    await page.mouse.move(150, 400);
+    await page.mouse.wheel(0, 60);
+    await log(page, 'feed');
+    await byId(page, 'toast-solids').hover();
+    const [strip, button, toast, ad] = await boxesOf(
+      page,
+      'status-strip',
+      'log-other',
+      'toast',
+      'ad-slot',
+    );
+    assert.ok(strip.y > 48 && bottomOf(button) <= toast.y && bottomOf(toast) <= ad.y);
+    const row = await homeRows(page).filter({ hasText: 'Feed' }).boundingBox();
+    assert.ok(row.y >= bottomOf(button));
+    // The smallest phone has room for the buttons and the toast, but not for a row between them.
+    if (viewport.height >= 640) assert.ok(bottomOf(row) <= toast.y);
+  });
+}
