@@ -137,7 +137,7 @@ test('the toast adds a detail in one tap, remembers the bottle and undoes', asyn
   await tap(page, 'toast-bottle');
   await sees(homeRows(page), 'Bottle · 120 ml');
   await tap(page, 'toast-breast_left');
-  await sees(homeRows(page), /^Left breast$/);
+  await sees(homeRows(page), /^Left breast · nursing now$/);
   await sees(page, 'Last side: left');
 
   await tap(page, 'toast-undo');

@@ -25,7 +25,7 @@ export default function useDoseWords() {
   const format = useFormat();
   const now = useNow();
   const { members } = useLog();
-  const { partner } = useMembers();
+  const { me, partner } = useMembers();
   const { isWhole } = useStanding();
   const isOutOfTouch = useSyncStatus(
     ({ offline, lastSyncedAt }) => offline || now - lastSyncedAt > LATELY_MS,
@@ -39,8 +39,9 @@ export default function useDoseWords() {
       ? format.dayAndTime(dose.started_at, now)
       : format.ago(timeBetween(dose.started_at, now));
     const member = findMember(members, dose.recorded_by);
-    const who = (partner || member?.display_name) && format.memberName(member);
-    return [nameOfDetails(dose, t, format), when, who].filter(Boolean).join(' · ');
+    // A parent with no name is "Partner" elsewhere, which here would mean the other one.
+    const who = member === me && !me?.display_name ? t('profile.you') : format.memberName(member);
+    return [nameOfDetails(dose, t, format), when, who].join(' · ');
   }
 
   function cautionFor(entry, others) {

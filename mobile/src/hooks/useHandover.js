@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { handoverOf } from '../domain/handover';
 import { personOf } from '../domain/members';
-import { notePresence, useHomeMemory } from '../stores/home';
+import { useHomeMemory } from '../stores/home';
 import useMembers from './account/useMembers';
 import useLog from './useLog';
 import useNow from './useNow';
@@ -13,11 +11,6 @@ export default function useHandover(entries) {
   const { members } = useLog();
   const { partner } = useMembers();
   const absence = useHomeMemory((memory) => memory.absence);
-
-  useEffect(() => {
-    // A sound keeps the clock ticking behind a locked screen.
-    if (AppState.currentState !== 'background') notePresence(now);
-  }, [now]);
 
   const isPartner = (userId) =>
     Boolean(userId) && personOf(members, userId) === personOf(members, partner.user_id);

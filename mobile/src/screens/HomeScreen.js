@@ -12,6 +12,7 @@ import Page from '../components/Page';
 import StopNotice from '../components/status/StopNotice';
 import Timeline from '../components/timeline/Timeline';
 import useHome from '../hooks/useHome';
+import usePresence from '../hooks/usePresence';
 import useTabBarSpace from '../hooks/useTabBarSpace';
 import useTaps from '../hooks/useTaps';
 import { fontScale, space } from '../theme';
@@ -76,6 +77,7 @@ function Home({ home, onRetry }) {
 
 function ReadHome({ onRetry }) {
   const home = useHome();
+  usePresence();
   return home ? <Home home={home} onRetry={onRetry} /> : <Page />;
 }
 

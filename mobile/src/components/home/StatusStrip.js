@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: space.xs,
   },
-  compact: { minHeight: heightFor(61, 10) },
+  compact: { minHeight: heightFor(61, 10), paddingHorizontal: space.md },
 });

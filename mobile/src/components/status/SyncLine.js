@@ -8,6 +8,9 @@ import Icon from '../Icon';
 import Row from '../Row';
 import ThemedText from '../ThemedText';
 
+// Any larger, and it would wrap on the narrowest phone and move the buttons below.
+const MAX_SCALE = 1.15;
+
 const Progress = () => useProgressWords();
 
 /** One small line while the phone is offline or fetching a long log, and nothing otherwise. */
@@ -27,7 +30,7 @@ export default function SyncLine() {
       <ThemedText
         variant="caption"
         tone="quiet"
-        maxScale={1.3}
+        maxScale={MAX_SCALE}
         aria-live="polite"
         style={styles.words}
       >
