@@ -5,7 +5,8 @@ import { measure } from './measure.js';
 
 const RAW = new RegExp(`\\b(${Object.keys(en).join('|')})\\.\\w|\\{\\{|\\w_\\w|undefined|null|NaN`);
 // What Korean writes in Latin letters too.
-const SHARED = /\b(ml|fl\soz|kg|lb|oz|cm|in|CSV|QR|WHO|P\d+|English|https|localhost|I, L, O)\b/g;
+const SHARED =
+  /°[CF]|\b(ml|fl\soz|g|kg|lb|oz|cm|in|CSV|QR|WHO|P\d+|English|https|localhost|I, L, O)\b/g;
 const EMAIL = /[\w.-]+@[\w.]+/g;
 // The cause of a crash is the system's own message, to pass on to whoever helps.
 const CAUSE = new RegExp(`^${ko.stopped.cause.replace('{{cause}}', '.*')}`);

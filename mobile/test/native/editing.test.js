@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { editRecord } from '../../src/db/edits';
+import { editRecord, newId } from '../../src/db/edits';
+import { storeRecords } from '../../src/db/rows';
+import { draftEntry } from '../../src/domain/entryForm';
 import { useSettings } from '../../src/stores/settings';
 import {
   comeToForeground,
@@ -8,6 +10,7 @@ import {
   newParent,
   readEntries,
   settle,
+  tap,
   type,
   write,
 } from './support/phone';
@@ -47,6 +50,17 @@ test('a toast that is ready only after the parent has left Home is not shown', a
   await settle();
   expect(await readEntries()).toHaveLength(1);
   expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('an entry of a type from a newer version opens, says so, and can be moved', async () => {
+  await newParent('2027-01-06T03:00');
+  const newer = { ...draftEntry(newId(), 'other', Date.now()), type: 'vaccine', mood: 'calm' };
+  await write((sql) => storeRecords(sql, 'entries', [newer], 'synced'), 'sync');
+  await tap(`entry-${newer.id}`);
+  expect(screen.getByText(/newer version of the app made this entry/)).toBeOnTheScreen();
+  await tap('start-earlier-60', 'done');
+  const started_at = new Date('2027-01-06T02:00').toISOString();
+  expect(await readEntries()).toMatchObject([{ type: 'vaccine', mood: 'calm', started_at }]);
 });
 
 test("Android's back button saves and leaves", async () => {

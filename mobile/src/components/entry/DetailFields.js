@@ -73,6 +73,6 @@ export default function DetailFields({ form, focus, habits }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  whole: { width: '100%', gap: space.sm },
+  whole: { width: '100%', gap: space.md },
   half: { flexGrow: 1, flexBasis: 110 * Math.min(fontScale(), 2) },
 });

@@ -56,6 +56,7 @@ export default function EntryEditor({ focus, ...found }) {
           {/* Here they are always in view, and move no field. */}
           {entry.deleted && <Notice message={t('entry.deletedMeanwhile')} />}
           {hasOwnEnd && <SleepClashes entry={entry} isNew={isNew} form={form} />}
+          <DoseCaution form={form} others={habits.others} />
           <Button label={t('common.done')} testID="done" onPress={form.done} />
         </View>
       }
@@ -66,7 +67,6 @@ export default function EntryEditor({ focus, ...found }) {
         <Notice tone="accent" icon="stopwatch-outline" message={t('entry.timerOn')} />
       )}
       <DetailFields form={form} focus={focus} habits={habits} />
-      <DoseCaution form={form} others={habits.others} />
       <Card>
         <InstantField name="start" {...start} />
         {hasOwnEnd && <SleepEndField form={form} />}

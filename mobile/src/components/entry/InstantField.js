@@ -84,5 +84,5 @@ export default function InstantField({ name, label, shown, onPick, error, hint }
 
 const styles = StyleSheet.create({
   pickers: { rowGap: space.sm },
-  picker: { flex: 1, minWidth: 122 * Math.min(fontScale(), 2) },
+  picker: { flexGrow: 1, flexShrink: 1, minWidth: 122 * Math.min(fontScale(), 2) },
 });
