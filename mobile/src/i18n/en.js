@@ -212,7 +212,7 @@ export default {
     medicine: {
       counted: '{{dose}} · {{n}} doses in 24 h',
       repeated: 'Already given: {{dose}}',
-      doubt: 'Not synced lately, so {{name}}’s doses may be missing.',
+      doubt: 'Not synced: {{name}}’s doses may be missing.',
     },
     handover: {
       since: 'Since {{time}}, {{name}}:',

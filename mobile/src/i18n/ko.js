@@ -207,7 +207,7 @@ export default {
     medicine: {
       counted: '{{dose}} · 24시간 동안 {{n}}회',
       repeated: '이미 투약했어요: {{dose}}',
-      doubt: '최근에 동기화하지 못해서 {{name, 의}} 투약 기록이 빠져 있을 수 있어요.',
+      doubt: '동기화 전이라 {{name, 의}} 투약이 빠졌을 수 있어요.',
     },
     handover: {
       since: '{{time}}부터 {{name, 의}} 기록:',
