@@ -55,7 +55,7 @@ function laterSide(fields, local, server) {
 /** Whether another phone has settled a clash against an edit that this one made. */
 function wasOverruled(linked, local, server) {
   // No parent edits an entry's type, so only a settled clash gives it a stamp of its own.
-  const isSettled = server.field_at?.type > stampOf(local, 'type');
+  const isSettled = server.field_at?.type > lastStamp(local, ['type']);
   const isLost = (field) => local.field_at?.[field] && !isSame(local[field], server[field]);
   return isSettled && linked.some(isLost);
 }

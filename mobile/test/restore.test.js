@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS, MEMBER_COLOURS } from '@baby-log/core';
 import { currentMembers } from '../src/domain/members.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { offline, only } from './support/network.js';
@@ -133,6 +134,7 @@ for (const [moment, mustSignIn] of Object.entries({
     const after = await mum.log();
     assert.deepEqual([after.userId, after.householdId], [before.userId, before.householdId]);
     assert.deepEqual(await seatsIn(mum), ['Mum']);
+    assert.ok((await mum.notices()).includes('partner_lost'));
 
     // Forgotten is not removed: the phone stays with the log.
     await dad.reopen();
@@ -145,6 +147,7 @@ for (const [moment, mustSignIn] of Object.entries({
     await assertInStep(mum, dad);
     assert.deepEqual([(await mum.rows()).length, await seatsIn(mum)], [3, ['Mum', 'Dad']]);
     assert.notEqual(await dad.state(), 'seat_lost');
+    assert.ok(!(await mum.notices()).includes('partner_lost'));
   });
 }
 
@@ -187,4 +190,34 @@ test('a partner who was removed and invited again is not removed a second time',
   await settle(mum, dad);
   assert.deepEqual(await seatsIn(dad), ['Mum', 'Dad']);
   await assertInStep(mum, dad);
+});
+
+test("a restore does not undo a parent's name and colour", async (t) => {
+  const { server, couple } = await openWorld(t);
+  const { mum, dad } = await couple();
+  const backup = await server.snapshot();
+  const colour = MEMBER_COLOURS.at(-1);
+  await dad.editProfile({ displayName: 'Tom', colour });
+  await settle(dad, mum);
+  await server.restore(backup);
+  await settle(mum, dad);
+  for (const phone of [mum, dad]) {
+    const [, partner] = (await phone.log()).members;
+    assert.deepEqual([partner.display_name, partner.colour], ['Tom', colour]);
+  }
+});
+
+test('a partner whose lost seat was taken on a clock a day ahead can be invited again', async (t) => {
+  const { server, linked, solo } = await openWorld(t);
+  const [mum, dad] = [await linked('Mum', MUM, 1), await solo('Dad')];
+  const backup = await server.snapshot();
+  server.advanceClock(DAY_MS);
+  await invite(mum, dad);
+  await settle(dad, mum);
+  await server.restore(backup);
+  server.advanceClock(-DAY_MS);
+  await settle(mum, dad);
+  await invite(mum, dad);
+  await settle(dad, mum);
+  assert.deepEqual([await seatsIn(mum), await dad.state()], [['Mum', 'Dad'], 'live']);
 });

@@ -3,16 +3,12 @@ import { test } from 'node:test';
 import { readQuestion } from '../src/db/question.js';
 import { listSetAside } from '../src/db/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
-import { answer } from './support/network.js';
 
 const OTHER = 'other@example.com';
 
-/** The server answers 401 once, as it does for a dead token. */
+/** The phone's token is ended behind its back, and it finds out. */
 async function meet401(phone) {
-  phone.network.tamper = (request, deliver) => {
-    phone.network.tamper = null;
-    return answer(401, { error: 'unauthorized' })(request, deliver);
-  };
+  await phone.callRaw('POST', '/auth/sign-out');
   await phone.sync.syncNow();
 }
 
@@ -252,7 +248,7 @@ test('an anonymous partner whose keychain is gone keeps the log, and can be invi
   await invite(mum, dad);
   await settle(dad, mum);
   await assertInStep(mum, dad);
-  assert.deepEqual([(await mum.rows()).length, await dad.notices()], [1, ['joined', 'merged']]);
+  assert.deepEqual([(await mum.rows()).length, await dad.notices()], [1, ['merged', 'joined']]);
 });
 
 test('with the keychain gone, a code that is no good leaves word that sharing has ended', async (t) => {

@@ -23,6 +23,8 @@ async function isStillTrue(sql, topic, phase) {
     case 'joined':
     case 'partner_joined':
       return isShared(await readMembers(sql));
+    case 'partner_lost':
+      return !isShared(await readMembers(sql));
     case 'set_aside':
       return hasSetAside(sql, PLAN.keep, null);
     case 'merge_waiting':

@@ -1,8 +1,13 @@
 import { lengthOf, toInstant } from '@baby-log/core';
 import { allowing } from '../../src/api/errors.js';
-import { KILLED } from './device.js';
 import { offline } from './network.js';
 import { createPairMoves } from './pairMoves.js';
+
+const NEWEST_KINDS = [
+  { type: 'other', other_kind: 'bath' },
+  { type: 'other', other_kind: 'pump' },
+  { type: 'vaccine' },
+];
 
 /** An entry as its editor has it: a feed has a length where a sleep has an end. */
 export const asShown = (entry) =>
@@ -17,9 +22,13 @@ function changesFor(shown, field, value) {
 
 /**
  * Plays one random story on some phones, and keeps the ledger that its end is checked against.
- * Every value that an edit writes is unique, so a final value tells which edit won.
+ * Every value that an edit writes is unique, so a final value tells which edit won. `versions` go
+ * from the first release to the next, and an update puts another device in its place in `phones`.
  */
-export function createStorm(server, phones) {
+export function createStorm({ server, updateApp }, phones, versions) {
+  const [released] = versions;
+  // Version 1.0 knows a restore only by stamps that are never issued again.
+  const isLater = server.at === 0 || phones.some((phone) => phone.version === released);
   const ledger = new Map();
   const pairs = createPairMoves(phones);
   const inTransit = [];
@@ -32,6 +41,8 @@ export function createStorm(server, phones) {
   const NOON = Date.parse('2027-01-06T12:00:00Z');
   const VALUES = {
     note: () => `note ${serial}`,
+    dose: () => `dose ${serial}`,
+    mood: () => `mood ${serial}`,
     amount_ml: () => serial + 0.1,
     started_at: ({ clashing }) => toInstant(NOON + (clashing ? serial * 7 : -serial) * 1000),
     ended_at: ({ type, clashing }) =>
@@ -61,7 +72,7 @@ export function createStorm(server, phones) {
     const stalling = new Promise((resolve) => (sync.onStall = () => resolve(true)));
     stalled.set(phone, sync);
     sync.resume?.();
-    if (!(await Promise.race([sync.done, stalling]))) stalled.delete(phone);
+    if (!(await Promise.race([sync.done.then(() => false), stalling]))) stalled.delete(phone);
   }
 
   async function restart(phone) {
@@ -69,17 +80,25 @@ export function createStorm(server, phones) {
     await phone.reopen();
   }
 
+  async function update(phone, version) {
+    stalled.delete(phone);
+    const updated = await updateApp(phone, version);
+    phones[phones.indexOf(phone)] = Object.assign(updated, { isOffline: phone.isOffline });
+  }
+
   const STEPS = {
     async create(phone, { isInvalid, shape }) {
-      const values = { type: shape.type, started_at: toInstant(NOON) };
+      const kind = shape.isNewest ? NEWEST_KINDS[versions.indexOf(phone.version)] : shape;
+      const values = { type: kind.type, other_kind: kind.other_kind, started_at: toInstant(NOON) };
       const entry = await phone[isInvalid ? 'addInvalid' : 'add'](values);
-      ledger.set(entry.id, { ...shape, author: phone, isInvalid, edits: [], deletions: [] });
+      const author = phones.indexOf(phone);
+      ledger.set(entry.id, { ...shape, ...kind, author, isInvalid, edits: [], deletions: [] });
     },
 
     async edit(phone, { pick, field, killAfter }) {
       const known = (await phone.rows()).filter((row) => !row.deleted);
       const ids = [...ledger.keys()].filter((id) => known.some((row) => row.id === id));
-      if (ids.length === 0) return;
+      if (ids.length === 0 || !phone.version.fields.includes(field)) return;
       const id = ids[pick % ids.length];
       const record = ledger.get(id);
       const before = asShown(await phone.find(id));
@@ -87,10 +106,12 @@ export function createStorm(server, phones) {
       const changed = record.isInvalid ? 'amount_ml' : field;
       const value = VALUES[changed](record);
       const changes = changesFor(before, changed, value);
-      const write = () => phone.edit(id, changes).catch(allowing('end_before_start'));
+      // Version 1.0 cannot edit a kind that it does not know.
+      const refusals = ['end_before_start', phone.version === released && 'invalid_value'];
+      const write = () => phone.edit(id, changes).catch(allowing(...refusals));
       if (killAfter !== null) stalled.delete(phone);
       const outcome = await (killAfter === null ? write() : phone.killDuring(killAfter, write));
-      if (!outcome || outcome === KILLED) return;
+      if (!outcome || outcome === phone.version.KILLED) return;
       record.isInvalid = false;
       if (changed === 'deleted') record.deletions.push(before);
       else record.edits.push({ field: changed, replaced: before[changed], value });
@@ -110,14 +131,18 @@ export function createStorm(server, phones) {
       await phone.killDuring(killAfter, phone.sync.syncNow);
     },
 
-    pair: pairs.play,
+    pair: (phone, step) => phone.version !== released && pairs.play(phone, step),
+    updateApp: (phone) =>
+      update(phone, versions[versions.indexOf(phone.version) + 1] ?? phone.version),
+    updateServer: () => server.update(Math.min(server.at + 1, versions.length - 1)),
+    setServerClock: (phone, { errorMs }) => server.setClock(errorMs),
     restart,
     toggleSignal: (phone) => void (phone.isOffline = !phone.isOffline),
     setClock: (phone, { errorMs }) => void (phone.clockErrorMs = errorMs),
     wait: (phone, { ms }) => server.advanceClock(ms),
     deliverLate: (phone, { pick }) => inTransit.splice(pick % (inTransit.length || 1), 1)[0]?.(),
     backUp: async () => void (backup = await server.snapshot()),
-    restore: () => server.restore(backup),
+    restore: () => server.restore(backup, { isLater }),
   };
 
   return {
@@ -137,6 +162,13 @@ export function createStorm(server, phones) {
         while (stalled.has(phone)) await advance(phone, stalled.get(phone));
       }
       for (const deliver of inTransit) await deliver();
+    },
+
+    async updateAll() {
+      for (const phone of [...phones]) {
+        if (phone.version !== versions.at(-1)) await update(phone, versions.at(-1));
+      }
+      await server.update(versions.length - 1);
     },
   };
 }

@@ -25,6 +25,7 @@ const TOPICS = {
   server_restored: { icon: 'server-outline', tone: 'quiet' },
   partner_joined: { icon: 'people-outline', tone: 'success' },
   partner_left: { icon: 'person-outline', tone: 'quiet', screen: 'Sharing' },
+  partner_lost: { icon: 'person-outline', tone: 'warning', screen: 'Sharing' },
   partner_brought: { icon: 'git-merge-outline', tone: 'quiet' },
   colour_taken: { icon: 'person-outline', tone: 'quiet', screen: 'Profile' },
   joined: { icon: 'people-outline', tone: 'success' },

@@ -1,8 +1,9 @@
 import { LIMITS } from '@baby-log/core';
 import { routes } from '../../api/routes.js';
 import { readLog, updateLog } from '../../db/logs.js';
-import { markRemoved, readOwnMember, storeMembers } from '../../db/members.js';
+import { markRemoved, readOwnMember } from '../../db/members.js';
 import { addNotice } from '../../db/notices.js';
+import { followMembers } from '../../db/partner.js';
 import { purgeErased, updatePhone } from '../../db/phone.js';
 import { markProfileSent } from '../../db/profile.js';
 import { PLAN } from '../../db/setAside.js';
@@ -35,7 +36,7 @@ export const UPKEEP = {
     const authors = before.filter((member) => member.left_at).slice(-LIMITS.authors);
     const { members } = await call(standing, routes.createHousehold(standing, baby, authors));
     await db.write(async (sql) => {
-      await storeMembers(sql, members);
+      await followMembers(sql, standing, members);
       await updateLog(sql, { phase: PHASE.catchingUp });
     }, 'sync');
   },
