@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core';
-import { entry, measurement, ok } from '../../../backend/test/support/parents.js';
+import { baby, entry, measurement, ok, soloOwner } from '../../../backend/test/support/parents.js';
 import { authorIdOf } from '../../../mobile/src/domain/authors.js';
 import { byId, tap } from '../app.js';
-import { checkCode, ownerOverHttp } from '../sharing.js';
+import { checkCode } from '../sharing.js';
 import { historyRows } from '../timeline.js';
 import { START } from './family.js';
 import { dropToast, visit } from './moves.js';
@@ -22,12 +22,12 @@ const twice = (since, typed, hers, theirs) => [
 
 /** Review's questions, a search and Recently deleted. */
 export async function* puttingRight({ page, server, typed, shows }) {
-  const owner = await ownerOverHttp(server, { name: typed.baby });
+  const owner = await soloOwner(server, { baby: baby({ name: typed.baby }) });
   const gone = { deleted: true, updated_at: ago(MINUTE_MS) };
   const medicine = {
     type: 'other',
     other_kind: 'medicine',
-    medicine_name: typed.baby,
+    medicine_name: typed.medicine,
     dose: '2.5 ml',
   };
   const nursing = {
@@ -43,7 +43,7 @@ export async function* puttingRight({ page, server, typed, shows }) {
   ];
   await ok(owner.push({ entries, measurements: [measurement(gone)] }));
   await tap(page, 'have-code');
-  await checkCode(page, owner.code);
+  await checkCode(page, (await ok(owner.invite())).code);
   await tap(page, 'join-confirm');
   await tap(page, 'dismiss-joined');
 

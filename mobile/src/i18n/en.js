@@ -339,7 +339,7 @@ export default {
     which: {
       amount: 'Which amount stays?',
       ended_at: 'Which length stays?',
-      dose: 'Which dose stays?',
+      dose: 'If it was given once, which dose?',
       temperature_c: 'Which temperature stays?',
     },
     chooseFirst: 'Choose one to combine them.',

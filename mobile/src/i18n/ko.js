@@ -334,7 +334,7 @@ export default {
     which: {
       amount: '어느 양을 남길까요?',
       ended_at: '어느 시간을 남길까요?',
-      dose: '어느 용량을 남길까요?',
+      dose: '한 번만 먹였다면 어느 용량인가요?',
       temperature_c: '어느 체온을 남길까요?',
     },
     chooseFirst: '합치려면 하나를 골라 주세요.',
