@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import useLog from '../hooks/useLog';
 import usePalette from '../hooks/usePalette';
+import { serverUrl } from '../platform/server';
 import DeletedScreen from '../screens/DeletedScreen';
 import EmailScreen from '../screens/EmailScreen';
 import EntryScreen from '../screens/EntryScreen';
@@ -17,6 +18,9 @@ import SyncScreen from '../screens/SyncScreen';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
+
+// A development build may have no server.
+const LINKS = ['babylog://', serverUrl].filter(Boolean);
 
 // Paths give invite links a screen to open, and the web build a working back button.
 const PATHS = {
@@ -55,7 +59,7 @@ export default function Navigation() {
   return (
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, background: page[0] } }}
-      linking={{ prefixes: ['babylog://'], config }}
+      linking={{ prefixes: LINKS, config }}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
