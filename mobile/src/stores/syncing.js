@@ -7,7 +7,8 @@ export const isOutOfView = () => AppState.currentState === 'background';
 /** One whole round with no screen: the widget's taps go in, the log syncs, and the widgets follow. */
 export async function syncOnce(phone) {
   await importTaps(phone);
-  await phone.sync.syncNow();
+  // A retry first drops a request that hangs, which Android's frozen timers would never time out.
+  if ((await phone.sync.retry()) === 'unfinished') await phone.sync.syncNow();
   await refreshWidgets(phone);
 }
 

@@ -6,7 +6,7 @@ import { editRecord } from '../../src/db/edits';
 import { restart } from '../../src/platform/restart';
 import { playSound, stopSound } from '../../src/stores/sound';
 import { usePhoneStore } from '../../src/stores/phone';
-import { comeToForeground, newParent, settle, tap, write } from './support/phone';
+import { comeToForeground, newParent, phone, settle, tap, write } from './support/phone';
 
 jest.mock('../../src/platform/restart', () => ({ restart: jest.fn() }));
 jest.mock('expo-localization', () => ({
@@ -30,6 +30,21 @@ test('the app restarts when it returns in another time zone, and only then', asy
   expect(restart).toHaveBeenCalledTimes(1);
 });
 
+test('that restart waits for the query under way, and lets no other begin', async () => {
+  let finish;
+  const next = jest.fn();
+  phone().db.read(() => new Promise((resolve) => (finish = resolve)));
+  beIn('America/New_York');
+  await comeToForeground();
+  expect(restart).not.toHaveBeenCalled();
+
+  phone().db.read(next);
+  finish();
+  await settle(1000);
+  expect(restart).toHaveBeenCalledTimes(1);
+  expect(next).not.toHaveBeenCalled();
+});
+
 test('that restart waits for a sound, and for a form that is being filled in', async () => {
   beIn('America/New_York');
   await act(() => playSound('rain'));
@@ -38,7 +53,7 @@ test('that restart waits for a sound, and for a form that is being filled in', a
 
   await tap('tab-growth');
   await tap('add-measurement');
-  fireEvent.changeText(screen.getByTestId('weight'), '5.8');
+  fireEvent.changeText(screen.getByTestId('weight'), '6');
   await settle();
   await comeToForeground();
   expect(restart).not.toHaveBeenCalled();

@@ -17,6 +17,8 @@ jest.mock(
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { serverUrl: '' } } }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+require('./nativeFiles');
+
 const { NativeModules } = require('react-native');
 
 NativeModules.AndroidWidget = require('./launcher').AndroidWidget;
