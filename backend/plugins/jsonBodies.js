@@ -1,33 +1,17 @@
 import { isUtf8 } from 'node:buffer';
 import { finished } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { LIMITS } from '#core';
-import { Refusal } from '../refusal.js';
 import { requireSeat } from '../services/access.js';
 import { createTurns } from '../services/turns.js';
-import { shapeOf } from './jsonShape.js';
+import { invalidBody, outlineOf, parseInPieces } from './jsonPieces.js';
 
 /** The most that is read from a caller who is in no log. */
 export const SMALL_BODY_BYTES = 128 * 1024;
-// A record with every field, all the unknown ones that it may have, and a stamp for each.
-const MOST_VALUES = LIMITS.pushRecords * 128;
-const MOST_DEPTH = 16;
 // More than one, so that a phone's retry need not wait for the upload that it gave up on.
 const UPLOADS_AN_ACCOUNT = 2;
 // A parsed value takes about this much memory, beside its text.
 const VALUE_BYTES = 64;
-
-const invalid = (reason) => new Refusal('invalid_request', { field: 'body', reason });
-
-/** Refuses, unparsed, what no phone would send. Returns about how much memory the rest will take. */
-function weigh(bytes) {
-  const { values, depth } = shapeOf(bytes);
-  if (depth > MOST_DEPTH) throw invalid(`nested more than ${MOST_DEPTH} deep`);
-  if (values > MOST_VALUES) throw invalid(`more than ${MOST_VALUES} values`);
-  if (!isUtf8(bytes)) throw invalid('not UTF-8');
-  return bytes.length + values * VALUE_BYTES;
-}
 
 /** A body in chunks gives no length, and so may be as long as its route allows. */
 const mayBeLarge = ({ headers, routeOptions }) =>
@@ -58,12 +42,11 @@ export function readJsonBodies(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => {
     if (bytes.length === 0) return undefined;
-    const weight = weigh(bytes);
-    if (bytes.length > SMALL_BODY_BYTES) {
-      request.freeRoom = await takeRoom('heap', weight);
-      await setImmediate();
-    }
-    return parse(request, bytes.toString());
+    if (!isUtf8(bytes)) throw invalidBody('not UTF-8');
+    const outline = await outlineOf(bytes);
+    if (bytes.length > SMALL_BODY_BYTES)
+      request.freeRoom = await takeRoom('heap', bytes.length + outline.values * VALUE_BYTES);
+    return parseInPieces(bytes, outline, (text) => parse(request, text));
   });
   app.addHook('preValidation', (request, _reply, done) => {
     request.body ??= {};

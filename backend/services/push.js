@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   addUnknownFields,
   checkRecord,
@@ -14,11 +13,9 @@ import { findRecords, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, writeAsMember } from './access.js';
+import { createBreaks } from './breaks.js';
 import { describeHead } from './head.js';
 import { chargeLog, kilobytesOf } from './quota.js';
-
-// Checking is the slow part of a push, so other requests get a turn this often.
-const RECORDS_A_TURN = 50;
 
 function check(kind, input) {
   const { record, ...problem } = checkRecord(kind, input);
@@ -30,8 +27,9 @@ function check(kind, input) {
 async function checkRecords(kind, inputs) {
   const valid = new Map();
   const rejected = [];
-  for (const [at, input] of inputs.entries()) {
-    if (at % RECORDS_A_TURN === RECORDS_A_TURN - 1) await setImmediate();
+  const takeBreak = createBreaks();
+  for (const input of inputs) {
+    await takeBreak();
     const { record, field = null, error } = check(kind, input);
     const id = typeof input?.id === 'string' ? input.id : null;
     if (error) rejected.push({ kind, id, field, error });
