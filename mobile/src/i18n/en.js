@@ -313,7 +313,7 @@ export default {
     sleepTotal: '{{duration}} asleep',
     awake: 'Awake {{duration}}',
     search: 'Search notes and medicines',
-    searchHint: 'Note or medicine',
+    searchHint: 'Note, medicine',
     endSearch: 'Close the search',
     notFoundTitle: 'Nothing found',
     notFoundMessage: 'Try fewer words from a note or a medicine’s name.',
