@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import InvitePage from './src/components/account/InvitePage';
 import CrashGuard from './src/components/CrashGuard';
 import DialogHost from './src/components/DialogHost';
 import ServerQueries from './src/components/ServerQueries';
@@ -29,6 +30,11 @@ function OpenApp() {
   );
 }
 
+function Content({ invite, stopped }) {
+  if (invite) return <InvitePage {...invite} />;
+  return stopped ? <StoppedPage {...stopped} /> : <OpenApp />;
+}
+
 export default function App() {
   const startup = useStartup();
   const { palette, format } = useAppearance();
@@ -44,7 +50,7 @@ export default function App() {
                 <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
                 <View style={styles.app} onLayout={SplashScreen.hide}>
                   <CrashGuard>
-                    {startup.stopped ? <StoppedPage {...startup.stopped} /> : <OpenApp />}
+                    <Content {...startup} />
                   </CrashGuard>
                 </View>
               </FormatContext>

@@ -1,5 +1,6 @@
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
+import { linkedInvite } from '../platform/invites';
 import { startClock } from '../stores/clock';
 import { startPhone, usePhoneStore } from '../stores/phone';
 import { forgetKept } from '../stores/queries';
@@ -11,7 +12,8 @@ const REASONS = { NewerDatabaseError: 'newer', InsecureError: 'insecure' };
 
 /**
  * Opens the log and what the first screen needs, side by side. Gives `null` until there is something
- * to show, and then `{ stopped }`: nothing if the log is open, or StoppedPage's props.
+ * to show, and then `{ stopped, invite }`: neither if the log is open, or the props of StoppedPage
+ * or of InvitePage. An invite's link opens no log until the parent has chosen the browser.
  */
 export default function useStartup() {
   const [outcome, setOutcome] = useState(null);
@@ -19,18 +21,30 @@ export default function useStartup() {
   useEffect(() => {
     // The log is still usable in the system's font.
     const looks = Promise.all([loadFonts(FONT_FILES).catch(console.error), loadSettings()]);
-    const show = (stopped) => looks.then(() => setOutcome({ stopped }));
+    const show = (next) => looks.then(() => setOutcome(next));
+    const invite = linkedInvite();
 
-    startPhone(() => show({ reason: 'otherTab' }))
-      .then(
-        () => show(),
-        (error) => {
-          console.error(error);
-          return show({ reason: REASONS[error.name] ?? 'unreadable', error });
-        },
-      )
-      // Last, so that storing the app does not slow the first screen.
-      .then(startUpdates);
+    function fail(error) {
+      console.error(error);
+      const reason = REASONS[error.name];
+      return show(
+        invite && !reason ? { invite } : { stopped: { reason: reason ?? 'unreadable', error } },
+      );
+    }
+
+    const open = () =>
+      startPhone(() => show({ stopped: { reason: 'otherTab' } }))
+        .then(() => show({}), fail)
+        // Last, so that storing the app does not slow the first screen.
+        .then(startUpdates);
+
+    function openInBrowser() {
+      invite.chooseBrowser();
+      open();
+    }
+
+    if (invite && !invite.isForBrowser) show({ invite: { ...invite, openInBrowser } });
+    else open();
     return startClock();
   }, []);
 

@@ -421,6 +421,16 @@ export default {
     },
   },
 
+  inviteLink: {
+    title: 'You’re invited to a log',
+    intro: 'The code works once, so join where you will keep the log.',
+    hint: 'You can also enter it in the app.',
+    app: 'Open in the app',
+    browser: 'Join in this browser',
+    noStorage:
+      'This browser can’t store a log. Join in the app, or open the link in Safari or Chrome, outside a private window.',
+  },
+
   join: {
     title: 'Join a log',
     intro: 'Enter the code that your partner made.',
@@ -430,7 +440,6 @@ export default {
     useLink: 'You need not wait: your partner’s invite link or QR code works now.',
     whyNotValid: 'A code works once, for 24 hours. Check it, or ask your partner for a new one.',
     check: 'Continue',
-    openApp: 'Open in the phone app',
     previewTitle: 'Join {{baby}}’s log',
     born: 'Born {{date}}',
     bornSharedBy: 'Born {{date}} · shared by {{name}}',

@@ -412,6 +412,16 @@ export default {
     },
   },
 
+  inviteLink: {
+    title: '함께 기록하자는 초대가 왔어요',
+    intro: '코드는 한 번만 쓸 수 있어요. 앞으로 기록할 곳에서 참여해 주세요.',
+    hint: '앱에 직접 입력해도 돼요.',
+    app: '앱에서 열기',
+    browser: '이 브라우저에서 참여',
+    noStorage:
+      '이 브라우저는 기록을 저장할 수 없어요. 앱에서 참여하거나, 사파리나 크롬의 일반 창에서 링크를 열어 주세요.',
+  },
+
   join: {
     title: '초대 코드 입력',
     intro: '공동양육자에게 받은 코드를 입력해 주세요.',
@@ -421,7 +431,6 @@ export default {
     useLink: '초대 링크나 QR 코드로는 기다리지 않고 바로 참여할 수 있어요.',
     whyNotValid: '코드는 24시간 동안 한 번만 쓸 수 있어요. 다시 확인하거나 새 코드를 받아 주세요.',
     check: '다음',
-    openApp: '휴대폰 앱에서 열기',
     previewTitle: '{{baby}}의 기록에 참여',
     born: '{{date}}생',
     bornSharedBy: '{{date}}생 · {{name, 의}} 초대',

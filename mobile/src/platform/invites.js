@@ -7,4 +7,4 @@ export async function shareText(message) {
 }
 
 /** Only a browser has a phone app to hand an invite over to. */
-export const openInPhoneApp = null;
+export const linkedInvite = () => null;

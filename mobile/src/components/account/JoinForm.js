@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readInviteCode } from '../../domain/inviteCode';
 import useFormat from '../../hooks/useFormat';
-import { openInPhoneApp } from '../../platform/invites';
 import Button from '../Button';
 import Card from '../Card';
 import HeroPage from '../HeroPage';
@@ -56,15 +55,6 @@ export default function JoinForm({ text, onChange, onCheck, isChecking, error, i
         )}
         <Button label={t('join.check')} testID="join-check" busy={isChecking} onPress={onCheck} />
       </Card>
-      {isFromLink && code && openInPhoneApp && (
-        <Button
-          variant="outline"
-          icon="phone-portrait-outline"
-          label={t('join.openApp')}
-          testID="open-phone-app"
-          onPress={() => openInPhoneApp(code)}
-        />
-      )}
     </HeroPage>
   );
 }
