@@ -475,6 +475,8 @@ export default {
     orders: { day_first: 'The day', month_first: 'The month' },
     inFile: 'The file says {{value}}',
     add: 'Add {{records}}',
+    addThem: 'Add the records',
+    newLog: 'About your baby',
     effect:
       'Nothing is doubled, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo it on Home.',
     nothingNew: 'There is nothing to add.',

@@ -466,6 +466,8 @@ export default {
     orders: { day_first: '일이 먼저', month_first: '월이 먼저' },
     inFile: '파일에 적힌 값: {{value}}',
     add: '{{records}} 추가',
+    addThem: '기록 추가',
+    newLog: '아기 정보를 알려 주세요',
     effect:
       '같은 기록은 두 번 추가하지 않고, 수정한 내용도 그대로 둬요. 시간대가 없는 시각은 이 휴대폰의 시간대로 읽어요. 홈에서 되돌릴 수 있어요.',
     nothingNew: '추가할 기록이 없어요.',

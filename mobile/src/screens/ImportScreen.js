@@ -10,6 +10,7 @@ import ImportQuestions from '../components/import/ImportQuestions';
 import ImportStart from '../components/import/ImportStart';
 import RefusalNotice from '../components/import/RefusalNotice';
 import Notice from '../components/Notice';
+import ThemedText from '../components/ThemedText';
 import WhoField from '../components/WhoField';
 import { toDateText } from '../domain/calendar';
 import useFormat from '../hooks/useFormat';
@@ -46,7 +47,9 @@ export default function ImportScreen() {
       {source && count !== 0 && (
         <Button
           label={
-            count ? t('import.add', { records: format.count('records', count) }) : t('merge.add')
+            count
+              ? t('import.add', { records: format.count('records', count) })
+              : t('import.addThem')
           }
           testID="import-confirm"
           busy={isAdding}
@@ -76,13 +79,16 @@ export default function ImportScreen() {
       {source?.questions.length > 0 && !isAdding && (
         <ImportQuestions questions={source.questions} answers={answers} onAnswer={answer} />
       )}
-      {summary && <ImportPreview source={source} summary={summary} baby={baby} />}
       {form && count > 0 && (
         <Card>
+          <ThemedText role="heading" aria-level={2} variant="strong">
+            {t('import.newLog')}
+          </ThemedText>
           <BabyFields control={form.control} />
           <WhoField control={form.control} />
         </Card>
       )}
+      {summary && <ImportPreview source={source} summary={summary} baby={baby} />}
     </HeroPage>
   );
 }
