@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { zipSync } from 'fflate';
 import { babyIn } from '../src/domain/import/source.js';
-import { fixtures, imported, lineOf, sourceOf } from './support/importing.js';
+import { fixtures, imported, lineOf, planOf, sourceOf } from './support/importing.js';
 
 process.env.TZ = 'America/New_York';
 
@@ -15,7 +15,7 @@ test('Huckleberry: each type gives its columns another meaning', async () => {
   assert.deepEqual(linesOf(log), [
     '02-19 10:00 other "Scales broken"',
     '03-02 09:00 other "Story time\nThe hungry one"',
-    '03-02 10:00 other amount_ml=125.5 pump',
+    '03-02 10:00 other amount_ml=125.5 pump "80ml + 45.5ml"',
     '03-02 10:30 other medicine medicine_name=Gripe water',
     '03-02 11:00 other dose=2drops medicine medicine_name=Vitamin D',
     '03-02 11:30 other tummy_time',
@@ -58,7 +58,7 @@ test('Baby Tracker: ragged rows, units in the header, and a file for each kind',
     '03-01 09:00 43m other pump',
     '03-01 22:00 726m feed breast_right right_seconds=43560',
     '03-02 08:00 diaper "Dry"',
-    '03-02 09:00 14m other amount_ml=73.93375 pump',
+    '03-02 09:00 14m other amount_ml=73.93375 pump "1 oz + 1.5 oz"',
     '03-02 10:00 diaper dirty',
     '03-02 11:00 44m feed breast_right left_seconds=2160 right_seconds=480',
     '03-02 12:00 diaper wet',
@@ -180,13 +180,14 @@ test('BabyTime in English, from its zip: the unit follows the value', async () =
     '03-02 13:30 11m feed "Breastfeeding"',
     '03-02 14:00 8m feed breast_left left_seconds=480',
     '03-02 15:00 11m feed breast_right left_seconds=300 right_seconds=360',
-    '03-02 16:00 20m other amount_ml=177.441 pump',
+    '03-02 16:00 20m other amount_ml=177.441 pump "2.5 floz + 3.5 floz"',
     '03-02 17:00 feed amount_ml=120 bottle formula',
     '03-02 18:00 feed amount_ml=133.08075 bottle breast_milk "Spilled some\nType: not a key"',
     '03-02 19:40 629m sleep',
   ]);
   assert.deepEqual(log.leftOut, { no_end: 1 });
   assert.deepEqual(babyIn(await sourceOf(files)), { name: 'Kid' });
+  assert.equal((await planOf(files)).items.at(-1).row, text.toString().split('\n').length - 3);
 });
 
 test('BabyTime in Korean', async () => {
@@ -223,7 +224,7 @@ test("Nara: times are the file's own zone, six hours ahead of this phone", async
     '07-02 06:00 feed amount_ml=90.5 bottle "Breast Milk 30 ML + Formula 60.5 ML"',
     '07-02 06:30 feed amount_ml=70 bottle breast_milk',
     '07-02 07:00 10m feed amount_ml=40 breast_left left_seconds=600 "Formula"',
-    '07-02 07:30 7m other amount_ml=130 pump',
+    '07-02 07:30 7m other amount_ml=130 pump "60 ML + 70 ML"',
     '07-02 08:00 feed solids "Pear"',
     '07-02 09:00 other dose=2.5 ml medicine medicine_name=Paracetamol "Hot"',
     '07-02 09:00 other temperature temperature_c=38',

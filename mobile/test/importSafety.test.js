@@ -27,7 +27,7 @@ const THREE = huckleberry(bottle(10, 100), bottle(11, 110), bottle(12, 120));
 
 const amounts = async ({ db }) => (await liveRecords(db)).map((entry) => entry.amount_ml);
 const bring = (device, files = THREE) => importInto(device.db, files, {}, device.now());
-const undo = ({ db }) => db.write(undoImport);
+const undo = ({ db, now }) => db.write((sql) => undoImport(sql, now()));
 
 /** Changes the first of three imported bottles, and deletes the second. */
 async function editAndDelete(device) {
@@ -115,6 +115,9 @@ test('Undo takes back the last import alone, on both phones, and it can be made 
   await bring(mum, huckleberry(bottle('09', 90)));
   await bring(mum);
   await settle(mum, dad);
+  const toldDad = async () =>
+    (await dad.standing()).notices.find(({ topic }) => topic === 'partner_brought');
+  assert.equal((await toldDad()).entries, 3);
   await dad.edit((await liveRecords(dad.db))[1].id, { amount_ml: 5 });
   await settle(dad, mum);
 
@@ -122,6 +125,7 @@ test('Undo takes back the last import alone, on both phones, and it can be made 
   await settle(mum, dad);
   assert.deepEqual(await amounts(dad), [90, 5]);
   assert.deepEqual(await dad.db.read((sql) => readDeleted(sql, 10, dad.now())), []);
+  assert.equal((await toldDad()).how, 'undone');
   assert.ok(!(await mum.notices()).includes('imported'));
 
   await bring(dad, huckleberry(bottle(11, 111)));
@@ -161,9 +165,7 @@ test('an event that was also logged here is offered for review, under the same n
 test("authors keep their names on the partner's phone, members or not", async (t) => {
   const { mum, dad } = await (await openWorld(t)).couple();
   await bring(mum, huckleberry(bottle(10, 100, '할머니'), bottle(11, 110), bottle(12, 120, 'Jo')));
-  await mum.db.write((sql) =>
-    sql.run("UPDATE members SET display_name = 'Jo' WHERE role = 'owner'"),
-  );
+  await mum.editProfile({ displayName: 'Jo' });
   await settle(mum, dad);
   const authorsOn = async (device) => {
     const { members } = await device.log();
@@ -173,7 +175,7 @@ test("authors keep their names on the partner's phone, members or not", async (t
     (await authorsOn(dad)).map((author) => author.display_name),
     ['할머니', 'Huckleberry', 'Jo'],
   );
-  assert.equal((await authorsOn(mum))[2].role, 'owner');
+  assert.equal((await authorsOn(dad))[2].role, 'owner');
 });
 
 const sleepFrom = (hoursAgo, minutes) => {

@@ -4,6 +4,7 @@ import { inBatches, partOf } from '../domain/import/steps.js';
 import { summarise } from '../domain/import/summary.js';
 import { END_OF_TIME, entriesAround } from './entries.js';
 import { addNotice, dropNotice } from './notices.js';
+import { tellPartner } from './profile.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, storeRecords } from './rows.js';
 
 // An import is stamped before this, and so is its Undo. Both then lose every merge against what a
@@ -128,6 +129,7 @@ export async function importPlan(sql, plan, now, pause) {
     to,
     stamps: Object.values(stamps),
   });
+  await tellPartner(sql, 'imported', summary, now);
   return summary;
 }
 
@@ -135,7 +137,7 @@ export async function importPlan(sql, plan, now, pause) {
 const LAST_EDITED = "coalesce(field_at ->> 'deleted', field_at ->> 'rest', updated_at)";
 
 /** Takes back the last import, but for the records that a parent has changed since. */
-export async function undoImport(sql) {
+export async function undoImport(sql, now) {
   const notice = await sql.first(
     "SELECT detail -> 'stamps' AS stamps FROM notices WHERE kind = 'imported'",
   );
@@ -158,4 +160,5 @@ export async function undoImport(sql) {
     );
   }
   await dropNotice(sql, 'imported');
+  await tellPartner(sql, 'undone', { entries: 0, measurements: 0 }, now);
 }

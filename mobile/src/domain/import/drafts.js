@@ -123,9 +123,11 @@ export function temperature(reading, ...words) {
   return other('temperature', {}, { temperature_c }, words);
 }
 
-/** Takes the total, or else adds up the sides. */
-export const pump = ({ total = '', sides = [] }, ...words) =>
-  other('pump', {}, { amount_ml: isStated(total) ? total : sides }, words);
+/** Takes the total, or else adds up the `sides`, left and right. With both, the note keeps them. */
+export function pump({ total = '', sides = [] }, ...words) {
+  const split = sides.every(isStated) ? sides.join(' + ') : '';
+  return other('pump', {}, { amount_ml: isStated(total) ? total : sides }, [split, ...words]);
+}
 
 export const growth = (quantities, ...words) => ({
   group: 'growth',

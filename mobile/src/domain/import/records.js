@@ -2,12 +2,12 @@ import {
   checkRecord,
   DAY_MS,
   descriptionOf,
+  FUTURE_ALLOWANCE_MS,
   LIMITS,
   MINUTE_MS,
   normalise,
   toInstant,
 } from '@baby-log/core';
-import { FUTURE_ALLOWANCE_MS } from '../calendar.js';
 import { readQuantity, unitOf } from '../units.js';
 import { eventOf } from './ids.js';
 import { readLength, withUnit } from './quantities.js';
@@ -38,7 +38,7 @@ function readQuantities({ quantities }, units, refused) {
  * in the entry's note. Gives `{ record, caveat }`.
  */
 function toEntry(values, draft, refused) {
-  const said = [...(draft.words ?? []), ...refused].filter(Boolean).join(' · ');
+  const said = [...new Set([...(draft.words ?? []), ...refused])].filter(Boolean).join(' · ');
   const note = [said, draft.note].filter(Boolean).join('\n') || null;
   const { record, field } = checkRecord('entries', { ...UNSAVED, ...values, note });
   if (record) {

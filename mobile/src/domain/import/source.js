@@ -32,8 +32,8 @@ function openFile(file) {
   const format = FORMATS.find(({ recognises }) => recognises?.(text.slice(0, START_OF_FILE)));
   if (!format) throw new ImportRefusal('unknown_format', { name });
   const forEachRow = (onDrafts, pause) =>
-    inBatches([...format.recordsOf(text).entries()], pause, (records) => {
-      for (const [at, record] of records) onDrafts(format.read(record, name), at + 1);
+    inBatches(format.recordsOf(text), pause, (records) => {
+      for (const { record, line } of records) onDrafts(format.read(record, name), line);
     });
   return { app: format.name, forEachRow };
 }

@@ -14,9 +14,9 @@ import { keyword, tidyCell } from '../words.js';
 
 // Not a table: a record is a line of times, then lines of "key: value", then a line of = signs.
 
-const SEPARATOR = /^ *={10,}\s*$/m;
-const TYPE_LINE = /^\s*(type|기록 ?종류) ?:/im;
-const MEMO = /^\s*(?:memo|메모) ?:/im;
+const SEPARATOR = /^ *={10,} *$/m;
+const TYPE_LINE = /^ *(type|기록 ?종류) ?:/im;
+const MEMO = /^ *(?:memo|메모) ?:/im;
 
 /** A record's lines. `take(pattern)` removes the one whose key matches, and gives its value. */
 function linesOf(texts) {
@@ -85,13 +85,21 @@ function read(record, fileName) {
   };
 }
 
+/** Each record with the number of its first line. */
+function recordsOf(text) {
+  const records = [];
+  let line = 1;
+  for (const record of text.replace(/\r\n?/g, '\n').split(SEPARATOR)) {
+    const blankLines = /^\s*/.exec(record)[0].split('\n').length - 1;
+    if (record.trim()) records.push({ record, line: line + blankLines });
+    line += record.split('\n').length - 1;
+  }
+  return records;
+}
+
 export default {
   name: 'BabyTime',
   recognises: (start) => SEPARATOR.test(start) && TYPE_LINE.test(start),
-  recordsOf: (text) =>
-    text
-      .replace(/\r\n?/g, '\n')
-      .split(SEPARATOR)
-      .filter((record) => record.trim()),
+  recordsOf,
   read,
 };
