@@ -10,6 +10,7 @@ import { databaseFile, exposeDatabase, runSql } from '../storage.js';
 import { historyRows, homeRows } from '../timeline.js';
 import { adding } from './adding.js';
 import { busyHome } from './busyHome.js';
+import { catchingUp } from './catchingUp.js';
 import { ownerOfFullLog } from './family.js';
 import { puttingRight } from './history.js';
 import { dialog, dropToast, signIn, visit } from './moves.js';
@@ -284,6 +285,7 @@ export const LEGS = {
   busyHome,
   inviting,
   joiningFullLog,
+  catchingUp,
   merging,
   puttingRight,
   troubles,

@@ -7,9 +7,9 @@ import { afterReply, followServer } from './head.js';
 
 const byId = (list) => new Map(list.map((item) => [item.id, item]));
 
-/** A record that this phone's own rules accept is nothing for the parent to fix. */
+/** A value that this phone's own rules accept, such as a new kind, is nothing for the parent to fix. */
 const whyParked = (kind, record, { error }) =>
-  error !== 'unknown_baby' && checkRecord(kind, record).record ? SERVER_TOO_OLD : error;
+  error === 'invalid_value' && checkRecord(kind, record).record ? SERVER_TOO_OLD : error;
 
 /**
  * Pushes one batch and commits the reply. Gives `standing` with what the reply has taught it. Only a
