@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, LIMITS } from '#core';
-import { AT, entries, entry, family, later, ok, refused, soloOwner } from './support/parents.js';
+import {
+  AT,
+  entries,
+  entry,
+  family,
+  idsOf,
+  later,
+  ok,
+  refused,
+  soloOwner,
+} from './support/parents.js';
 import { testServer } from './support/setup.js';
 
 // The clock stands still, so that after a restore the very same stamps are issued again.
@@ -100,4 +110,25 @@ test("a client with no mark notices a restore after the server's clock was a day
   for (let tries = 0; tries < 2; tries += 1)
     replies.push(await parents.owner.pull({ seen: (await loseWrite(parents)).changed_at }));
   assert.ok(replies.some(({ body }) => body.error === 'reset'));
+});
+
+test('the latest of each lane come ahead of their turn, and then only as they change', async () => {
+  const owner = await soloOwner(server);
+  const at = (days) => ({ started_at: later(AT, days * DAY_MS) });
+  const [sleep, gone] = [entry({ type: 'sleep', ...at(-9) }), entry({ deleted: true, ...at(2) })];
+  const newest = entry(at(1));
+  await owner.pushEntries([...entries(1200, at(-5)), sleep, gone, newest, ...entries(900, at(-6))]);
+
+  const first = await ok(
+    owner.pull({ latest_since: later(AT, -DAY_MS), since: later(AT, -DAY_MS) }),
+  );
+  const firsts = idsOf(first.latest.entries.slice(0, 3));
+  assert.deepEqual(firsts.sort(), idsOf([newest, sleep, gone]).sort());
+  assert.deepEqual([first.latest.entries.length, first.entries.length], [102, 0]);
+
+  await ok(owner.push({ entries: [{ ...sleep, note: 'since', updated_at: later(AT, 1) }] }));
+  const second = await ok(
+    owner.pull({ since: first.next_since, latest_since: first.head.changed_at }),
+  );
+  assert.deepEqual([idsOf(second.latest.entries), second.entries.length], [[sleep.id], 1000]);
 });

@@ -5,6 +5,8 @@ import Icon from './Icon';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
+const briefly = (maxScale = Infinity) => ({ flexBasis: 90 * Math.min(fontScale(), maxScale) });
+
 /**
  * A tinted band with one message. Children, usually chips, are what the parent can do about it.
  * A message that `isBrief` leaves them more of its line.
@@ -14,6 +16,7 @@ export default function Notice({
   tone = 'warning',
   message,
   isBrief,
+  maxScale,
   children,
   ...props
 }) {
@@ -21,9 +24,9 @@ export default function Notice({
   const backgroundColor = bands[tone] ?? wash(tones[tone]);
   return (
     <Row wrap style={[styles.notice, { backgroundColor }]} {...props}>
-      <Row style={[styles.words, isBrief && styles.brief]}>
+      <Row style={[styles.words, isBrief && briefly(maxScale)]}>
         <Icon name={icon} tone={tone} size={20} />
-        <ThemedText variant="caption" aria-live="polite" style={styles.message}>
+        <ThemedText variant="caption" maxScale={maxScale} aria-live="polite" style={styles.message}>
           {message}
         </ThemedText>
       </Row>
@@ -45,7 +48,6 @@ const styles = StyleSheet.create({
   },
   // The actions stay beside the message while that leaves it room.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * fontScale(), paddingVertical: space.sm },
-  brief: { flexBasis: 90 * fontScale() },
   actions: { flexShrink: 1, justifyContent: 'flex-end' },
   message: { flex: 1 },
 });

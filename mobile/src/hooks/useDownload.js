@@ -11,6 +11,6 @@ export default function useDownload() {
 export function useProgressWords() {
   const { t } = useTranslation();
   const download = useDownload();
-  const percent = download ? Math.floor((100 * download.received) / download.total) : 0;
-  return t('sync.progress', { percent });
+  if (!download) return t('sync.titles.receiving');
+  return t('sync.progress', { percent: Math.floor((100 * download.received) / download.total) });
 }

@@ -956,7 +956,7 @@ export default {
       exportAnyway: '받은 기록만 내보내기',
     },
     clash: '{{record}}: 두 휴대폰에서 수정한 내용이 서로 맞지 않아 나중에 수정한 내용을 남겼어요.',
-    check: '확인하기',
+    check: '기록 보기',
     share: '기록 공유',
     toFix: '수정할 기록',
     toFixNotice: '{{records}}를 공유하지 못했어요. 나머지는 계속 동기화돼요.',

@@ -69,7 +69,6 @@ export default function HistoryScreen({ navigation }) {
       }
     >
       <HistoryFilters view={view} onChange={show} />
-      <PartialLogNotice style={styles.partial} />
       {items && (
         <Timeline
           items={items}
@@ -84,6 +83,7 @@ export default function HistoryScreen({ navigation }) {
           contentContainerStyle={{ paddingBottom: clearance }}
           ListHeaderComponent={
             <Row wrap style={styles.links}>
+              <PartialLogNotice style={styles.partial} />
               {shown.date && (
                 <Chip
                   icon="arrow-up"
@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
   date: { flexShrink: 1 },
   // In line with the search button below it.
   add: { marginRight: -space.md },
-  partial: { marginHorizontal: space.lg, marginTop: space.sm },
+  partial: { width: '100%', marginTop: space.sm },
   links: { paddingHorizontal: space.lg },
 });

@@ -16,7 +16,7 @@ const WAYS_OUT = {
 };
 
 /** Says why sync is paused, if it is, and leads to where the parent can put it right. */
-export default function BlockerNotice() {
+export default function BlockerNotice({ isBrief, maxScale }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const blocker = useBlocker();
@@ -26,12 +26,14 @@ export default function BlockerNotice() {
     <Chip
       key={screen}
       label={t(label)}
+      maxScale={maxScale}
       testID={`follow-${blocker}`}
       onPress={() => navigation.navigate(screen)}
     />
   ));
+  const message = t(isBrief ? 'sync.titles.paused' : `account.notices.${blocker}`);
   return (
-    <Notice testID={`notice-${blocker}`} message={t(`account.notices.${blocker}`)}>
+    <Notice testID={`notice-${blocker}`} message={message} isBrief={isBrief} maxScale={maxScale}>
       {chips.length > 0 ? chips : null}
     </Notice>
   );

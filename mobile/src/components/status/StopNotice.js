@@ -3,17 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useBlocker from '../../hooks/account/useBlocker';
 import useSyncStatus from '../../hooks/useSyncStatus';
+import { fontScale } from '../../theme';
 import BlockerNotice from '../account/BlockerNotice';
 import Chip from '../Chip';
 import Notice from '../Notice';
 
-function HeldUpNotice() {
+const MAX_SCALE = 1.15;
+
+function HeldUpNotice({ isBrief, maxScale }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Notice testID="notice-held_up" message={t('sync.heldUpNotice')}>
+    <Notice
+      testID="notice-held_up"
+      message={t(isBrief ? 'sync.titles.heldUp' : 'sync.heldUpNotice')}
+      isBrief={isBrief}
+      maxScale={maxScale}
+    >
       <Chip
         label={t('sync.details')}
+        maxScale={maxScale}
         testID="sync-details"
         onPress={() => navigation.navigate('Sync')}
       />
@@ -21,10 +30,19 @@ function HeldUpNotice() {
   );
 }
 
-/** The one notice of whatever stops sync, for where Home does not scroll. Most days, nothing. */
+/**
+ * The one notice of whatever stops sync, for where Home does not scroll. Most days, nothing. In large
+ * text it is one line, since the whole message would leave no room for the buttons or the list.
+ */
 export default function StopNotice({ style }) {
   const isBlocked = useBlocker() !== null;
   const isHeldUp = useSyncStatus(({ problem }) => problem !== null);
   if (!isBlocked && !isHeldUp) return null;
-  return <View style={style}>{isBlocked ? <BlockerNotice /> : <HeldUpNotice />}</View>;
+
+  const Stop = isBlocked ? BlockerNotice : HeldUpNotice;
+  return (
+    <View style={style}>
+      <Stop isBrief={fontScale() > 1} maxScale={MAX_SCALE} />
+    </View>
+  );
 }
