@@ -16,14 +16,17 @@ const TIMES = ['started_at', ...LENGTH, ...TIMER];
 // Where these differ, the two are different things. Other details may just be remembered differently.
 const NAMES = ['milk', 'medicine_name'];
 
-/** What a parent can be asked about a pair. 'ended_at' stands for all that makes up a length. */
+/** The question that stands for all that makes up a length. */
+const HOW_LONG = 'ended_at';
+
+/** What a parent can be asked about a pair. */
 const QUESTIONS = [
-  'ended_at',
+  HOW_LONG,
   ...DETAIL_FIELDS.filter((field) => !LENGTH.includes(field) && !NAMES.includes(field)),
 ];
 
 const isStated = (value) => value !== null && value !== undefined && value !== '';
-const fieldsOf = (question) => (question === 'ended_at' ? LENGTH : [question]);
+const fieldsOf = (question) => (question === HOW_LONG ? LENGTH : [question]);
 const states = (entry, question) => fieldsOf(question).some((field) => isStated(entry[field]));
 const pick = (entry, fields) => Object.fromEntries(fields.map((field) => [field, entry[field]]));
 
@@ -95,7 +98,7 @@ export function combinedEntry(pair, choices) {
   const entry = { twin: pick(second, ['id', 'recorded_by']) };
   for (const field of Object.keys(first)) entry[field] = sourceOf(field)[field];
   // The stamps go with the length, because the sleep rules ask when an end was logged.
-  const timed = sourceOf(pair.some((row) => states(row, 'ended_at')) ? 'ended_at' : 'timer');
+  const timed = sourceOf(pair.some((row) => states(row, HOW_LONG)) ? HOW_LONG : 'timer');
   Object.assign(entry, pick(timed, [...LENGTH, ...TIMER, 'field_at', 'updated_at']));
   [entry.started_at] = [first.started_at, second.started_at].sort();
   if (timed.ended_at && endIsLength(timed)) {

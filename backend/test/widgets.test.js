@@ -99,6 +99,17 @@ for (const [name, end] of Object.entries(ENDINGS)) {
   });
 }
 
+test('a widget is no phone, and its token dies when its phone is signed out from another', async () => {
+  const owner = await soloOwner(server);
+  const widget = await widgetOf(owner);
+  assert.equal((await ok(owner.call('GET', '/account'))).phones, 1);
+
+  const otherPhone = phone(server);
+  await otherPhone.signIn(owner.email);
+  await ok(otherPhone.call('POST', '/auth/sign-out-others', {}));
+  await refused(widget.sync([]), '401 unauthorized');
+});
+
 test('a widget hears nothing of a log that its owner has deleted', async () => {
   const { owner, partner } = await family(server);
   const widget = await widgetOf(partner);

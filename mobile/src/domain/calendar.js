@@ -20,7 +20,5 @@ export function isNight(instant) {
   return hour >= 22 || hour < MORNING_HOUR;
 }
 
-export { FUTURE_ALLOWANCE_MS };
-
 /** What a partner's fast clock has put in the future is listed, but has not happened yet. */
 export const isFuture = (instant, now) => new Date(instant).getTime() > now + FUTURE_ALLOWANCE_MS;
