@@ -5,19 +5,7 @@ import { anonymous, linked, ok, refused } from '../backend/test/support/parents.
 import { until } from '../mobile/test/support/until.js';
 import { byId, inView, openApp, sees, seesNo, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
-import {
-  checkCode,
-  createInvite,
-  enterEmail,
-  homeEntries,
-  linkEmail,
-  openSharing,
-  ownerOverHttp,
-  parentWith,
-  serverEntries,
-  shareLog,
-  signInAs,
-} from './support/sharing.js';
+import { checkCode, enterEmail, homeEntries, linkEmail, openSharing, ownerOverHttp, parentWith, serverEntries, shareLog, signInAs } from './support/sharing.js';
 import { storedBytes } from './support/storage.js';
 
 const storageOf = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -169,8 +157,12 @@ test('after a 401 logging goes on, and each entry arrives once after signing in'
 
 test('signing out sends what waits, and leaves nothing of the account on the phone', async (t) => {
   const { server, owner, page } = await signedIn(t);
-  const code = await createInvite(page);
-  assert.ok((await storageOf(page)).includes(code));
+  // The code that the owner made on another phone is the live one here too.
+  const { code } = owner;
+  await openSharing(page);
+  await sees(page, code);
+  await until(async () => (await storageOf(page)).includes(code));
+  await page.goto('/');
   server.faults.refuse(503, 'server_error', { retryAfter: HOUR_MS / 1000, path: '/sync/push' });
   await tap(page, 'log-diaper');
   await sees(page, 'offline — saved on this phone');
