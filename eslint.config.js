@@ -100,6 +100,7 @@ export default defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take the time as an argument.' },
+        { property: 'normalize', message: "Use core's normalise: this one can take minutes." },
       ],
     },
   },

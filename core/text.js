@@ -13,6 +13,7 @@ const PILE_OF_ACCENTS = /([\p{M}\uff9e\uff9f]{9,})/u;
 export const normalise = (text, form) =>
   text
     .split(PILE_OF_ACCENTS)
+    // eslint-disable-next-line no-restricted-properties
     .map((piece, at) => (at % 2 ? piece : piece.normalize(form)))
     .join('');
 

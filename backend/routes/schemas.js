@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { MEMBER_COLOURS, RECORD_KINDS, displayNameRule, idRule, userIdRule } from '#core';
+import {
+  MEMBER_COLOURS,
+  RECORD_KINDS,
+  displayNameRule,
+  idRule,
+  normalise,
+  userIdRule,
+} from '#core';
 import { REFUSAL_STATUS } from '../refusal.js';
 
 /** As a route's `security`, these let in callers with no token. */
@@ -15,8 +22,7 @@ export const typedCode = z
   .string()
   .max(200, { abort: true })
   .overwrite((text) =>
-    text
-      .normalize('NFKC')
+    normalise(text, 'NFKC')
       .toUpperCase()
       .replace(/[\s\p{Pd}\p{C}]/gu, ''),
   );

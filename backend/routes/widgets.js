@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { idRule, LIMITS, millisecondsRule, TAP_TYPES, tapRule } from '#core';
+import { idRule, millisecondsRule, TAP_TYPES, tapRule } from '#core';
 import { findWidgetCaller } from '../models/widgets.js';
 import { authenticateWith, bearerOf } from '../plugins/bearer.js';
+import { SMALL_BODY_BYTES } from '../plugins/jsonBodies.js';
 import { issueWidgetToken, syncWidget } from '../services/widgets.js';
 import { uncheckedList } from './sync.js';
 
@@ -16,7 +17,7 @@ export function widgetRoutes(app, context) {
 
   app.post('/widget/sync', {
     onRequest: authenticateWith(findWidgetCaller),
-    bodyLimit: LIMITS.pushBytes,
+    bodyLimit: SMALL_BODY_BYTES,
     schema: {
       summary: "Stores a widget's taps, and gives the times of the last feed and diaper",
       security: [{ bearer: [] }],

@@ -78,10 +78,15 @@ async function compareWithStored(trx, writer, kind, valid) {
   return outcome;
 }
 
+/** Comes before any record is checked. */
+export function requireFewEnough(count) {
+  if (count > LIMITS.pushRecords)
+    throw new Refusal('too_many_records', { limit: LIMITS.pushRecords });
+}
+
 export async function push(context, caller, body) {
   const { household_id = caller.household_id } = body;
-  if (KINDS.reduce((sum, kind) => sum + body[kind].length, 0) > LIMITS.pushRecords)
-    throw new Refusal('too_many_records', { limit: LIMITS.pushRecords });
+  requireFewEnough(KINDS.reduce((sum, kind) => sum + body[kind].length, 0));
   const checked = {};
   for (const kind of KINDS) checked[kind] = await checkRecords(kind, body[kind]);
 

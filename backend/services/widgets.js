@@ -9,7 +9,7 @@ import {
 } from '#core';
 import { findRecords } from '../models/records.js';
 import { findLatestEntry, setWidgetToken } from '../models/widgets.js';
-import { push } from './push.js';
+import { push, requireFewEnough } from './push.js';
 import { hashSecret } from './secrets.js';
 
 const NO_RECORDS = Object.fromEntries(KINDS.map((kind) => [kind, []]));
@@ -32,6 +32,7 @@ async function latestTime(db, householdId, type, now) {
 
 /** Stores the taps as any push would, and gives the latest times. A bad tap holds up no other. */
 export async function syncWidget(context, caller, { household_id, taps, now }) {
+  requireFewEnough(taps.length);
   const entries = entriesOfTaps(taps.flatMap((tap) => tapRule.safeParse(tap).data ?? []));
   await push(context, caller, { household_id, ...NO_RECORDS, entries });
   const latest = {};

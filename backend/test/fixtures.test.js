@@ -54,7 +54,7 @@ for (const format of formats) {
 
       const guest = phone(server);
       await ok(guest.call('POST', '/auth/anonymous', anonymous));
-      await ok(guest.verify(mailed.email, mailed.code));
+      await ok(guest.verify(mailed.email, mailed.code, { secret: mailed.secret }));
       assert.equal((await guest.signIn(owner.email)).user_id, owner.user_id);
 
       const [since, feed] = [await guest.cursor(), entry()];

@@ -15,6 +15,7 @@ import {
   family,
   idsOf,
   ok,
+  phone,
   refused,
   soloOwner,
   summarise,
@@ -73,6 +74,17 @@ test('a server with a small heap outlives the costliest bodies of a member', asy
     ['note_too_long', 'note_too_long'],
   );
   await refused(member.edit({ display_name: pileOfAccents(3000) }), '400 invalid_request');
+});
+
+test("a widget's taps are counted before they are checked, and its most fit", async (t) => {
+  const server = await testServer({}, t);
+  const { household_id, call } = await soloOwner(server);
+  const widget = phone(server, await ok(call('POST', '/widget/token')));
+  const send = (taps) =>
+    widget.call('POST', '/widget/sync', { household_id, now: server.now(), taps });
+  await refused(send(Array(50_000).fill(0)), '413 too_many_records');
+  const tapOf = ({ id, type }) => ({ id, type, tappedAt: server.now() });
+  await ok(send(entries(LIMITS.pushRecords, { type: 'diaper' }).map(tapOf)));
 });
 
 test('uploads that stall, fail or are cut off leave the way free', async (t) => {

@@ -7,6 +7,7 @@ import {
   lengthOf,
   MINUTE_MS,
   toInstant,
+  normalise,
 } from '@baby-log/core';
 import { hasSides } from './lengths.js';
 import { isTiming, secondsAt, TIMER_STEPS } from './nursing.js';
@@ -47,7 +48,7 @@ const CONTROLS = {
   line: {
     show: (field, entry) => entry[field] ?? '',
     read: (field, text) =>
-      checkField('entries', field, text.normalize('NFC').replace(/\s+/g, ' ').trim() || null),
+      checkField('entries', field, normalise(text, 'NFC').replace(/\s+/g, ' ').trim() || null),
   },
   note: {
     show: (field, entry) => entry[field] ?? '',

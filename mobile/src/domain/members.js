@@ -1,4 +1,4 @@
-import { NAME_PRESETS } from '@baby-log/core';
+import { NAME_PRESETS, normalise } from '@baby-log/core';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { nameInId } from './authors.js';
 
@@ -58,7 +58,7 @@ const FAMILY_WORD = /(엄마|아빠|할머니|할아버지|어머니|아버지|�
  * whole, and a longer one by its given name.
  */
 export function badgeText(typed) {
-  const name = typed.normalize('NFC').replace(/^\p{P}+(?=.)/u, '');
+  const name = normalise(typed, 'NFC').replace(/^\p{P}+(?=.)/u, '');
   const [hangul] = /^[가-힣]+/.exec(name.replaceAll(' ', '')) ?? [];
   if (hangul) return FAMILY_WORD.exec(hangul)?.[1] ?? hangul.slice(-2);
   const [first = ''] = splitGraphemes(name);
