@@ -56,10 +56,10 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   await seesNo(mum, 'Your partner enters this code');
   await tap(mum, 'back');
   await sees(mum, 'Dad joined');
-  await sees(mum, 'Dad added earlier records to this log. 2 new.');
+  await sees(mum, 'Dad added earlier records to this log. 2 new records.');
 
   await sees(dad, 'You joined the shared log. Link an email');
-  await sees(dad, 'Your records were added. 2 new. 1 event may be logged twice.');
+  await sees(dad, 'Your records were added. 2 new records. 1 event may be logged twice.');
   const timeline = await timelineOf(mum, 3);
   assert.deepEqual(await timelineOf(dad, 3), timeline);
   assert.deepEqual(timeline.map(({ name }) => name).sort(), ['Dad', 'Dad', 'Mum']);
@@ -69,7 +69,7 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   await tap(dad, 'combine');
   await homeEntries(mum, 2);
   await tap(dad, 'review-done');
-  await sees(dad, /^Your records were added\. 2 new\.$/);
+  await sees(dad, /^Your records were added\. 2 new records\.$/);
 });
 
 test('acceptance 5: a code that is 25 hours old is not valid, and makes no member', async (t) => {
@@ -210,7 +210,7 @@ test('leaving keeps both copies, and rejoining adds only what is new, which can 
   assert.deepEqual(await timelineOf(dad, 2), await timelineOf(mum, 2));
 
   await tap(dad, 'undo-merged');
-  await sees(dad, 'What it brought (1 new) leaves this log');
+  await sees(dad, 'What it brought (1 new record) leaves this log');
   await tap(dad, 'dialog-confirm');
   await sees(mum, 'Dad took back records');
   await homeEntries(mum, 1);

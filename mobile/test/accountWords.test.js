@@ -94,6 +94,23 @@ for (const entries of [2, 0]) {
   });
 }
 
+for (const [mishap, befall] of Object.entries({
+  'has yet to hear of his removal': async (mum, dad) =>
+    mum.account.removeMember((await dad.log()).userId),
+  'has lost his keychain': (_mum, dad) => dad.secrets.values.clear(),
+})) {
+  test(`a partner who ${mishap} is asked too, and what he has not sent stays his`, async (t) => {
+    const { mum, dad } = await coupleWithFeeds(t, { isLinked: false });
+    await befall(mum, dad);
+    await dad.reopen();
+    const unsent = await dad.add();
+    assert.equal(await dad.signIn(MUM), 'question');
+    assert.equal((await dad.db.read(readQuestion)).holder.display_name, 'Mum');
+    await dad.account.cancelQuestion();
+    assert.deepEqual([await authorOf(dad, unsent), (await dad.standing()).email], ['Dad', null]);
+  });
+}
+
 test('a parent whose two phones have the same name is not asked who she is', async (t) => {
   const world = await openWorld(t);
   await world.linked('Mum', MUM);

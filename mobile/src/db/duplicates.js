@@ -47,20 +47,20 @@ async function pairsAround(sql, { from, to }) {
   return pairDuplicates(candidates, await readMembers(sql));
 }
 
-// A merge or an import leaves a notice of its `kind`, whose detail has the `from` and `to` of the
+// A merge or an import leaves a notice of its `topic`, whose detail has the `from` and `to` of the
 // entries that it brought.
-const UNSEARCHED = "notices WHERE kind = ? AND detail -> 'pairs' IS NULL";
+const UNSEARCHED = "notices WHERE topic = ? AND detail -> 'pairs' IS NULL";
 
 /** Searches the days that a merge brought, once, and keeps the pairs with its notice. */
-export async function findMergePairs(sql, kind = 'merged') {
-  const notice = await sql.first(`SELECT detail FROM ${UNSEARCHED}`, [kind]);
+export async function findMergePairs(sql, topic = 'merged') {
+  const notice = await sql.first(`SELECT detail FROM ${UNSEARCHED}`, [topic]);
   if (!notice) return;
   const span = JSON.parse(notice.detail);
   const found = span.from ? await pairsAround(sql, span) : [];
   const pairs = found.map(([a, b]) => [a.id, b.id, a.updated_at + b.updated_at]);
-  await sql.run('UPDATE notices SET detail = ? WHERE kind = ?', [
+  await sql.run('UPDATE notices SET detail = ? WHERE topic = ?', [
     JSON.stringify({ ...span, pairs }),
-    kind,
+    topic,
   ]);
 }
 
@@ -74,16 +74,16 @@ export async function readPairs(sql, pairsOfIds) {
 }
 
 /** The ids of a merge's pairs that neither parent has answered or put right, newest first. */
-export async function listMergePairs(sql, kind = 'merged') {
+export async function listMergePairs(sql, topic = 'merged') {
   // CROSS JOIN keeps this order, so the cost follows the number of pairs and not the log's length.
   const rows = await sql.all(
     `SELECT a.id AS a, b.id AS b, a.updated_at || b.updated_at IS NOT pair.value ->> 2 AS isEdited
      FROM notices CROSS JOIN json_each(detail, '$.pairs') AS pair
        CROSS JOIN entries AS a ON (a.log_id, a.id) = (${CURRENT_LOG}, pair.value ->> 0)
        CROSS JOIN entries AS b ON (b.log_id, b.id) = (${CURRENT_LOG}, pair.value ->> 1)
-     WHERE kind = ? AND NOT (a.deleted OR b.deleted) AND NOT (a.kept_both AND b.kept_both)
+     WHERE topic = ? AND NOT (a.deleted OR b.deleted) AND NOT (a.kept_both AND b.kept_both)
      ORDER BY pair.key`,
-    [kind],
+    [topic],
   );
   // Only a pair that was edited since the search has to be read and judged again.
   const toIds = ({ a, b }) => [a, b];
@@ -93,9 +93,9 @@ export async function listMergePairs(sql, kind = 'merged') {
 }
 
 /** How many those are, or `null` while they wait for `findMergePairs`. */
-export async function countMergePairs(sql, kind = 'merged') {
-  if (await sql.first(`SELECT 1 FROM ${UNSEARCHED}`, [kind])) return null;
-  return (await listMergePairs(sql, kind)).length;
+export async function countMergePairs(sql, topic = 'merged') {
+  if (await sql.first(`SELECT 1 FROM ${UNSEARCHED}`, [topic])) return null;
+  return (await listMergePairs(sql, topic)).length;
 }
 
 /** The ids of the pair that one entry stands in, as a list of one or none. */

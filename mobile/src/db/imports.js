@@ -139,7 +139,7 @@ const LAST_EDITED = "coalesce(field_at ->> 'deleted', field_at ->> 'rest', updat
 /** Takes back the last import, but for the records that a parent has changed since. */
 export async function undoImport(sql, now) {
   const notice = await sql.first(
-    "SELECT detail -> 'stamps' AS stamps FROM notices WHERE kind = 'imported'",
+    "SELECT detail -> 'stamps' AS stamps FROM notices WHERE topic = 'imported'",
   );
   if (!notice) return;
   for (const kind of LOGGED_KINDS) {

@@ -7,10 +7,10 @@ import { hasSetAside, PLAN } from './setAside.js';
 export const addNotice = (sql, topic, detail = {}) =>
   sql.run('INSERT OR REPLACE INTO notices VALUES (?, ?)', [topic, JSON.stringify(detail)]);
 
-export const dropNotice = (sql, topic) => sql.run('DELETE FROM notices WHERE kind = ?', [topic]);
+export const dropNotice = (sql, topic) => sql.run('DELETE FROM notices WHERE topic = ?', [topic]);
 
 /** For a phone that goes out of a log: what happened in it is no longer news. */
-export const dropLogNotices = (sql) => sql.run("DELETE FROM notices WHERE kind != 'set_aside'");
+export const dropLogNotices = (sql) => sql.run("DELETE FROM notices WHERE topic != 'set_aside'");
 
 async function isStillTrue(sql, topic, phase) {
   switch (topic) {
@@ -38,7 +38,7 @@ async function isStillTrue(sql, topic, phase) {
 export async function readNotices(sql, phase) {
   // A merge's pairs can be thousands, and are read through duplicates.js.
   const rows = await sql.all(
-    "SELECT kind AS topic, json_remove(detail, '$.pairs') AS detail FROM notices ORDER BY rowid DESC",
+    "SELECT topic, json_remove(detail, '$.pairs') AS detail FROM notices ORDER BY rowid DESC",
   );
   const notices = [];
   for (const { topic, detail } of rows) {

@@ -81,6 +81,5 @@ export async function readQuestion(sql) {
   const holder = findMember(account.members, account.user_id);
   if (mayBeSomeoneElse(standing, holder)) question.holder = holder;
   // What a copy adds is known once the log itself has come down, and is asked about then.
-  const isAskedLater = choice.isRejoin && account.household_id !== standing.household_id;
-  return isAskedLater ? { ...question, own: null, brings: null } : question;
+  return choice.isRejoin ? { ...question, own: null, brings: null } : question;
 }

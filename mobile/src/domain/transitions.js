@@ -12,7 +12,8 @@ const WORD_OF_SEAT = { removed: 'was_removed', household_deleted: 'log_was_delet
 
 /**
  * What a verified email means for this phone. `account` is the server's, and `hasPast` says that the
- * phone has records, or has shared a log. The phone does one of three things:
+ * phone has records, or has shared a log. With `asOwner` the parent has said that they own this log.
+ * The phone does one of three things:
  * - asks a `question` and changes nothing yet;
  * - `entersLog`: goes into the account's log;
  * - keeps the log that it has, if any, with the `outcome` and whatever else is set.
@@ -26,18 +27,23 @@ const WORD_OF_SEAT = { removed: 'was_removed', household_deleted: 'log_was_delet
  *   notice?: string,
  * }}
  */
-export function decideSignIn(standing, account, { hasPast }) {
+export function decideSignIn(standing, account, { hasPast, asOwner }) {
   const { state, log_id, email, role, phase } = standing;
   const isSameUser = account.user_id === standing.user_id;
   if (log_id && email && email !== account.email) return { question: 'other_account' };
 
+  const holder = findMember(account.members, account.user_id);
   const isElsewhere = account.household_id && account.household_id !== standing.household_id;
   // A join that a 401 interrupted has had its question already, and goes on by itself.
   if (isElsewhere && !(state === STATE.joining && isSameUser)) {
-    const holder = findMember(account.members, account.user_id);
     const isNamedOtherwise = standing.display_name && mayBeSomeoneElse(standing, holder);
     const asks = !isSameUser && (hasPast || isNamedOtherwise);
     return asks ? { question: 'signed_in' } : { entersLog: true };
+  }
+
+  // The server asks this itself of a partner whom it still knows.
+  if (role === 'member' && holder?.role === 'owner' && !isSameUser && !asOwner) {
+    return { question: 'signed_in' };
   }
 
   const isLinking = Boolean(log_id) && !email;

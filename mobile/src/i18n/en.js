@@ -538,7 +538,10 @@ export default {
       measurements: { one: 'new measurement', other: 'new measurements' },
       changed: { one: 'would change', other: 'would change' },
     },
-    counts: { new: '{{n}} new', changed: '{{n}} changed' },
+    counts: {
+      new: { one: '{{n}} new record', other: '{{n}} new records' },
+      changed: { one: '{{n}} changed record', other: '{{n}} changed records' },
+    },
     nothingNew: 'Nothing here is new to the log.',
     span: '{{from}} – {{to}}',
     effect:
@@ -759,6 +762,8 @@ export default {
     solo: 'The log is cleared from this phone, and stays on the server. Sign in as {{email}} to get it back.',
     shared:
       'The log is cleared from this phone. It stays on the server, where your partner goes on using it. Sign in as {{email}} to get it back.',
+    empty:
+      'This phone is cleared. Its log has no records and is not on the server, so signing in as {{email}} does not bring it back.',
     unsentTitle: 'Signing out would lose {{records}}',
     unsent: 'Not on the server yet: {{records}}',
     setAside: 'Set aside: {{records}}',

@@ -529,7 +529,10 @@ export default {
       measurements: { one: '새 성장 기록', other: '새 성장 기록' },
       changed: { one: '바뀌는 기록', other: '바뀌는 기록' },
     },
-    counts: { new: '새 기록 {{n}}개', changed: '바뀐 기록 {{n}}개' },
+    counts: {
+      new: { one: '새 기록 {{n}}개', other: '새 기록 {{n}}개' },
+      changed: { one: '바뀐 기록 {{n}}개', other: '바뀐 기록 {{n}}개' },
+    },
     nothingNew: '새로 더할 기록이 없어요.',
     span: '{{from}}~{{to}}',
     effect: '합쳐도 누가 남긴 기록인지 그대로 보여요. 겹치는 기록은 합친 뒤에 확인할 수 있어요.',
@@ -748,6 +751,8 @@ export default {
     solo: '기록은 이 휴대폰에서만 지워지고 서버에는 남아요. {{email}} 계정으로 로그인하면 다시 가져와요.',
     shared:
       '기록은 이 휴대폰에서만 지워지고 서버에는 남아서 공동양육자는 계속 쓸 수 있어요. {{email}} 계정으로 로그인하면 다시 가져와요.',
+    empty:
+      '이 휴대폰에는 기록이 없어요. 아기 정보는 서버에 없어서 {{email}} 계정으로 다시 로그인해도 돌아오지 않아요.',
     unsentTitle: '로그아웃하면 {{records}}가 사라져요',
     unsent: '아직 서버에 없는 {{records}}',
     setAside: '따로 보관한 {{records}}',

@@ -39,7 +39,7 @@ export default function OnboardingScreen({ navigation }) {
             busy={isStarting}
             onPress={submit}
           />
-          <Row style={styles.ways}>
+          <Row wrap style={styles.ways}>
             <Button
               variant="link"
               label={t('onboarding.haveCode')}
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderTopWidth: 1,
   },
-  ways: { gap: 0 },
-  way: { flex: 1, paddingHorizontal: space.xs },
+  ways: { columnGap: space.sm, rowGap: 0 },
+  way: { flexGrow: 1, paddingHorizontal: 0 },
   problem: { marginBottom: space.sm },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { STATE } from '../../domain/standing';
 import useMembers from '../../hooks/account/useMembers';
+import usePhones from '../../hooks/account/usePhones';
 import useStanding from '../../hooks/account/useStanding';
 import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
@@ -18,12 +19,7 @@ function EmailRow({ email }) {
   const navigation = useNavigation();
   const isSignedOut = useSyncStatus((status) => status.signedOut);
   if (email && !isSignedOut) {
-    return (
-      <>
-        <ListRow icon="mail-outline" title={t('account.emailLinked')} detail={email} />
-        <PhonesRow />
-      </>
-    );
+    return <ListRow icon="mail-outline" title={t('account.emailLinked')} detail={email} />;
   }
   return (
     <ListRow
@@ -46,6 +42,7 @@ export default function AccountSection() {
   const { email, state } = useStanding();
   const { partner } = useMembers();
   const name = useFormat().memberName(partner);
+  const phones = usePhones();
   const upload = useStep(() => account.uploadLog());
 
   return (
@@ -59,6 +56,7 @@ export default function AccountSection() {
           onPress={() => navigation.navigate('Sharing')}
         />
         <EmailRow email={email} />
+        {phones.count > 0 && <PhonesRow {...phones} />}
         {email && (state === STATE.deviceOnly || state === STATE.toUpload) && (
           <BusyRow
             icon="cloud-upload-outline"

@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import usePhones from '../../hooks/account/usePhones';
 import useFormat from '../../hooks/useFormat';
 import BusyRow from '../BusyRow';
 
-/** How many phones are signed in, with the way to sign the others out. */
-export default function PhonesRow() {
+/** What `usePhones` gives: how many phones are signed in, and the way to sign the others out. */
+export default function PhonesRow({ count, start, isPending }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { count, start, isPending } = usePhones();
-  if (!count) return null;
-
   const hasOthers = count > 1;
   return (
     <BusyRow

@@ -6,6 +6,7 @@ export default `
   ALTER TABLE members ADD COLUMN brought TEXT;
   ALTER TABLE members ADD COLUMN to_send INTEGER NOT NULL DEFAULT 0;
 
+  ALTER TABLE notices RENAME COLUMN kind TO topic;
   ALTER TABLE logs ADD COLUMN plan TEXT;
 
   -- One row at most. log_id is the set-aside log that the records came from.

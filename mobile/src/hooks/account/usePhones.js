@@ -3,6 +3,7 @@ import { confirm } from '../../stores/dialog';
 import { keep, KEPT } from '../../stores/queries';
 import { showToast } from '../../stores/toast';
 import usePhone from '../usePhone';
+import useSyncStatus from '../useSyncStatus';
 import useServerAnswer from './useServerAnswer';
 import useStanding from './useStanding';
 import useStep from './useStep';
@@ -13,7 +14,8 @@ export default function usePhones() {
   const { account } = usePhone();
   const { email } = useStanding();
   const key = [...KEPT.phones, email];
-  const { data: count } = useServerAnswer(key, account.countPhones);
+  const isSignedIn = useSyncStatus((status) => Boolean(email) && !status.signedOut);
+  const { data } = useServerAnswer(key, account.countPhones, { enabled: isSignedIn });
 
   const step = useStep(async () => {
     await account.signOutOthers();
@@ -30,5 +32,5 @@ export default function usePhones() {
     });
     if (isSure) step.run();
   }
-  return { count, start, isPending: step.isPending };
+  return { count: isSignedIn ? data : null, start, isPending: step.isPending };
 }

@@ -4,6 +4,7 @@ import { importWidgetTaps } from '../../platform/widget';
 import { ask, confirm } from '../../stores/dialog';
 import useExport from '../useExport';
 import useFormat from '../useFormat';
+import useLog from '../useLog';
 import usePhone from '../usePhone';
 import useMembers from './useMembers';
 import useStanding from './useStanding';
@@ -15,14 +16,16 @@ export default function useSignOut() {
   const format = useFormat();
   const { db, account } = usePhone();
   const { email } = useStanding();
+  const onServer = useLog()?.onServer;
   const { partner } = useMembers();
   const { exportLogs } = useExport();
 
+  const situation = !onServer ? 'empty' : partner ? 'shared' : 'solo';
   const agreesToGo = () =>
     confirm({
       icon: 'log-out-outline',
       title: t('signOut.title'),
-      message: t(partner ? 'signOut.shared' : 'signOut.solo', { email }),
+      message: t(`signOut.${situation}`, { email }),
       action: t('signOut.action'),
     });
 

@@ -32,10 +32,10 @@ async function refuseTwoSharedLogs(sql, standing, account) {
 }
 
 /** Carries out what a verified email means for this phone, and gives the outcome. */
-async function settleSignIn(sql, account, now) {
+async function settleSignIn(sql, account, { asOwner }, now) {
   const standing = await readStanding(sql);
   const hasPast = (await hasShared(sql)) || (await summariseCurrent(sql)).records > 0;
-  const plan = decideSignIn(standing, account, { hasPast });
+  const plan = decideSignIn(standing, account, { hasPast, asOwner });
   if (plan.question) {
     await saveQuestion(sql, plan.question, account);
     return 'question';
@@ -116,7 +116,10 @@ export function emailSteps(context) {
         const account = await session.send(request, { token });
         await db.read((sql) => refuseTwoSharedLogs(sql, standing, account));
         await session.keepToken(account);
-        const outcome = await db.write((sql) => settleSignIn(sql, account, now()), 'sync');
+        const outcome = await db.write(
+          (sql) => settleSignIn(sql, account, { asOwner }, now()),
+          'sync',
+        );
         updateStatus(status, HEALTHY);
         if ((await db.read(readStanding)).state !== STATE.fetchingEarlier) return outcome;
         // The earlier log's question pauses sync, so it is asked while the parent is still here.

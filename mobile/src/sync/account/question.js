@@ -41,10 +41,11 @@ async function answer(sql, { account, setAsideId }, merge, now) {
     await (merge ? mergeLog(sql, setAsideId, now) : addNotice(sql, 'set_aside'));
     return saveIntent(sql, null);
   }
-  // Records that the question did not show are asked about later, if the log turns out to lack them.
-  const { own, isRejoin } = await readQuestion(sql);
-  const answered = merge ? PLAN.merge : PLAN.keep;
-  return followAccount(sql, account, isRejoin && !own ? PLAN.moved : answered, now);
+  const { isRejoin } = await readQuestion(sql);
+  const isElsewhere = account.household_id !== (await readStanding(sql)).household_id;
+  // The question showed none of a copy's records. They are asked about if the log lacks them.
+  if (isRejoin && isElsewhere) return followAccount(sql, account, PLAN.moved, now);
+  return followAccount(sql, account, merge ? PLAN.merge : PLAN.keep, now);
 }
 
 /** The steps that settle what `readQuestion` shows, and a notice. All work offline. */
