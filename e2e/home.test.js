@@ -67,6 +67,21 @@ test('a second dose is pointed out at once, with Undo, from a chip and from the 
   await waitForCount(homeRows(page), 1);
 });
 
+test('lifting the finger after a long press presses nothing in the editor that it opened', async (t) => {
+  const page = await newParent(t);
+  const { x, y, height } = await byId(page, 'log-feed').boundingBox();
+  const input = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [{ x: x + 60, y: y + height / 2 }]);
+  await byId(page, 'note').waitFor();
+  await touch('touchEnd', []);
+  await tap(page, 'back');
+  await tap(page, 'log-diaper');
+  await sees(homeRows(page), 'Diaper');
+  assert.equal(await homeRows(page).count(), 1);
+});
+
 test('the toast names what was logged, in Korean too', async (t) => {
   const page = await newParent(t, { locale: 'ko-KR' });
   await tap(page, 'log-other');

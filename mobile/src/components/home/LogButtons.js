@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { timeBetween } from '../../domain/lengths';
 import { otherSide } from '../../domain/nursing';
 import useFormat from '../../hooks/useFormat';
+import useLongPress from '../../hooks/useLongPress';
 import useNow from '../../hooks/useNow';
 import usePalette from '../../hooks/usePalette';
 import { DIAGONAL, radii, space } from '../../theme';
@@ -49,15 +50,15 @@ const Face = memo(function Face({ type, title, hint, isCompact }) {
 function LogButton({ onPress, ...face }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const addEarlier = () => navigation.navigate('Entry', { type: face.type });
+  const longPress = useLongPress(t('home.addEarlier'), () =>
+    navigation.navigate('Entry', { type: face.type }),
+  );
   return (
     <Touchable
       label={`${face.title}, ${face.hint}`}
       testID={`log-${face.type}`}
       onPress={onPress}
-      onLongPress={addEarlier}
-      accessibilityActions={[{ name: 'longpress', label: t('home.addEarlier') }]}
-      onAccessibilityAction={addEarlier}
+      {...longPress}
       style={styles.button}
     >
       <Face {...face} />
