@@ -1,5 +1,6 @@
 import { DAY_MS } from '@baby-log/core';
 import { dayOf } from '../domain/calendar.js';
+import { isOpenSleep } from '../domain/sleep.js';
 import { END_OF_TIME, entriesAround, selectEntries, startOfLastEntries } from './entries.js';
 import { CURRENT_LOG } from './rows.js';
 
@@ -14,9 +15,10 @@ export async function readHistory(sql, { count, to = END_OF_TIME, types }) {
 
 const WORDS = "lower(concat_ws(' ', note, medicine_name))";
 
-function holds({ patterns, ignoresSpaces }) {
+function holds({ spellings, ignoresSpaces }) {
   const text = ignoresSpaces ? `replace(${WORDS}, ' ', '')` : WORDS;
-  return `(${patterns.map(() => `${text} GLOB ?`).join(' OR ')})`;
+  const isSpelt = `(note LIKE ? OR medicine_name LIKE ?) AND ${text} GLOB ?`;
+  return `(${spellings.map(() => isSpelt).join(' OR ')})`;
 }
 
 /**
@@ -32,10 +34,12 @@ export async function searchHistory(sql, { count, words }, now) {
          AND ${words.map(holds).join(' AND ')}
        ORDER BY started_at DESC LIMIT ${count}
      ) ORDER BY started_at DESC, id`,
-    words.flatMap((word) => word.patterns),
+    words.flatMap((word) => word.spellings).flatMap(({ rough, exact }) => [rough, rough, exact]),
   );
   const only = found.map((entry) => entry.id);
-  const sleeps = await entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
+  const sleeps = found.some(isOpenSleep)
+    ? await entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep'])
+    : [];
   return {
     entries: [...found, ...sleeps.filter((sleep) => !only.includes(sleep.id))],
     only,

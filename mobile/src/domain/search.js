@@ -19,16 +19,21 @@ function patternOfLetter(letter) {
   return letter > '\x7f' && upper !== letter ? `[${letter}${upper}]` : letter;
 }
 
-const patternOf = (word) => `*${[...word].map(patternOfLetter).join('')}*`;
+function patternsOf(word) {
+  const letters = [...word].map(patternOfLetter);
+  const plain = letters.filter((letter) => !letter.startsWith('['));
+  return { exact: `*${letters.join('')}*`, rough: `%${plain.join('%')}%` };
+}
 
 /**
- * The words of a search, each of which an entry must hold. A word has GLOB `patterns` for text in
- * lower case, one for each way to store its letters. Korean is spaced loosely, so it `ignoresSpaces`.
+ * The words of a search, each of which an entry must hold. A word has `spellings`, one for each way
+ * to store its letters: an `exact` GLOB pattern for text in lower case, and a `rough` LIKE pattern
+ * that rules out most text at a fraction of the cost. Korean is spaced loosely, so it `ignoresSpaces`.
  */
 export function searchWords(typed) {
   const words = tidy(typed).trim().slice(0, LONGEST_SEARCH).toLowerCase().split(' ');
   return words.filter(Boolean).map((word) => ({
-    patterns: [...new Set([word, normalise(word, 'NFD')])].map(patternOf),
+    spellings: [...new Set([word, normalise(word, 'NFD')])].map(patternsOf),
     ignoresSpaces: /[ㄱ-ㅎ가-힣]/.test(word),
   }));
 }

@@ -15,11 +15,12 @@ const PAGE = 30;
 async function readPage(sql, view) {
   const { type, date, search, count } = view;
   const words = searchWords(search ?? '');
+  if (words.length > 0)
+    return { view, ...(await searchHistory(sql, { count, words }, Date.now())) };
+
   const to = date ? shiftDay(fromDateText(date), 1) : undefined;
-  const page = await (words.length > 0
-    ? searchHistory(sql, { count, words }, Date.now())
-    : readHistory(sql, { count, to, types: type ? [type] : ENTRY_TYPES }));
-  return { ...page, view, hasDeleted: (await readDeleted(sql, 1, Date.now())).length > 0 };
+  const page = await readHistory(sql, { count, to, types: type ? [type] : ENTRY_TYPES });
+  return { view, ...page, hasDeleted: (await readDeleted(sql, 1, Date.now())).length > 0 };
 }
 
 /**

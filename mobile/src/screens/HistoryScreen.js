@@ -92,7 +92,7 @@ export default function HistoryScreen({ navigation }) {
                   onPress={() => show({ date: null })}
                 />
               )}
-              {hasDeleted && !isFound && (
+              {hasDeleted && (
                 <Chip
                   icon="trash-outline"
                   label={t('deleted.title')}

@@ -6,8 +6,10 @@ import useNow from '../../hooks/useNow';
 import usePalette from '../../hooks/usePalette';
 import { describeEntry } from '../../i18n/describeEntry';
 import { describeMeasurement } from '../../i18n/describeMeasurement';
+import { fontScale } from '../../theme';
 import Chip from '../Chip';
 import ListRow from '../ListRow';
+import Row from '../Row';
 
 /** A deleted entry or measurement, with its day, and the chip that brings it back. */
 export default function DeletedRow({ kind, record, onRestore }) {
@@ -29,29 +31,30 @@ export default function DeletedRow({ kind, record, onRestore }) {
         };
 
   return (
-    <View style={[styles.row, { borderColor: usePalette().hairline }]}>
-      <ListRow
-        testID={`deleted-${record.id}`}
-        icon={icon}
-        tone={tone}
-        title={title}
-        detail={[when, detail].filter(Boolean).join('\n')}
-        detailLines={4}
-        trailing={
-          <Chip
-            isAnswer
-            label={t('deleted.restore')}
-            spokenLabel={[t('deleted.restore'), title, when].join(', ')}
-            maxScale={1.3}
-            testID={`restore-${record.id}`}
-            onPress={onRestore}
-          />
-        }
+    <Row wrap style={[styles.row, { borderColor: usePalette().hairline }]}>
+      <View style={styles.words}>
+        <ListRow
+          testID={`deleted-${record.id}`}
+          icon={icon}
+          tone={tone}
+          title={title}
+          detail={[when, detail].filter(Boolean).join('\n')}
+          detailLines={4}
+        />
+      </View>
+      <Chip
+        isAnswer
+        label={t('deleted.restore')}
+        spokenLabel={[t('deleted.restore'), title, when].join(', ')}
+        testID={`restore-${record.id}`}
+        onPress={onRestore}
       />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { borderBottomWidth: 1 },
+  row: { justifyContent: 'flex-end', borderBottomWidth: 1 },
+  // With large text the chip goes underneath.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 * fontScale() },
 });
