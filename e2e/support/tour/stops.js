@@ -279,11 +279,22 @@ async function* troubles({ page, typed, shows }) {
   }
 }
 
+async function* invitedByLink({ page, shows }) {
+  await page.addInitScript(() => delete Navigator.prototype.storage);
+  await page.goto('/join/K7M4QX');
+  await shows('inviteLink.title');
+  yield 'invite-link';
+  await tap(page, 'join-check');
+  await shows('inviteLink.noStorage');
+  yield 'invite-link-no-storage';
+}
+
 export const LEGS = {
   firstDay,
   adding,
   busyHome,
   inviting,
+  invitedByLink,
   joiningFullLog,
   catchingUp,
   merging,
