@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { BOUNCE_MS } from '../mobile/src/domain/bounce.js';
+import { BOUNCE_MS } from '@baby-log/core';
 import { until } from '../mobile/test/support/until.js';
 import { byId, newParent, sees, serve, tap } from './support/app.js';
 import { openSharing, ownerOverHttp, parentWith } from './support/sharing.js';

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { BOUNCE_MS } from '../../mobile/src/domain/bounce.js';
+import { BOUNCE_MS } from '@baby-log/core';
 
 /** Screens behind the current one stay in the page, so look only at what is in view. */
 export const inView = (locator) =>

@@ -1,4 +1,4 @@
-import { BOUNCE_MS } from '../../mobile/src/domain/bounce.js';
+import { BOUNCE_MS } from '@baby-log/core';
 import { byId, inView, tap } from './page.js';
 
 export const homeRows = (page) => inView(page.getByTestId(/^entry-/));

@@ -1,7 +1,5 @@
 import { BOUNCE_MS } from '@baby-log/core';
 
-export { BOUNCE_MS };
-
 // Half a touch target: any further, and the finger was aimed anew.
 const SAME_SPOT = 24;
 

@@ -1,5 +1,6 @@
+import { BOUNCE_MS } from '@baby-log/core';
 import { useEffect, useId, useState } from 'react';
-import { BOUNCE_MS, isBounce } from '../domain/bounce';
+import { isBounce } from '../domain/bounce';
 
 let lastPress;
 
