@@ -437,7 +437,7 @@ export default {
     code: 'Invite code',
     hint: '6 letters and digits. You can paste the whole message.',
     readAs: 'Read as {{code}}',
-    useLink: 'You need not wait: your partner’s invite link or QR code works now.',
+    useLink: 'To skip the wait, ask your partner for a new invite link or QR code.',
     whyNotValid: 'A code works once, for 24 hours. Check it, or ask your partner for a new one.',
     check: 'Continue',
     previewTitle: 'Join {{baby}}’s log',
