@@ -136,6 +136,14 @@ export async function importPlan(sql, plan, now, pause) {
 // As `stampOf(record, 'deleted')`, which every edit moves on.
 const LAST_EDITED = "coalesce(field_at ->> 'deleted', field_at ->> 'rest', updated_at)";
 
+const noPause = () => {};
+
+/** At time zero, an edit is stamped just after the row that it changes, and so before any other. */
+async function deleteBeforeAnyEdit(sql, kind, ids) {
+  const undo = (row) => applyEdit(kind, row, { deleted: true, undone: true }, 0);
+  await storeRecords(sql, kind, (await findRecords(sql, kind, ids)).map(undo), 'pending');
+}
+
 /** Takes back the last import, but for the records that a parent has changed since. */
 export async function undoImport(sql, now) {
   const notice = await sql.first(
@@ -148,16 +156,7 @@ export async function undoImport(sql, now) {
        WHERE log_id = ${CURRENT_LOG} AND NOT deleted AND ${LAST_EDITED} IN (SELECT value FROM json_each(?))`,
       [notice.stamps],
     );
-    await inBatches(
-      JSON.parse(ids),
-      () => {},
-      async (batch) => {
-        const rows = await findRecords(sql, kind, batch);
-        // At time zero, an edit is stamped just after the row that it changes.
-        const undone = rows.map((row) => applyEdit(kind, row, { deleted: true, undone: true }, 0));
-        await storeRecords(sql, kind, undone, 'pending');
-      },
-    );
+    await inBatches(JSON.parse(ids), noPause, (batch) => deleteBeforeAnyEdit(sql, kind, batch));
   }
   await dropNotice(sql, 'imported');
   await tellPartner(sql, 'undone', { entries: 0, measurements: 0 }, now);
