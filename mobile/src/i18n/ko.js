@@ -289,7 +289,7 @@ export default {
     left: '왼쪽 {{duration}}',
     right: '오른쪽 {{duration}}',
     topUp: '보충 {{amount}}',
-    timer: { running: '수유 중', paused: '일시 정지' },
+    timer: { running: '수유 중', paused: '일시정지' },
     intoNextDay: '다음 날로 이어짐',
     dayShare: '이날 {{duration}}',
     endedBy: '종료: {{name}}',
@@ -706,7 +706,7 @@ export default {
       moved:
         '계정이 더 이상 이 기록에 연결돼 있지 않아요. 기록은 이 휴대폰에 남지만 동기화되지 않아요.',
       partner_lost:
-        '서버가 백업에서 복구되면서 {{name}} 님과의 연결이 끊겼어요. 새 초대 코드를 보내 주세요.',
+        '서버가 백업에서 복구되면서 {{name, 와/과}}의 연결이 끊겼어요. 새 초대 코드를 보내 주세요.',
       account_deleted:
         '다른 휴대폰에서 계정을 삭제했어요. 기록은 이 휴대폰에 남지만 동기화되지 않아요. 설정에서 지울 수 있어요.',
       was_removed:
@@ -811,7 +811,7 @@ export default {
     soFar: '현재',
     valueSoFar: '지금까지 {{value}}',
     jump: '날짜로 이동',
-    countsAtEnd: '수면은 깬 날에 넣어요',
+    countsAtEnd: '수면은 깬 날의 기록으로 계산해요',
     noSleepEnded: '끝난 수면 없음',
     nightHours: '밤 10시부터 아침 7시까지',
     withoutAmount: '양을 적지 않은 {{feeds}} 제외',
@@ -1032,7 +1032,7 @@ export default {
     end_before_start: '종료 시각은 시작 시각보다 늦어야 해요.',
     sleep_too_long: '수면은 24시간 미만으로 입력해 주세요.',
     time_skipped: '서머타임이 시작되어 이날에는 없는 시각이에요.',
-    needs_time: '아직 오지 않은 시각이라 시각도 정해 주세요.',
+    needs_time: '이대로는 미래가 돼요. 시각도 정해 주세요.',
     needs_start: '종료 시각에 맞게 시작 시각도 정해 주세요.',
     needs_end: '시작 시각에 맞게 종료 시각도 정해 주세요.',
     needs_end_while_asleep: '진행 중인 수면이 있어서 종료 시각이 필요해요.',
