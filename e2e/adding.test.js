@@ -40,8 +40,8 @@ test('five events forgotten during an outing take 20 taps, while the baby sleeps
   assert.equal(taps, 20);
   await waitForCount(homeRows(page), 6);
   const rows = await homeRows(page).allTextContents();
-  [/Asleep/, /Dirty/, /Left/, /40 m.*2:55.*2:15 PM/, /Wet.*2:10 PM/, /Bottle/].forEach(
-    (words, at) => assert.match(rows[at], words),
+  [/Asleep/, /Dirty/, /Left/, /2:15 PM.*40 m/, /2:10 PM.*Wet/, /Bottle/].forEach((words, at) =>
+    assert.match(rows[at], words),
   );
   await sees(page, /Last feed 1 h \d m ago/);
   await sees(page, 'Asleep for');

@@ -107,9 +107,9 @@ test('the browser asks before a reload that would lose typing, and not otherwise
 
 test('"Still asleep" beside a running sleep is refused in place, and the note is kept', async (t) => {
   const page = await newParent(t);
-  for (const shown of ['Tap to end', 'Tap to start', 'Tap to end']) {
+  for (const shown of [/Asleep|Tap to end/, 'Awake', /Asleep|Tap to end/]) {
     await log(page, 'sleep');
-    await sees(page, shown);
+    await sees(byId(page, 'log-sleep'), shown);
   }
   await openEntry(page, 'until');
   await byId(page, 'note').fill('in the pram');

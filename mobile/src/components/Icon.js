@@ -9,8 +9,6 @@ export const TYPE_ICONS = Object.fromEntries(
   Object.entries(TYPES).map(([type, { icon }]) => [type, icon]),
 );
 
-const RING = 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0';
-
 // What Ionicons lacks is drawn in its line weight.
 const DRAWN = {
   bottle: {
@@ -19,8 +17,8 @@ const DRAWN = {
       'M7.5 6h9v3h-9zM8 9v11a2 2 0 0 0 2 2h4a2 2 0 0 0 2-2V9M8 13h3M8 17h3',
     transform: 'rotate(35 12 12)',
   },
-  'breast-left': { d: `${RING}M10 8v8h5` },
-  'breast-right': { d: `${RING}M9.5 16V8h3a2.3 2.3 0 0 1 0 4.6h-3M12.5 12.6l2.3 3.4` },
+  'breast-left': { d: 'M10 3.3a9 9 0 0 0 0 17.4M12 7v10h6.5' },
+  'breast-right': { d: 'M14 3.3a9 9 0 0 1 0 17.4M6 17V7h3.7a2.9 2.9 0 0 1 0 5.8H6M9.7 12.8l3 4.2' },
   dirty: {
     d:
       'M6 15.5h12a2.5 2.5 0 0 1 0 5H6a2.5 2.5 0 0 1 0-5M8 15.5a2.5 2.5 0 0 1 0-5h8a2.5 2.5 0 0 1 0 5' +
