@@ -21,9 +21,9 @@ const fixture = (name) => new URL(`fixtures/${name}`, import.meta.url);
 // A field that was added since a fixture was made is empty in its records.
 const withoutEmpty = (whole) => JSON.parse(JSON.stringify(whole, (_, value) => value ?? undefined));
 
-function openFixture(t) {
+function openFixture(t, name) {
   const file = tempFile(t);
-  copyFileSync(fixture('phone-1.db'), file);
+  copyFileSync(fixture(`${name}.db`), file);
   return openConnection(file);
 }
 
@@ -73,18 +73,20 @@ test('a tap is stored whole or not at all, wherever the app is killed', async (t
   assert.equal((await phone.rows()).length, 1);
 });
 
-// Never regenerate a fixture. A schema change is a new migration, and a new fixture beside this one.
-test('a database of the first release opens whole, and takes a tap', async (t) => {
-  const phone = await openDevice(NO_SERVER, { connection: openFixture(t) });
-  const recorded = JSON.parse(readFileSync(fixture('phone-1.json')));
-  assert.deepEqual(withoutEmpty(await readWhole(phone)), withoutEmpty(recorded));
-  assert.ok(await phone.find((await phone.add()).id));
-});
+// Never regenerate a fixture. A schema change is a new migration, and a new fixture beside these.
+for (const name of ['phone-1', 'phone-5']) {
+  test(`the released database ${name} opens whole, and takes a tap`, async (t) => {
+    const phone = await openDevice(NO_SERVER, { connection: openFixture(t, name) });
+    const recorded = JSON.parse(readFileSync(fixture(`${name}.json`)));
+    assert.deepEqual(withoutEmpty(await readWhole(phone)), withoutEmpty(recorded));
+    assert.ok(await phone.find((await phone.add()).id));
+  });
 
-test('a released migration is never edited: the fixture upgrades to the schema of a new file', async (t) => {
-  async function schemaOf(connection) {
-    const db = await openDatabase(connection);
-    return db.read((sql) => sql.all('SELECT sql FROM sqlite_schema ORDER BY name'));
-  }
-  assert.deepEqual(await schemaOf(openFixture(t)), await schemaOf(openConnection()));
-});
+  test(`a released migration is never edited: ${name} upgrades to the schema of a new file`, async (t) => {
+    async function schemaOf(connection) {
+      const db = await openDatabase(connection);
+      return db.read((sql) => sql.all('SELECT sql FROM sqlite_schema ORDER BY name'));
+    }
+    assert.deepEqual(await schemaOf(openFixture(t, name)), await schemaOf(openConnection()));
+  });
+}
