@@ -13,7 +13,11 @@ export default function HeroPage({ icon, title, message, back = false, footer, c
     <Page
       header={back && <Header back />}
       footer={footer}
-      backdrop={<View style={[styles.circle, { backgroundColor: wash(mainGradient[0]) }]} />}
+      backdrop={
+        <View style={styles.corner}>
+          <View style={[styles.circle, { backgroundColor: wash(mainGradient[0]) }]} />
+        </View>
+      }
     >
       <View style={[styles.hero, !back && styles.lowered]}>
         <GradientTile icon={icon} />
@@ -32,10 +36,10 @@ export default function HeroPage({ icon, title, message, back = false, footer, c
 }
 
 const styles = StyleSheet.create({
+  // Clipped here, since what overflows the page would let a browser scroll it sideways.
+  corner: { position: 'absolute', top: 0, right: 0, width: 180, height: 190, overflow: 'hidden' },
   circle: {
-    position: 'absolute',
-    top: -110,
-    right: -120,
+    marginTop: -110,
     width: 300,
     height: 300,
     borderRadius: radii.pill,
