@@ -47,7 +47,7 @@ export default {
   name: i18n.t('appName'),
   slug: 'baby-log',
   scheme: 'babylog',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
