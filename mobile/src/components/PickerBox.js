@@ -8,7 +8,7 @@ import Icon from './Icon';
 import ThemedText from './ThemedText';
 
 /** A box that shows `text` in the app's own wording, and opens the platform's date or time picker. */
-export default function PickerBox({ mode, text, error, style, ...props }) {
+export default function PickerBox({ mode, text, error, maxScale, style, ...props }) {
   const box = useFieldBox({ error });
   const { locale, uses24HourClock } = useFormat();
   return (
@@ -27,7 +27,7 @@ export default function PickerBox({ mode, text, error, style, ...props }) {
           tone="accent"
           size={18}
         />
-        <ThemedText tone={props.value ? 'text' : 'quiet'} style={styles.text}>
+        <ThemedText tone={props.value ? 'text' : 'quiet'} maxScale={maxScale} style={styles.text}>
           {text}
         </ThemedText>
       </View>

@@ -57,6 +57,7 @@ export default function HistoryScreen({ navigation }) {
             label={t('history.jump')}
             testID="history-date"
             text={format.day(day, today)}
+            maxScale={1.15}
             value={toDateText(day)}
             max={toDateText(today)}
             onChange={(date) =>
