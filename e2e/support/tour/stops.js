@@ -13,6 +13,7 @@ import { busyHome } from './busyHome.js';
 import { catchingUp } from './catchingUp.js';
 import { ownerOfFullLog } from './family.js';
 import { puttingRight } from './history.js';
+import { importing } from './importing.js';
 import { dialog, dropToast, signIn, visit } from './moves.js';
 
 async function* firstDay({ page, typed, t, shows }) {
@@ -299,5 +300,6 @@ export const LEGS = {
   catchingUp,
   merging,
   puttingRight,
+  importing,
   troubles,
 };
