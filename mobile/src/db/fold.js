@@ -34,8 +34,9 @@ export async function foldRecords(sql, kind, serverRows, { keepsUnknown }) {
   const clashed = [];
   for (const row of serverRows) {
     const local = localRows.get(row.id);
-    if (local?.sync_state === 'synced' && isSameRow(kind, local, row)) continue;
-    const merge = local ? mergeRecords(kind, local, row) : { record: row };
+    const differs = local && !isSameRow(kind, local, row);
+    if (!differs && local?.sync_state === 'synced') continue;
+    const merge = differs ? mergeRecords(kind, local, row) : { record: row };
     (merge.pending ? pending : synced).push(merge.record);
     if (merge.pending && !keepsUnknown && isBeyond(row, merge)) held.push(merge.record);
     if (merge.hasClashed && !merge.record.deleted) clashed.push({ kind, id: row.id });
