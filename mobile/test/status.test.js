@@ -121,3 +121,16 @@ test('edits that can both hold, or that replace one another, are no clash', asyn
   await settle(dad, mum);
   for (const phone of [mum, dad]) assert.equal(await phone.db.read(readClash), null);
 });
+
+test("a log's hourly limit is not called offline, and does not stop the log being read", async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const feed = await mum.add();
+  await mum.sync.syncNow();
+  await dad.add();
+  const refuse = answer(429, { error: 'too_many_tries' }, { 'retry-after': '1200' });
+  dad.network.tamper = only('/sync/push', refuse);
+  await dad.sync.syncNow();
+  const { offline: isOffline, problem, retryAfterMs } = dad.status();
+  assert.deepEqual([isOffline, problem, retryAfterMs], [false, 'too_many_tries', 20 * MINUTE_MS]);
+  assert.ok(await dad.find(feed.id));
+});

@@ -73,10 +73,11 @@ export default function SyncScreen() {
   const format = useFormat();
   const now = useNow();
   const { state, icon, tone, title, detail, unsent, download } = useSyncSummary();
-  const { lastSyncedAt, problem } = useSyncStatus();
-  const message = t(
-    state === 'heldUp' ? [`errors.${problem}`, 'errors.sync_failed'] : `sync.advice.${state}`,
-  );
+  const { lastSyncedAt, problem, retryAfterMs } = useSyncStatus();
+  const message =
+    state === 'heldUp'
+      ? format.failure({ code: problem, retryAfterMs }, 'sync_failed')
+      : t(`sync.advice.${state}`);
   const count = state === 'receiving' && download ? `${detail}\n` : '';
 
   return (

@@ -59,7 +59,7 @@ async function pushLatest(context, next) {
     // A member whom a restore has brought back is removed again before anything is pushed.
     if (batch.length === 0 || (await db.read(readStanding)).to_remove) continue;
     const pushing = push(context, standing, kind, batch, { if_seen: true });
-    standing = (await pushing.catch(allowing('log_full'))) ?? standing;
+    standing = (await pushing.catch(allowing('log_full', 'too_many_tries'))) ?? standing;
   }
   return standing;
 }

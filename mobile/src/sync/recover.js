@@ -11,6 +11,12 @@ import { pull } from './pull.js';
 
 const outOfLog = ({ db }, standing, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
 
+/** New entries go up before any pull, so those that a quota refuses would stop the log being read. */
+async function readAnyway(context, standing, error) {
+  if (standing.phase === PHASE.live && standing.waiting.length > 0) await pull(context, standing);
+  throw error;
+}
+
 /** What a phone does about each refusal that concerns its whole log. None of them loses a record. */
 export const RECOVERIES = {
   removed: outOfLog,
@@ -47,11 +53,8 @@ export const RECOVERIES = {
   /** The household's id belongs to an account that this parent no longer has. */
   not_member: ({ db }) => db.write((sql) => detachLog(sql, PHASE.toUpload), 'sync'),
 
-  /** New entries go up before any pull, so those that a full log refuses would stop it being read. */
-  async log_full(context, standing, error) {
-    await pull(context, standing);
-    throw error;
-  },
+  log_full: readAnyway,
+  too_many_tries: readAnyway,
 
   /** Another phone of this account has gone into a different log. */
   async moved({ db, call, now }, standing) {

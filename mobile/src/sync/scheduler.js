@@ -19,10 +19,11 @@ const backoffMs = (failures) =>
   Math.min(1000 * 1.5 ** (failures - 1), POLL_MS) * (1 - Math.random() / 5);
 
 function describeFailure(error, isConnected) {
-  if (isPassing(error)) return { offline: true, problem: null };
+  const { code, retryAfterMs } = error;
+  if (isPassing(error) && code !== 'too_many_tries') return { offline: true, problem: null };
   const known = { ...HEALTHY, offline: !isConnected };
-  if (error.code === 'signed_out') return { ...known, signedOut: true };
-  if (error instanceof ApiError) return { ...known, problem: error.code };
+  if (code === 'signed_out') return { ...known, signedOut: true };
+  if (error instanceof ApiError) return { ...known, problem: code, retryAfterMs };
   console.error('Sync failed on this phone', error);
   return { ...known, problem: 'sync_failed' };
 }

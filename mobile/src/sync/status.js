@@ -16,6 +16,7 @@ const noticeableSkew = (offsetMs) => (Math.abs(offsetMs) > SKEW_NOTICE_MS ? -off
  * @property {boolean} offline Show "offline — saved on this phone".
  * @property {boolean} signedOut The server wants this parent to sign in by email. Logging goes on.
  * @property {?string} problem The error code of any other failure that holds sync up.
+ * @property {number} [retryAfterMs] How long the server said that the `problem` would last.
  * @property {?number} lastSyncedAt Device time in milliseconds, right to the minute.
  * @property {number} clockSkewMs How far this phone is ahead (+) or behind (-); 0 within 5 minutes.
  */
