@@ -27,14 +27,13 @@ export function guardWrites(app) {
   const takeTurn = createTurns(1);
 
   const guard = (handler) => async (request, reply) => {
-    const { caller, headers, id } = request;
+    const { caller, id } = request;
     const deadline = performance.now() + config.lockWaitMs;
     const endTurn = await takeTurn(caller?.household_id ?? caller?.user_id ?? id);
     try {
       return await untilUnlocked(deadline, () => handler(request, reply));
     } catch (error) {
-      if (!(error instanceof Refusal) && !isLockTimeout(error))
-        health.noteFailedWrite(Number(headers['content-length'] ?? 0));
+      if (!(error instanceof Refusal) && !isLockTimeout(error)) health.noteFailedWrite();
       throw error;
     } finally {
       endTurn();
