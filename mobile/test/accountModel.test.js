@@ -43,18 +43,25 @@ const anyStep = fc.record({
   ),
 });
 
-// Most of what can go wrong needs a shared log, so half of the runs begin with one.
-const step = (action, phone) => ({ action, phone, pick: 0, merge: true, fault: null });
-const SHARED = [
-  ...[step('log', 0), step('log', 0), step('log', 1), step('link', 0), step('join', 1)],
-  ...[step('sync', 1), step('sync', 0)],
+// Most of what can go wrong needs a past, so most runs begin with one. Phones 0 and 2 are Mum's.
+const play = (script) =>
+  script.split(', ').map((line) => {
+    const [action, phone] = line.split(' ');
+    return { action, phone: Number(phone), pick: 0, merge: true, fault: null };
+  });
+const SHARED = 'log 0, log 0, log 1, link 0, join 1, sync 1, sync 0';
+const OPENINGS = [
+  [],
+  play(SHARED),
+  play(`${SHARED}, part 1, delete 1, sync 0`),
+  play(`${SHARED}, link 1, link 3, link 2, sync 3, part 1, delete 1, sync 3`),
 ];
 
 test('however two parents join, part and sign in, the log keeps its records and their authors', async (t) => {
   const world = await openWorld(t, { listen: false });
   const emptyServer = await world.server.snapshot();
   const story = fc.asyncProperty(
-    fc.constantFrom([], SHARED),
+    fc.constantFrom(...OPENINGS),
     fc.array(anyStep, { maxLength: 60, size: 'max' }),
     async (opening, steps) => {
       await world.closePhones();

@@ -77,6 +77,20 @@ test('the preview counts what is new and what would change, and sends none of it
   assert.doesNotMatch(bodies.join(), /apart|started_at":"[^"]*","ended/);
 });
 
+test('edits of one entry that were made apart in the same millisecond both survive', async (t) => {
+  const now = Date.now();
+  const { mum, dad } = await (await openWorld(t, { now: () => now })).couple();
+  const { id } = await mum.add();
+  await settle(mum, dad);
+  await dad.account.leave();
+  const edits = [await dad.edit(id, { note: 'his' }), await mum.edit(id, { amount_ml: 80 })];
+  assert.equal(edits[0].updated_at, edits[1].updated_at);
+  await invite(mum, dad);
+  await settle(dad, mum);
+  const { note, amount_ml } = await mum.find(id);
+  assert.deepEqual([note, amount_ml], ['his', 80]);
+});
+
 test('a long copy is compared whole, a part at a time', async (t) => {
   const { mum, dad } = await parted(t);
   await dad.addMany(1100);

@@ -43,7 +43,7 @@ async function sortCopies(sql, kind, logId) {
   const differing = await selectRecords(
     sql,
     `SELECT * FROM ${copies} AND EXISTS (${inCurrentLog(kind)}
-       AND (stored.undone OR copy.field_at IS NOT NULL AND copy.updated_at != stored.updated_at))`,
+       AND (stored.undone OR copy.field_at IS NOT NULL AND copy.field_at IS NOT stored.field_at))`,
     [logId],
   );
   const copyOf = new Map(differing.map((copy) => [copy.id, copy]));

@@ -1,5 +1,5 @@
-import { displayNameRule, later, MEMBER_COLOURS, toInstant } from '@baby-log/core';
-import { currentMembers } from '../domain/members.js';
+import { displayNameRule, justAfter, later, MEMBER_COLOURS, toInstant } from '@baby-log/core';
+import { partnerOf } from '../domain/members.js';
 import { RuleError } from './edits.js';
 import { readMembers, readOwnMember, updateOwnMember } from './members.js';
 import { readServerTime } from './phone.js';
@@ -14,8 +14,7 @@ export function checkDisplayName(typed) {
 
 /** A stamp that beats `previous`, whatever the clock says. */
 async function stampAfter(sql, previous, now) {
-  const justAfter = previous ? toInstant(Date.parse(previous) + 1) : '';
-  return later(toInstant(await readServerTime(sql, now)), justAfter);
+  return later(toInstant(await readServerTime(sql, now)), previous ? justAfter(previous) : '');
 }
 
 /** Changes this parent's `displayName`, `colour` or both. Fails with `name_too_long` or `colour_taken`. */
@@ -27,7 +26,7 @@ export async function editProfile(sql, changes, now) {
 
   const refuseColour = (error) => new RuleError({ error, field: 'colour' });
   if (!MEMBER_COLOURS.includes(colour)) throw refuseColour('invalid_value');
-  const partner = currentMembers(await readMembers(sql)).find((m) => m.user_id !== me.user_id);
+  const partner = partnerOf(await readMembers(sql), me.user_id);
   if (colour !== me.colour && colour === partner?.colour) throw refuseColour('colour_taken');
 
   const profile_at = await stampAfter(sql, me.profile_at, now);

@@ -13,6 +13,10 @@ export function findMember(members, userId) {
   return members.find((member) => member.display_name === name) ?? { display_name: name };
 }
 
+/** The other current member, if there is one. */
+export const partnerOf = (members, userId) =>
+  currentMembers(members).find((member) => member.user_id !== userId);
+
 /** One id for a parent, whose records can stand under an anonymous id and then an account's. */
 export const personOf = (members, userId) => findMember(members, userId)?.account_id ?? userId;
 

@@ -1,5 +1,5 @@
 // What an event leads to, from each standing. These only decide: sync/account/ carries it out.
-import { findMember } from './members.js';
+import { findMember, partnerOf } from './members.js';
 import { PHASE, STATE } from './standing.js';
 
 /** Couples share addresses, so an email does not show that this phone's parent is its `holder`. */
@@ -78,7 +78,7 @@ export function followsAccount(standing, account) {
 export function effectsOfDeletion(account) {
   if (!account) return ['phoneOnly'];
   const role = findMember(account.members, account.user_id)?.role;
-  const hasPartner = account.members.some((m) => !m.left_at && m.user_id !== account.user_id);
+  const hasPartner = Boolean(partnerOf(account.members, account.user_id));
   const partnersFate = account.partner_phones === 0 ? 'partnerLoses' : 'partnerKeepsCopy';
   return [
     account.email ? 'emailAndPhone' : 'phone',

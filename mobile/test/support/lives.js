@@ -173,7 +173,7 @@ export async function startLives(world) {
 
   /** The rules that hold after every step. */
   async function check() {
-    const { entries } = await readServer();
+    const { entries, members: seats, users } = await readServer();
     const keyOf = ({ household_id, id }) => `${household_id} ${id}`;
     const live = entries.filter((entry) => !entry.deleted);
     const liveKeys = new Set(live.map(keyOf));
@@ -187,6 +187,11 @@ export async function startLives(world) {
       if (!authors.has(keyOf(entry))) authors.set(keyOf(entry), entry.recorded_by);
       assert.equal(entry.recorded_by, authors.get(keyOf(entry)));
       if (erasable.has(entry.household_id)) givenUp.add(entry.id);
+    }
+    for (const { account_id, display_name } of seats) {
+      const email = users.find(({ id }) => id === account_id)?.email;
+      const parent = PARENTS.find((each) => each.email === email);
+      assert.ok(!parent || display_name.startsWith(parent.name), `${display_name} is ${email}`);
     }
     for (const phone of phones) {
       const members = (await phone.log())?.members;

@@ -5,6 +5,17 @@ import Card from '../Card';
 import HeroPage from '../HeroPage';
 import ThemedText from '../ThemedText';
 
+function Answer({ effect, ...button }) {
+  return (
+    <Card>
+      <Button variant="outline" {...button} />
+      <ThemedText variant="caption" tone="quiet" centred>
+        {effect}
+      </ThemedText>
+    </Card>
+  );
+}
+
 /** Couples share addresses, so before an email takes over this phone: is its parent the `holder`? */
 export default function WhoQuestion({ question, isBusy, onHolder, onSomeoneElse, children }) {
   const { t } = useTranslation();
@@ -19,30 +30,20 @@ export default function WhoQuestion({ question, isBusy, onHolder, onSomeoneElse,
       title={t('merge.who.title')}
       message={t(`merge.who.${words}.message`, { email, name, baby: baby.name })}
     >
-      <Card>
-        <Button
-          variant="outline"
-          label={t(`merge.who.${words}.holder`, { name })}
-          testID="who-holder"
-          disabled={isBusy}
-          onPress={onHolder}
-        />
-        <ThemedText variant="caption" tone="quiet" centred>
-          {t('merge.who.holderEffect')}
-        </ThemedText>
-      </Card>
-      <Card>
-        <Button
-          variant="outline"
-          label={t('merge.who.other')}
-          testID="who-other"
-          disabled={isBusy}
-          onPress={onSomeoneElse}
-        />
-        <ThemedText variant="caption" tone="quiet" centred>
-          {t('merge.who.otherEffect')}
-        </ThemedText>
-      </Card>
+      <Answer
+        label={t(`merge.who.${words}.holder`, { name })}
+        effect={t('merge.who.holderEffect')}
+        testID="who-holder"
+        disabled={isBusy}
+        onPress={onHolder}
+      />
+      <Answer
+        label={t('merge.who.other')}
+        effect={t('merge.who.otherEffect')}
+        testID="who-other"
+        disabled={isBusy}
+        onPress={onSomeoneElse}
+      />
       {children}
     </HeroPage>
   );

@@ -6,7 +6,7 @@ import { adoptAccount, clearPhone, hasShared, purgeErased, saveIntent } from '..
 import { listSetAside, summariseLog } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
-import { currentMembers } from '../../domain/members.js';
+import { partnerOf } from '../../domain/members.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
 import { effectsOfDeletion } from '../../domain/transitions.js';
 import { HEALTHY, storedStatus, updateStatus } from '../status.js';
@@ -118,7 +118,7 @@ export function clearingSteps(context) {
       exclusive(async (standing) => {
         if (!(await isKnownToServer(standing))) return { effects: effectsOfDeletion(null) };
         const account = await call(standing, routes.account());
-        const partner = currentMembers(account.members).find((m) => m.user_id !== account.user_id);
+        const partner = partnerOf(account.members, account.user_id);
         return { effects: effectsOfDeletion(account), baby: account.baby, partner };
       }),
 

@@ -74,8 +74,11 @@ export function emailSteps(context) {
       // Failing that, the token that it has saves the account from counting this phone twice.
       return (await session.signInWithSecret(standing)) ?? (await session.tokenOf(standing));
     } catch (error) {
+      if (error.code !== 'account_deleted') throw error;
+      // This phone's own deletion got through, which is no news to its parent.
+      if (standing.state === STATE.deleting) return undefined;
       // Going on would make the account anew, and the parent is told before that.
-      if (error.code === 'account_deleted') await forgetAccount(context);
+      await forgetAccount(context);
       throw error;
     }
   }

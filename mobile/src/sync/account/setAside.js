@@ -5,7 +5,7 @@ import { bringsAnything, dropCopies, mergeLog, previewMerge, undoMerge } from '.
 import { setAside } from '../../db/moves.js';
 import { purgeErased, saveIntent, updatePhone } from '../../db/phone.js';
 import { dropLog, findPlanned, findSetAside, PLAN, planLog } from '../../db/setAside.js';
-import { isOnServer, PHASE, STATE } from '../../domain/standing.js';
+import { isOnServer, isWhole, STATE } from '../../domain/standing.js';
 import { saveQuestion } from './question.js';
 
 async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
@@ -26,41 +26,41 @@ export const settlePlan = ({ db, now }, standing) =>
 
 /** The steps for the logs of `listSetAside` (db/setAside.js). Each fails with `record_gone`. */
 export function setAsideSteps({ db, call, exclusive, now }) {
-  /** Runs `step(log, standing)`, which gives a job that settles the log, and ends its question. */
   const withSetAside = (id, step) =>
     exclusive(async (standing) => {
       const log = await db.read((sql) => findSetAside(sql, id));
       if (!log) throw new ApiError('record_gone');
-      const settle = await step(log, standing);
-      await db.write(async (sql) => {
-        await settle(sql);
-        if (standing.intent?.setAsideId === id) await saveIntent(sql, null);
-      }, 'sync');
+      await step(log, standing);
     });
+
+  /** Commits what becomes of a log, which also ends any question about it. */
+  const settle = (id, { intent }, job) =>
+    db.write(async (sql) => {
+      await job(sql);
+      if (intent?.setAsideId === id) await saveIntent(sql, null);
+    }, 'sync');
 
   return {
     /** Works offline. While the current log is still coming down, the merge waits for it. */
     mergeSetAside: (id) =>
-      withSetAside(
-        id,
-        (_log, { phase }) =>
-          (sql) =>
-            phase === PHASE.catchingUp ? setAside(sql, id, PLAN.merge) : mergeLog(sql, id, now()),
+      withSetAside(id, (_log, standing) =>
+        settle(id, standing, (sql) =>
+          isWhole(standing) ? mergeLog(sql, id, now()) : setAside(sql, id, PLAN.merge),
+        ),
       ),
 
     /** Erases the log for good. One that is also on the server needs the network. */
-    async deleteSetAside(id) {
-      await withSetAside(id, async (log, standing) => {
+    deleteSetAside: (id) =>
+      withSetAside(id, async (log, standing) => {
         if (isOnServer(log.phase)) {
           await call(standing, routes.deleteHousehold(log)).catch(allowing('unknown_household'));
         }
-        return async (sql) => {
+        await settle(id, standing, async (sql) => {
           await dropLog(sql, id);
           await updatePhone(sql, { to_purge: 1 });
-        };
-      });
-      await purgeErased(db);
-    },
+        });
+        await purgeErased(db);
+      }),
 
     /** Sets aside again what the last merge brought. It works offline. */
     undoMerge: () => exclusive(() => db.write((sql) => undoMerge(sql, now()), 'sync')),
