@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { promisify } from 'node:util';
 import { MINUTE_MS, tapRule, toInstant } from '@baby-log/core';
@@ -13,6 +13,7 @@ import { makeSnapshot } from '../../src/domain/widget.js';
 import { createFormat } from '../../src/i18n/format.js';
 import i18n from '../../src/i18n/index.js';
 import { openWorld, settle } from '../support/family.js';
+import { SWIFT_SOURCES } from '../support/swift.js';
 import { SWIFT_TAP } from '../support/swiftTap.js';
 
 const skip = spawnSync('swiftc', ['--version']).error && 'there is no swiftc on PATH';
@@ -22,14 +23,16 @@ const program = join(temporaryFolder(), 'widget');
 
 function compile() {
   const folder = join(MOBILE, 'targets/widget');
-  const needsApple = (file) => /^import (?!Foundation)/m.test(readFileSync(file, 'utf8'));
-  const sources = readdirSync(folder)
-    .filter((name) => name.endsWith('.swift'))
-    .map((name) => join(folder, name))
-    .filter((file) => !needsApple(file));
+  const files = Object.keys(SWIFT_SOURCES).map((name) => join(folder, name));
+  const logic = files.filter(
+    (file) => !/^import (?!Foundation)/m.test(SWIFT_SOURCES[basename(file)]),
+  );
   // The language version is that of the generated Xcode project.
-  const options = ['-swift-version', '5', '-warnings-as-errors', '-o', program];
-  execFileSync('swiftc', [...options, ...sources, join(import.meta.dirname, 'main.swift')]);
+  const swiftc = (...args) =>
+    execFileSync('swiftc', ['-swift-version', '5', '-warnings-as-errors', ...args]);
+  // The rest need Apple's frameworks, so only their syntax can be checked.
+  swiftc('-parse', ...files);
+  swiftc('-o', program, ...logic, join(import.meta.dirname, 'main.swift'));
 }
 
 /** A widget with a folder and a keychain of its own. */
