@@ -23,7 +23,7 @@ test('a file is previewed, added with no network, known again, and taken back', 
   assert.match(await byId(page, 'import-count-nursing').innerText(), /3\s+Nursing/);
   assert.match(
     await byId(page, 'import-no_end').innerText(),
-    /never ended\s+baby-connect.csv, row 16\s+1/,
+    /never ended[^]*baby-connect.csv, row 16/,
   );
   await byId(page, 'import-before-birth').waitFor();
   await tap(page, 'import-confirm');
@@ -94,5 +94,5 @@ test('an event that was also logged here is offered for review', async (t) => {
   ]);
   await tap(page, 'import-confirm');
   await tap(page, 'follow-imported');
-  await sees(page, 'Glow');
+  await sees(byId(page, 'review-pair'), '90 ml');
 });

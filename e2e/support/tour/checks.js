@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { FORMATS } from '../../../mobile/src/domain/import/formats/index.js';
 import en from '../../../mobile/src/i18n/en.js';
 import ko from '../../../mobile/src/i18n/ko.js';
 import { measure } from './measure.js';
@@ -6,14 +7,18 @@ import { measure } from './measure.js';
 const RAW = new RegExp(`\\b(${Object.keys(en).join('|')})\\.\\w|\\{\\{|\\w_\\w|undefined|null|NaN`);
 // What Korean writes in Latin letters too.
 const SHARED =
-  /°[CF]|\b(ml|fl\soz|g|kg|lb|oz|cm|in|CSV|QR|WHO|P\d+|English|https|localhost|I, L, O)\b/g;
+  /°[CF]|\b(ml|fl\soz|g|kg|lb|oz|cm|in|CSV|UTF|QR|WHO|P\d+|English|https|localhost|I, L, O)\b/g;
+const APP_NAMES = new RegExp(FORMATS.map(({ name }) => name).join('|'), 'g');
 const EMAIL = /[\w.-]+@[\w.]+/g;
 // The cause of a crash is the system's own message, to pass on to whoever helps.
 const CAUSE = new RegExp(`^${ko.stopped.cause.replace('{{cause}}', '.*')}`);
 const INVITE_CODE = /\b([A-Z\d] ?){6}\b/g;
 
 const isForeign = {
-  ko: (text) => /[a-z]/i.test(text.replace(CAUSE, '').replace(INVITE_CODE, '').replace(SHARED, '')),
+  ko: (text) =>
+    /[a-z]/i.test(
+      text.replace(CAUSE, '').replace(INVITE_CODE, '').replace(SHARED, '').replace(APP_NAMES, ''),
+    ),
   en: (text) => /[가-힣]/.test(text.replace(en.languages.ko, '')),
 };
 

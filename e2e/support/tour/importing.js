@@ -2,22 +2,31 @@ import { byId, tap } from '../app.js';
 import { pickFiles } from '../importing.js';
 import { dialog, visit } from './moves.js';
 
-/** A leg of the tour: see stops.js. */
-export async function* importing({ page, typed }) {
+/** A leg of the tour: see stops.js. Whatever the screen quotes from a file is a `typed` word. */
+export async function* importing({ page, typed: { baby } }) {
+  const file = (...lines) => [baby, lines.join('\n')];
+  const unknown = file('Item,Price', 'Milk,2');
+
   yield* visit(page, 'import', 'import-start', 'import-pick');
-  await pickFiles(page, ['shopping.csv', 'Item,Price\nMilk,2']);
+  await pickFiles(page, unknown);
   await byId(page, 'import-refusal').waitFor();
   yield 'import-refused';
 
-  const rows = [typed.baby, 'Bo'].map((child) => `"${child}",2/12/26 10:00,3`);
-  await pickFiles(page, ['formula.csv', ['Baby,Time,Amount', ...rows].join('\n')]);
+  await pickFiles(page, file('Baby,Time,Amount', `"${baby}",2/12/26 10:00,3`, '2,2/12/26 11:00,3'));
   await byId(page, 'import-questions').waitFor();
   yield 'import-questions';
 
-  await pickFiles(page, 'nara.csv', ['photo.txt', 'A photo']);
-  await byId(page, 'import-as_other').waitFor();
+  const types = ['Sleep', 'Diaper', 'Tummy time', 'Temp', baby];
+  const header = 'Type,Start,Start Condition,Start Location,End Condition';
+  await pickFiles(
+    page,
+    file(header, ...types.map((type) => `"${type}",2026-12-02 10:00`)),
+    unknown,
+  );
+  await byId(page, 'baby-name').fill(baby);
+  await byId(page, 'birth-date').fill('2026-10-08');
+  await tap(page, 'sex-female');
   yield 'import-preview';
   yield* visit(page, 'home-imported', 'import-confirm', 'notice-imported');
   yield* dialog(page, 'undo-import', 'undo-imported');
-  await tap(page, 'dismiss-imported');
 }

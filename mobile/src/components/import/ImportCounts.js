@@ -36,7 +36,8 @@ export default function ImportCounts({ summary }) {
   const groups = Object.entries(GROUPS).filter(([group]) => summary.groups[group]);
 
   return (
-    <Card>
+    // With no control on the page, a keyboard needs this to scroll it.
+    <Card tabIndex={0}>
       <OwnRecords summary={summary} />
       <Pairs>
         {groups.map(([group, { icon, tone, key }]) => (

@@ -17,7 +17,8 @@ export default function ImportStart() {
   const { megabytes, rows } = IMPORT_LIMITS;
 
   return (
-    <Card>
+    // With no control on the page, a keyboard needs this to scroll it.
+    <Card tabIndex={0}>
       <ThemedText role="heading" aria-level={2} variant="strong">
         {t('import.apps')}
       </ThemedText>
