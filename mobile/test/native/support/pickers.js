@@ -34,11 +34,11 @@ async function turnWheel(testID, mode, turn) {
 }
 
 // Each resolves with the options that the native picker was given, and the value that it `shown`.
-const use = Platform.OS === 'ios' ? turnWheel : answerDialog;
+const operate = Platform.OS === 'ios' ? turnWheel : answerDialog;
 
 export const chooseTime = (testID, hours, minutes) =>
-  use(testID, 'time', (date) => date.setHours(hours, minutes));
+  operate(testID, 'time', (date) => date.setHours(hours, minutes));
 
-export const chooseDay = (testID, day) => use(testID, 'date', (date) => date.setDate(day));
+export const chooseDay = (testID, day) => operate(testID, 'date', (date) => date.setDate(day));
 
-export const cancelPicker = (testID, mode) => use(testID, mode);
+export const cancelPicker = (testID, mode) => operate(testID, mode);
