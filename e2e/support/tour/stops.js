@@ -11,6 +11,7 @@ import { historyRows, homeRows } from '../timeline.js';
 import { adding } from './adding.js';
 import { busyHome } from './busyHome.js';
 import { catchingUp } from './catchingUp.js';
+import { comingBack } from './comingBack.js';
 import { ownerOfFullLog } from './family.js';
 import { puttingRight } from './history.js';
 import { importing } from './importing.js';
@@ -299,6 +300,7 @@ export const LEGS = {
   joiningFullLog,
   catchingUp,
   merging,
+  comingBack,
   puttingRight,
   importing,
   troubles,

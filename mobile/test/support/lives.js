@@ -229,6 +229,9 @@ export async function startLives(world) {
       }
       await check();
     }
+    // The last answer has still to be pushed, and then pulled.
+    for (const phone of [...phones, ...phones]) await phone.sync.syncNow();
+    await check();
   }
 
   /** The rules that hold once all is calm. */
