@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { hasUnknownDetail, HOUR_MS, lengthOf, MINUTE_MS, toInstant } from '@baby-log/core';
 import { temporaryFolder } from '../../backend/test/support/databases.js';
 import { END_OF_TIME, entriesBetween } from '../src/db/entries.js';
+import { listSetAside } from '../src/db/setAside.js';
 import { countHeld, listToFix } from '../src/db/waiting.js';
 import { invite, MUM, openWorld, settle } from './support/family.js';
 import { loadNext, loadReleased } from './support/versions.js';
@@ -62,6 +63,35 @@ for (const [when, log] of Object.entries({
     assert.deepEqual([(await dad.find(id)).dose, await mum.db.read(countHeld)], ['2.5 ml', 0]);
   });
 }
+
+for (const merge of [true, false]) {
+  test(`a dose that an old server dropped outlives leaving and rejoining, merged ${merge}`, async (t) => {
+    const world = await mixed(t, { server: released });
+    const { mum, dad } = world;
+    const { id } = await dad.add(DOSED);
+    await settle(dad, mum);
+    await dad.account.leave();
+    await invite(mum, dad, { merge });
+    await settle(dad, mum);
+    for (const log of await dad.db.read(listSetAside)) await dad.account.mergeSetAside(log.id);
+
+    await world.updateServer();
+    await settle(dad, mum);
+    assert.equal((await mum.find(id)).dose, '2.5 ml');
+  });
+}
+
+test('an entry that is held for its dose goes back to an old server that has lost it', async (t) => {
+  const world = await mixed(t, { server: released });
+  const { mum, dad } = world;
+  const backup = await world.server.snapshot();
+  const { id } = await mum.add(DOSED);
+  await settle(mum);
+  await world.server.restore(backup);
+  await settle(mum, dad);
+  assert.equal((await dad.find(id))?.other_kind, 'medicine');
+  assert.deepEqual([(await mum.find(id)).dose, await mum.db.read(countHeld)], ['2.5 ml', 1]);
+});
 
 test('an entry with no new detail is not held back by an old server', async (t) => {
   const { mum, dad } = await mixed(t, { server: released });

@@ -40,17 +40,19 @@ async function sortCopies(sql, kind, logId) {
     [logId],
   );
   // An old copy of a long log is mostly the same as it, and only the rest is read.
+  const contentOf = (row) =>
+    [...RECORD_KINDS[kind].fields, 'field_at', 'extra'].map((column) => `${row}.${column}`);
   const differing = await selectRecords(
     sql,
-    `SELECT * FROM ${copies} AND EXISTS (${inCurrentLog(kind)}
-       AND (stored.undone OR copy.field_at IS NOT NULL AND copy.field_at IS NOT stored.field_at))`,
+    `SELECT * FROM ${copies}
+       AND EXISTS (${inCurrentLog(kind)} AND (${contentOf('copy')}) IS NOT (${contentOf('stored')}))`,
     [logId],
   );
   const copyOf = new Map(differing.map((copy) => [copy.id, copy]));
   const sorted = { absent: JSON.parse(ids), revived: [], changed: [] };
   for (const stored of await findRecords(sql, kind, [...copyOf.keys()])) {
     const copy = copyOf.get(stored.id);
-    const effect = effectOfCopy(copy, stored);
+    const effect = effectOfCopy(kind, copy, stored);
     if (effect) sorted[effect === 'added' ? 'revived' : 'changed'].push({ copy, stored });
   }
   return { ...sorted, added: [...sorted.absent, ...idsOf(sorted.revived)] };

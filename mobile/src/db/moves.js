@@ -14,8 +14,8 @@ import { readStanding } from './standing.js';
 export async function restartSync(sql, phase) {
   for (const kind of KINDS) {
     await sql.run(
-      `UPDATE ${kind} SET sync_state = 'pending'
-       WHERE log_id = ${CURRENT_LOG} AND sync_state = 'synced'`,
+      `UPDATE ${kind} SET sync_state = 'pending', sync_error = NULL
+       WHERE log_id = ${CURRENT_LOG} AND (sync_state = 'synced' OR sync_error IS NOT NULL)`,
     );
   }
   await updateLog(sql, { phase, cursor: null, seen: null });
