@@ -134,3 +134,15 @@ test("a log's hourly limit is not called offline, and does not stop the log bein
   assert.deepEqual([isOffline, problem, retryAfterMs], [false, 'too_many_tries', 20 * MINUTE_MS]);
   assert.ok(await dad.find(feed.id));
 });
+
+test('a new name that a full log refuses does not stop the log being read', async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const feed = await mum.add();
+  await mum.sync.syncNow();
+  await dad.editProfile({ displayName: 'Jun' });
+  const refuse = answer(413, { error: 'log_full' });
+  dad.network.tamper = (request, deliver) => (request.method === 'PATCH' ? refuse() : deliver());
+  await dad.sync.syncNow();
+  assert.equal(dad.status().problem, 'log_full');
+  assert.ok(await dad.find(feed.id));
+});

@@ -124,6 +124,7 @@ export function chooseUpkeep(standing, { wantsPull, taken }) {
   if (has_plan && taken.has('pull')) return 'settlePlan';
   // The partner is told of a merge once its records are there.
   if (waiting.length > 0) return undefined;
-  if (to_send) return 'sendProfile';
+  // A full log refuses this too, and must still be read.
+  if (to_send && (taken.has('pull') || !wantsPull)) return 'sendProfile';
   return to_purge && taken.has('pull') ? 'purgeErased' : undefined;
 }
