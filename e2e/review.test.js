@@ -4,8 +4,9 @@ import { MINUTE_MS, toInstant } from '@baby-log/core';
 import { entry, measurement } from '../backend/test/support/parents.js';
 import { authorIdOf } from '../mobile/src/domain/authors.js';
 import { byId, sees, tap } from './support/app.js';
+import { dose, joinDay } from './support/day.js';
 import { joinFilledLog } from './support/seeded.js';
-import { historyRows, waitForCount } from './support/timeline.js';
+import { historyRows, homeRows, waitForCount } from './support/timeline.js';
 
 const ago = (minutes) => toInstant(Date.now() - minutes * MINUTE_MS);
 
@@ -46,8 +47,8 @@ test('Combine asks which amount stays, shows the result first, and can be undone
 });
 
 test('of two doses Review asks whether they were given twice, and leans neither way', async (t) => {
-  const dose = { type: 'other', other_kind: 'medicine', medicine_name: 'Tylenol' };
-  const page = await loggedTwice(t, dose, dose);
+  const tylenol = { type: 'other', other_kind: 'medicine', medicine_name: 'Tylenol' };
+  const page = await loggedTwice(t, tylenol, tylenol);
   await sees(page, 'may have been given twice');
   const lookOf = (testID) =>
     byId(page, testID).evaluate((button) => {
@@ -58,6 +59,20 @@ test('of two doses Review asks whether they were given twice, and leans neither 
   await page.getByRole('button', { name: 'Given twice', exact: true }).click();
   await waitForCount(historyRows(page), 2);
   await byId(page, 'review-mark').waitFor({ state: 'detached' });
+});
+
+test('combining a dose on Home is not taken for a new one, and Undo only undoes Combine', async (t) => {
+  const { page, owner } = await joinDay(t, [dose(6, 'Tylenol', '2.5 ml')]);
+  await tap(page, 'log-other');
+  await tap(page, 'toast-medicine');
+  // With the last id, so that the combined dose is this parent's.
+  const id = 'ffffffff-ffff-4fff-8fff-ffffffffffff';
+  await owner.pushEntries([{ ...dose(0.02, 'Tylenol', '2.5 ml'), id }]);
+  await tap(page, 'review-mark');
+  await tap(page, 'combine');
+  await waitForCount(homeRows(page), 2);
+  await tap(page, 'toast-undo');
+  await waitForCount(homeRows(page), 3);
 });
 
 test("Recently deleted brings back the partner's entry and measurement", async (t) => {

@@ -79,6 +79,19 @@ test('an end set in the editor also ends the sleep that was shown with it', asyn
   );
 });
 
+test('a later start set in the editor holds for the sleep that was shown with it', async () => {
+  const db = await openLog();
+  const sleeps = [];
+  for (const ago of [60, 58, 5]) sleeps.push(await sleepFrom(db, now - ago * MINUTE_MS));
+  const started_at = toInstant(now - 40 * MINUTE_MS);
+  await db.write((sql) => editEntry(sql, sleeps[0].id, { started_at }, now));
+  const stored = await Promise.all(sleeps.map((sleep) => find(db, sleep)));
+  assert.deepEqual(
+    stored.map((sleep) => sleep.started_at),
+    [started_at, started_at, sleeps[2].started_at],
+  );
+});
+
 test('one tap ends the sleeps that two offline phones started, and Undo reopens both', async () => {
   const db = await openLog();
   const sleeps = [await sleepFrom(db, now - HOUR_MS), await sleepFrom(db, now - 50 * MINUTE_MS)];

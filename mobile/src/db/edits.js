@@ -57,10 +57,19 @@ export async function editRow(sql, kind, stored, input, now) {
   return record;
 }
 
-/** Edits a record as the parent sees it, which for a combined entry is two rows. Returns it. */
-export async function editRecord(sql, kind, id, changes, now) {
+async function findToEdit(sql, kind, id) {
   const stored = await findRecord(sql, kind, id);
   if (!stored) throw new RuleError({ error: 'record_gone' });
+  return stored;
+}
+
+/** Edits the one row with this `id`, and not another that it is combined with. */
+export const editAlone = async (sql, kind, id, changes, now) =>
+  editRow(sql, kind, await findToEdit(sql, kind, id), changes, now);
+
+/** Edits a record as the parent sees it, which for a combined entry is two rows. Returns it. */
+export async function editRecord(sql, kind, id, changes, now) {
+  const stored = await findToEdit(sql, kind, id);
   const twin = stored.combined_with && (await findRecord(sql, kind, stored.combined_with));
   if (!twin || !isCombined(stored, twin)) return editRow(sql, kind, stored, changes, now);
 

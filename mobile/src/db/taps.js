@@ -1,7 +1,7 @@
 import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
 import { isFuture } from '../domain/calendar.js';
 import { hasJustEnded, isOpenSleep, opensSecondSleep, runningSleeps } from '../domain/sleep.js';
-import { createRecord, editRecord, RuleError } from './edits.js';
+import { createRecord, editAlone, editRecord, RuleError } from './edits.js';
 import { END_OF_TIME, entriesAround, findEntries, findEntry, selectEntries } from './entries.js';
 import { CURRENT_LOG } from './rows.js';
 
@@ -68,11 +68,11 @@ const deletedWith = (sql, { id, updated_at }) =>
   );
 
 /**
- * Sleeps that run side by side show as one, so its end, its deletion and its return are theirs too.
- * Gives `[sleep, changes]` for each of the others.
+ * Sleeps that run side by side show as one, so its end, its deletion and its return are theirs too,
+ * and none begins before it. Gives `[sleep, changes]` for each of the others.
  */
 async function changesAlongside(sql, stored, edited, others, now) {
-  const { deleted, ended_at, ended_by } = edited;
+  const { deleted, started_at, ended_at, ended_by } = edited;
   if (stored.deleted) {
     const gone = isOpenSleep(stored) ? await deletedWith(sql, stored) : [];
     return gone.map((sleep) => [sleep, { deleted }]);
@@ -80,8 +80,13 @@ async function changesAlongside(sql, stored, edited, others, now) {
   const [shown, ...alongside] = runningSleeps([stored, ...others], now);
   if (shown !== stored) return [];
   if (deleted) return alongside.map((sleep) => [sleep, { deleted }]);
-  const begun = alongside.filter((sleep) => sleep.started_at < ended_at);
-  return begun.map((sleep) => [sleep, { ended_at, ended_by }]);
+  return alongside.map((sleep) => [
+    sleep,
+    {
+      ...(sleep.started_at < started_at && { started_at }),
+      ...(sleep.started_at < ended_at && { ended_at, ended_by }),
+    },
+  ]);
 }
 
 /** Edits an entry, but never into a second open sleep. */
@@ -112,5 +117,7 @@ export async function isChangedSince(sql, { entries }) {
 export async function undoTap(sql, { entries, undo }, now) {
   const reopensSleep = entries[0].type === 'sleep' && undo.ended_at === null;
   if (reopensSleep) refuseSecondSleep(await recentSleeps(sql, now), now);
-  for (const { id } of entries) await editRecord(sql, 'entries', id, undo, now);
+  // A tap made one row. The partner's, should the two have been combined since, is not its to take.
+  const edit = undo.undone ? editAlone : editRecord;
+  for (const { id } of entries) await edit(sql, 'entries', id, undo, now);
 }

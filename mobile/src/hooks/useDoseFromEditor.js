@@ -22,6 +22,8 @@ export default function useDoseFromEditor(entries, userId, onRepeat) {
       (entry) =>
         isDose(entry) &&
         entry.recorded_by === userId &&
+        // Combine makes no new dose, and its own Undo has to stay on screen.
+        !entry.twin &&
         Date.now() - Date.parse(entry.started_at) < JUST_GIVEN_MS &&
         !before.some((known) => isSame(known, entry)),
     );
