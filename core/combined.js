@@ -37,12 +37,17 @@ const agree = (a, b) => !isStated(a) || !isStated(b) || spelling(a) === spelling
 /** The same order on every phone. The first gives the combined entry its id. */
 export const inOrder = ([a, b]) => (a.id < b.id ? [a, b] : [b, a]);
 
+/** Whether a nursing has had a turn on the side that the `other` names. Its own kind is only its last. */
+const wasOnSideOf = (nursing, other) =>
+  Boolean(descriptionOf(nursing).side) && nursing[descriptionOf(other).side] > 0;
+
 /** Whether two entries are of one type, minutes apart, and name no two different things. */
 export function areAlike(a, b) {
   const apart = Math.abs(Date.parse(a.started_at) - Date.parse(b.started_at));
   if (a.type !== b.type || apart > DUPLICATE_WINDOW_MS) return false;
   // Wet and dirty are one diaper, seen by two parents.
-  const kind = a.type === 'diaper' ? [] : [descriptionOf(a).kindField];
+  const kindsFit = a.type === 'diaper' || wasOnSideOf(a, b) || wasOnSideOf(b, a);
+  const kind = kindsFit ? [] : [descriptionOf(a).kindField];
   return [...kind, ...NAMES].every((field) => agree(a[field], b[field]));
 }
 
@@ -104,6 +109,7 @@ export function combinedEntry(pair, choices) {
   if (timed.ended_at && endIsLength(timed)) {
     entry.ended_at = toInstant(Date.parse(entry.started_at) + lengthOf(timed));
   }
+  if (!agree(first.feed_kind, second.feed_kind)) entry.feed_kind = timed.feed_kind;
   if (!agree(first.diaper_kind, second.diaper_kind)) entry.diaper_kind = 'both';
   entry.note = joinNotes(first.note, second.note);
   if (second.sync_state === 'pending') entry.sync_state = 'pending';
@@ -135,7 +141,8 @@ export function shareChanges(pair, changes) {
   const shown = combinedEntry(pair);
   const changed = Object.keys(changes).filter((field) => changes[field] !== shown[field]);
   const isMoved = changed.some((field) => TIMES.includes(field));
-  const times = isMoved && pick({ ...shown, ...changes }, TIMES);
+  // A nursing's last side goes with its times, or the two would no longer be alike.
+  const times = isMoved && pick({ ...shown, ...changes }, [...TIMES, 'feed_kind']);
   const goesTo = (row, field) =>
     !(QUESTIONS.includes(field) || field === 'note') ||
     isStated(row[field]) ||

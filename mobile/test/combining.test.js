@@ -5,10 +5,13 @@ import Papa from 'papaparse';
 import { buildCsv } from '../src/db/csvExport.js';
 import { takeBack } from '../src/db/deleted.js';
 import { latestEntry } from '../src/db/entries.js';
+import { readHabits } from '../src/db/habits.js';
 import { readHistory } from '../src/db/history.js';
 import { readReportSource } from '../src/db/reports.js';
 import { readHome } from '../src/db/home.js';
+import { tapOf, undoTap } from '../src/db/taps.js';
 import { dayOf } from '../src/domain/calendar.js';
+import { chipsFor } from '../src/domain/chips.js';
 import { answersOf } from './support/answers.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { loadReleased } from './support/versions.js';
@@ -245,6 +248,53 @@ test("a nursing that was finished is not set running again by the partner's time
   );
   await mum.combine(ids);
   assert.deepEqual(valuesOf(await shownOnBoth(), 'left_seconds', 'timer'), [[600, null]]);
+});
+
+test('a nursing stays combined when its side is switched with no signal', async (t) => {
+  const left = { feed_kind: 'breast_left' };
+  const timer = { ...left, timer: 'running', timer_at: at('03:00') };
+  const { mum, dad, ids, shownOnBoth } = await bothLogged(t, timer, left);
+  await dad.combine(ids);
+  await mum.edit(ids[0], { feed_kind: 'breast_right', left_seconds: 600, timer_at: at('03:10') });
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'feed_kind', 'left_seconds', 'timer'), [
+    ['breast_right', 600, 'running'],
+  ]);
+});
+
+test('a nursing on both sides stays combined with one side, whichever is chosen and moved', async (t) => {
+  const { mum, his, ids, shownOnBoth } = await bothLogged(
+    t,
+    { feed_kind: 'breast_right', left_seconds: 600, right_seconds: 300, ended_at: at('03:15') },
+    { feed_kind: 'breast_left', ended_at: at('03:12') },
+  );
+  await mum.combine(ids, { ended_at: his.id });
+  await mum.edit(ids[0], { started_at: at('02:50'), ended_at: at('03:00') });
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'feed_kind', 'started_at'), [
+    ['breast_left', at('02:50')],
+  ]);
+});
+
+const tylenol = { type: 'other', other_kind: 'medicine', medicine_name: 'Tylenol' };
+
+for (const [field, chip, values, chosen, dropped] of [
+  ['dose', 'medicine-0', tylenol, '2.5 ml', '5 ml'],
+  ['amount_ml', 'bottle', { feed_kind: 'bottle' }, 90, 120],
+]) {
+  test(`the next chip offers the ${field} that Combine kept`, async (t) => {
+    const logged = [chosen, dropped].map((value) => ({ ...values, [field]: value }));
+    const { mum, hers, ids } = await bothLogged(t, ...logged);
+    await mum.combine(ids, { [field]: hers.id });
+    const habits = await mum.db.read((sql) => readHabits(sql, hers.type));
+    const chips = chipsFor({ type: hers.type, started_at: at('12:00') }, habits);
+    assert.equal(chips.find(({ id }) => id === chip).values[field], chosen);
+  });
+}
+
+test("undoing a tap leaves the partner's entry that it has been combined with", async (t) => {
+  const { mum, hers, his, ids, shownOnBoth } = await bothLogged(t, {}, { amount_ml: 120 });
+  await mum.combine(ids);
+  await mum.db.write((sql) => undoTap(sql, tapOf(hers), mum.now()));
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'id', 'amount_ml'), [[his.id, 120]]);
 });
 
 test('a phone of 1.0 still has both entries whole, and its edit leaves them combined', async (t) => {

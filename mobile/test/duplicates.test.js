@@ -95,6 +95,12 @@ for (const [name, isPair, hers, his] of [
     { feed_kind: 'breast_right' },
     { feed_kind: 'breast_left' },
   ],
+  [
+    'a nursing on both sides and its first side',
+    true,
+    { feed_kind: 'breast_right', left_seconds: 600 },
+    { feed_kind: 'breast_left' },
+  ],
   ['formula and breast milk', false, bottle({ milk: 'formula' }), bottle({ milk: 'breast_milk' })],
   ['120 ml and 90 ml', true, bottle({ amount_ml: 120 }), { amount_ml: 90 }],
   ['solids and 120 ml', false, { feed_kind: 'solids' }, { amount_ml: 120 }],

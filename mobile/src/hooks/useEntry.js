@@ -27,9 +27,7 @@ export default function useEntry({ id, type }) {
           habits: {
             bottle: await usualBottle(sql),
             topUp: await usualTopUp(sql),
-            others: (await recentOthers(sql)).filter(
-              (other) => ![wanted, stored?.twin?.id].includes(other.id),
-            ),
+            others: (await recentOthers(sql)).filter((other) => other.id !== stored?.id),
           },
         };
       },
