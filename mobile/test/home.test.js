@@ -191,6 +191,18 @@ test('there is no handover after a short absence, or one in which the partner lo
   assert.equal(handoverOf([afterwards], absence, Boolean, NOW + HOUR_MS), null);
 });
 
+test('once a newer nursing has ended a forgotten timer, no row says that it runs', async () => {
+  const timer = { timer: 'running', timer_at: hoursAgo(0.5) };
+  const db = await logOf(feed(0.5, { feed_kind: 'breast_left', ...timer }));
+  const timed = async () => {
+    const { timedNursing, items } = await homeOf(db);
+    return [Boolean(timedNursing), items.some((item) => item.isTiming)];
+  };
+  assert.deepEqual(await timed(), [true, true]);
+  await addEntry(db, feed(0.1, { feed_kind: 'breast_right' }));
+  assert.deepEqual(await timed(), [false, false]);
+});
+
 test('Home and its chips read entries only along an index', async () => {
   const reads = await readsOfEntries(await openLog(), async (sql) => {
     await readHome(sql, dayOf(NOW));

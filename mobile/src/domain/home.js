@@ -1,6 +1,6 @@
 import { dayOf, isFuture } from './calendar.js';
 import { medicinesOfDay } from './medicine.js';
-import { isNursing, isTiming } from './nursing.js';
+import { isTiming, lastNursingOf } from './nursing.js';
 import { awakeFor, interrupts, isStaleSleep, runningSleeps } from './sleep.js';
 import { buildTimeline, homeBegins } from './timeline.js';
 
@@ -14,8 +14,7 @@ export function buildHome({ entries, openSleeps, earlier }, { now, members, isWh
     happened.find((entry) => entry.type === type) ?? (isWhole ? earlier[type] : undefined);
   const items = buildTimeline(entries, { from: homeBegins(now), now, members, isOnce: true });
   const [runningSleep] = runningSleeps(entries, now);
-  // A newer nursing ends an older one's timer, which was plainly forgotten.
-  const lastNursing = happened.find(isNursing);
+  const lastNursing = lastNursingOf(entries, now);
 
   return {
     isWhole,

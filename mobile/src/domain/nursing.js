@@ -1,4 +1,5 @@
 import { descriptionOf, HOUR_MS, toInstant } from '@baby-log/core';
+import { isFuture } from './calendar.js';
 
 // Nothing counts in the background. A timer is the seconds of each side up to its last tap, the time
 // of that tap (`timer_at`), and whether it has been 'running' or 'paused' since.
@@ -7,6 +8,10 @@ const FORGOTTEN_MS = HOUR_MS;
 const OTHER_SIDE = { breast_left: 'breast_right', breast_right: 'breast_left' };
 
 export const isNursing = (entry) => Boolean(descriptionOf(entry).side);
+
+/** The latest nursing of `entries`, newest first. Any timer of an older one was plainly forgotten. */
+export const lastNursingOf = (entries, now) =>
+  entries.find((entry) => isNursing(entry) && !isFuture(entry.started_at, now));
 
 /** The side to offer after this nursing. */
 export const otherSide = (nursing) => OTHER_SIDE[nursing.feed_kind];

@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 import { dayOf, MORNING_HOUR, shiftDay } from './calendar.js';
 import { isDosePair, pairDuplicates } from './duplicates.js';
-import { isTiming } from './nursing.js';
+import { isTiming, lastNursingOf } from './nursing.js';
 import { isStaleSleep, LONGEST_AWAKE_MS, runningSleeps, spanOf } from './sleep.js';
 import { totalsOfDay } from './totals.js';
 
@@ -62,13 +62,14 @@ export function buildTimeline(entries, options) {
   );
   const pairs = only ? [] : pairDuplicates(shown, members);
   const doubts = new Map(pairs.map((pair) => [pair[0], isDosePair(pair) ? 'given' : 'logged']));
+  const lastNursing = lastNursingOf(entries, now);
   const rows = shown.map((entry) => ({
     entry,
     // A feed that runs past midnight stays on the day it began.
     span: spanOf(entry.type === 'sleep' ? entry : { ...entry, ended_at: null }, entries, now),
     isRunning: entry === running,
     isStale: isStaleSleep(entry, entries, now),
-    isTiming: isTiming(entry, now),
+    isTiming: entry === lastNursing && isTiming(entry, now),
     twice: doubts.get(entry),
   }));
   const gaps = awakeBefore(withGaps ? rows : []);
