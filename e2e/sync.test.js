@@ -130,6 +130,8 @@ test('a record that the server rejects is offered for fixing, and goes once edit
 
   await tap(page, 'sync-fix');
   await tap(page, /^parked-/);
+  await byId(page, 'amount').waitFor();
+  await sees(page, 'The server refused a value');
   await byId(page, 'amount').fill('90');
   await tap(page, 'back');
   await sees(page, 'Everything is saved');

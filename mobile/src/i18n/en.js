@@ -1025,6 +1025,8 @@ export default {
     invalid_value: 'This value can’t be saved.',
     server_too_old:
       'Some details stay on this phone until the server is updated. Everything else still syncs.',
+    value_rejected:
+      'The server refused a value in this record. Check it, and change what is wrong.',
     too_many_fields: 'This record holds more details than the server accepts.',
     unknown_baby: 'This profile belongs to another log.',
     name_required: 'Enter a name.',

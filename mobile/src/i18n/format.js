@@ -81,6 +81,10 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     return t('errors.out_of_range', { ...range, unit: unit(field) });
   }
 
+  /** Words why the server refused a record. It names no field, so no range can be given. */
+  const rejection = (code) =>
+    t([`errors.${code === 'out_of_range' ? 'value_rejected' : code}`, 'errors.value_rejected']);
+
   /** Words a request that failed. A refusal that will pass says how long to wait. */
   function failure({ code, retryAfterMs }, fallback = 'unexpected') {
     if (code !== 'too_many_tries' || !retryAfterMs)
@@ -100,6 +104,7 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     number,
     percentile,
     quantity,
+    rejection,
     time,
     unit,
     units,

@@ -1012,6 +1012,7 @@ export default {
     invalid_value: '저장할 수 없는 값이에요.',
     server_too_old:
       '서버가 업데이트될 때까지 일부 내용은 이 휴대폰에만 저장돼요. 나머지는 계속 동기화돼요.',
+    value_rejected: '서버가 이 기록의 값을 받지 않았어요. 잘못된 곳을 찾아 고쳐 주세요.',
     too_many_fields: '서버에 저장하기에는 항목이 너무 많은 기록이에요.',
     unknown_baby: '다른 기록의 프로필이에요.',
     name_required: '이름을 입력해 주세요.',

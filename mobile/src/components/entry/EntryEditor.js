@@ -61,7 +61,7 @@ export default function EntryEditor({ focus, ...found }) {
         </View>
       }
     >
-      {entry.sync_error && <Notice message={format.error(entry.sync_error, 'amount_ml')} />}
+      {entry.sync_error && <Notice message={format.rejection(entry.sync_error)} />}
       {isFromNewer && <Notice tone="accent" message={t('entry.fromNewerVersion')} />}
       {form.hasTimer && (
         <Notice tone="accent" icon="stopwatch-outline" message={t('entry.timerOn')} />
