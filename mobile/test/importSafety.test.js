@@ -50,6 +50,19 @@ test('the same file again, or a later export, doubles nothing and overwrites no 
   await assertInStep(mum, dad);
 });
 
+test('a later export with more rows in the same minute adds those, and doubles none', async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const sorted = async (device) => (await amounts(device)).sort();
+  await bring(mum, huckleberry(bottle(10, 90), bottle(10, 50)));
+  await settle(mum, dad);
+
+  const later = huckleberry(...[30, 50, 50, 70, 90].map((ml) => bottle(10, ml)));
+  assert.equal((await bring(dad, later)).records, 3);
+  await settle(dad, mum);
+  assert.deepEqual(await sorted(mum), [30, 50, 50, 70, 90]);
+  assert.equal((await bring(mum, later)).records, 0);
+});
+
 test('a row keeps its id in another zone, in a spreadsheet, and in later versions', async () => {
   const idOf = async (time) =>
     (await planOf({ 'a.csv': `Time of feeding,Milk type,Amount(ml)\n${time},Formula,90` })).items[0]

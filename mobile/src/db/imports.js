@@ -1,5 +1,5 @@
 import { applyEdit, DAY_MS, later, toInstant } from '@baby-log/core';
-import { sleepsNotRunning } from '../domain/import/plan.js';
+import { keepStoredIds, sleepsNotRunning } from '../domain/import/plan.js';
 import { inBatches, partOf } from '../domain/import/steps.js';
 import { summarise } from '../domain/import/summary.js';
 import { END_OF_TIME, entriesAround } from './entries.js';
@@ -35,11 +35,21 @@ const readOpenSleepIds = async (sql) => {
   return new Set(rows.map(({ id }) => id));
 };
 
+async function matchCrowds(sql, crowds) {
+  for (const kind of LOGGED_KINDS) {
+    const ofKind = crowds.filter(([item]) => item.kind === kind);
+    const ids = ofKind.flat().map(({ record }) => record.id);
+    const stored = new Map((await findRecords(sql, kind, ids)).map((row) => [row.id, row]));
+    for (const crowd of ofKind) keepStoredIds(crowd, stored);
+  }
+}
+
 /**
  * Sorts a plan's items by what the log holds. `fresh` ones are new to it. Each of `replacing` takes
  * the place of a row that was undone, or of a sleep that an earlier export caught running.
  */
-async function sortOut(sql, items, now, pause) {
+async function sortOut(sql, { items, crowds }, now, pause) {
+  await inBatches(crowds, partOf(pause, 0, 0), (batch) => matchCrowds(sql, batch));
   const sorted = { fresh: [], replacing: [], replacedAt: '', already_here: [], no_end: [] };
   const openSleeps = await readOpenSleepIds(sql);
   const recentSleeps = await entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
@@ -78,7 +88,7 @@ const summaryOf = (plan, { fresh, replacing, already_here, no_end }) =>
 
 /** What `importPlan` would do now, as an `ImportSummary`. It works before there is a log too. */
 export const previewPlan = async (sql, plan, now, pause) =>
-  summaryOf(plan, await sortOut(sql, plan.items, now, pause));
+  summaryOf(plan, await sortOut(sql, plan, now, pause));
 
 /**
  * Two stamps that no other row has, by which Undo finds this import. The one for fresh rows falls as
@@ -103,7 +113,7 @@ async function chooseStamps(sql, replacedAt, now) {
 
 /** Adds what the current log lacks of a plan, and leaves a notice of it. Gives its `ImportSummary`. */
 export async function importPlan(sql, plan, now, pause) {
-  const sorted = await sortOut(sql, plan.items, now, partOf(pause, 0, 0.1));
+  const sorted = await sortOut(sql, plan, now, partOf(pause, 0, 0.1));
   const summary = summaryOf(plan, sorted);
   if (summary.records === 0) return summary;
 

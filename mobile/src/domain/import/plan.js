@@ -33,9 +33,35 @@ function takeFromOneFile(sameEvent) {
   return fullest.map(({ item }) => item);
 }
 
+// What storing a record changes, and so says nothing of the row that it came from.
+const BOOKKEEPING = ['id', 'baby_id', 'updated_at', 'field_at', 'deleted', 'undone'];
+
+/**
+ * The rows of a `crowd` are told apart only by their place, which shifts when a later export has
+ * one more. This deals out their ids again, so that a row which is `stored` (by id) keeps its own.
+ */
+export function keepStoredIds(crowd, stored) {
+  const fields = Object.keys(crowd[0].record).filter((field) => !BOOKKEEPING.includes(field));
+  const likeness = (record) =>
+    contentOf({
+      record: Object.fromEntries(fields.map((field) => [field, record[field] ?? null])),
+    });
+  const ids = crowd.map(({ record }) => record.id);
+  const storedIds = new Map();
+  for (const id of ids.filter((each) => stored.has(each))) {
+    const key = likeness(stored.get(id));
+    if (!storedIds.has(key)) storedIds.set(key, []);
+    storedIds.get(key).push(id);
+  }
+  const kept = crowd.map(({ record }) => storedIds.get(likeness(record))?.pop());
+  const taken = new Set(kept);
+  const free = ids.filter((id) => !taken.has(id)).reverse();
+  crowd.forEach(({ record }, at) => (record.id = kept[at] ?? free.pop()));
+}
+
 /**
  * Makes the records of a `Source`, given the parent's `answers` to its questions. Every row ends in
- * `items` or is counted in `leftOut`, by reason.
+ * `items` or is counted in `leftOut`, by reason. Each of `crowds` holds several items of one event.
  *
  * `storedName(name)` is an author's name as a member would store it, and `describeSleep(minutes)`
  * words a sleep that is too long to be one here.
@@ -69,18 +95,22 @@ export async function planImport(source, answers, { now, pause, storedName, desc
 
   // Our own export can hold the very record that another of the files gives.
   const byId = new Map();
+  const crowds = [];
   await inBatches([...events.values()], partOf(pause, 0.8, 1), (batch) => {
     for (const sameEvent of batch) {
       takeFromOneFile(sameEvent).forEach((item, place) => {
         item.record.id = item.id ?? stableId(item.event, place);
         if (!byId.has(item.record.id)) byId.set(item.record.id, item);
       });
+      const taken = [];
       for (const item of sameEvent) {
-        if (byId.get(item.record.id) !== item) tally(leftOut, 'repeated', exampleOf(item));
+        if (byId.get(item.record.id) === item) taken.push(item);
+        else tally(leftOut, 'repeated', exampleOf(item));
       }
+      if (taken.length > 1) crowds.push(taken);
     }
   });
-  return { items: [...byId.values()], leftOut };
+  return { items: [...byId.values()], crowds, leftOut };
 }
 
 /**
