@@ -165,6 +165,24 @@ test('Baby Connect: units, sides and foods are only in the sentence', async () =
   assert.deepEqual(authorsOf(log), ['X', 'Y']);
 });
 
+test("Baby Connect: a twin's diaper is the twin's, and a parent's sentence names no child", async () => {
+  const files = {
+    'twins.csv': [
+      'Date and Time,Activity,Quantity,Extra data,Text',
+      '3/22/26 8:00 AM,Diaper,,Wet,Ann had a wet diaper',
+      '3/22/26 9:00 AM,Diaper,,BM,Bea had a BM diaper',
+      '3/22/26 10:00 AM,Milestone,,,Ann finally slept alone',
+    ].join('\n'),
+  };
+  assert.deepEqual((await sourceOf(files)).children, [{ name: 'Ann' }, { name: 'Bea' }]);
+  const log = await imported(files, { child: 'Ann' });
+  assert.deepEqual(linesOf(log), [
+    '03-22 08:00 diaper wet',
+    '03-22 10:00 other "Milestone · Ann finally slept alone"',
+  ]);
+  assert.deepEqual(log.leftOut, { other_child: 1 });
+});
+
 test('BabyTime in English, from its zip: the unit follows the value', async () => {
   const text = Buffer.from(fixtures('babytime-en.txt')['babytime-en.txt']);
   const files = { 'activity_Kid_202603.zip': zipSync({ 'activity_Kid_202603.txt': text }) };

@@ -39,7 +39,10 @@ function readOther(row, { text, extra }) {
   return event.isLacked ? event : activity(label);
 }
 
+const CHILD = /^(.{1,40}?)(?: slept| drank| nursed| ate | had a|'s (?:weight|height|head))/;
+
 function read(row) {
+  const readKnown = lookUp(ACTIVITIES, row.text('Activity'));
   const cells = { text: row.text('Text').replace(/\s/g, ' '), extra: row.text('Extra data') };
   return {
     start: row.text('Date and Time'),
@@ -47,10 +50,9 @@ function read(row) {
     length: row.quantity('Duration', 'min'),
     note: row.text('Notes'),
     author: row.text('Caregiver'),
-    child: /^(.{1,40}?)(?: slept| drank| nursed| ate |'s (?:weight|height|head))/.exec(
-      cells.text,
-    )?.[1],
-    ...(lookUp(ACTIVITIES, row.text('Activity')) ?? readOther)(row, cells),
+    // Any other row's sentence can be the parent's own, and need not begin with a name.
+    child: readKnown && CHILD.exec(cells.text)?.[1],
+    ...(readKnown ?? readOther)(row, cells),
   };
 }
 
