@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { LIMITS } from '@baby-log/core';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
+import { readLength } from '../src/domain/import/quantities.js';
 import { IMPORT_LIMITS } from '../src/domain/import/refusal.js';
 import { answersKnown, readSource } from '../src/domain/import/source.js';
 import { readTime } from '../src/domain/import/times.js';
@@ -91,6 +92,13 @@ test('every usual spelling of a time is the same time', () => {
     '19:40',
   ])
     assert.equal(readTime(text, 'month_first'), null, text);
+});
+
+test('a length that a spreadsheet took for a time of day is the same length', () => {
+  assert.deepEqual(
+    ['12:15:00 AM', '10:29 am', '12:05:00 PM', '1:30:00\u202fPM'].map(readLength),
+    ['00:15', '10:29', '12:05', '13:30'].map(readLength),
+  );
 });
 
 test('day or month first is asked only where every date could be either', async () => {

@@ -18,6 +18,8 @@ export function withUnit(text, unit) {
 export const isStated = (quantity) => quantity !== '' && !/^[0:.,]+(?![\d:.,])/.test(quantity);
 
 const LENGTH_PART = /(\d+(?:[.,]\d+)?) ?(h|시간|m|분|s|초)(?:(?:our|r|inute|in|econd|ec)s?)?\.? ?/g;
+// A spreadsheet takes 00:15 for a time of day, and may save it as 12:15:00 AM.
+const CLOCK_LENGTH = /^(\d+):(\d\d)(?::(\d\d))? ?([ap]m)?$/;
 const LONGEST_LENGTH = 40;
 const PART_MS = { h: HOUR_MS, 시간: HOUR_MS, m: MINUTE_MS, 분: MINUTE_MS, s: 1000, 초: 1000 };
 
@@ -27,8 +29,9 @@ export function readLength(quantity) {
   if (quantity.length > LONGEST_LENGTH) return NaN;
   // No app gives a length to three decimals, so those are thousands.
   const text = plainText(quantity).replace(/\b([1-9]\d?)[,.'’ ](\d{3})\b/, '$1$2');
-  const [, hours, minutes, seconds = 0] = /^(\d+):(\d\d)(?::(\d\d))?$/.exec(text) ?? [];
-  if (hours) return hours * HOUR_MS + minutes * MINUTE_MS + seconds * 1000;
+  const [, hour, minutes, seconds = 0, half] = CLOCK_LENGTH.exec(text) ?? [];
+  const hours = half ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour;
+  if (hour) return hours * HOUR_MS + minutes * MINUTE_MS + seconds * 1000;
   let length = 0;
   const unread = text.replace(LENGTH_PART, (_, number, unit) => {
     length += number.replace(',', '.') * PART_MS[unit];
