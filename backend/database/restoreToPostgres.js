@@ -5,7 +5,7 @@ import { backUp } from './backup.js';
 import { withOwnConnection } from './postgres.js';
 import { SERVER_LOCK } from './postgresListener.js';
 import { runTool } from './postgresTools.js';
-import { MIGRATIONS_TABLE, listTables, migrate, prepare } from './schema.js';
+import { MIGRATIONS_TABLE, isAllOurs, listTables, migrate, prepare } from './schema.js';
 
 const BATCH_ROWS = 1000;
 
@@ -16,6 +16,11 @@ async function refuseIfServed(db) {
   if (!rows[0].ok) throw new Error('a server is using the database: stop every one first');
 }
 
+async function listMigrations(db) {
+  const rows = await db.selectFrom(MIGRATIONS_TABLE).select('name').execute();
+  return rows.map(({ name }) => name);
+}
+
 /** Resolves to the statement that drops the tables that are there, or to nothing with none. */
 async function dropStatement(db) {
   const { rows } = await sql`
@@ -23,7 +28,7 @@ async function dropStatement(db) {
     where schemaname = current_schema()`.execute(db);
   const names = rows.map(({ name }) => name);
   if (names.length === 0) return undefined;
-  if (!names.includes(MIGRATIONS_TABLE))
+  if (!names.includes(MIGRATIONS_TABLE) || !(await isAllOurs(names, await listMigrations(db))))
     throw new Error("DATABASE_URL has tables that are not Baby Log's: name an empty database");
   return `drop table ${names.join(', ')} cascade`;
 }

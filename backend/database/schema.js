@@ -36,9 +36,18 @@ async function listTablesOfNewDatabase(format) {
 
 const tablesByFormat = {};
 
+const tablesOf = (format) => (tablesByFormat[format] ??= listTablesOfNewDatabase(format));
+
+/** Whether a database with these tables and migrations holds nothing of another program's. */
+export async function isAllOurs(tables, migrations) {
+  // A newer version may have tables of any name.
+  if (migrations.some((name) => !NAMES.includes(name))) return migrations.includes(NAMES[0]);
+  const ours = await tablesOf(LATEST);
+  return tables.every((name) => ours.includes(name) || name.startsWith(MIGRATIONS_TABLE));
+}
+
 export async function requireTables(present, format = LATEST) {
-  tablesByFormat[format] ??= await listTablesOfNewDatabase(format);
-  const missing = tablesByFormat[format].find((name) => !present.includes(name));
+  const missing = (await tablesOf(format)).find((name) => !present.includes(name));
   if (missing) throw new Damage(`it has no table ${missing}`);
 }
 

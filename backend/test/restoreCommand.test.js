@@ -199,3 +199,20 @@ test("a dump is refused by SQLite, and by another program's database", POSTGRES_
   await withDatabase(other, (db) => sql`create table orders (id text)`.execute(db));
   await stopsWith(/not Baby Log's/, ['restore', dump], other.settings);
 });
+
+test(
+  "a restore drops no other program's table, beside ours or made by Kysely too",
+  POSTGRES_ONLY,
+  async (t) => {
+    const backup = path.join(import.meta.dirname, 'fixtures/001.sqlite');
+    const [shared, other] = [await testDatabase(t), await testDatabase(t)];
+    assert.equal((await runCommand(['restore', backup], shared.settings)).code, 0);
+    await withDatabase(shared, (db) => sql`create table orders (id text)`.execute(db));
+    await withDatabase(other, async (db) => {
+      await sql`create table users (id text)`.execute(db);
+      await sql`create table kysely_migration as select 'a-shop' as name`.execute(db);
+    });
+    for (const { settings } of [shared, other])
+      await stopsWith(/not Baby Log's/, ['restore', backup], settings);
+  },
+);
