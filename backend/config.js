@@ -67,10 +67,9 @@ const settings = z
 
 /**
  * Processes on several machines cannot share a key file. The mail password is a secret that they
- * all have and no backup holds, and a server that has no mail prints its codes anyway.
+ * all have and no backup holds.
  */
-function sharedKey({ SMTP_URL }) {
-  if (!SMTP_URL) return 'development';
+function sharedKey(SMTP_URL) {
   if (new URL(SMTP_URL).password) return SMTP_URL;
   throw new Error('SECRET_KEY must be set when DATABASE_URL is and SMTP_URL has no password');
 }
@@ -95,7 +94,7 @@ export function readConfig(environment) {
     mailWaitMs: 12_000,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: env.TRUST_PROXY.length > 0 && env.TRUST_PROXY,
-    secretKey: env.SECRET_KEY ?? (env.DATABASE_URL && sharedKey(env)),
+    secretKey: env.SECRET_KEY ?? (env.DATABASE_URL && env.SMTP_URL && sharedKey(env.SMTP_URL)),
     keyFile: path.resolve(env.DATA_DIR, 'secret.key'),
     webDir: path.resolve(import.meta.dirname, '../mobile/dist'),
     logQuotaMb: env.LOG_QUOTA_MB,

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { readConfig } from '../config.js';
 import { VERSION } from '../version.js';
-import { SQLITE_ONLY, temporaryFolder } from './support/databases.js';
+import { temporaryFolder } from './support/databases.js';
 import { entry, idsOf, newEmail, ok, phone, refused, soloOwner } from './support/parents.js';
 import {
   copyCheckout,
@@ -87,27 +87,23 @@ test('settings come from .env, and the data is in the home folder by default', a
   assert.ok(existsSync(path.join(home, '.baby-log/baby-log.sqlite')));
 });
 
-test(
-  'the default key is random, outlives a restart and stays out of backups',
-  SQLITE_ONLY,
-  async (t) => {
-    const [{ start, settings, dataDir }, email] = [await testDatabase(t), newEmail()];
-    const server = await start();
-    await ok(phone(server).askForCode(email));
-    const code = await server.codeFor(email);
-    const file = path.join(temporaryFolder(), 'backup');
-    await runCommand(['backup', file], settings);
-    await server.stop('SIGTERM');
+test('the default key is random, outlives a restart and stays out of backups', async (t) => {
+  const [{ start, settings }, email] = [await testDatabase(t), newEmail()];
+  const server = await start();
+  await ok(phone(server).askForCode(email));
+  const code = await server.codeFor(email);
+  const file = path.join(temporaryFolder(), 'backup');
+  await runCommand(['backup', file], settings);
+  await server.stop('SIGTERM');
 
-    const keyFile = path.join(dataDir, 'secret.key');
-    assert.equal(statSync(keyFile).mode & 0o077, 0);
-    assert.equal(readFileSync(file).includes(readFileSync(keyFile)), false);
-    const thief = await testDatabase(t);
-    await runCommand(['restore', file], thief.settings);
-    await refused(phone(await thief.start()).verify(email, code), '400 code_expired');
-    await ok(phone(await start()).verify(email, code));
-  },
-);
+  const keyFile = path.join(settings.DATA_DIR, 'secret.key');
+  assert.equal(statSync(keyFile).mode & 0o077, 0);
+  assert.equal(readFileSync(file).includes(readFileSync(keyFile)), false);
+  const thief = await testDatabase(t);
+  await runCommand(['restore', file], thief.settings);
+  await refused(phone(await thief.start()).verify(email, code), '400 code_expired');
+  await ok(phone(await start()).verify(email, code));
+});
 
 test('a mail address that holds no secret is never the key', () => {
   const [DATABASE_URL, SMTP_URL] = ['postgres://localhost/log', 'smtp://localhost'];
