@@ -39,6 +39,7 @@ async function newCheckout(t, serve = () => {}) {
 
   const env = {
     PATH: process.env.PATH,
+    SERVER_URL: 'https://log.example.org',
     WHO_TABLES_DIR: join(root, 'none'),
     WHO_TABLES_URL: `http://127.0.0.1:${server.address().port}`,
   };
