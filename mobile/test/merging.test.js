@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@baby-log/core';
+import { DAY_MS, toInstant } from '@baby-log/core';
 import { readDeleted } from '../src/db/deleted.js';
 import { previewMerge, readLastMerge } from '../src/db/merges.js';
 import { readQuestion } from '../src/db/question.js';
@@ -96,6 +96,23 @@ test('a long copy is compared whole, a part at a time', async (t) => {
   await dad.addMany(1100);
   const { code } = await mum.account.createInvite();
   assert.deepEqual(countsOf((await dad.account.previewInvite(code)).brings), [1100, 0, 0]);
+});
+
+test('a copy with an entry that another program has edited can be compared', async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const { id, type, started_at } = await mum.add({ type: 'other', other_kind: 'bath' });
+  await settle(mum);
+  await mum.pushRaw({
+    id,
+    type,
+    started_at,
+    note: 'warm',
+    updated_at: toInstant(mum.now() + DAY_MS),
+  });
+  await dad.account.leave();
+  assert.deepEqual(Object.keys((await dad.find(id)).field_at), ['other_kind']);
+  const { code } = await mum.account.createInvite();
+  assert.deepEqual(countsOf((await dad.account.previewInvite(code)).brings), [0, 0, 0]);
 });
 
 test('both parents are told what a merge brought', async (t) => {

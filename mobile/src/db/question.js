@@ -39,8 +39,10 @@ export async function describeMerge(sql, { baby, members }, ownLogId) {
 
 /** The ids and stamps of the current log's live records, in lists that each suit one comparison. */
 export async function listStamps(sql, kind) {
+  // A comparison needs `rest`, which an edit by another program can lack.
   const rows = await sql.all(
-    `SELECT id, field_at FROM ${kind} WHERE log_id = ${CURRENT_LOG} AND deleted = 0`,
+    `SELECT id, json_insert(field_at, '$.rest', updated_at) AS field_at FROM ${kind}
+     WHERE log_id = ${CURRENT_LOG} AND deleted = 0`,
   );
   const lists = [];
   let room = 0;
