@@ -33,6 +33,10 @@ test('until a long log is whole, Home is right and no screen passes a part off a
   await sees(page, 'The figures will show once all of the log is on this phone');
 
   await tap(page, 'tab-settings');
+  await tap(page, 'import-open');
+  await byId(page, 'import-pick').waitFor();
+  await sees(page, 'Some records are not here yet');
+  await tap(page, 'back');
   await tap(page, 'export-entries');
   await sees(page, 'The log is still coming down');
   assert.match((await download(page, 'dialog-confirm')).name, /^baby-log-entries-partial-/);

@@ -10,6 +10,7 @@ import ImportQuestions from '../components/import/ImportQuestions';
 import ImportStart from '../components/import/ImportStart';
 import RefusalNotice from '../components/import/RefusalNotice';
 import Notice from '../components/Notice';
+import PartialLogNotice from '../components/status/PartialLogNotice';
 import ThemedText from '../components/ThemedText';
 import WhoField from '../components/WhoField';
 import { toDateText } from '../domain/calendar';
@@ -75,6 +76,7 @@ export default function ImportScreen() {
       message={source ? describeDates() : t('import.intro')}
       footer={footer}
     >
+      <PartialLogNotice />
       {!source && <ImportStart />}
       {source?.questions.length > 0 && !isAdding && (
         <ImportQuestions questions={source.questions} answers={answers} onAnswer={answer} />
