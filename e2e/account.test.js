@@ -5,7 +5,18 @@ import { anonymous, linked, ok, refused } from '../backend/test/support/parents.
 import { until } from '../mobile/test/support/until.js';
 import { byId, inView, openApp, sees, seesNo, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
-import { checkCode, enterEmail, homeEntries, linkEmail, openSharing, ownerOverHttp, parentWith, serverEntries, shareLog, signInAs } from './support/sharing.js';
+import {
+  checkCode,
+  enterEmail,
+  homeEntries,
+  linkEmail,
+  openSharing,
+  ownerOverHttp,
+  parentWith,
+  serverEntries,
+  shareLog,
+  signInAs,
+} from './support/sharing.js';
 import { storedBytes } from './support/storage.js';
 
 const storageOf = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -265,7 +276,7 @@ test('an owner’s deletion erases the log, and the partner is told and keeps a 
   await homeEntries(dad, 1);
 
   await openInSettings(mum, 'delete-account');
-  await sees(mum, 'Dad is told, and keeps a copy on their phone only');
+  await sees(mum, 'Dad is told, and keeps a copy only if their phone is still signed in');
   assert.match((await download(mum, 'dialog-export')).text, /,feed,/);
   server.faults.fail({ path: '/account' });
   await tap(mum, 'dialog-confirm');

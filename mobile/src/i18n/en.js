@@ -793,7 +793,8 @@ export default {
       emailAndPhone:
         'Your name and email are erased from the server, and every record from this phone.',
       log: '{{baby}}’s log is erased from the server.',
-      partnerKeepsCopy: '{{name}} is told, and keeps a copy on their phone only.',
+      partnerKeepsCopy:
+        '{{name}} is told, and keeps a copy only if their phone is still signed in.',
       partnerLoses:
         '{{name}} is not signed in on any phone, so the log is lost to them too. They are told when they next sign in.',
       ownerKeeps: '{{name}} keeps the log, where your entries will read “Former member”.',
