@@ -14,10 +14,10 @@ test('nursing on both sides with the usual top-up takes 5 taps, and is one feed'
   const taps = await tapsOf(page, async () => {
     await tap(page, 'log-feed');
     await tap(page, 'toast-breast_left');
-    await byId(page, 'nursing-timer').waitFor();
+    await sees(byId(page, 'nursing-top-up'), '40 ml');
     await page.clock.fastForward('14:00');
     await tap(page, 'nursing-switch');
-    await sees(byId(page, 'nursing-timer'), /^Left 14:/);
+    await sees(byId(page, 'nursing-timer'), /^Right 0:/);
     await page.clock.fastForward('12:00');
     await tap(page, 'nursing-top-up');
     await sees(byId(page, 'nursing-timer'), 'Added');
