@@ -5,7 +5,7 @@ import { entry } from '../backend/test/support/parents.js';
 import { makeEntries } from '../bench/records.js';
 import { authorIdOf } from '../mobile/src/domain/authors.js';
 import { until } from '../mobile/test/support/until.js';
-import { byId, sees, tap } from './support/app.js';
+import { byId, newParent, sees, setTextSize, tap } from './support/app.js';
 import { joinFilledLog } from './support/seeded.js';
 import { historyRows, homeRows, log, waitForCount } from './support/timeline.js';
 
@@ -73,6 +73,25 @@ test('the date box names the day in view, and picking today goes back to it', as
   await dateBox.fill('2027-01-06');
   await until(async () => (await byId(page, `history-entry-${entries[0].id}`).boundingBox()).y > 0);
   assert.equal(await dateBox.inputValue(), '2027-01-06');
+});
+
+test('at 320 px and 200% text, no date in the box breaks the title', async (t) => {
+  const time = Date.parse('2027-12-06T12:00+09:00');
+  const page = await newParent(t, { time, viewport: { width: 320, height: 568 } });
+  await setTextSize(page, 200);
+  await page.reload();
+  await tap(page, 'tab-history');
+  const title = page.getByRole('heading', { name: 'History' });
+  const { height } = await title.boundingBox();
+  for (const [date, words] of [
+    ['2027-12-05', 'Yesterday'],
+    ['2027-03-24', '24 Mar'],
+    ['2026-03-25', '25 Mar 2026'],
+  ]) {
+    await byId(page, 'history-date').fill(date);
+    await sees(page, words);
+    assert.equal((await title.boundingBox()).height, height, date);
+  }
 });
 
 test('History has totals, the time awake and who ended a sleep, and finds old words', async (t) => {

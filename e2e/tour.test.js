@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { stringsOf } from '../mobile/test/support/strings.js';
 import i18n from '../mobile/src/i18n/index.js';
-import { openApp, sees, serve } from './support/app.js';
+import { openApp, sees, serve, setTextSize } from './support/app.js';
 import { inspect } from './support/tour/checks.js';
 import { START, TYPED } from './support/tour/family.js';
 import { LEGS } from './support/tour/stops.js';
@@ -65,12 +65,7 @@ async function newPhone(t, { locale, textPercent, colorScheme }) {
   const options = { time: START, locale, colorScheme, viewport: SMALL };
   // Not the app yet, since it reads the text size as it loads.
   const page = await openApp(t, server, { ...options, path: 'about:blank' });
-  // As the browser's own text size setting does.
-  await page.addInitScript((percent) => {
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync(`html { font-size: ${percent}% }`);
-    document.adoptedStyleSheets.push(sheet);
-  }, textPercent);
+  await setTextSize(page, textPercent);
   await page.goto('/');
   return { server, page };
 }

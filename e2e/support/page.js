@@ -24,3 +24,11 @@ export const sees = (scope, text, options) =>
   inView(scope.getByText(text)).first().waitFor(options);
 export const seesNo = (scope, text) =>
   inView(scope.getByText(text)).first().waitFor({ state: 'detached' });
+
+/** From the next load on, does what the browser's own text size setting does. */
+export const setTextSize = (page, textPercent) =>
+  page.addInitScript((percent) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(`html { font-size: ${percent}% }`);
+    document.adoptedStyleSheets.push(sheet);
+  }, textPercent);

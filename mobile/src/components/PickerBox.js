@@ -8,7 +8,15 @@ import Icon from './Icon';
 import ThemedText from './ThemedText';
 
 /** A box that shows `text` in the app's own wording, and opens the platform's date or time picker. */
-export default function PickerBox({ mode, text, error, maxScale, style, ...props }) {
+export default function PickerBox({
+  mode,
+  text,
+  error,
+  maxScale,
+  hasIcon = true,
+  style,
+  ...props
+}) {
   const box = useFieldBox({ error });
   const { locale, uses24HourClock } = useFormat();
   return (
@@ -22,11 +30,13 @@ export default function PickerBox({ mode, text, error, maxScale, style, ...props
       {...props}
     >
       <View style={[box, styles.face]}>
-        <Icon
-          name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-          tone="accent"
-          size={18}
-        />
+        {hasIcon && (
+          <Icon
+            name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+            tone="accent"
+            size={18}
+          />
+        )}
         <ThemedText tone={props.value ? 'text' : 'quiet'} maxScale={maxScale} style={styles.text}>
           {text}
         </ThemedText>

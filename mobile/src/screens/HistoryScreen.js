@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,7 @@ import useFormat from '../hooks/useFormat';
 import useHistory from '../hooks/useHistory';
 import useNow from '../hooks/useNow';
 import useTabBarSpace from '../hooks/useTabBarSpace';
-import { space } from '../theme';
+import { fontScale, space } from '../theme';
 
 function NoEntries({ view, isFound }) {
   const { t } = useTranslation();
@@ -41,6 +42,8 @@ export default function HistoryScreen({ navigation }) {
   // Once the first heading has scrolled away, the date box names the day at the top of the list.
   const [scrolledTo, setScrolledTo] = useState(null);
   const day = scrolledTo ?? (view.date ? fromDateText(view.date) : today);
+  // A small phone has no room beside the title for both a weekday and a year.
+  const dayText = isSameYear(day, today) ? format.day(day, today) : format.date(toDateText(day));
 
   function show(changes) {
     setScrolledTo(null);
@@ -56,8 +59,9 @@ export default function HistoryScreen({ navigation }) {
             mode="date"
             label={t('history.jump')}
             testID="history-date"
-            text={format.day(day, today)}
+            text={dayText}
             maxScale={1.15}
+            hasIcon={fontScale() <= 1}
             value={toDateText(day)}
             max={toDateText(today)}
             onChange={(date) =>
