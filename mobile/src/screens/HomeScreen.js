@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AdBanner from '../components/AdBanner';
+import AdBanner from '../components/home/AdBanner';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import HomeCards from '../components/home/HomeCards';

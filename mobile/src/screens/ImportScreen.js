@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import BabyFields from '../components/BabyFields';
+import BabyFields from '../components/profile/BabyFields';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import HeroPage from '../components/HeroPage';
@@ -12,7 +12,7 @@ import RefusalNotice from '../components/import/RefusalNotice';
 import Notice from '../components/Notice';
 import PartialLogNotice from '../components/status/PartialLogNotice';
 import ThemedText from '../components/ThemedText';
-import WhoField from '../components/WhoField';
+import WhoField from '../components/profile/WhoField';
 import { toDateText } from '../domain/calendar';
 import useFormat from '../hooks/useFormat';
 import useImport from '../hooks/useImport';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import BabyFields from '../components/BabyFields';
+import BabyFields from '../components/profile/BabyFields';
 import Button from '../components/Button';
 import Card from '../components/Card';
-import ColourField from '../components/ColourField';
+import ColourField from '../components/profile/ColourField';
 import Header from '../components/Header';
 import Page from '../components/Page';
 import SectionLabel from '../components/SectionLabel';
-import WhoField from '../components/WhoField';
+import WhoField from '../components/profile/WhoField';
 import useField from '../hooks/useField';
 import useProfileForm from '../hooks/useProfileForm';
 

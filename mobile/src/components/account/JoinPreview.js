@@ -4,7 +4,7 @@ import useMembers from '../../hooks/account/useMembers';
 import useFormat from '../../hooks/useFormat';
 import HeroPage from '../HeroPage';
 import ThemedText from '../ThemedText';
-import WhoField from '../WhoField';
+import WhoField from '../profile/WhoField';
 import MergeCard from './MergeCard';
 
 /** Whose log the code opens, and what this phone would add. `nameForm` is `useJoin`'s. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { UNIT_CHOICES } from '../domain/units';
+import { UNIT_CHOICES } from '../../domain/units';
 import PreferenceChoice from './PreferenceChoice';
-import Section from './Section';
+import Section from '../Section';
 
 /** Each unit setting, `except` one that is not worth asking about yet. */
 export default function UnitsSection({ except }) {

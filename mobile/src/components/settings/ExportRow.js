@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useExport from '../hooks/useExport';
-import BusyRow from './BusyRow';
-import Icon from './Icon';
+import useExport from '../../hooks/useExport';
+import BusyRow from '../BusyRow';
+import Icon from '../Icon';
 
 const ICONS = { entries: 'list-outline', measurements: 'trending-up-outline' };
 

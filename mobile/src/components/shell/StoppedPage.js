@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { restart, restartAtHome } from '../platform/restart';
-import { restartAtRest } from '../stores/phone';
-import Button from './Button';
-import HeroPage from './HeroPage';
-import ThemedText from './ThemedText';
+import { restart, restartAtHome } from '../../platform/restart';
+import { restartAtRest } from '../../stores/phone';
+import Button from '../Button';
+import HeroPage from '../HeroPage';
+import ThemedText from '../ThemedText';
 
 const RETRY = { label: 'common.retry', run: restart };
 

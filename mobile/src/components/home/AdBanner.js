@@ -2,13 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isNight } from '../domain/calendar';
-import useNow from '../hooks/useNow';
-import usePalette from '../hooks/usePalette';
-import AdSlot from '../platform/AdSlot';
-import { useToastFloor } from '../stores/toast';
-import { radii, space } from '../theme';
-import ThemedText from './ThemedText';
+import { isNight } from '../../domain/calendar';
+import useNow from '../../hooks/useNow';
+import usePalette from '../../hooks/usePalette';
+import AdSlot from '../../platform/AdSlot';
+import { useToastFloor } from '../../stores/toast';
+import { radii, space } from '../../theme';
+import ThemedText from '../ThemedText';
 
 const HEIGHT = 50;
 

@@ -1,12 +1,12 @@
 import { NAME_PRESETS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { presetOf } from '../domain/members';
-import useField from '../hooks/useField';
-import Chip from './Chip';
-import Field from './Field';
-import Input from './Input';
-import Row from './Row';
+import { presetOf } from '../../domain/members';
+import useField from '../../hooks/useField';
+import Chip from '../Chip';
+import Field from '../Field';
+import Input from '../Input';
+import Row from '../Row';
 
 /** Mum, Dad or a typed name, for the recorder's badge. It edits the form's `displayName`. */
 export default function WhoField({ control }) {

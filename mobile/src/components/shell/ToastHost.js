@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
-import usePalette from '../hooks/usePalette';
-import useTabBarSpace from '../hooks/useTabBarSpace';
-import { useToastFloor } from '../stores/toast';
-import { column, space, TARGET } from '../theme';
-import Card from './Card';
-import Chip from './Chip';
-import Icon from './Icon';
-import Row from './Row';
-import ThemedText from './ThemedText';
-import Touchable from './Touchable';
+import usePalette from '../../hooks/usePalette';
+import useTabBarSpace from '../../hooks/useTabBarSpace';
+import { useToastFloor } from '../../stores/toast';
+import { column, space, TARGET } from '../../theme';
+import Card from '../Card';
+import Chip from '../Chip';
+import Icon from '../Icon';
+import Row from '../Row';
+import ThemedText from '../ThemedText';
+import Touchable from '../Touchable';
 
 // The toast must stay under the four buttons, so its text grows only so far.
 const MAX_SCALE = 1.3;

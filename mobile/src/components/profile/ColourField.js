@@ -1,12 +1,12 @@
 import { MEMBER_COLOURS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import usePalette from '../hooks/usePalette';
-import { radii } from '../theme';
-import Field from './Field';
-import Icon from './Icon';
-import Row from './Row';
-import Touchable from './Touchable';
+import usePalette from '../../hooks/usePalette';
+import { radii } from '../../theme';
+import Field from '../Field';
+import Icon from '../Icon';
+import Row from '../Row';
+import Touchable from '../Touchable';
 
 /** A parent's colour. Those that are `taken` by the partner are not offered. */
 export default function ColourField({ value, onChange, taken }) {

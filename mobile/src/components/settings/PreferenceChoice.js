@@ -1,12 +1,12 @@
 import { LANGUAGES } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { UNIT_CHOICES } from '../domain/units';
-import { useSettings } from '../stores/settings';
-import { fontScale, space } from '../theme';
-import Row from './Row';
-import Segments from './Segments';
-import ThemedText from './ThemedText';
+import { UNIT_CHOICES } from '../../domain/units';
+import { useSettings } from '../../stores/settings';
+import { fontScale, space } from '../../theme';
+import Row from '../Row';
+import Segments from '../Segments';
+import ThemedText from '../ThemedText';
 
 /** The language or one unit, changed at once. `setting` is its name in the settings store. */
 export default function PreferenceChoice({ setting }) {

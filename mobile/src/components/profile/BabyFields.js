@@ -1,13 +1,13 @@
 import { SEXES } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
-import { toDateText } from '../domain/calendar';
-import { EARLIEST_BIRTH_DATE } from '../domain/profile';
-import useField from '../hooks/useField';
-import useNow from '../hooks/useNow';
-import DateField from './DateField';
-import Field from './Field';
-import Segments from './Segments';
-import TextField from './TextField';
+import { toDateText } from '../../domain/calendar';
+import { EARLIEST_BIRTH_DATE } from '../../domain/profile';
+import useField from '../../hooks/useField';
+import useNow from '../../hooks/useNow';
+import DateField from '../DateField';
+import Field from '../Field';
+import Segments from '../Segments';
+import TextField from '../TextField';
 
 export default function BabyFields({ control }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import usePalette from '../hooks/usePalette';
-import { useDialog } from '../stores/dialog';
-import { fontScale, radii, space } from '../theme';
-import Button from './Button';
-import Card from './Card';
-import IconTile from './IconTile';
-import ThemedText from './ThemedText';
+import usePalette from '../../hooks/usePalette';
+import { useDialog } from '../../stores/dialog';
+import { fontScale, radii, space } from '../../theme';
+import Button from '../Button';
+import Card from '../Card';
+import IconTile from '../IconTile';
+import ThemedText from '../ThemedText';
 
 /** Draws the question that `ask` or `confirm` is waiting on. */
 export default function DialogHost() {
