@@ -145,6 +145,16 @@ test("Home holds each medicine's last dose for 24 hours", async () => {
   assert.deepEqual(await shown(NOW + 22.5 * HOUR_MS), [[null, 1]]);
 });
 
+test('a dose from a clock that was a day ahead does not hide the last one given', async () => {
+  const db = await logOf(dose(-20, 'Tylenol', '5 ml'), dose(1, 'Tylenol', '2.5 ml'));
+  const { medicines, entries } = await homeOf(db);
+  assert.deepEqual(
+    medicines.map(({ last }) => last.dose),
+    ['2.5 ml', '5 ml'],
+  );
+  assert.equal(repeatedDose(dose(0, 'Tylenol'), entries).dose, '2.5 ml');
+});
+
 test('a dose repeats one of the same name or of none, within 24 hours', () => {
   const repeats = (name, earlier) =>
     Boolean(repeatedDose({ id: 'new', ...dose(0, name) }, [{ id: 'old', ...earlier }]));

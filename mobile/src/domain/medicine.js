@@ -1,4 +1,5 @@
 import { DAY_MS, spelling } from '@baby-log/core';
+import { isFuture } from './calendar.js';
 
 const RECENT_MS = 30 * DAY_MS;
 
@@ -19,8 +20,15 @@ function byMedicine(doses) {
   return [...medicines.values()];
 }
 
+/** Doses that a partner's fast clock put in the future go apart, so that they hide no earlier one. */
+const givenThenAhead = (doses, now) =>
+  [false, true].map((isAhead) =>
+    doses.filter((dose) => isFuture(dose.started_at, now) === isAhead),
+  );
+
 /** Each medicine of the last 24 hours, as `{ last, count }`. `entries` are newest first. */
-export const medicinesOfDay = (entries, now) => byMedicine(dosesSince(entries, now - DAY_MS));
+export const medicinesOfDay = (entries, now) =>
+  givenThenAhead(dosesSince(entries, now - DAY_MS), now).flatMap(byMedicine);
 
 /** The named medicines of the last 30 days, as `{ last, count }`, the most used first. */
 export const recentMedicines = (entries, now) =>
@@ -28,7 +36,9 @@ export const recentMedicines = (entries, now) =>
 
 /** The last other dose within 24 hours that may be of the same medicine. One with no name may be any. */
 export function repeatedDose(dose, entries) {
-  const from = Date.parse(dose.started_at) - DAY_MS;
+  const at = Date.parse(dose.started_at);
   const mayBeSame = (other) => !nameOf(dose) || !nameOf(other) || nameOf(other) === nameOf(dose);
-  return dosesSince(entries, from).find((other) => other.id !== dose.id && mayBeSame(other));
+  return givenThenAhead(dosesSince(entries, at - DAY_MS), at)
+    .flat()
+    .find((other) => other.id !== dose.id && mayBeSame(other));
 }
