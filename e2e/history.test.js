@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, toInstant } from '@baby-log/core';
+import { BOUNCE_MS, DAY_MS, HOUR_MS, toInstant } from '@baby-log/core';
 import { entry } from '../backend/test/support/parents.js';
 import { makeEntries } from '../bench/records.js';
 import { authorIdOf } from '../mobile/src/domain/authors.js';
@@ -123,6 +123,8 @@ test('History has totals, the time awake and who ended a sleep, and finds old wo
   await waitForCount(historyRows(page), 1);
   await byId(page, 'history-search').fill('aspirin');
   await sees(page, 'Nothing found');
+  // It is the button that opened the search, and so soon it would count as a bounce.
+  await page.waitForTimeout(BOUNCE_MS);
   await tap(page, 'end-search');
   await waitForCount(historyRows(page), entries.length);
 });

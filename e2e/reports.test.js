@@ -19,7 +19,7 @@ async function logSleep(page, start, end) {
   await byId(page, 'start-time').fill(start.slice(3));
   await byId(page, 'end-time').fill(end);
   await tap(page, 'back');
-  await sees(byId(page, 'log-sleep'), 'Tap to start');
+  await sees(byId(page, 'log-sleep'), 'Awake');
 }
 
 test('acceptance 9: a night’s sleep is split between its days, and is whole as the longest', async (t) => {

@@ -108,6 +108,8 @@ test('a plain-HTTP address that is not localhost explains why it cannot store', 
   });
   await page.goto('http://nursery.test/');
   await sees(page, 'This address can’t store the log');
+  // A font may still be on its way.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('the app asks the browser to keep its storage', async (t) => {
@@ -139,8 +141,8 @@ test('the splash stays until the first screen', async (t) => {
   await page.reload();
 
   const database = await request;
-  assert.match(await splash(), /splash\.png/);
+  assert.match(await splash(), /splash\.svg/);
   await database.continue();
   await byId(page, 'start-log').waitFor();
-  assert.doesNotMatch(await splash(), /splash\.png/);
+  assert.doesNotMatch(await splash(), /splash\.svg/);
 });
