@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   ways: { columnGap: space.sm, rowGap: 0 },
-  way: { flexGrow: 1, paddingHorizontal: 0 },
+  way: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
   problem: { marginBottom: space.sm },
 });
