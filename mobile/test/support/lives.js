@@ -182,6 +182,9 @@ export async function startLives(world) {
       assert.ok(isMeant, `${keyOf(entry)} left its log, and no member deleted it there`);
     }
     liveBefore = live;
+    // A deletion that waits for the server also takes a log that the account comes to own meanwhile.
+    for (const phone of phones)
+      if ((await phone.state()) === 'deleting') await allowErasing(phone, () => true);
 
     for (const entry of entries) {
       if (!authors.has(keyOf(entry))) authors.set(keyOf(entry), entry.recorded_by);
