@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { preparedOnce } from './preparedOnce';
 
 const OTHER_TAB_AFTER_MS = 1000;
 const forever = new Promise(() => {});
@@ -40,5 +41,5 @@ export async function connectToLog(onBlocked) {
   await waitForFiles();
   // Otherwise the browser may clear the log when the disk runs low. It may ask, so do not wait.
   navigator.storage.persist().catch(console.error);
-  return openDatabaseAsync('baby-log.db');
+  return preparedOnce(await openDatabaseAsync('baby-log.db'));
 }

@@ -59,6 +59,8 @@ function Home({ home, onRetry }) {
           items={home.items}
           startsOver={home.newestId}
           testPrefix="entry"
+          // A reused view would have to move to the top, and React would move all the others.
+          maxItemsInRecyclePool={0}
           ListHeaderComponent={
             <>
               {!isPinned && controls}

@@ -32,7 +32,8 @@ export default function Timeline({
   const { isWhole } = useStanding();
   useScrollToTop(list);
   useLayoutEffect(() => {
-    list.current.scrollToTop();
+    // Asking a list to scroll makes a browser lay it out, ahead of a tap's row.
+    if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToTop();
   }, [startsOver]);
 
   const renderItem = useCallback(
