@@ -45,7 +45,8 @@ export default function ImportScreen() {
         <Notice role="alert" testID="start-problem" message={form.problem} />
       )}
       {progress && <ImportProgress {...progress} />}
-      {source && count !== 0 && (
+      {/* There from the first row read, so that it takes a touch as soon as the preview shows. */}
+      {(source || progress) && count !== 0 && (
         <Button
           label={
             count
