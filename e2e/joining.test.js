@@ -65,10 +65,14 @@ test('acceptance 4: one code gives both phones one timeline, in each parent’s 
   assert.deepEqual(timeline.map(({ name }) => name).sort(), ['Dad', 'Dad', 'Mum']);
   assert.equal(new Set(timeline.map(({ colour }) => colour)).size, 2);
 
+  for (const page of [mum, dad]) await byId(page, 'review-mark').waitFor();
   await tap(dad, 'follow-merged');
   await tap(dad, 'combine');
-  await homeEntries(mum, 2);
   await tap(dad, 'review-done');
+  for (const page of [mum, dad]) {
+    await homeEntries(page, 2);
+    await byId(page, 'review-mark').waitFor({ state: 'detached' });
+  }
   await sees(dad, /^Your records were added\. 2 new records\.$/);
 });
 

@@ -4,7 +4,7 @@ import { ownerOverHttp } from '../sharing.js';
 import { dropToast, signIn, visit } from './moves.js';
 
 /** Partners who sign in after their log has gone, and a phone whose account joins one elsewhere. */
-export async function* comingBack({ page, server, typed }) {
+export async function* comingBack({ page, server, typed, shows }) {
   const [removed, bereft] = [await linked(server), await linked(server)];
   const owner = await ownerOverHttp(server);
   await bereft.join(owner);
@@ -25,4 +25,5 @@ export async function* comingBack({ page, server, typed }) {
   await dropToast(page);
   await removed.join(other);
   yield* visit(page, 'question-moved', 'follow-question', 'join-confirm');
+  await shows('merge.newFigures.entries.one');
 }

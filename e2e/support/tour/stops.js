@@ -120,10 +120,11 @@ async function* inviting({ page, server, typed, shows }) {
   await page.getByText('90 ml').waitFor({ state: 'attached' });
   await byId(page, 'toast-undo').dispatchEvent('click');
   await page.clock.resume();
-  await byId(page, 'dialog').waitFor();
+  await shows('home.undoMessage');
   yield 'dialog-undo';
   await tap(page, 'dialog-cancel');
   await dropToast(page);
+  await byId(page, `entry-${feed.id}`).waitFor({ state: 'attached' });
   yield 'home-logged-twice';
   yield* visit(page, 'review', 'review-mark', 'combine');
   await tap(page, 'keep-both');
