@@ -18,7 +18,10 @@ async function otherPhone({ email, household_id }) {
 test('signing the others out ends their long polls, and a repeat spares newer phones', async () => {
   const { owner, partner } = await family(server);
   const lost = await otherPhone(owner);
-  assert.deepEqual([(await accountOf(owner)).phones, (await accountOf(partner)).partner_phones], [2, 2]);
+  assert.deepEqual(
+    [(await accountOf(owner)).phones, (await accountOf(partner)).partner_phones],
+    [2, 2],
+  );
 
   const waiting = lost.wait({ since: await owner.cursor() });
   const { ended_at } = await ok(owner.call('POST', '/auth/sign-out-others', {}));
@@ -45,7 +48,11 @@ test("a deleted account's tokens and id say why they are refused, for a year", a
 test('an author is named in a log, and gets nothing from it', async () => {
   const [other, gone] = [await soloOwner(server), await soloOwner(server)];
   await ok(gone.call('DELETE', '/account'));
-  const authors = [other, gone].map(({ user_id }) => ({ user_id, display_name: 'Mina', colour: 'amber' }));
+  const authors = [other, gone].map(({ user_id }) => ({
+    user_id,
+    display_name: 'Mina',
+    colour: 'amber',
+  }));
   const { household_id, pull } = await soloOwner(server, { authors });
   const { members } = await ok(pull());
   const nameOf = ({ user_id }) => members.find((member) => member.user_id === user_id).display_name;
