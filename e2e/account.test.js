@@ -122,7 +122,6 @@ test('signing in on a phone with its own entries asks the merge question', async
   await serverEntries(owner, 2);
 });
 
-
 test('a partner’s email in another shared log moves nothing, and one with a solo log offers it', async (t) => {
   const server = await serve(t);
   const [mum, other] = [await ownerOverHttp(server), await ownerOverHttp(server)];
@@ -140,6 +139,7 @@ test('a partner’s email in another shared log moves nothing, and one with a so
   const earlier = await ownerOverHttp(server);
   await dad.goto('/');
   await tap(dad, 'follow-joined');
+  await tap(dad, 'email-change');
   await enterEmail(dad, server, earlier.email);
   await sees(dad, 'Add your earlier log?');
   await tap(dad, 'join-confirm');
@@ -229,7 +229,6 @@ test('the owner’s email makes a partner’s phone the owner’s only once they
   await logsAs('Mum', 'diaper');
   await homeEntries(mum, 2);
 });
-
 
 test('a removed partner is told and keeps a copy, and the used code does not return', async (t) => {
   const { server, mum, dad } = await shareLog(t);
@@ -369,7 +368,6 @@ test('Settings counts the phones, and signs the others out', async (t) => {
   await sees(page, 'Signed in on this phone only');
   await refused(owner.pull(), '401 unauthorized');
 });
-
 
 test('a phone whose account was deleted on another says so, and keeps its copy', async (t) => {
   const { owner, page } = await signedIn(t);

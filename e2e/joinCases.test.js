@@ -62,7 +62,6 @@ test('each reason that a code is refused has its own words, and loses no typing 
   await homeEntries(mum, 1);
 });
 
-
 test('a declined merge sets the log aside, to export and to merge later', async (t) => {
   const server = await serve(t);
   const owner = await ownerOverHttp(server);
@@ -158,7 +157,6 @@ test('a partner whose sign-in is gone is told so on Home and in Sharing, and can
   await tap(dad, 'log-sleep');
   await serverEntries(owner, 3);
 });
-
 
 test('a partner whose seat a restore lost is sent for a new code, and loses nothing', async (t) => {
   const server = await serve(t);

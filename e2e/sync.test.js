@@ -54,7 +54,6 @@ test('acceptance 3: a diaper logged in airplane mode reaches the partner within 
   await seesNo(mum, OFFLINE);
 });
 
-
 test('entries survive a reload and a server restart', async (t) => {
   const dataDir = temporaryFolder();
   const { server, mum, dad } = await shareLog(t, { dataDir });
