@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { byId, newParent, sees, seesNo, tap } from './support/app.js';
-import { historyRows, homeRows, log, openEntry, waitForCount } from './support/timeline.js';
+import { historyRows, homeRows, openEntry, waitForCount } from './support/timeline.js';
 
 async function editingFeed(t, options) {
   const page = await newParent(t, options);
@@ -55,8 +55,6 @@ test("each refused field is named, an amount in the parent's unit, and the other
   await sees(homeRows(page), '16.9 fl oz · sleepy');
 });
 
-
-
 test("the browser's back button and going to the background both save", async (t) => {
   const page = await editingFeed(t);
   await tap(page, 'amount-more');
@@ -70,6 +68,7 @@ test("the browser's back button and going to the background both save", async (t
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
+  // Nothing on screen tells that the write is done.
   await page.waitForTimeout(2000);
   await page.goto('/');
   await sees(homeRows(page), 'half asleep');
@@ -93,7 +92,7 @@ test('the browser asks before a reload that would lose typing, and not otherwise
 test('"Still asleep" beside a running sleep is refused in place, and the note is kept', async (t) => {
   const page = await newParent(t);
   for (const shown of [/Asleep|Tap to end/, 'Awake', /Asleep|Tap to end/]) {
-    await log(page, 'sleep');
+    await tap(page, 'log-sleep');
     await sees(byId(page, 'log-sleep'), shown);
   }
   await openEntry(page, 'until');
@@ -134,8 +133,8 @@ test('History shows days with totals, filters, jumps to a date, and swipes to ed
   await tap(page, 'log-sleep');
   await sees(page, 'Asleep for');
   await page.clock.fastForward('06:00:00');
-  await log(page, 'sleep');
-  await log(page, 'feed');
+  await tap(page, 'log-sleep');
+  await tap(page, 'log-feed');
   await tap(page, 'tab-history');
   await waitForCount(historyRows(page), 4);
   await sees(page, /^1 feed · 3 h [01] m asleep$/);

@@ -7,7 +7,7 @@ import { authorIdOf } from '../mobile/src/domain/authors.js';
 import { until } from '../mobile/test/support/until.js';
 import { byId, newParent, sees, setTextSize, tap } from './support/app.js';
 import { joinFilledLog } from './support/seeded.js';
-import { historyRows, homeRows, log, waitForCount } from './support/timeline.js';
+import { historyRows, homeRows, waitForCount } from './support/timeline.js';
 
 test('History keeps its place behind the editor, and draws no more rows there', async (t) => {
   const { page } = await joinFilledLog(t, { entries: makeEntries(300) });
@@ -46,7 +46,7 @@ const isInOrder = (rows) =>
 
 test('a screen reader meets the rows in the order shown, after taps and after a scroll', async (t) => {
   const { page } = await joinFilledLog(t, { entries: makeEntries(300) });
-  for (const type of ['feed', 'diaper', 'other', 'feed']) await log(page, type);
+  for (const type of ['feed', 'diaper', 'other', 'feed']) await tap(page, `log-${type}`);
   await until(() => isInOrder(homeRows(page)));
 
   await tap(page, 'tab-history');
@@ -124,7 +124,7 @@ test('History has totals, the time awake and who ended a sleep, and finds old wo
   await byId(page, 'history-search').fill('aspirin');
   await sees(page, 'Nothing found');
   // It is the button that opened the search, and so soon it would count as a bounce.
-  await page.waitForTimeout(BOUNCE_MS);
+  await page.clock.fastForward(BOUNCE_MS);
   await tap(page, 'end-search');
   await waitForCount(historyRows(page), entries.length);
 });

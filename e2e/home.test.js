@@ -6,7 +6,7 @@ import { byId, newParent, sees, seesNo, tap } from './support/app.js';
 import { dose, joinDay, logged, NOON } from './support/day.js';
 import { shareLog } from './support/sharing.js';
 import { exposeDatabase, runSql } from './support/storage.js';
-import { homeRows, log, waitForCount } from './support/timeline.js';
+import { homeRows, waitForCount } from './support/timeline.js';
 
 const bottomOf = ({ y, height }) => y + height;
 const boxesOf = (page, ...testIDs) =>
@@ -178,10 +178,12 @@ for (const viewport of [
   test(`at ${viewport.width} px a tap scrolls back to the top, and its toast is clear of the buttons and the ad`, async (t) => {
     const diapers = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((hours) => logged(hours, { type: 'diaper' }));
     const { page } = await joinDay(t, diapers, { viewport });
-    await homeRows(page).first().waitFor();
+    const topOfList = async () => (await homeRows(page).first().boundingBox()).y;
+    const unscrolled = await topOfList();
     await page.mouse.move(150, 400);
     await page.mouse.wheel(0, 60);
-    await log(page, 'feed');
+    await until(async () => Math.round(unscrolled - (await topOfList())) >= 60);
+    await tap(page, 'log-feed');
     await byId(page, 'toast-solids').hover();
     const [strip, button, toast, ad] = await boxesOf(
       page,

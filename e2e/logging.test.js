@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { byId, newParent, onboard, openApp, sees, seesNo, serve, tap } from './support/app.js';
-import { homeRows, log, waitForCount } from './support/timeline.js';
+import { homeRows, waitForCount } from './support/timeline.js';
 
 const NIGHT = '2027-01-06T03:12:00+09:00';
 
@@ -30,7 +30,7 @@ test('acceptance 12: a second tap on Sleep ends it and shows its duration', asyn
   await sees(page, 'Asleep for 0 m');
   await page.clock.fastForward('38:00');
   await sees(page, 'Asleep for 38 m');
-  await log(page, 'sleep');
+  await tap(page, 'log-sleep');
   await sees(page, 'Sleep ended, 38 m');
   await sees(homeRows(page), /^38 m · until 3:5\d AM$/);
   await seesNo(page, 'Asleep for');
@@ -105,7 +105,6 @@ test('onboarding names what is missing, in place and above Start, and keeps what
   await sees(page, /^닭{40}$/);
 });
 
-
 test('two taps 200 ms apart are one entry, and two taps 1 s apart are two', async (t) => {
   const page = await newParent(t, { time: NIGHT });
   await byId(page, 'log-feed').waitFor();
@@ -125,12 +124,12 @@ test('two taps 200 ms apart are one entry, and two taps 1 s apart are two', asyn
 
 test('the toast adds a detail in one tap, remembers the bottle and undoes', async (t) => {
   const page = await newParent(t);
-  await log(page, 'feed');
+  await tap(page, 'log-feed');
   await tap(page, 'toast-edit');
   await byId(page, 'amount').fill('120');
   await tap(page, 'back');
 
-  await log(page, 'feed');
+  await tap(page, 'log-feed');
   await sees(byId(page, 'toast'), 'Bottle 120 ml');
   await tap(page, 'toast-bottle');
   await sees(homeRows(page), 'Bottle · 120 ml');
@@ -166,7 +165,7 @@ test('a sleep opened 25 hours ago needs an end time, and a new one can start', a
   await sees(page, 'Asleep for');
   await page.clock.fastForward('25:00:00');
   await sees(page, 'A sleep needs an end time');
-  await log(page, 'sleep');
+  await tap(page, 'log-sleep');
   await sees(page, 'Asleep for 0 m');
 
   await tap(page, 'fix-sleep');
@@ -202,7 +201,7 @@ for (const viewport of [
     await sees(page, 'Last side: right');
     await page.context().setOffline(true);
     await sees(page, 'offline — saved on this phone');
-    await log(page, 'feed');
+    await tap(page, 'log-feed');
     await byId(page, 'toast-solids').hover();
     const [button, toast] = await Promise.all(
       ['log-other', 'toast'].map((id) => byId(page, id).boundingBox()),

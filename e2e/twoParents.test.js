@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BOUNCE_MS } from '@baby-log/core';
 import { byId, sees, seesNo, tap } from './support/app.js';
 import { shareLog } from './support/sharing.js';
-import { homeRows, log, openEntry } from './support/timeline.js';
+import { homeRows, openEntry } from './support/timeline.js';
 
 /** Stops a phone's clock, so that a slow machine cannot outlast the 5 s of a stale button. */
 const stopClock = async (page) =>
@@ -13,17 +14,17 @@ test('a tap just after the partner ended the sleep starts none, and a further ta
   await tap(mum, 'log-sleep');
   await sees(dad, 'Asleep for');
   await stopClock(dad);
-  await log(mum, 'sleep');
+  await tap(mum, 'log-sleep');
   await seesNo(dad, 'Asleep for');
   await byId(dad, 'log-sleep').dispatchEvent('click');
   await dad.clock.resume();
   await sees(dad, 'Mum just ended this sleep');
   assert.equal(await homeRows(dad).count(), 1);
-  await log(dad, 'sleep');
+  // Any sooner, and it would be a bounce of the tap that started none.
+  await dad.clock.runFor(BOUNCE_MS);
+  await tap(dad, 'log-sleep');
   await sees(mum, 'Asleep for');
 });
-
-
 
 test("a partner's edit that lands in the middle of a Hangul syllable disturbs nothing", async (t) => {
   const { mum, dad } = await shareLog(t, { mum: { locale: 'ko-KR' } });

@@ -1,5 +1,4 @@
-import { BOUNCE_MS } from '@baby-log/core';
-import { byId, inView, tap } from './page.js';
+import { byId, inView } from './page.js';
 
 export const homeRows = (page) => inView(page.getByTestId(/^entry-/));
 export const historyRows = (page) => inView(page.getByTestId(/^history-entry-/));
@@ -8,12 +7,6 @@ export const historyRows = (page) => inView(page.getByTestId(/^history-entry-/))
 export async function waitForCount(rows, count) {
   if (count > 0) await rows.nth(count - 1).waitFor();
   await rows.nth(count).waitFor({ state: 'detached' });
-}
-
-/** Taps one of the four buttons, late enough not to count as a bounce of the tap before. */
-export async function log(page, type) {
-  await page.waitForTimeout(BOUNCE_MS);
-  await tap(page, `log-${type}`);
 }
 
 /** Opens the editor of the Home row that shows `text`. */
