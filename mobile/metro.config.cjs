@@ -33,7 +33,7 @@ const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (entryFiles, bundle, ...rest) => {
   if (!bundle.dev && bundle.platform !== 'web') checkRelease();
   const options = await getTransformOptions(entryFiles, bundle, ...rest);
-  // A module then runs when it is first used, so a launch pays only for Home.
+  // A library's modules then run when they are first used. babel.config.cjs does so for the app's.
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
