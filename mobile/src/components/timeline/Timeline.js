@@ -3,14 +3,15 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import useStanding from '../../hooks/account/useStanding';
 import useDeleteEntry from '../../hooks/useDeleteEntry';
+import useDrawDistance from '../../hooks/useDrawDistance';
 import AwakeGap from './AwakeGap';
 import DayHeading from './DayHeading';
 import TimelineRow from './TimelineRow';
 
 const keyOf = (item) => item.key;
 const typeOf = (item) => (item.entry && 'entry') || (item.awakeMs && 'gap') || 'day';
-// FlashList's own distance on a phone. Its web default is twice that, and each row slows a tap.
-const DRAW_DISTANCE = 250;
+// Otherwise a list opens by drawing and measuring two rows at a time.
+const ALL_IN_VIEW = { initialDrawBatchSize: 20 };
 // Otherwise a new entry arrives above the top edge, out of sight.
 const FOLLOW_THE_TOP = { disabled: true };
 
@@ -27,6 +28,7 @@ export default function Timeline({
   ...props
 }) {
   const list = useRef(null);
+  const drawDistance = useDrawDistance();
   const deleteEntry = useDeleteEntry();
   // Totals and gaps would be false for a day that has only partly come down.
   const { isWhole } = useStanding();
@@ -57,7 +59,8 @@ export default function Timeline({
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      overrideProps={ALL_IN_VIEW}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       renderItem={renderItem}
       onScroll={onTopDay && tellTopDay}
