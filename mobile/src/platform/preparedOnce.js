@@ -9,6 +9,14 @@ const MOST_KEPT = 200;
 export function preparedOnce(database) {
   const statements = new Map();
 
+  async function prepare(source) {
+    const statement = await database.prepareAsync(source);
+    // The library would ask the worker for these with every result.
+    const names = statement.getColumnNamesAsync();
+    statement.nativeStatement.getColumnNamesAsync = () => names;
+    return statement;
+  }
+
   function discard(source) {
     const statement = statements.get(source);
     statements.delete(source);
@@ -18,7 +26,7 @@ export function preparedOnce(database) {
   const withResult = (read) => async (source, params) => {
     if (!statements.has(source)) {
       if (statements.size === MOST_KEPT) await discard(statements.keys().next().value);
-      statements.set(source, await database.prepareAsync(source));
+      statements.set(source, await prepare(source));
     }
     try {
       return await read(await statements.get(source).executeAsync(params));
@@ -36,8 +44,8 @@ export function preparedOnce(database) {
     runAsync: withResult(({ changes, lastInsertRowId }) => ({ changes, lastInsertRowId })),
     getFirstAsync: withResult(async (result) => {
       const row = await result.getFirstAsync();
-      // A statement that is left in mid-read holds its lock.
-      await result.resetAsync();
+      // A statement that is left in mid-read holds its lock. The worker takes its calls in order.
+      result.resetAsync().catch(console.error);
       return row;
     }),
   };

@@ -5,5 +5,5 @@ export const usesUsUnits = () =>
   getLocales()[0].regionCode === 'US' && /^America\/|Honolulu/.test(getCalendars()[0].timeZone);
 
 // expo-localization asks without an hour, and browsers then leave the clock out of their answer.
-export const uses24HourClock = () =>
-  !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+export const uses24HourClock = () => !hour12;
