@@ -11,8 +11,10 @@ const inApp = [
   'App.js',
   'index.js',
   'app.config.js',
+  'babel.config.cjs',
   'metro.config.cjs',
   'assets',
+  'patches',
   'public',
   'src',
 ];

@@ -2,10 +2,7 @@ import { readdirSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants } from 'node:zlib';
-
-// The highest level takes twice as long, for 2% less.
-const QUALITY = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
+import { brotliCompress } from 'node:zlib';
 
 /** Puts a Brotli copy beside each file of code in `dist`, which the server sends in its place. */
 export function compressCode(dist) {
@@ -13,6 +10,6 @@ export function compressCode(dist) {
     .filter((name) => /\.(js|css|wasm|ico)$/.test(name))
     .map((name) => join(dist, name));
   const compress = async (file) =>
-    writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file), QUALITY));
+    writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file)));
   return Promise.all(files.map(compress));
 }

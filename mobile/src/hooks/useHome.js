@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { readHome } from '../db/home';
 import { dayOf } from '../domain/calendar';
 import { buildHome } from '../domain/home';
+import { homeAhead } from '../stores/homeAhead';
 import useStanding from './account/useStanding';
 import useLog from './useLog';
 import useLogQuery from './useLogQuery';
@@ -17,7 +18,7 @@ export default function useHome() {
   const members = useLog()?.members;
   const { isWhole } = useStanding();
   const query = useCallback((sql) => readHome(sql, today), [today]);
-  const read = useLogQuery(query, { goesFirst: true, fallback: UNREAD });
+  const read = useLogQuery(query, { goesFirst: true, ahead: homeAhead(), fallback: UNREAD });
 
   return useMemo(
     () => read && { ...buildHome(read, { now, members, isWhole }), isUnread: read === UNREAD },

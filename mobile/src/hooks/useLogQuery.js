@@ -8,11 +8,12 @@ import usePhone from './usePhone';
 /**
  * The result of `query(sql)`, kept current while the screen is in view, and `undefined` until the
  * first one. `query` must keep its identity between renders: a module's function, or `useCallback`.
- * A constant `fallback` stands in for a first result that could not be read.
+ * A result that was read `ahead` serves until then. A constant `fallback` stands in for a first result
+ * that could not be read.
  */
-export default function useLogQuery(query, { goesFirst, fallback } = {}) {
+export default function useLogQuery(query, { goesFirst, ahead, fallback } = {}) {
   const { db } = usePhone();
-  const [data, setData] = useState();
+  const [data, setData] = useState(ahead);
   useFocusEffect(
     useCallback(
       () =>

@@ -2,6 +2,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { linkedInvite } from '../platform/invites';
 import { startClock } from '../stores/clock';
+import { readHomeAhead } from '../stores/homeAhead';
 import { startPhone, usePhoneStore } from '../stores/phone';
 import { forgetKept } from '../stores/queries';
 import { loadSettings } from '../stores/settings';
@@ -34,6 +35,7 @@ export default function useStartup() {
 
     const open = () =>
       startPhone(() => show({ stopped: { reason: 'otherTab' } }))
+        .then(readHomeAhead)
         .then(() => show({}), fail)
         // Last, so that storing the app does not slow the first screen.
         .then(startUpdates);

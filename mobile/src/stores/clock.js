@@ -18,7 +18,10 @@ export function startClock() {
   const timer = setInterval(() => {
     if (minuteOf(Date.now()) !== minuteOf(useClock.getState().now)) tick();
   }, 1000);
-  const foreground = AppState.addEventListener('change', tick);
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state !== 'background' && tick(),
+  );
   const stopFollowing = followTimeZone({
     isBusy: () => !isStopped(),
     restart: () => restartAtRest(restart),
