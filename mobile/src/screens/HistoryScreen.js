@@ -1,24 +1,21 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { createStore } from 'zustand';
 import Chip from '../components/Chip';
 import EmptyState from '../components/EmptyState';
 import AddEntryButton from '../components/entry/AddEntryButton';
 import Header from '../components/Header';
+import HistoryDate from '../components/history/HistoryDate';
 import HistoryFilters from '../components/history/HistoryFilters';
 import Page from '../components/Page';
-import PickerBox from '../components/PickerBox';
 import Row from '../components/Row';
 import PartialLogNotice from '../components/status/PartialLogNotice';
 import Timeline from '../components/timeline/Timeline';
-import { dayOf, fromDateText, toDateText } from '../domain/calendar';
 import useStanding from '../hooks/account/useStanding';
-import useFormat from '../hooks/useFormat';
 import useHistory from '../hooks/useHistory';
-import useNow from '../hooks/useNow';
 import useTabBarSpace from '../hooks/useTabBarSpace';
-import { fontScale, space } from '../theme';
+import { space } from '../theme';
 
 function NoEntries({ view, isFound }) {
   const { t } = useTranslation();
@@ -35,18 +32,12 @@ function NoEntries({ view, isFound }) {
 
 export default function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useNow(dayOf);
   const { clearance } = useTabBarSpace();
   const { items, view, shown, isFound, hasDeleted, changeView, loadMore } = useHistory();
-  // Once the first heading has scrolled away, the date box names the day at the top of the list.
-  const [scrolledTo, setScrolledTo] = useState(null);
-  const day = scrolledTo ?? (view.date ? fromDateText(view.date) : today);
-  // A small phone has no room beside the title for both a weekday and a year.
-  const dayText = isSameYear(day, today) ? format.day(day, today) : format.date(toDateText(day));
+  const [topDay] = useState(() => createStore(() => null));
 
   function show(changes) {
-    setScrolledTo(null);
+    topDay.setState(null);
     changeView(changes);
   }
 
@@ -55,19 +46,10 @@ export default function HistoryScreen({ navigation }) {
       scrolls={false}
       header={
         <Header title={t('tabs.history')}>
-          <PickerBox
-            mode="date"
-            label={t('history.jump')}
-            testID="history-date"
-            text={dayText}
-            maxScale={1.15}
-            hasIcon={fontScale() <= 1}
-            value={toDateText(day)}
-            max={toDateText(today)}
-            onChange={(date) =>
-              show({ date: fromDateText(date) < today ? date : null, search: null })
-            }
-            style={styles.date}
+          <HistoryDate
+            date={view.date}
+            topDay={topDay}
+            onChange={(date) => show({ date, search: null })}
           />
           <AddEntryButton style={styles.add} />
         </Header>
@@ -80,7 +62,7 @@ export default function HistoryScreen({ navigation }) {
           startsOver={shown.turn}
           showsTotals
           testPrefix="history-entry"
-          onTopDay={setScrolledTo}
+          onTopDay={topDay.setState}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
           keyboardDismissMode="on-drag"
@@ -115,7 +97,6 @@ export default function HistoryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  date: { flexShrink: 1 },
   // In line with the search button below it.
   add: { marginRight: -space.md },
   partial: { width: '100%', marginTop: space.sm },
