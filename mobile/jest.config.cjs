@@ -28,4 +28,5 @@ const asPhone = (platform) => ({
 });
 
 // With a cold cache, the first test of a file waits for Babel to compile much of React Native.
-module.exports = { projects: ['ios', 'android'].map(asPhone), testTimeout: 180_000 };
+// Every worker does that for itself, so more than one for each platform only adds work.
+module.exports = { projects: ['ios', 'android'].map(asPhone), testTimeout: 180_000, maxWorkers: 2 };
