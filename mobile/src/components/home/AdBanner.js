@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isNight } from '../../domain/calendar';
@@ -47,9 +47,11 @@ function DaytimeBanner() {
 }
 
 /** The ad on Home. At night nothing of it is mounted, so one that failed is tried again next day. */
-export default function AdBanner() {
+function AdBanner() {
   return useNow(isNight) ? null : <DaytimeBanner />;
 }
+
+export default memo(AdBanner);
 
 const styles = StyleSheet.create({
   slot: {

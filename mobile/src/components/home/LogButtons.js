@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { timeBetween } from '../../domain/lengths';
 import { otherSide } from '../../domain/nursing';
 import useFormat from '../../hooks/useFormat';
@@ -20,8 +21,7 @@ const LAYOUT = [
 ];
 const MAX_SCALE = 1.3;
 
-// A tap changes one hint, and should not redraw the other three buttons before its row shows.
-const Face = memo(function Face({ type, title, hint, isCompact }) {
+function Face({ type, title, hint, isCompact }) {
   const { typeGradients, glow } = usePalette();
   return (
     <LinearGradient
@@ -45,9 +45,10 @@ const Face = memo(function Face({ type, title, hint, isCompact }) {
       </ThemedText>
     </LinearGradient>
   );
-});
+}
 
-function LogButton({ onPress, ...face }) {
+// A tap changes one hint, and should not redraw the other three buttons before its row shows.
+const LogButton = memo(function LogButton({ onTap, ...face }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const longPress = useLongPress(t('home.addEarlier'), () =>
@@ -57,14 +58,14 @@ function LogButton({ onPress, ...face }) {
     <Touchable
       label={`${face.title}, ${face.hint}`}
       testID={`log-${face.type}`}
-      onPress={onPress}
+      onPress={() => onTap(face.type)}
       {...longPress}
       style={styles.button}
     >
       <Face {...face} />
     </Touchable>
   );
-}
+});
 
 /** The line under each button's title. It never wraps, so that no button changes its size. */
 function useHints({ feedsToday, lastNursing, timedNursing, lastDiaper, runningSleep, awakeMs }) {
@@ -105,6 +106,7 @@ function useHints({ feedsToday, lastNursing, timedNursing, lastDiaper, runningSl
 export default function LogButtons({ home, isCompact, onTap }) {
   const { t } = useTranslation();
   const hints = useHints(home);
+  const tap = useLatestCallback(onTap);
 
   return LAYOUT.map((types) => (
     <View key={types[0]} style={styles.pair}>
@@ -115,7 +117,7 @@ export default function LogButtons({ home, isCompact, onTap }) {
           title={t(`types.${type}`)}
           hint={hints[type]}
           isCompact={isCompact}
-          onPress={() => onTap(type)}
+          onTap={tap}
         />
       ))}
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
@@ -27,7 +28,7 @@ function describeTotals(totals, t, format) {
   ].filter(Boolean);
 }
 
-export default function DayHeading({ day, totals }) {
+function DayHeading({ day, totals }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useNow(dayOf);
@@ -49,6 +50,8 @@ export default function DayHeading({ day, totals }) {
     </View>
   );
 }
+
+export default memo(DayHeading);
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs, gap: 2 },
