@@ -211,6 +211,8 @@ test('leaving keeps both copies, and rejoining adds only what is new, which can 
   await sees(dad, 'This phone has a copy of this log');
   assert.match(await byId(dad, 'own-records').innerText(), /^1\s+new entry$/);
   await tap(dad, 'join-confirm');
+  // Until the merge, two rows on Home may still be those of his own copy.
+  await byId(dad, 'undo-merged').waitFor();
   assert.deepEqual(await timelineOf(dad, 2), await timelineOf(mum, 2));
 
   await tap(dad, 'undo-merged');
