@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { notePresence } from '../stores/home';
+import { isOutOfView } from '../stores/syncing';
 import useNow from './useNow';
 
 /** Notes each minute that the parent has the app in view, so that the handover knows an absence. */
@@ -8,6 +8,6 @@ export default function usePresence() {
   const now = useNow();
   useEffect(() => {
     // A sound keeps the clock ticking behind a locked screen.
-    if (AppState.currentState !== 'background') notePresence(now);
+    if (!isOutOfView()) notePresence(now);
   }, [now]);
 }

@@ -5,6 +5,7 @@ import { restart } from '../platform/restart';
 import { followTimeZone } from '../platform/timeZone';
 import { restartAtRest } from './phone';
 import { isStopped } from './sound';
+import { isOutOfView } from './syncing';
 
 const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
 
@@ -18,10 +19,7 @@ export function startClock() {
   const timer = setInterval(() => {
     if (minuteOf(Date.now()) !== minuteOf(useClock.getState().now)) tick();
   }, 1000);
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state !== 'background' && tick(),
-  );
+  const foreground = AppState.addEventListener('change', () => !isOutOfView() && tick());
   const stopFollowing = followTimeZone({
     isBusy: () => !isStopped(),
     restart: () => restartAtRest(restart),
