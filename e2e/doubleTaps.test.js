@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BOUNCE_MS } from '@baby-log/core';
 import { until } from '../mobile/test/support/until.js';
-import { byId, newParent, sees, serve, tap } from './support/app.js';
+import { byId, newParent, sees, serve, stopClock, tap } from './support/app.js';
 import { openSharing, ownerOverHttp, parentWith } from './support/sharing.js';
 import { homeRows, openEntry, waitForCount } from './support/timeline.js';
 
@@ -49,7 +49,7 @@ async function bounceOnto(page, press, opener, answer) {
     return [x + width / 2, y + height / 2];
   };
   await byId(page, opener).click({ trial: true });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await stopClock(page);
   await press(...(await centreOf(opener)));
   // A step's reply is handed on by timers, which a stopped clock must be told to run.
   await until(async () => {

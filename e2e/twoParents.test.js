@@ -1,18 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BOUNCE_MS } from '@baby-log/core';
-import { byId, sees, seesNo, tap } from './support/app.js';
+import { byId, sees, seesNo, stopClock, tap } from './support/app.js';
 import { shareLog } from './support/sharing.js';
 import { homeRows, openEntry } from './support/timeline.js';
-
-/** Stops a phone's clock, so that a slow machine cannot outlast the 5 s of a stale button. */
-const stopClock = async (page) =>
-  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
 
 test('a tap just after the partner ended the sleep starts none, and a further tap does', async (t) => {
   const { mum, dad } = await shareLog(t, { mum: { time: Date.now() }, dad: { time: Date.now() } });
   await tap(mum, 'log-sleep');
   await sees(dad, 'Asleep for');
+  // So that a slow machine cannot outlast the 5 s of a stale button.
   await stopClock(dad);
   await tap(mum, 'log-sleep');
   await seesNo(dad, 'Asleep for');

@@ -25,6 +25,10 @@ export const sees = (scope, text, options) =>
 export const seesNo = (scope, text) =>
   inView(scope.getByText(text)).first().waitFor({ state: 'detached' });
 
+/** Stops the page's clock a little ahead of now, since it cannot stop at a time that has passed. */
+export const stopClock = async (page, aheadMs = 2000) =>
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + aheadMs);
+
 /** From the next load on, does what the browser's own text size setting does. */
 export const setTextSize = (page, textPercent) =>
   page.addInitScript((percent) => {

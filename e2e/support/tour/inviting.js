@@ -1,7 +1,7 @@
 import { toInstant } from '@baby-log/core';
 import { anonymous, entry, ok } from '../../../backend/test/support/parents.js';
 import { until } from '../../../mobile/test/support/until.js';
-import { byId, onboard, tap } from '../app.js';
+import { byId, onboard, stopClock, tap } from '../app.js';
 import { dialog, dropToast, signIn, visit } from './moves.js';
 
 /** The owner's side of sharing: the invite, the partner's arrival, and what can hold up sync. */
@@ -35,7 +35,7 @@ export async function* inviting({ page, server, typed, shows }) {
   // With the clock stopped, a slow machine cannot outlast the toast.
   await tap(page, 'log-feed');
   await byId(page, 'toast-undo').waitFor();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await stopClock(page, 1000);
   await until(async () => (await partner.pullEntries()).length === 1);
   const [feed] = await partner.pullEntries();
   const updated_at = toInstant(Date.parse(feed.updated_at) + 1);
