@@ -62,6 +62,7 @@ test('entries survive a reload and a server restart', async (t) => {
 
   await server.close();
   await tap(dad, 'log-diaper');
+  await row(dad, 'Diaper').waitFor();
   await sees(dad, OFFLINE);
   const restarted = await serve(t, { dataDir, port: Number(new URL(server.url).port) });
   await Promise.all([mum.reload(), dad.reload()]);
