@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { byId, newParent, sees, seesNo, tap } from './support/app.js';
+import { byId, declineToLeave, newParent, sees, seesNo, tap } from './support/app.js';
 import { historyRows, homeRows, openEntry, waitForCount } from './support/timeline.js';
 
 async function editingFeed(t, options) {
@@ -76,11 +76,7 @@ test("the browser's back button and going to the background both save", async (t
 
 test('the browser asks before a reload that would lose typing, and not otherwise', async (t) => {
   const page = await editingFeed(t);
-  const asked = [];
-  page.on('dialog', (dialog) => {
-    asked.push(dialog.type());
-    return dialog.dismiss();
-  });
+  const asked = declineToLeave(page);
   await byId(page, 'note').fill('half a thought');
   await page.evaluate(() => location.reload());
   await tap(page, 'done');

@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
-import { byId, inView, newParent, openApp, sees, seesNo, serve, tap } from './support/app.js';
-import { databaseFile, exposeDatabase, runSql } from './support/storage.js';
+import {
+  byId,
+  declineToLeave,
+  inView,
+  newParent,
+  openApp,
+  sees,
+  seesNo,
+  serve,
+  tap,
+} from './support/app.js';
+import { databaseFile, exposeDatabase, runSql, stallDatabase } from './support/storage.js';
 
 const rows = (page) => inView(page.getByTestId(/^entry-/));
 
@@ -34,6 +44,20 @@ test('a tap that is on screen survives a reload straight after it', async (t) =>
     await page.reload();
     await seesRows(page, index + 1);
   }
+});
+
+test('the browser asks before a reload that would lose a tap, and not once it is stored', async (t) => {
+  const page = await parentWithFeed(t);
+  const asked = declineToLeave(page);
+  const resume = await stallDatabase(page);
+  await tap(page, 'log-diaper');
+  await Promise.all([page.waitForEvent('dialog'), page.evaluate(() => location.reload())]);
+
+  await resume();
+  await seesRows(page, 2);
+  await page.reload();
+  await seesRows(page, 2);
+  assert.deepEqual(asked, ['beforeunload']);
 });
 
 test('a reload waits for the previous page to let go of the files', async (t) => {

@@ -25,6 +25,16 @@ export const sees = (scope, text, options) =>
 export const seesNo = (scope, text) =>
   inView(scope.getByText(text)).first().waitFor({ state: 'detached' });
 
+/** Answers "Stay" whenever the browser asks, and gives the growing list of its dialogs' types. */
+export function declineToLeave(page) {
+  const asked = [];
+  page.on('dialog', (dialog) => {
+    asked.push(dialog.type());
+    return dialog.dismiss();
+  });
+  return asked;
+}
+
 /** Stops the page's clock a little ahead of now, since it cannot stop at a time that has passed. */
 export const stopClock = async (page, aheadMs = 2000) =>
   page.clock.pauseAt((await page.evaluate(() => Date.now())) + aheadMs);

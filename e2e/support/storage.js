@@ -3,7 +3,7 @@
 // Where expo-sqlite's file pool ends its own header and SQLite's file begins.
 const POOL_HEADER_BYTES = 4096;
 
-/** From the next load on, lets `runSql` find the worker that runs the app's SQLite. */
+/** From the next load on, lets `runSql` and `stallDatabase` find the worker that runs SQLite. */
 export const exposeDatabase = (page) =>
   page.addInitScript(() => {
     window.Worker = class extends Worker {
@@ -30,6 +30,20 @@ export const runSql = (page, source, { waits = true } = {}) =>
       }),
     [source, waits],
   );
+
+/** Keeps the app's statements from SQLite, as a slow disk would, until the returned function is called. */
+export async function stallDatabase(page) {
+  const stalled = await page.evaluateHandle(() => {
+    const messages = [];
+    window.newestWorker.postMessage = (message) => messages.push(message);
+    return messages;
+  });
+  return () =>
+    stalled.evaluate((messages) => {
+      delete window.newestWorker.postMessage;
+      for (const message of messages) window.newestWorker.postMessage(message);
+    });
+}
 
 /** Leaves the app for a page of the same site, and resolves once its files are closed. */
 async function closeApp(page) {

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { holdUnsaved } from '../platform/unsaved';
 import { showFailure } from '../stores/toast';
 import usePhone from './usePhone';
 
@@ -11,11 +12,14 @@ export default function useLogWrite() {
   return useCallback(
     async (job) => {
       const now = Date.now();
+      const release = holdUnsaved();
       try {
         return (await db.write((sql) => job(sql, now))) ?? true;
       } catch (error) {
         showFailure(error, 'not_stored');
         return false;
+      } finally {
+        release();
       }
     },
     [db],

@@ -8,7 +8,7 @@ const launchZone = systemZone();
 /**
  * Hermes keeps the time zone that it started in, and React Native never resets it
  * (facebook/hermes#1751). So after travel the app restarts as it returns to the foreground, unless
- * that would lose typing or `isBusy()`. Returns the function that stops watching.
+ * something is unsaved or it `isBusy()`. Returns the function that stops watching.
  */
 export function followTimeZone({ isBusy, restart }) {
   function check(state) {

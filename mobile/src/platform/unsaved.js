@@ -1,6 +1,6 @@
 let holds = 0;
 
-/** Keeps the app from restarting over what is being typed, until the returned function is called. */
+/** Keeps the app from restarting over what is not stored yet, until the returned function is called. */
 export function holdUnsaved() {
   holds += 1;
   return () => void (holds -= 1);
