@@ -5,9 +5,11 @@ import Papa from 'papaparse';
 import { buildCsv } from '../src/db/csvExport.js';
 import { createRecord, editRecord, newId } from '../src/db/edits.js';
 import { startLog } from '../src/db/logs.js';
+import { readQuestion } from '../src/db/question.js';
 import { storeRecords } from '../src/db/rows.js';
 import { createFormat } from '../src/i18n/format.js';
 import i18n from '../src/i18n/index.js';
+import { DAD, openWorld, settle } from './support/family.js';
 import { addEntry, BABY, openLog } from './support/log.js';
 
 process.env.TZ = 'America/New_York';
@@ -164,4 +166,16 @@ test('a log that was set aside is exported apart, under its own names', async ()
   const inShort = (rows) => rows.map((row) => [row.type, row.recorded_by]);
   assert.deepEqual(inShort(await rowsOf(db, 'entries', log_id)), [['feed', 'Before']]);
   assert.deepEqual(inShort(await rowsOf(db)), [['diaper', 'After']]);
+});
+
+test('an earlier log that came down from the server is exported under its own names', async (t) => {
+  const world = await openWorld(t);
+  await world.linked('민수', DAD, 2);
+  const { dad } = await world.couple();
+  await dad.signIn(DAD);
+  await settle(dad);
+
+  const { own } = await dad.db.read(readQuestion);
+  const names = (await rowsOf(dad.db, 'entries', own.id)).map((row) => row.recorded_by);
+  assert.deepEqual(names, ['민수', '민수']);
 });

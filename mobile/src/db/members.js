@@ -19,11 +19,20 @@ export const readOwnMember = async (sql) => (await readMemberRows(sql, OWN))[0];
 
 export const updateOwnMember = (sql, values) => updateRows(sql, 'members', values, OWN);
 
+/** Stores rows as they are, in the current log unless `logId` names another. */
+export const storeMemberRows = (sql, rows, logId = null) =>
+  sql.run(
+    `INSERT OR REPLACE INTO members (log_id, ${COLUMNS})
+     SELECT coalesce(?, ${CURRENT_LOG}), ${COLUMNS.map((column) => `value ->> '${column}'`)}
+     FROM json_each(?)`,
+    [logId, JSON.stringify(rows)],
+  );
+
 /** Takes the server's whole list. A member whom it lacks, as after a restore, becomes a former one. */
 export async function storeMembers(sql, members) {
   const { user_id } = await sql.first('SELECT user_id FROM phone');
   const stored = await readMemberRows(sql);
-  const rows = [
+  await storeMemberRows(sql, [
     ...members.map((given) =>
       foldMember(findMember(stored, given.user_id), given, given.user_id === user_id),
     ),
@@ -31,12 +40,7 @@ export async function storeMembers(sql, members) {
     ...stored
       .filter((member) => !findMember(members, member.user_id))
       .map((member) => ({ ...member, left_at: member.joined_at, to_remove: 0 })),
-  ];
-  await sql.run(
-    `INSERT OR REPLACE INTO members (log_id, ${COLUMNS})
-     SELECT ${CURRENT_LOG}, ${COLUMNS.map((column) => `value ->> '${column}'`)} FROM json_each(?)`,
-    [JSON.stringify(rows)],
-  );
+  ]);
 }
 
 export const markRemoved = (sql, userId) =>

@@ -1,6 +1,7 @@
 import { KINDS } from '@baby-log/core';
 import { routes } from '../../api/routes.js';
 import { addLog } from '../../db/logs.js';
+import { storeMemberRows } from '../../db/members.js';
 import { setAside } from '../../db/moves.js';
 import { saveIntent } from '../../db/phone.js';
 import { storeRecords } from '../../db/rows.js';
@@ -22,6 +23,7 @@ async function storePages(sql, standing, pages, now) {
   const log = { householdId: standing.intent.householdId, babyId, phase: PHASE.live };
   const logId = await addLog(sql, log, now);
   for (const page of pages) {
+    await storeMemberRows(sql, page.members, logId);
     for (const kind of KINDS) await storeRecords(sql, kind, page[kind], 'synced', logId);
   }
   await setAside(sql, logId, PLAN.previousLog);
