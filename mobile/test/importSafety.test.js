@@ -63,6 +63,24 @@ test('a later export with more rows in the same minute adds those, and doubles n
   assert.equal((await bring(mum, later)).records, 0);
 });
 
+for (const [what, changes] of Object.entries({
+  'given a note': { note: 'spat some up' },
+  moved: { started_at: '2026-03-02T09:40:00.000Z' },
+  'given another milk': { milk: 'breast_milk' },
+})) {
+  test(`a row that was ${what} here is still known among more rows of its minute`, async (t) => {
+    const mum = await (await openWorld(t)).solo('Mum', 0);
+    await bring(mum, huckleberry(bottle(10, 50), bottle(10, 90)));
+    const edited = (await liveRecords(mum.db)).find((entry) => entry.amount_ml === 90);
+    await mum.edit(edited.id, changes);
+
+    const later = huckleberry(...[20, 30, 50, 90].map((ml) => bottle(10, ml)));
+    await bring(mum, later);
+    assert.deepEqual((await amounts(mum)).sort(), [20, 30, 50, 90]);
+    assert.equal((await bring(mum, later)).records, 0);
+  });
+}
+
 test('a row keeps its id in another zone, in a spreadsheet, and in later versions', async () => {
   const idOf = async (time) =>
     (await planOf({ 'a.csv': `Time of feeding,Milk type,Amount(ml)\n${time},Formula,90` })).items[0]

@@ -1,4 +1,4 @@
-import { applyEdit, DAY_MS, later, toInstant } from '@baby-log/core';
+import { applyEdit, DAY_MS, later, stampOf, toInstant } from '@baby-log/core';
 import { keepStoredIds, sleepsNotRunning } from '../domain/import/plan.js';
 import { inBatches, partOf } from '../domain/import/steps.js';
 import { summarise } from '../domain/import/summary.js';
@@ -14,6 +14,7 @@ const BEFORE_ANY_EDIT = Date.UTC(2000, 0);
 const BATCH = 2500;
 
 const isUntouched = ({ updated_at }) => updated_at < toInstant(BEFORE_ANY_EDIT);
+const isAsImported = (record, field) => stampOf(record, field) < toInstant(BEFORE_ANY_EDIT);
 
 /** The log's rows with these ids, by id: each one's stamp, and whether it was undone. */
 async function findStored(sql, kind, ids) {
@@ -40,7 +41,7 @@ async function matchCrowds(sql, crowds) {
     const ofKind = crowds.filter(([item]) => item.kind === kind);
     const ids = ofKind.flat().map(({ record }) => record.id);
     const stored = new Map((await findRecords(sql, kind, ids)).map((row) => [row.id, row]));
-    for (const crowd of ofKind) keepStoredIds(crowd, stored);
+    for (const crowd of ofKind) keepStoredIds(crowd, stored, isAsImported);
   }
 }
 

@@ -15,17 +15,30 @@ export const exampleOf = ({ file, row }, value) => ({ file: file.name, row, valu
 const contentOf = ({ record: { started_at, ended_at, ...values } }) =>
   JSON.stringify([values, ended_at && Date.parse(ended_at) - Date.parse(started_at)]);
 
+const contentIn = (fields, record) =>
+  contentOf({ record: Object.fromEntries(fields.map((field) => [field, record[field] ?? null])) });
+
+// As `Map.groupBy`, which Node 20 lacks.
+function groupBy(list, keyOf) {
+  const groups = new Map();
+  for (const each of list) {
+    const key = keyOf(each);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(each);
+  }
+  return groups;
+}
+
 /**
  * Exports overlap, so of the files that hold one event, the one that says most about it is taken.
  * Within that file every row counts, even an exact repeat: the other app showed it too.
  */
 function takeFromOneFile(sameEvent) {
   if (sameEvent.length === 1) return sameEvent;
-  const byFile = new Map();
-  for (const item of sameEvent) {
-    if (!byFile.has(item.file)) byFile.set(item.file, []);
-    byFile.get(item.file).push({ item, content: contentOf(item) });
-  }
+  const byFile = groupBy(
+    sameEvent.map((item) => ({ item, content: contentOf(item) })),
+    ({ item }) => item.file,
+  );
   const size = (rows) => rows.reduce((sum, { content }) => sum + content.length, 0);
   const [fullest] = [...byFile.values()].sort((a, b) => size(b) - size(a));
   // Their order in the file must not decide their ids.
@@ -39,21 +52,28 @@ const BOOKKEEPING = ['id', 'baby_id', 'updated_at', 'field_at', 'deleted', 'undo
 /**
  * The rows of a `crowd` are told apart only by their place, which shifts when a later export has
  * one more. This deals out their ids again, so that a row which is `stored` (by id) keeps its own.
+ * It is known by the fields that no parent has edited: `isAsImported(record, field)`.
  */
-export function keepStoredIds(crowd, stored) {
+export function keepStoredIds(crowd, stored, isAsImported) {
   const fields = Object.keys(crowd[0].record).filter((field) => !BOOKKEEPING.includes(field));
-  const likeness = (record) =>
-    contentOf({
-      record: Object.fromEntries(fields.map((field) => [field, record[field] ?? null])),
-    });
+  const uneditedIn = (row) => fields.filter((field) => isAsImported(row, field));
   const ids = crowd.map(({ record }) => record.id);
-  const storedIds = new Map();
-  for (const id of ids.filter((each) => stored.has(each))) {
-    const key = likeness(stored.get(id));
-    if (!storedIds.has(key)) storedIds.set(key, []);
-    storedIds.get(key).push(id);
+  const editedAlike = groupBy(
+    ids.flatMap((id) => stored.get(id) ?? []),
+    (row) => uneditedIn(row).join(),
+  );
+  // The least edited choose first, as they are the surest.
+  const turns = [...editedAlike.values()]
+    .map((rows) => ({ rows, unedited: uneditedIn(rows[0]) }))
+    .sort((a, b) => b.unedited.length - a.unedited.length);
+
+  const kept = [];
+  for (const { rows, unedited } of turns) {
+    const alike = groupBy(rows, (row) => contentIn(unedited, row));
+    crowd.forEach(({ record }, at) => {
+      kept[at] ??= alike.get(contentIn(unedited, record))?.pop()?.id;
+    });
   }
-  const kept = crowd.map(({ record }) => storedIds.get(likeness(record))?.pop());
   const taken = new Set(kept);
   const free = ids.filter((id) => !taken.has(id)).reverse();
   crowd.forEach(({ record }, at) => (record.id = kept[at] ?? free.pop()));
