@@ -191,6 +191,8 @@ test('signing out sends what waits, and leaves nothing of the account on the pho
     (words) => !words.some((word) => JSON.stringify({ ...localStorage }).includes(word)),
     [code, owner.email],
   );
+  const home = await page.evaluate(() => JSON.parse(localStorage.home).state);
+  assert.deepEqual(home, { isTimed: true, seenAt: null, absence: null, sleptThrough: null });
 });
 
 test('signing out offline says what would be lost, and offers cancel, export or discard', async (t) => {

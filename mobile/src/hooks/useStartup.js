@@ -2,6 +2,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { linkedInvite } from '../platform/invites';
 import { startClock } from '../stores/clock';
+import { forgetHomeTimes } from '../stores/home';
 import { readHomeAhead } from '../stores/homeAhead';
 import { startPhone, usePhoneStore } from '../stores/phone';
 import { forgetKept } from '../stores/queries';
@@ -10,6 +11,13 @@ import { startUpdates } from '../stores/update';
 import { FONT_FILES } from '../theme';
 
 const REASONS = { NewerDatabaseError: 'newer', InsecureError: 'insecure' };
+
+// A deletion can finish in the background, so this follows the log and not the step.
+function forgetWithTheLog({ log }, before) {
+  if (log || !before.log) return;
+  forgetKept();
+  forgetHomeTimes();
+}
 
 /**
  * Opens the log and what the first screen needs, side by side. Gives `null` until there is something
@@ -50,11 +58,7 @@ export default function useStartup() {
     return startClock();
   }, []);
 
-  // A deletion can finish in the background, so this follows the log and not the step.
-  useEffect(
-    () => usePhoneStore.subscribe(({ log }, before) => before.log && !log && forgetKept()),
-    [],
-  );
+  useEffect(() => usePhoneStore.subscribe(forgetWithTheLog), []);
 
   return outcome;
 }

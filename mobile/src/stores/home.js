@@ -3,13 +3,15 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { absenceSince } from '../domain/handover';
 
+const NO_TIMES = { seenAt: null, absence: null, sleptThrough: null };
+
 /**
  * What Home remembers on this device: whether nursing `isTimed`, when the parent last had the app in
  * view (`seenAt`), the long `absence` whose handover they have yet to dismiss, and the time of the
  * last entry that they said the baby `sleptThrough`.
  */
 export const useHomeMemory = create(
-  persist(() => ({ isTimed: true, seenAt: null, absence: null, sleptThrough: null }), {
+  persist(() => ({ isTimed: true, ...NO_TIMES }), {
     name: 'home',
     storage: createJSONStorage(() => AsyncStorage),
   }),
@@ -25,3 +27,6 @@ export async function notePresence(now) {
     absence: absenceSince(seenAt, now) ?? absence,
   }));
 }
+
+/** For a phone that starts afresh. `isTimed` is a setting, and stays with the others. */
+export const forgetHomeTimes = () => useHomeMemory.setState(NO_TIMES);
