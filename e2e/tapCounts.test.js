@@ -69,8 +69,7 @@ test('a temperature takes 3 taps', async (t) => {
   const taps = await tapsOf(page, async () => {
     await tap(page, 'log-other');
     await tap(page, 'toast-temperature');
-    await byId(page, 'temperature-c').and(page.locator(':focus')).waitFor();
-    await page.keyboard.type('38.2');
+    await byId(page, 'temperature-c').and(page.locator(':focus')).fill('38.2');
     await tap(page, 'done');
     await sees(newestRow(page), '38.2 °C');
   });
