@@ -334,6 +334,7 @@ test('a partner’s deletion leaves their entries in the log, without their name
 
 test('a parent whom the server never knew deletes everything with no network', async (t) => {
   const page = await parentWith(t, await serve(t), ['feed'], { baby: { name: 'Erasable' } });
+  assert.ok((await storedBytes(page)).includes('Erasable'));
   await page.context().setOffline(true);
 
   await openInSettings(page, 'delete-account');

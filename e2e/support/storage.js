@@ -82,13 +82,19 @@ export async function databaseFile(page, { offset = 0, bytes } = {}) {
   return Buffer.from(contents);
 }
 
+async function readPool() {
+  const root = await navigator.storage.getDirectory();
+  let text = '';
+  for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+    text += await (await handle.getFile()).text();
+  }
+  return text;
+}
+
 /** Every byte of the open app's database and its journals, as text. */
 export const storedBytes = (page) =>
-  page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    let text = '';
-    for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
-      text += await (await handle.getFile()).text();
-    }
-    return text;
+  page.evaluate(readPool).catch((error) => {
+    // The browser gives up on a file that SQLite writes during the read.
+    if (!error.message.includes('NotReadableError')) throw error;
+    return storedBytes(page);
   });
