@@ -10,11 +10,12 @@ import { CURRENT_LOG, findRecords, LOGGED_KINDS, storeRecords } from './rows.js'
 // An import is stamped before this, and so is its Undo. Both then lose every merge against what a
 // parent wrote, even against an edit that this phone has yet to hear of.
 const BEFORE_ANY_EDIT = Date.UTC(2000, 0);
+const EARLIEST_EDIT_STAMP = toInstant(BEFORE_ANY_EDIT);
 
 const BATCH = 2500;
 
-const isUntouched = ({ updated_at }) => updated_at < toInstant(BEFORE_ANY_EDIT);
-const isAsImported = (record, field) => stampOf(record, field) < toInstant(BEFORE_ANY_EDIT);
+const isUntouched = ({ updated_at }) => updated_at < EARLIEST_EDIT_STAMP;
+const isAsImported = (record, field) => stampOf(record, field) < EARLIEST_EDIT_STAMP;
 
 /** The log's rows with these ids, by id: each one's stamp, and whether it was undone. */
 async function findStored(sql, kind, ids) {
@@ -102,7 +103,7 @@ async function chooseStamps(sql, replacedAt, now) {
   const { lowest, highest } = await sql.first(
     `SELECT min(updated_at) AS lowest, max(updated_at) AS highest
      FROM (${imported.join(' UNION ALL ')})`,
-    LOGGED_KINDS.map(() => toInstant(BEFORE_ANY_EDIT)),
+    LOGGED_KINDS.map(() => EARLIEST_EDIT_STAMP),
   );
   // The gap leaves room for the stamps that a merge and an Undo add.
   const belowOthers = lowest ? Date.parse(lowest) - 1000 : Infinity;

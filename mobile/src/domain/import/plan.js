@@ -12,11 +12,11 @@ export function tally(counts, reason, example) {
 
 export const exampleOf = ({ file, row }, value) => ({ file: file.name, row, value });
 
-const contentOf = ({ record: { started_at, ended_at, ...values } }) =>
+const contentOf = ({ started_at, ended_at, ...values }) =>
   JSON.stringify([values, ended_at && Date.parse(ended_at) - Date.parse(started_at)]);
 
 const contentIn = (fields, record) =>
-  contentOf({ record: Object.fromEntries(fields.map((field) => [field, record[field] ?? null])) });
+  contentOf(Object.fromEntries(fields.map((field) => [field, record[field] ?? null])));
 
 // As `Map.groupBy`, which Node 20 lacks.
 function groupBy(list, keyOf) {
@@ -36,7 +36,7 @@ function groupBy(list, keyOf) {
 function takeFromOneFile(sameEvent) {
   if (sameEvent.length === 1) return sameEvent;
   const byFile = groupBy(
-    sameEvent.map((item) => ({ item, content: contentOf(item) })),
+    sameEvent.map((item) => ({ item, content: contentOf(item.record) })),
     ({ item }) => item.file,
   );
   const size = (rows) => rows.reduce((sum, { content }) => sum + content.length, 0);
