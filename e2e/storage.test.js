@@ -4,7 +4,6 @@ import Database from 'better-sqlite3';
 import {
   byId,
   declineToLeave,
-  inView,
   newParent,
   openApp,
   sees,
@@ -13,14 +12,13 @@ import {
   tap,
 } from './support/app.js';
 import { databaseFile, exposeDatabase, runSql, stallDatabase } from './support/storage.js';
-
-const rows = (page) => inView(page.getByTestId(/^entry-/));
+import { homeRows } from './support/timeline.js';
 
 async function seesRows(page, count) {
-  await rows(page)
+  await homeRows(page)
     .nth(count - 1)
     .waitFor();
-  assert.equal(await rows(page).count(), count);
+  assert.equal(await homeRows(page).count(), count);
 }
 
 /** A phone with one feed logged, whose database `runSql` can reach. */

@@ -2,23 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { temporaryFolder } from '../backend/test/support/databases.js';
 import { entries, entry } from '../backend/test/support/parents.js';
-import {
-  byId,
-  inView,
-  newParent,
-  onboard,
-  openApp,
-  sees,
-  seesNo,
-  serve,
-  tap,
-} from './support/app.js';
+import { byId, newParent, onboard, openApp, sees, seesNo, serve, tap } from './support/app.js';
 import { enterEmail, linkEmail, ownerOverHttp, shareLog, signInAs } from './support/sharing.js';
+import { homeRows } from './support/timeline.js';
 
 const OFFLINE = 'offline — saved on this phone';
 const TEN_SECONDS = { timeout: 10_000 };
 
-const row = (page, text) => inView(page.getByTestId(/^entry-/)).filter({ hasText: text });
+const row = (page, text) => homeRows(page).filter({ hasText: text });
 
 const countEntries = async (server) =>
   (await server.snapshot()).records.filter(({ kind }) => kind === 'entries').length;

@@ -1,4 +1,5 @@
 // Reaches the web build's database from outside the app, to put it in states that no tap can.
+import { until } from '../../mobile/test/support/until.js';
 
 // Where expo-sqlite's file pool ends its own header and SQLite's file begins.
 const POOL_HEADER_BYTES = 4096;
@@ -91,10 +92,14 @@ async function readPool() {
   return text;
 }
 
+// The browser gives up on a file that SQLite shrinks during the read.
+function allowShrinking(error) {
+  if (!error.message.includes('NotReadableError')) throw error;
+}
+
 /** Every byte of the open app's database and its journals, as text. */
-export const storedBytes = (page) =>
-  page.evaluate(readPool).catch((error) => {
-    // The browser gives up on a file that SQLite writes during the read.
-    if (!error.message.includes('NotReadableError')) throw error;
-    return storedBytes(page);
-  });
+export async function storedBytes(page) {
+  let text;
+  await until(async () => (text = await page.evaluate(readPool).catch(allowShrinking)));
+  return text;
+}
