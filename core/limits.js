@@ -12,6 +12,7 @@ export const LIMITS = {
   unknownCharacters: 4000,
   noteCharacters: 2000,
   medicineCharacters: 80,
+  foodCharacters: 80,
   babyNameCharacters: 40,
   displayNameCharacters: 20,
   members: 2,
@@ -20,6 +21,8 @@ export const LIMITS = {
 /** Accepted values, in the metric units that are stored. */
 export const RANGES = {
   amount_ml: { min: 0, max: 500 },
+  left_ml: { min: 0, max: 500 },
+  right_ml: { min: 0, max: 500 },
   amount_g: { min: 0, max: 1000 },
   temperature_c: { min: 30, max: 45 },
   left_seconds: { min: 0, max: 86_399 },

@@ -100,7 +100,12 @@ export const RECORD_KINDS = {
       timer: optional(z.enum(['running', 'paused'])),
       timer_at: optional(instantRule),
       milk: optional(z.enum(MILKS)),
+      // A nursing whose side is not known has no `feed_kind`.
+      at_breast: optional(z.boolean()),
       amount_g: inRange('amount_g'),
+      food: optional(freeText(LIMITS.foodCharacters, 'food_too_long')),
+      left_ml: inRange('left_ml'),
+      right_ml: inRange('right_ml'),
       medicine_name: optional(freeText(LIMITS.medicineCharacters, 'medicine_too_long')),
       dose: optional(freeText(LIMITS.medicineCharacters, 'medicine_too_long')),
       temperature_c: inRange('temperature_c'),
@@ -145,6 +150,7 @@ export const RECORD_KINDS = {
       name: nameText(LIMITS.babyNameCharacters).refine(Boolean, 'name_required'),
       birth_date: dateRule,
       sex: z.enum(SEXES, 'sex_required'),
+      due_date: optional(dateRule),
     },
   }),
 };

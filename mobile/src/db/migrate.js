@@ -3,6 +3,13 @@ import entryDetails from './migrations/002-entry-details.js';
 import combiningAndSearch from './migrations/003-combining-and-search.js';
 import otherVersions from './migrations/004-other-versions.js';
 import mergesAndProfiles from './migrations/005-merges-and-profiles.js';
+import furtherDetails from './migrations/006-further-details.js';
+import earlierVersions from './migrations/007-earlier-versions.js';
+import steps from './migrations/008-steps.js';
+import access from './migrations/009-access.js';
+import sending from './migrations/010-sending.js';
+import finding from './migrations/011-finding.js';
+import habits from './migrations/012-habits.js';
 
 const MIGRATIONS = [
   firstRelease,
@@ -10,6 +17,13 @@ const MIGRATIONS = [
   combiningAndSearch,
   otherVersions,
   mergesAndProfiles,
+  furtherDetails,
+  earlierVersions,
+  steps,
+  access,
+  sending,
+  finding,
+  habits,
 ];
 
 // In a browser each page read or written is a slow call to the file system, so pages are large, and

@@ -28,6 +28,8 @@ export const OUNCES_A_POUND = 16;
 
 const SETTING_OF_FIELD = {
   amount_ml: 'volume_unit',
+  left_ml: 'volume_unit',
+  right_ml: 'volume_unit',
   weight_kg: 'weight_unit',
   height_cm: 'length_unit',
   head_cm: 'length_unit',

@@ -1,5 +1,7 @@
+import { withDrafts } from './drafts/index.js';
+
 // Only what a phone in the United States words differently from en.js.
-export default {
+export default withDrafts('us', {
   patterns: {
     locale: 'en-US',
     date: 'MMM d, yyyy',
@@ -21,4 +23,4 @@ export default {
     colour_taken: 'Your partner has this color. Choose another.',
     self_only: 'You can change only your own name and color.',
   },
-};
+});

@@ -1,6 +1,8 @@
+import { withDrafts } from './drafts/index.js';
+
 // `patterns` are date-fns patterns. `counts` are read through `format.count`, since Hermes has no
 // plural rules. `errors` holds the words for each error code.
-export default {
+export default withDrafts('en', {
   appName: 'Baby Log',
 
   languages: { en: 'English', ko: '한국어' },
@@ -1041,6 +1043,7 @@ export default {
     wrong_unit: 'That unit does not fit here. This field is in {{unit}}.',
     out_of_range: 'Enter {{min}} to {{max}} {{unit}}.',
     duration_out_of_range: 'Enter 0 to 1439 minutes.',
+    food_too_long: 'Use 80 characters or fewer.',
     medicine_too_long: 'Use 80 characters or fewer.',
     note_too_long: 'Use 2,000 characters or fewer.',
     time_in_future: 'This time is in the future.',
@@ -1112,4 +1115,4 @@ export default {
     not_played: 'The sound could not be played. Please try again.',
     sync_failed: 'Something went wrong while syncing. The app keeps trying, and loses nothing.',
   },
-};
+});

@@ -1,5 +1,7 @@
+import { withDrafts } from './drafts/index.js';
+
 // `{{name, 이/가}}` is a parent's name with that particle: see index.js.
-export default {
+export default withDrafts('ko', {
   appName: '베이비로그',
 
   languages: { en: 'English', ko: '한국어' },
@@ -1028,6 +1030,7 @@ export default {
     wrong_unit: '단위가 맞지 않아요. {{unit}} 단위로 입력해 주세요.',
     out_of_range: '{{min}}~{{max}} {{unit}} 사이로 입력해 주세요.',
     duration_out_of_range: '0~1439분 사이로 입력해 주세요.',
+    food_too_long: '80자까지 입력할 수 있어요.',
     medicine_too_long: '80자까지 입력할 수 있어요.',
     note_too_long: '2,000자까지 입력할 수 있어요.',
     time_in_future: '미래 시각은 선택할 수 없어요.',
@@ -1099,4 +1102,4 @@ export default {
     not_played: '소리를 재생하지 못했어요. 다시 시도해 주세요.',
     sync_failed: '동기화 중에 문제가 생겼어요. 기록은 그대로 있고, 계속 다시 시도할게요.',
   },
-};
+});
