@@ -1,4 +1,3 @@
-import { endIsLength } from './entryTypes.js';
 import { isBasic, isBlank } from './fields.js';
 import { toInstant, withRoom } from './records.js';
 
@@ -12,6 +11,7 @@ export const writtenAt = (record) => withRoom(record.updated_at);
 
 /** When a field was last written. A record that was never edited carries no `field_at`. */
 export function stampOf({ field_at, updated_at }, field) {
+  // Records that 1.1 stored keep the stamp of a moved entry's length under this name.
   const ofLength = field === 'ended_at' ? field_at?.length : undefined;
   return withRoom(ofLength ?? field_at?.[field] ?? field_at?.rest ?? updated_at);
 }
@@ -27,14 +27,5 @@ export function listStamps(record, stamps) {
   const [rest] = Object.values(stamps).sort();
   const isListed = ([field, stamp]) =>
     stamp !== rest || (!isBasic(field) && isBlank(record[field]));
-  const listed = { ...Object.fromEntries(Object.entries(stamps).filter(isListed)), rest };
-
-  // A phone of 1.0 takes every end but a feed's for an instant. Unless it sees that a move changed
-  // the end as well, it puts the old one back.
-  const hasMovedEnd =
-    record.ended_at &&
-    record.type !== 'feed' &&
-    endIsLength(record) &&
-    stamps.started_at > stamps.ended_at;
-  return hasMovedEnd ? { ...listed, ended_at: stamps.started_at, length: stamps.ended_at } : listed;
+  return { ...Object.fromEntries(Object.entries(stamps).filter(isListed)), rest };
 }
