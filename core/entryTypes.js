@@ -1,6 +1,14 @@
 const NURSING = {
-  details: ['left_seconds', 'right_seconds', 'amount_ml'],
-  labels: { amount_ml: 'top_up' },
+  isNursing: true,
+  details: ['left_seconds', 'right_seconds', 'amount_ml', 'milk'],
+  labels: { amount_ml: 'top_up', milk: 'top_up_milk' },
+};
+
+// A feed that is `at_breast` and has no kind. Some other logs do not say which side it was.
+const SIDELESS_NURSING = {
+  ...NURSING,
+  icon: 'heart-outline',
+  details: ['ended_at', 'amount_ml', 'milk'],
 };
 
 /**
@@ -9,6 +17,7 @@ const NURSING = {
  * - `details` are the fields that it may carry besides its start and note, in the order shown.
  * - `endIsLength`: a parent gives a start and how long it took, so the end moves with the start.
  * - `isTitle`: the kind is a better title than the type. A bath is a bath, not an "other".
+ * - `isNursing`: it was at the breast, so its length is nursing time and its amount a top-up.
  * - `labels` name a field that has another word here. `side` is the field that times this breast.
  *
  * A new kind needs a line here, and its words under `kinds` and `chips` in each language.
@@ -23,7 +32,11 @@ export const TYPES = {
       breast_right: { ...NURSING, icon: 'breast-right', side: 'right_seconds' },
       bottle: { details: ['milk', 'amount_ml', 'ended_at'] },
       // Korean has no word that covers both milk and solids.
-      solids: { icon: 'restaurant-outline', details: ['amount_g', 'ended_at'], isTitle: true },
+      solids: {
+        icon: 'restaurant-outline',
+        details: ['food', 'amount_g', 'ended_at'],
+        isTitle: true,
+      },
     },
   },
   diaper: {
@@ -41,7 +54,8 @@ export const TYPES = {
       temperature: { icon: 'thermometer-outline', details: ['temperature_c'] },
       pump: {
         icon: 'funnel-outline',
-        details: ['amount_ml', 'ended_at'],
+        // The amount is the total, whether or not the sides are given.
+        details: ['amount_ml', 'left_ml', 'right_ml', 'ended_at'],
         labels: { amount_ml: 'pumped' },
       },
       bath: { icon: 'bath' },
@@ -56,6 +70,7 @@ const PLAIN = {
   details: [],
   labels: {},
   endIsLength: true,
+  isNursing: false,
   isTitle: false,
   kindField: null,
   kinds: {},
@@ -72,7 +87,8 @@ export function descriptionOf(entry) {
   const { kinds, ...type } = { ...PLAIN, ...ofType };
   const stated = (type.kindField && entry[type.kindField]) ?? null;
   const ofKind = own(kinds, stated);
-  const description = { ...type, ...ofKind };
+  const isSideless = entry.type === 'feed' && stated === null && entry.at_breast;
+  const description = { ...type, ...ofKind, ...(isSideless && SIDELESS_NURSING) };
   const typeKey = ofType ? `types.${entry.type}` : 'types.unknown';
   return {
     ...description,
@@ -108,9 +124,10 @@ export const DETAIL_FIELDS = [...new Set(DESCRIPTIONS.flatMap(({ details = [] })
  */
 export function changeOfKind(entry, kind) {
   const before = descriptionOf(entry);
-  const after = descriptionOf({ ...entry, [before.kindField]: kind });
+  const named = { [before.kindField]: kind, ...(entry.at_breast && { at_breast: null }) };
+  const after = descriptionOf({ ...entry, ...named });
   // A nursing's length is kept beside its sides.
   const stays = (field) => after.details.includes(field) || (field === 'ended_at' && after.side);
   const cleared = before.details.filter((field) => !stays(field) && entry[field] !== null);
-  return { [before.kindField]: kind, ...Object.fromEntries(cleared.map((field) => [field, null])) };
+  return { ...named, ...Object.fromEntries(cleared.map((field) => [field, null])) };
 }

@@ -39,5 +39,12 @@ test('a change of kind clears only what the new kind has no place for', () => {
     milk: null,
     amount_ml: null,
   });
-  assert.deepEqual(changeOfKind(bottle, 'breast_left'), { feed_kind: 'breast_left', milk: null });
+});
+
+test('a feed at the breast is a nursing, with or without its side, until it is given another kind', () => {
+  const nursing = (entry) => pick({ type: 'feed', ...entry }, 'isNursing', 'kind', 'side');
+  assert.deepEqual(nursing({ feed_kind: 'breast_left' }), [true, 'breast_left', 'left_seconds']);
+  assert.deepEqual(nursing({ at_breast: true }), [true, null, undefined]);
+  assert.deepEqual(nursing({ at_breast: true, feed_kind: 'bottle' }), [false, 'bottle', undefined]);
+  assert.deepEqual(nursing({}), [false, null, undefined]);
 });

@@ -116,7 +116,13 @@ test("a running timer's minutes show as they stand, and typing one side keeps th
 
 test('a nursing is as long as the minutes shown for its sides, and a day as its nursings', () => {
   const nursing = stored({ feed_kind: 'breast_left', left_seconds: 860, right_seconds: 740 });
-  assert.deepEqual(Object.values(shownIn(openEditor(nursing, at('06:00')))), ['14', '12', '', '']);
+  assert.deepEqual(Object.values(shownIn(openEditor(nursing, at('06:00')))), [
+    '14',
+    '12',
+    '',
+    null,
+    '',
+  ]);
   assert.equal(shownLength(nursing), 26 * MINUTE_MS);
   const { nursingMs } = totalsOfDay(
     [nursing, nursing],
@@ -143,7 +149,13 @@ test('solids are in grams, whether the kind or the amount comes first, and add n
 
 test('solids that an earlier version stored in ml show that amount, beside the grams', () => {
   const editor = editing({ feed_kind: 'solids', amount_ml: 60 }).set('amount', '80');
-  assert.deepEqual(shownIn(editor), { amount: '80', duration: '', amount_ml: '60', note: '' });
+  assert.deepEqual(shownIn(editor), {
+    food: '',
+    amount: '80',
+    duration: '',
+    amount_ml: '60',
+    note: '',
+  });
   assert.deepEqual(editor.result().changes, { amount_g: 80 });
 });
 

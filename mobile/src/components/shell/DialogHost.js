@@ -8,6 +8,19 @@ import Card from '../Card';
 import IconTile from '../IconTile';
 import ThemedText from '../ThemedText';
 
+function Point({ children }) {
+  return (
+    <View role="listitem" style={styles.point}>
+      <ThemedText tone="quiet" aria-hidden>
+        •
+      </ThemedText>
+      <ThemedText tone="quiet" style={styles.half}>
+        {children}
+      </ThemedText>
+    </View>
+  );
+}
+
 /** Draws the question that `ask` or `confirm` is waiting on. */
 export default function DialogHost() {
   const { t } = useTranslation();
@@ -15,7 +28,7 @@ export default function DialogHost() {
   const { question } = useDialog();
   if (!question) return null;
 
-  const { title, message, icon = 'help', choices, answer } = question;
+  const { title, message, points, icon = 'help', choices, answer } = question;
   const tone = choices.some((choice) => choice.variant === 'danger') ? 'danger' : 'accent';
   const isSideBySide = choices.length === 1 && fontScale() <= 1.3;
   const cancel = { label: question.cancelLabel ?? t('common.cancel'), variant: 'outline' };
@@ -31,9 +44,18 @@ export default function DialogHost() {
           <ThemedText role="heading" variant="heading" centred>
             {title}
           </ThemedText>
-          <ThemedText tone="quiet" centred>
-            {message}
-          </ThemedText>
+          {Boolean(message) && (
+            <ThemedText tone="quiet" centred>
+              {message}
+            </ThemedText>
+          )}
+          {points && (
+            <View role="list" style={styles.points}>
+              {points.filter(Boolean).map((point) => (
+                <Point key={point}>{point}</Point>
+              ))}
+            </View>
+          )}
           <View style={[styles.buttons, isSideBySide && styles.sideBySide]}>
             {buttons.map(({ id, testID = `dialog-${id ?? 'cancel'}`, ...button }) => (
               <Button
@@ -55,6 +77,8 @@ const styles = StyleSheet.create({
   centre: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.lg },
   card: { width: '100%', maxWidth: 380, padding: space.xl, gap: space.md, borderRadius: radii.xl },
   icon: { alignItems: 'center' },
+  points: { gap: space.sm },
+  point: { flexDirection: 'row', gap: space.sm },
   buttons: { gap: space.sm, marginTop: space.sm },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
