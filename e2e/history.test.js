@@ -112,7 +112,7 @@ test('History has totals, the time awake and who ended a sleep, and finds old wo
   ];
   const { page } = await joinFilledLog(t, { entries, time });
   await tap(page, 'tab-history');
-  await sees(page, '3 diapers: 2 wet, 2 dirty · 2 h 15 m asleep');
+  await sees(page, '3 diapers (1 wet, 1 dirty, 1 wet and dirty) · 2 h 15 m asleep');
   await sees(page, 'Awake 1 h 45 m');
   await sees(historyRows(page), 'ended by Gran');
 

@@ -19,11 +19,19 @@ export async function tap(page, testID) {
   lastTaps.set(page, { testID, at: Date.now() });
 }
 
+/** Lets the spaces of a pattern match no-break ones too, as those of plain text do. */
+export const anySpace = (text) =>
+  text instanceof RegExp ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text;
+
 /** Waits until `text` (a substring or a pattern) is in view, inside a page or a locator. */
 export const sees = (scope, text, options) =>
-  inView(scope.getByText(text)).first().waitFor(options);
+  inView(scope.getByText(anySpace(text)))
+    .first()
+    .waitFor(options);
 export const seesNo = (scope, text) =>
-  inView(scope.getByText(text)).first().waitFor({ state: 'detached' });
+  inView(scope.getByText(anySpace(text)))
+    .first()
+    .waitFor({ state: 'detached' });
 
 /** Answers "Stay" whenever the browser asks, and gives the growing list of its dialogs' types. */
 export function declineToLeave(page) {

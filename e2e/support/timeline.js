@@ -1,4 +1,4 @@
-import { byId, inView } from './page.js';
+import { anySpace, byId, inView } from './page.js';
 
 export const homeRows = (page) => inView(page.getByTestId(/^entry-/));
 export const historyRows = (page) => inView(page.getByTestId(/^history-entry-/));
@@ -11,6 +11,9 @@ export async function waitForCount(rows, count) {
 
 /** Opens the editor of the Home row that shows `text`. */
 export async function openEntry(page, text) {
-  await homeRows(page).filter({ hasText: text }).first().click();
+  await homeRows(page)
+    .filter({ hasText: anySpace(text) })
+    .first()
+    .click();
   await byId(page, 'note').waitFor();
 }

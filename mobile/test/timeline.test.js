@@ -125,6 +125,11 @@ test("a day's totals count each detail, and grams and pumping are no feed volume
       ['feed', { feed_kind: 'breast_left' }],
       ['feed', { feed_kind: 'bottle', ended_at: toInstant(at('2027-01-05T08:10')) }],
       ['feed', {}],
+      ['feed', { at_breast: true, ended_at: toInstant(at('2027-01-05T08:30')) }],
+      ...[38.2, 39.1, 37].map((temperature_c) => [
+        'other',
+        { other_kind: 'temperature', temperature_c },
+      ]),
       ['other', { other_kind: 'pump', amount_ml: 110 }],
       ...['wet', 'dirty', 'both', null].map((diaper_kind) => ['diaper', { diaper_kind }]),
     ].map(([type, values]) => [type, '2027-01-05T08:00', null, values]),
@@ -133,14 +138,17 @@ test("a day's totals count each detail, and grams and pumping are no feed volume
   const { nightFeeds, sleepMs, longestSleepMs, ...counted } = totals;
   assert.deepEqual(counted, {
     feeds: 7,
+    solids: 1,
     feedsWithoutAmount: 2,
     volumeMl: 160,
     solidsG: 80,
-    nursingMs: HOUR_MS / 2,
+    nursingMs: HOUR_MS,
     pumpedMl: 110,
+    highestTemperatureC: 39.1,
     diapers: 4,
     wetDiapers: 2,
     dirtyDiapers: 2,
+    bothDiapers: 1,
   });
 });
 

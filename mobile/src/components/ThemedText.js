@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import usePalette from '../hooks/usePalette';
+import { keepTogether } from '../i18n/keepTogether';
 import { keepWordsWhole, scalableSize, TEXT_VARIANTS, toneColour } from '../theme';
 
 /** The font and size of a variant, for the inputs that cannot be a `ThemedText`. */
@@ -40,7 +41,7 @@ export default function ThemedText({
       style={[lookOf(variant, maxScale, color), centred && styles.centred, style]}
       {...props}
     >
-      {typeof children === 'string' ? keepWordsWhole(children) : children}
+      {typeof children === 'string' ? keepWordsWhole(keepTogether(children)) : children}
     </Text>
   );
 }

@@ -33,12 +33,9 @@ function groupByDay(rows, isOnce) {
   for (const { span, ...row } of rows) {
     const [first, last] = [dayOf(span.start), dayOf(Math.max(span.start, span.end - 1))];
     for (let day = last; day >= (isOnce ? last : first); day = shiftDay(day, -1)) {
-      const overnight = first < last && {
-        beganEarlier: day > first,
-        shareMs: Math.min(span.end, shiftDay(day, 1)) - Math.max(span.start, day),
-      };
+      const nights = { isOvernight: first < last, beganEarlier: day > first };
       if (!days.has(day)) days.set(day, []);
-      days.get(day).push({ ...row, key: `${day} ${row.entry.id}`, onDay: day, overnight });
+      days.get(day).push({ ...row, ...nights, key: `${day} ${row.entry.id}`, onDay: day });
     }
   }
   return [...days].sort(([a], [b]) => b - a);
@@ -74,7 +71,7 @@ export function buildTimeline(entries, options) {
   }));
   const gaps = awakeBefore(withGaps ? rows : []);
   const withItsGap = (row) => {
-    const awakeMs = !row.overnight.beganEarlier && gaps.get(row.entry);
+    const awakeMs = !row.beganEarlier && gaps.get(row.entry);
     return awakeMs ? [row, { key: `awake ${row.key}`, onDay: row.onDay, awakeMs }] : row;
   };
 
@@ -83,7 +80,7 @@ export function buildTimeline(entries, options) {
     .filter(([day]) => day >= dayOf(from) && day < to)
     .flatMap(([day, rowsOfDay]) => {
       const counted = rowsOfDay.filter((row) => !row.isStale).map((row) => row.entry);
-      const totals = only ? null : totalsOfDay(counted, day, now);
+      const totals = only ? null : totalsOfDay(counted, day, now, options.volumeUnit);
       return [{ key: String(day), day, onDay: day, totals }, ...rowsOfDay.flatMap(withItsGap)];
     });
 }

@@ -5,6 +5,7 @@ import { readHistory, searchHistory } from '../db/history';
 import { fromDateText, shiftDay } from '../domain/calendar';
 import { searchWords } from '../domain/search';
 import { buildTimeline } from '../domain/timeline';
+import useFormat from './useFormat';
 import useLog from './useLog';
 import useLogQuery from './useLogQuery';
 import useNow from './useNow';
@@ -31,14 +32,15 @@ async function readPage(sql, view) {
 export default function useHistory() {
   const now = useNow();
   const members = useLog()?.members;
+  const volumeUnit = useFormat().units.volume_unit;
   const [view, setView] = useState({ type: null, date: null, search: null, count: PAGE, turn: 0 });
   const page = useLogQuery(useCallback((sql) => readPage(sql, view), [view]));
   const items = useMemo(() => {
     if (!page) return undefined;
     const { entries, from, to, only } = page;
     const layout = only ? { only, isOnce: true } : { withGaps: true };
-    return buildTimeline(entries, { from, to, now, members, ...layout });
-  }, [page, now, members]);
+    return buildTimeline(entries, { from, to, now, members, volumeUnit, ...layout });
+  }, [page, now, members, volumeUnit]);
 
   return {
     items,

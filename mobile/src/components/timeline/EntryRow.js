@@ -42,8 +42,15 @@ export default function EntryRow({ row, isWhole = false, ...props }) {
       detail={detail}
       detailTone={row.isStale || needsFixing ? 'warning' : 'quiet'}
       detailLines={entry.note && !needsFixing && !isWhole ? LINES_WITH_NOTE : undefined}
-      value={time}
-      label={[described.title, time, detail, badge, recordedBy, isWaiting && t('entry.waiting')]
+      value={!described.statesStart && time}
+      label={[
+        described.title,
+        time,
+        detail.replaceAll('\n', ', '),
+        badge,
+        recordedBy,
+        isWaiting && t('entry.waiting'),
+      ]
         .filter(Boolean)
         .join(', ')}
       trailing={

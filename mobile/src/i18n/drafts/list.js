@@ -1,1 +1,48 @@
-export default { en: {}, ko: {}, us: {} };
+export default {
+  en: {
+    counts: { solids: { one: '{{n}} meal', other: '{{n}} meals' } },
+    entry: { until: null, fromDayBefore: null },
+    row: {
+      nursing: 'Nursing',
+      left: 'Left {{amount}}',
+      right: 'Right {{amount}}',
+      topUp: { plain: 'Top-up', formula: 'Formula top-up', breast_milk: 'Breast milk top-up' },
+      timer: { running: 'Nursing now', paused: 'Paused' },
+      hours: '{{h}} h',
+      until: 'until {{time}}',
+      overnight: '{{from}}–{{to}} · {{length}}',
+      intoNextDay: null,
+      dayShare: null,
+    },
+    history: {
+      wet: null,
+      dirty: null,
+      solidsTotal: null,
+      diapers: { wet: '{{n}} wet', dirty: '{{n}} dirty', both: '{{n}} wet and dirty' },
+      highestTemperature: 'highest {{amount}}',
+    },
+  },
+  ko: {
+    counts: { solids: { one: '이유식 {{n}}회', other: '이유식 {{n}}회' } },
+    entry: { until: null, fromDayBefore: null },
+    row: {
+      nursing: '모유',
+      left: '왼쪽 {{amount}}',
+      right: '오른쪽 {{amount}}',
+      topUp: { plain: '보충', formula: '분유 보충', breast_milk: '유축 모유 보충' },
+      hours: '{{h}}시간',
+      until: '{{time}}까지',
+      overnight: '{{from}}–{{to}} · {{length}}',
+      intoNextDay: null,
+      dayShare: null,
+    },
+    history: {
+      wet: null,
+      dirty: null,
+      solidsTotal: null,
+      diapers: { wet: '소변 {{n}}회', dirty: '대변 {{n}}회', both: '소변 + 대변 {{n}}회' },
+      highestTemperature: '최고 체온 {{amount}}',
+    },
+  },
+  us: {},
+};
