@@ -103,3 +103,13 @@ test('a pause from outside shows and can be resumed, and the choices outlive a r
   await tap(page, 'sound-play');
   await sees(page, 'Silent: the volume is at zero');
 });
+
+test('on a small phone the timer and the volume are clear of the player', async (t) => {
+  const page = await openSounds(t, { viewport: { width: 360, height: 640 } });
+  const [first, last, volume, play] = await Promise.all(
+    ['timer-0', 'timer-90', 'volume', 'sound-play'].map((id) => byId(page, id).boundingBox()),
+  );
+  assert.equal(first.y, last.y);
+  // The player's card begins 13 px above its button.
+  assert.ok(volume.y + volume.height <= play.y - 13);
+});

@@ -13,7 +13,7 @@ const STORED = { measured_on: '2027-01-01', weight_kg: 5.8, height_cm: 60, head_
 const read = (typed, { stored, units = METRIC, birthDate = '2026-10-08' } = {}) =>
   readMeasurement(
     { ...measurementForm(stored, units, NOW), ...typed },
-    { stored, birthDate, units },
+    { stored, seen: measurementForm(stored, units, NOW), birthDate, units },
     NOW,
   );
 

@@ -6,19 +6,19 @@ import Header from './Header';
 import Page from './Page';
 import ThemedText from './ThemedText';
 
-/** A page for one step: a pale circle off the corner, an icon, a centred title, then the children. */
-export default function HeroPage({ icon, title, message, back = false, footer, children }) {
+export function PaleCircle() {
   const { mainGradient } = usePalette();
   return (
-    <Page
-      header={back && <Header back />}
-      footer={footer}
-      backdrop={
-        <View style={styles.corner}>
-          <View style={[styles.circle, { backgroundColor: wash(mainGradient[0]) }]} />
-        </View>
-      }
-    >
+    <View style={styles.corner}>
+      <View style={[styles.circle, { backgroundColor: wash(mainGradient[0]) }]} />
+    </View>
+  );
+}
+
+/** A page for one step: a pale circle off the corner, an icon, a centred title, then the children. */
+export default function HeroPage({ icon, title, message, back = false, footer, children }) {
+  return (
+    <Page header={back && <Header back />} footer={footer} backdrop={<PaleCircle />}>
       <View style={[styles.hero, !back && styles.lowered]}>
         <GradientTile icon={icon} />
         <ThemedText role="heading" variant="title" centred>

@@ -1,11 +1,16 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { fromDateText } from './calendar.js';
 
 const DAYS_IN_A_YEAR = 365;
 const FIRST_DAY_IN_WEEKS = 14;
 const FIRST_MONTH_IN_MONTHS = 3;
 const FIRST_MONTH_IN_YEARS = 24;
+
+/** Days from one calendar date to another. WHO counts the day of birth as day 0. */
+export const ageInDays = (birthDate, date) =>
+  differenceInCalendarDays(fromDateText(date), fromDateText(birthDate));
 
 /** Whole days and whole months since `born`. A month from 31 January ends on February's last day. */
 export function ageAt(born, now) {

@@ -5,6 +5,11 @@ import { OUNCES_A_POUND, partsInUnit, readNumber, readQuantity, UNITS, unitOf } 
 
 const FIELDS = MEASURES.map(({ field }) => field);
 
+const WEIGHT_BOXES = ['weight_kg', 'ounces'];
+
+/** The boxes that make one value with this one: a weight may be pounds and ounces. */
+export const boxesOf = (box) => (WEIGHT_BOXES.includes(box) ? WEIGHT_BOXES : [box]);
+
 /** What the form opens with: a stored `measurement` in the parent's units, or today and no values. */
 export function measurementForm(measurement, units, now) {
   const form = { measured_on: measurement?.measured_on ?? toDateText(now), ounces: '' };
@@ -44,10 +49,10 @@ function readPounds(form, units) {
 
 /**
  * Reads the form into `{ values, errors }`. When it edits a `stored` measurement, `values` holds
- * only the fields that were touched: a rounded figure must not replace the exact one behind it.
+ * only the fields that differ from the form as it was `seen`: a rounded figure must not replace the
+ * exact one behind it.
  */
-export function readMeasurement(form, { stored, birthDate, units }, now) {
-  const opened = stored && measurementForm(stored, units, now);
+export function readMeasurement(form, { stored, seen, birthDate, units }, now) {
   const values = {};
   const errors = {};
   function read(field) {
@@ -56,8 +61,7 @@ export function readMeasurement(form, { stored, birthDate, units }, now) {
     return readQuantity(field, form[field], units);
   }
   for (const field of ['measured_on', ...FIELDS]) {
-    const boxes = field === 'weight_kg' ? [field, 'ounces'] : [field];
-    if (boxes.every((box) => form[box] === opened?.[box])) continue;
+    if (stored && boxesOf(field).every((box) => form[box] === seen[box])) continue;
     const { value, error, box = field } = read(field);
     if (error) errors[box] = error;
     values[field] = value;

@@ -1,8 +1,13 @@
 import { checkField, displayNameRule } from '@baby-log/core';
+import { ageInDays } from './age.js';
 import { toDateText } from './calendar.js';
 
 // A date before this is a slip in the year.
 export const EARLIEST_BIRTH_DATE = '2000-01-01';
+
+// No baby is born earlier or later than this, so any other due date is a slip too.
+export const MOST_DAYS_EARLY = 20 * 7;
+const MOST_DAYS_LATE = 6 * 7;
 
 /** Reads a form's `displayName` into `{ values, errors }`. */
 export function readDisplayName({ displayName }) {
@@ -22,6 +27,10 @@ export function readProfile({ displayName, ...form }, now) {
   }
   if (form.birth_date < EARLIEST_BIRTH_DATE) errors.birth_date = 'date_invalid';
   if (form.birth_date > toDateText(now)) errors.birth_date = 'date_in_future';
+  if (form.due_date) {
+    const early = ageInDays(form.birth_date, form.due_date);
+    if (!(early >= -MOST_DAYS_LATE && early <= MOST_DAYS_EARLY)) errors.due_date = 'due_date_far';
+  }
 
   const own = readDisplayName({ displayName });
   return { values: { ...values, ...own.values }, errors: { ...errors, ...own.errors } };

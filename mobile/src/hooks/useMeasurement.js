@@ -3,7 +3,7 @@ import { findRecord } from '../db/rows';
 import useLogQuery from './useLogQuery';
 
 /**
- * A measurement as it was when its screen opened, so that a sync never changes what is being typed.
+ * A measurement for its form. One that is deleted meanwhile stays as it last was, so the form stays too.
  * `undefined` while it loads, and `null` if the log has no such one.
  */
 export default function useMeasurement(id) {
@@ -16,7 +16,7 @@ export default function useMeasurement(id) {
       [id],
     ),
   );
-  const [opened, setOpened] = useState();
-  if (!opened && current !== opened) setOpened(current);
-  return opened;
+  const [last, setLast] = useState();
+  if (current && current !== last) setLast(current);
+  return current ?? last ?? current;
 }

@@ -1,29 +1,33 @@
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { createRecord, editRecord } from '../db/edits';
-import { measurementForm, readMeasurement } from '../domain/measurementForm';
+import { MEASURES } from '../domain/growth';
+import { boxesOf, measurementForm, readMeasurement } from '../domain/measurementForm';
 import { confirm } from '../stores/dialog';
-import resolverFor from './resolverFor';
 import useFormat from './useFormat';
 import useLeaveGuard from './useLeaveGuard';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
 import useNow from './useNow';
+import useSharedForm from './useSharedForm';
 
 /** The form that edits a `stored` measurement, or adds one. */
 export default function useMeasurementForm(stored) {
   const { t } = useTranslation();
-  const { units } = useFormat();
+  const format = useFormat();
+  const { units } = format;
   const write = useLogWrite();
   const birthDate = useLog()?.baby.birth_date;
-  const [defaultValues] = useState(measurementForm(stored, units, useNow()));
-  const { control, handleSubmit, formState, trigger } = useForm({
-    defaultValues,
-    resolver: resolverFor((form, now) => readMeasurement(form, { stored, birthDate, units }, now)),
-  });
-  const leave = useLeaveGuard(formState.isDirty);
+  const [openedAt] = useState(useNow());
+  const { form, isDirty, agreeOn } = useSharedForm(
+    measurementForm(stored, units, openedAt),
+    (typed, seen, now) => readMeasurement(typed, { stored, seen, birthDate, units }, now),
+    boxesOf,
+  );
+  const { control, handleSubmit, formState, trigger } = form;
+  const leave = useLeaveGuard(isDirty);
   // Stays set while the screen slides away, when a second tap would add a second measurement.
   const [isBusy, setBusy] = useState(false);
 
@@ -43,10 +47,19 @@ export default function useMeasurementForm(stored) {
   const edit = (changes) =>
     commit((sql, now) => editRecord(sql, 'measurements', stored.id, changes, now));
 
-  function save(values) {
+  function describeStored(field) {
+    const measure = MEASURES.find((each) => each.field === field);
+    if (!measure) return [t('growth.date'), format.date(stored.measured_on)];
+    const value = stored[field] !== null && format.quantity(field, stored[field]);
+    return [t(`growth.measures.${measure.name}`), value];
+  }
+
+  async function save(values) {
     if (!stored) return commit((sql, now) => createRecord(sql, 'measurements', values, now));
+    const changes = await agreeOn(values, describeStored);
+    if (!changes) return undefined;
     // If the partner deleted it meanwhile, this edit is the later word.
-    return Object.keys(values).length > 0 ? edit({ ...values, deleted: false }) : leave();
+    return Object.keys(changes).length > 0 ? edit({ ...changes, deleted: false }) : leave();
   }
 
   async function remove() {

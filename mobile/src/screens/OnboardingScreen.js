@@ -1,18 +1,19 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import BabyFields from '../components/profile/BabyFields';
 import Button from '../components/Button';
 import Card from '../components/Card';
-import HeroPage from '../components/HeroPage';
-import { TYPE_ICONS } from '../components/Icon';
+import { PaleCircle } from '../components/HeroPage';
 import ListRow from '../components/ListRow';
 import Notice from '../components/Notice';
-import PreferenceChoice from '../components/settings/PreferenceChoice';
+import Page from '../components/Page';
+import Welcome from '../components/profile/Welcome';
 import Row from '../components/Row';
 import Section from '../components/Section';
 import UnitsSection from '../components/settings/UnitsSection';
 import WhoField from '../components/profile/WhoField';
-import useOnboarding from '../hooks/useOnboarding';
+import useOnboarding, { forgetTyped } from '../hooks/useOnboarding';
 import usePalette from '../hooks/usePalette';
 import { space } from '../theme';
 
@@ -20,12 +21,11 @@ export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const { hairline } = usePalette();
   const { control, submit, problem, isStarting } = useOnboarding();
+  useEffect(() => forgetTyped, []);
 
   return (
-    <HeroPage
-      icon={TYPE_ICONS.feed}
-      title={t('appName')}
-      message={t('onboarding.intro')}
+    <Page
+      backdrop={<PaleCircle />}
       footer={
         <View style={[styles.footer, { borderColor: hairline }]}>
           {problem && (
@@ -58,8 +58,12 @@ export default function OnboardingScreen({ navigation }) {
         </View>
       }
     >
+      <Welcome />
+      <Card style={styles.form}>
+        <BabyFields control={control} />
+        <WhoField control={control} />
+      </Card>
       <Section>
-        <PreferenceChoice setting="language" />
         <ListRow
           icon="download-outline"
           title={t('import.fromFile')}
@@ -67,16 +71,13 @@ export default function OnboardingScreen({ navigation }) {
           onPress={() => navigation.navigate('Import')}
         />
       </Section>
-      <Card>
-        <BabyFields control={control} />
-        <WhoField control={control} />
-      </Card>
       <UnitsSection except="temperature_unit" />
-    </HeroPage>
+    </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: space.sm, paddingVertical: space.md },
   // The line shows that the form goes on beneath the buttons.
   footer: {
     marginTop: -space.sm,

@@ -3,6 +3,7 @@ import BabyFields from '../components/profile/BabyFields';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import ColourField from '../components/profile/ColourField';
+import DueDateField from '../components/profile/DueDateField';
 import Header from '../components/Header';
 import Page from '../components/Page';
 import SectionLabel from '../components/SectionLabel';
@@ -25,6 +26,7 @@ export default function ProfileScreen() {
       <Card>
         <SectionLabel>{t('profile.baby')}</SectionLabel>
         <BabyFields control={control} />
+        <DueDateField control={control} />
       </Card>
       <Card>
         <SectionLabel>{t('profile.you')}</SectionLabel>

@@ -20,13 +20,14 @@ export default function SoundsScreen() {
       <SoundGrid />
       <View>
         <SectionLabel>{t('sounds.timer')}</SectionLabel>
-        <Row wrap role="radiogroup" aria-label={t('sounds.timer')}>
+        <Row wrap gap={0} role="radiogroup" aria-label={t('sounds.timer')}>
           {TIMER_CHOICES.map((choice) => (
             <Chip
               key={choice}
               fill
               role="radio"
-              label={choice ? t('sounds.minutes', { n: choice }) : t('sounds.timerOff')}
+              label={choice ? String(choice) : t('sounds.timerOff')}
+              spokenLabel={choice ? t('sounds.minutes', { n: choice }) : undefined}
               selected={choice === minutes}
               testID={`timer-${choice}`}
               onPress={() => chooseTimer(choice)}
@@ -34,9 +35,6 @@ export default function SoundsScreen() {
             />
           ))}
         </Row>
-      </View>
-      <View>
-        <SectionLabel>{t('sounds.volume')}</SectionLabel>
         <VolumeSlider />
       </View>
     </Page>
@@ -44,5 +42,5 @@ export default function SoundsScreen() {
 }
 
 const styles = StyleSheet.create({
-  timer: { flexBasis: '30%' },
+  timer: { paddingHorizontal: 2 },
 });

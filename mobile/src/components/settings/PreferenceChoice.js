@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { UNIT_CHOICES } from '../../domain/units';
 import { useSettings } from '../../stores/settings';
 import { fontScale, space } from '../../theme';
@@ -8,8 +8,11 @@ import Row from '../Row';
 import Segments from '../Segments';
 import ThemedText from '../ThemedText';
 
-/** The language or one unit, changed at once. `setting` is its name in the settings store. */
-export default function PreferenceChoice({ setting }) {
+/**
+ * The language or one unit, changed at once. `setting` is its name in the settings store. Children
+ * stand in for its label.
+ */
+export default function PreferenceChoice({ setting, children }) {
   const { t } = useTranslation();
   const chosen = useSettings((settings) => settings[setting]);
   const label = t(`preferences.${setting}`);
@@ -28,9 +31,9 @@ export default function PreferenceChoice({ setting }) {
 
   return (
     <Row wrap style={styles.row}>
-      <ThemedText variant="strong" style={styles.label}>
-        {label}
-      </ThemedText>
+      <View style={styles.label}>
+        {children ?? <ThemedText variant="strong">{label}</ThemedText>}
+      </View>
       <Segments
         label={label}
         options={options}
@@ -44,6 +47,6 @@ export default function PreferenceChoice({ setting }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, rowGap: space.xs },
-  label: { flexGrow: 100 },
+  label: { flexGrow: 100, flexShrink: 1 },
   segments: { flexGrow: 1, flexBasis: 148 * Math.min(fontScale(), 1.5) },
 });
