@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 /** A seat is a household seen with one user's membership of it. With none, `role` is null. */
 export const SEAT_COLUMNS = sql`
   households.id as household_id, households.baby_id, households.clock, households.mark,
-  households.members_changed_at, members.role, members.left_reason`;
+  households.members_changed_at, households.children, members.role, members.left_reason,
+  members.knows_children`;
 
 export async function findSeat(db, householdId, userId) {
   const { rows } = await sql`

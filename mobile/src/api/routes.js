@@ -23,11 +23,11 @@ const opening = ({ cursor }) => ({ count: 1, latest_since: cursor ?? toInstant(0
 export const routes = {
   anonymous: (user_id, secret) => post('/auth/anonymous', { user_id, secret }, 'token'),
   startEmail: (data) => post('/auth/email/start', data),
-  verifyEmail: (data) => post('/auth/email/verify', data, 'token'),
+  verifyEmail: (data) => ({ ...post('/auth/email/verify', data, 'token'), needs: 'phones' }),
   signOut: () => post('/auth/sign-out', {}),
   signOutOthers: (before) => post('/auth/sign-out-others', { before }, 'ended_at'),
   claimEarlierId: (user_id, secret) => post('/account/earlier-ids', { user_id, secret }),
-  account: () => get('/account', {}, 'user_id'),
+  account: () => ({ ...get('/account', {}, 'user_id'), needs: 'phones' }),
   deleteAccount: () => ({ method: 'delete', url: '/account' }),
 
   widgetToken: () => post('/widget/token', {}, 'token'),

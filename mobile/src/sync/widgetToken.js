@@ -1,4 +1,3 @@
-import { allowing } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { createQueue } from '../db/queue.js';
 import { readStanding } from '../db/standing.js';
@@ -21,9 +20,8 @@ export function createWidgetToken({ db, session, status }) {
     const token = isOnServer(standing.phase) && (await session.tokenOf(standing));
     const seat = token ? `${token} ${standing.household_id}` : null;
     if (seat === keptFor || (seat && status.getState().offline)) return;
-    // Sent plainly: signing in again is the sync's to do. An older server has no such route.
-    const reply =
-      token && (await session.send(routes.widgetToken(), { token }).catch(allowing('not_found')));
+    // Sent plainly: signing in again is the sync's to do.
+    const reply = token && (await session.send(routes.widgetToken(), { token }));
     await (reply ? keychain.set(KEY, reply.token) : keychain.remove(KEY));
     keptFor = seat;
   }

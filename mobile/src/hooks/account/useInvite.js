@@ -68,8 +68,7 @@ export default function useInvite() {
       data && !hasExpired ? { ...data, link: data.link ?? inviteLink(serverUrl, data) } : null,
     hasExpired,
     isChecking: !isFetchedAfterMount,
-    // A server of 1.0 cannot say, and there the code that this phone made is the best word.
-    isUnchecked: Boolean(error) && error.code !== 'not_found',
+    isUnchecked: Boolean(error),
     isCreating: step.isPending,
     error: step.error,
     create: () => (email ? step.run() : navigation.navigate('Email', { next: 'invite' })),

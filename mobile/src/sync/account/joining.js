@@ -89,7 +89,7 @@ export function joiningSteps(context) {
         const choice = await db.read((sql) => describeMerge(sql, log, ownLogId));
         // A parent who has been in the log may have some of its records, or it some of theirs.
         if (choice.isRejoin || (choice.own && findMember(log.members, standing.user_id))) {
-          choice.brings = await compare(standing, { code, key }).catch(allowing('not_found'));
+          choice.brings = await compare(standing, { code, key });
         }
         return choice;
       }),

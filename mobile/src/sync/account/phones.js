@@ -6,11 +6,8 @@ import { ignoreServerFailure } from './failures.js';
 /** The steps for a parent who has lost a phone, or given one away. */
 export function phonesSteps({ db, call, exclusive, syncFully }) {
   return {
-    /** How many phones are signed in to the account, this one included. A server of 1.0 gives `null`. */
-    async countPhones() {
-      const account = await call(await db.read(readStanding), routes.account());
-      return account.phones ?? null;
-    },
+    /** How many phones are signed in to the account, this one included. */
+    countPhones: async () => (await call(await db.read(readStanding), routes.account())).phones,
 
     /** Signs out every other phone of the account. If a restore undoes that, a sync does it again. */
     signOutOthers: () =>
