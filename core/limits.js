@@ -4,6 +4,8 @@ export const LIMITS = {
   authors: 20,
   compareRecords: 1000,
   pushRecords: 1000,
+  // As many as a parent writes by hand at one go. More than this is bulk, and waits its turn.
+  fewRecords: 20,
   pushBytes: 8 * 1024 * 1024,
   bodyBytes: 16 * 1024,
   pageRecords: 1000,
@@ -16,6 +18,7 @@ export const LIMITS = {
   babyNameCharacters: 40,
   displayNameCharacters: 20,
   members: 2,
+  children: 6,
 };
 
 /** Accepted values, in the metric units that are stored. */

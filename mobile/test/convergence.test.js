@@ -7,9 +7,9 @@ import { invite, MUM, openWorld, settle } from './support/family.js';
 import { PAIR_STEP } from './support/pairMoves.js';
 import { changingServer } from './support/servers.js';
 import { asShown, createStorm } from './support/storm.js';
-import { loadCurrent, loadNext, loadReleased } from './support/versions.js';
+import { loadCurrent, loadNext } from './support/versions.js';
 
-const versions = await Promise.all([loadReleased(), loadCurrent(), loadNext()]);
+const versions = await Promise.all([loadCurrent(), loadNext()]);
 
 // The long mode: SYNC_RUNS=10000 SYNC_SEED=2 node --test mobile/test/convergence.test.js
 const numRuns = Number(process.env.SYNC_RUNS ?? 100);
@@ -26,7 +26,6 @@ const shape = fc.constantFrom(
   { type: 'feed' },
   { type: 'sleep' },
   { type: 'sleep', clashing: true },
-  // Version 1.0 takes the end of these for an instant, where later ones take it for a length.
   { isNewest: true, clashing: true },
 );
 const mishap = fc.constantFrom('lost', 'replyLost', 'late', 'repeated', 'slowRequest', 'slowReply');
@@ -164,15 +163,9 @@ test('whatever fails, on any versions, every phone ends equal to the server, wit
     await storm.pairs.check(phones[0]);
   }
 
-  const mixOf = (version) =>
-    fc.record({
-      server: version,
-      mum: version,
-      dad: version,
-      tablet: fc.option(version, { freq: 2 }),
-    });
-  // Half of the stories have no 1.0 in them, so that their restores meet any clock.
-  const mix = fc.oneof(mixOf(fc.constantFrom(1, 0, 0, 2)), mixOf(fc.constantFrom(1, 1, 2)));
+  const version = fc.constantFrom(0, 0, 1);
+  const tablet = fc.option(version, { freq: 2 });
+  const mix = fc.record({ server: version, mum: version, dad: version, tablet });
   const story = fc.array(anyStep, { maxLength: 80, size: 'max' });
   const clockErrors = fc.tuple(clockError, clockError, clockError);
   const pageSize = fc.constantFrom(pageRecords, 1);

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, LIMITS, toInstant } from '@baby-log/core';
 import { createClient } from '../src/api/client.js';
-import { routes } from '../src/api/routes.js';
+import { syncRoutes } from '../src/api/syncRoutes.js';
 import { readDownload } from '../src/db/download.js';
 import { assertInStep, MUM, openWorld, settle } from './support/family.js';
 import { answer, offline, only } from './support/network.js';
@@ -134,7 +134,7 @@ test('a download that is moving outlasts the timeout, and one that stops does no
   const countWaits = () => timers.mock.calls.filter((call) => call.arguments[1] === 15_000).length;
 
   async function trickle(pauses) {
-    const reply = send(routes.pull({})).catch((error) => error.code);
+    const reply = send({ ...syncRoutes.pull({}), needs: undefined }).catch((error) => error.code);
     const [, response] = await once(server, 'request');
     for (const pause of pauses) {
       const waits = countWaits();

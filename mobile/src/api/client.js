@@ -30,6 +30,7 @@ function toError({ status, data, headers }) {
 /**
  * Gives `send(request, { token, signal })`, over the app's one axios instance. A request is one of
  * routes.js. Only our server's own answer counts as one: anything else fails as `offline`.
+ * An answer that lacks the field that its request `needs` fails as `server_outdated`.
  * `adapter` is the name of one of axios's, or a function that stands in for the network.
  */
 export function createClient({ serverUrl, adapter, timeoutMs = TIMEOUT_MS }) {
@@ -40,7 +41,7 @@ export function createClient({ serverUrl, adapter, timeoutMs = TIMEOUT_MS }) {
   });
 
   return async function send(
-    { expects, withinMs = timeoutMs, extraMs = 0, ...request },
+    { expects, needs, withinMs = timeoutMs, extraMs = 0, ...request },
     { token, signal } = {},
   ) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
@@ -49,6 +50,7 @@ export function createClient({ serverUrl, adapter, timeoutMs = TIMEOUT_MS }) {
       .catch((cause) => Promise.reject(new ApiError('offline', { cause })));
     const { status, data } = response;
     const isAnswer = expects ? status < 300 && data?.[expects] !== undefined : status === 204;
+    if (isAnswer && needs && data[needs] === undefined) throw new ApiError('server_outdated');
     if (isAnswer) return data;
 
     const error = toError(response);

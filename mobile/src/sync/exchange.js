@@ -1,5 +1,5 @@
 import { readStanding } from '../db/standing.js';
-import { readBatch } from '../db/waiting.js';
+import { followRules, readBatch } from '../db/waiting.js';
 import { isSyncing, STATE } from '../domain/standing.js';
 import { chooseSyncStep } from '../domain/syncStep.js';
 import { UPKEEP } from './account/upkeep.js';
@@ -13,6 +13,9 @@ const MAX_RECOVERIES = 4;
 
 // With the next try due at once, a server that is back is noticed within 10 s.
 const SILENCE_MS = 8000;
+
+// These wait until a pull has shown that the server is new enough to keep what they send.
+const SENDING_STEPS = ['push', 'sendProfile'];
 
 async function readWork(sql) {
   const standing = await readStanding(sql);
@@ -51,7 +54,8 @@ export async function exchange(parts, { wantsPull = true, offer, signal } = {}) 
   for (let recoveries = 0; ;) {
     const work = await db.read(readWork);
     const { standing, batch } = work;
-    const step = chooseSyncStep(standing, { batch, wantsPull, taken });
+    const due = chooseSyncStep(standing, { batch, wantsPull, taken });
+    const step = !standing.server_rules && SENDING_STEPS.includes(due) ? 'pull' : due;
     if (!step) {
       if (!isSyncing(standing.state)) return null;
       if (contact || taken.has('pull')) await noteContact(parts, standing, contact);
@@ -61,6 +65,8 @@ export async function exchange(parts, { wantsPull = true, offer, signal } = {}) 
       await take(step, work);
       taken.add(step);
     } catch (error) {
+      if (error.code === 'server_outdated' && standing.server_rules)
+        await db.write((sql) => followRules(sql, null), null);
       const recover = error.status && !standing.intent && RECOVERIES[error.code];
       if (!recover || recoveries++ === MAX_RECOVERIES) throw error;
       await recover(context, standing, error);

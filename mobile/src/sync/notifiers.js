@@ -1,4 +1,4 @@
-import { routes } from '../api/routes.js';
+import { syncRoutes } from '../api/syncRoutes.js';
 
 /**
  * Tells the phone that there may be something to pull. It only makes things sooner: the poll never
@@ -55,7 +55,7 @@ export function createLongPoll({ session, now }) {
     // A failure carries no page. The sync that it sets off meets the cause, if it matters.
     const page = await session
       .tokenOf(from)
-      .then((token) => session.send(routes.wait(from), { token, signal }))
+      .then((token) => session.send(syncRoutes.wait(from), { token, signal }))
       .catch(() => null);
     if (signal.aborted) return;
     open = null;

@@ -1,26 +1,26 @@
 import { KINDS } from '@baby-log/core';
 import { allowing } from '../api/errors.js';
-import { routes } from '../api/routes.js';
+import { syncRoutes } from '../api/syncRoutes.js';
 import { downloadAfter } from '../db/download.js';
 import { foldRecords } from '../db/fold.js';
 import { updateLog } from '../db/logs.js';
 import { followMembers } from '../db/partner.js';
 import { readStanding } from '../db/standing.js';
-import { readLatest } from '../db/waiting.js';
+import { followRules, readLatest } from '../db/waiting.js';
 import { PHASE } from '../domain/standing.js';
-import { afterReply, followServer, seenIn } from './head.js';
+import { afterReply, seenIn } from './head.js';
 import { push } from './push.js';
 
 const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
 
 /** Says whether a screen could tell the difference. */
 async function storePage(sql, standing, page, next) {
-  const server = await followServer(sql, next);
-  let hasChanged = server.hasChanged || page.has_more || page.members.length > 0;
+  const hasNewRules = await followRules(sql, next.server_rules);
+  let hasChanged = hasNewRules || page.has_more || page.members.length > 0;
   if (page.members.length > 0) await followMembers(sql, standing, page.members);
   for (const kind of KINDS) {
     for (const rows of [page[kind], page.latest?.[kind] ?? []])
-      hasChanged = (await foldRecords(sql, kind, rows, server)) || hasChanged;
+      hasChanged = (await foldRecords(sql, kind, rows)) || hasChanged;
   }
   const download = await downloadAfter(sql, countRecords(page), page);
   await updateLog(sql, { cursor: next.cursor, seen: next.seen, phase: next.phase, ...download });
@@ -48,14 +48,13 @@ const fits = ({ from, page }, standing) =>
  * vouches for the page in hand: a restore could have come since.
  *
  * An edit must not replace a version that has yet to come down, so the server is asked to hand any
- * such back. A server of 1.0 cannot, and gets only what was never edited.
+ * such back.
  */
 async function pushLatest(context, next) {
   const { db } = context;
   let standing = next;
   for (const kind of KINDS) {
-    const latest = await db.read((sql) => readLatest(sql, kind));
-    const batch = latest.filter((record) => standing.server_rules || !record.field_at);
+    const batch = await db.read((sql) => readLatest(sql, kind));
     // A member whom a restore has brought back is removed again before anything is pushed.
     if (batch.length === 0 || (await db.read(readStanding)).to_remove) continue;
     const pushing = push(context, standing, kind, batch, { if_seen: true });
@@ -72,7 +71,7 @@ export async function pull(context, start, offer) {
   const { db, call } = context;
   let standing = start;
   let page =
-    offer && fits(offer, standing) ? offer.page : await call(standing, routes.firstPage(standing));
+    offer && fits(offer, standing) ? offer.page : await call(standing, syncRoutes.pull(standing));
 
   while (page) {
     let next = {
@@ -83,7 +82,7 @@ export async function pull(context, start, offer) {
     if (isSamePlace(next, standing)) return;
     // Not before the first page is stored: it says who is in the log.
     if (page.has_more && standing !== start) next = await pushLatest(context, next);
-    const fetching = page.has_more && call(next, routes.nextPage(next, page));
+    const fetching = page.has_more && call(next, syncRoutes.nextPage(next, page));
     const storing = commitPage(db, standing, page, next);
     [page] = await Promise.all([fetching, storing]).finally(() => storing);
     standing = next;

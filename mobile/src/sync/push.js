@@ -1,9 +1,9 @@
 import { checkRecord } from '@baby-log/core';
-import { routes } from '../api/routes.js';
+import { syncRoutes } from '../api/syncRoutes.js';
 import { foldRecords } from '../db/fold.js';
 import { updateLog } from '../db/logs.js';
-import { parkRecords, SERVER_TOO_OLD } from '../db/waiting.js';
-import { afterReply, followServer } from './head.js';
+import { followRules, parkRecords, SERVER_TOO_OLD } from '../db/waiting.js';
+import { afterReply } from './head.js';
 
 const byId = (list) => new Map(list.map((item) => [item.id, item]));
 
@@ -16,13 +16,13 @@ const whyParked = (kind, record, { error }) =>
  * pull moves the cursor.
  */
 export async function push({ db, call }, standing, kind, batch, options) {
-  const reply = await call(standing, routes.push(standing, kind, batch, options));
+  const reply = await call(standing, syncRoutes.push(standing, kind, batch, options));
   const rejected = byId(reply.rejected);
   const winners = byId(reply[kind]);
   const next = afterReply(standing, reply);
 
   await db.write(async (sql) => {
-    const server = await followServer(sql, next);
+    await followRules(sql, next.server_rules);
     const serverRows = [];
     for (const sent of batch) {
       const rejection = rejected.get(sent.id);
@@ -30,7 +30,7 @@ export async function push({ db, call }, standing, kind, batch, options) {
       // An accepted record, as it was sent, is the server's row, until a pull says otherwise.
       else serverRows.push(winners.get(sent.id) ?? sent);
     }
-    await foldRecords(sql, kind, serverRows, server);
+    await foldRecords(sql, kind, serverRows);
     await updateLog(sql, { seen: next.seen });
   }, 'sync');
   return next;

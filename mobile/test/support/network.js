@@ -48,3 +48,10 @@ export const answer =
 /** Tampers with the requests to one path, and lets the rest through. */
 export const only = (path, tamper) => (request, deliver) =>
   request.path === path ? tamper(request, deliver) : deliver();
+
+/** Answers as a server of 1.0, which says nothing of where a log stands. */
+export async function withoutHead(request, deliver) {
+  const reply = await deliver();
+  const data = reply.data && JSON.stringify({ ...JSON.parse(reply.data), head: undefined });
+  return { ...reply, data };
+}

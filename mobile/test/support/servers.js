@@ -10,8 +10,8 @@ const MOST_REQUESTS = 3000;
  */
 export const changingServer = (versions) => ({
   async startServer() {
-    const clock = { trueMs: START, errorMs: 0, floor: 0 };
-    const now = () => Math.max(clock.trueMs + clock.errorMs, clock.floor);
+    const clock = { trueMs: START, errorMs: 0 };
+    const now = () => clock.trueMs + clock.errorMs;
     const running = [];
     for (const version of versions) running.push(await version.startServer({ listen: false, now }));
     const empty = await Promise.all(running.map((each) => each.snapshot()));
@@ -36,20 +36,14 @@ export const changingServer = (versions) => ({
       snapshot: () => running[server.at].snapshot(),
       advanceClock: (ms) => void (clock.trueMs += ms),
       setClock: (errorMs) => void (clock.errorMs = errorMs),
+      restore: (snapshot) => load(server.at, snapshot),
       update: async (at) => load(at, await server.snapshot()),
       close: () => Promise.all(running.map((each) => each.close())),
 
       startAfresh(at) {
-        Object.assign(clock, { trueMs: START, errorMs: 0, floor: 0 });
+        Object.assign(clock, { trueMs: START, errorMs: 0 });
         requests = 0;
         return load(at, {});
-      },
-
-      /** With `isLater`, the clock is past the last stamp from then on. */
-      async restore(snapshot, { isLater }) {
-        const [{ clock: lastStamp }] = (await server.snapshot()).households;
-        if (isLater) clock.floor = Math.max(clock.floor, lastStamp + 1);
-        await load(server.at, snapshot);
       },
     };
     return server;

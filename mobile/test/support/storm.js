@@ -3,11 +3,7 @@ import { allowing } from '../../src/api/errors.js';
 import { offline } from './network.js';
 import { createPairMoves } from './pairMoves.js';
 
-const NEWEST_KINDS = [
-  { type: 'other', other_kind: 'bath' },
-  { type: 'other', other_kind: 'pump' },
-  { type: 'vaccine' },
-];
+const NEWEST_KINDS = [{ type: 'other', other_kind: 'pump' }, { type: 'vaccine' }];
 
 /** An entry as its editor has it: a feed has a length where a sleep has an end. */
 export const asShown = (entry) =>
@@ -23,12 +19,9 @@ function changesFor(shown, field, value) {
 /**
  * Plays one random story on some phones, and keeps the ledger that its end is checked against.
  * Every value that an edit writes is unique, so a final value tells which edit won. `versions` go
- * from the first release to the next, and an update puts another device in its place in `phones`.
+ * from today's to the next, and an update puts another device in its place in `phones`.
  */
 export function createStorm({ server, updateApp }, phones, versions) {
-  const [released] = versions;
-  // Version 1.0 knows a restore only by stamps that are never issued again.
-  const isLater = server.at === 0 || phones.some((phone) => phone.version === released);
   const ledger = new Map();
   const pairs = createPairMoves(phones);
   const inTransit = [];
@@ -106,9 +99,7 @@ export function createStorm({ server, updateApp }, phones, versions) {
       const changed = record.isInvalid ? 'amount_ml' : field;
       const value = VALUES[changed](record);
       const changes = changesFor(before, changed, value);
-      // Version 1.0 cannot edit a kind that it does not know.
-      const refusals = ['end_before_start', phone.version === released && 'invalid_value'];
-      const write = () => phone.edit(id, changes).catch(allowing(...refusals));
+      const write = () => phone.edit(id, changes).catch(allowing('end_before_start'));
       if (killAfter !== null) stalled.delete(phone);
       const outcome = await (killAfter === null ? write() : phone.killDuring(killAfter, write));
       if (!outcome || outcome === phone.version.KILLED) return;
@@ -131,7 +122,7 @@ export function createStorm({ server, updateApp }, phones, versions) {
       await phone.killDuring(killAfter, phone.sync.syncNow);
     },
 
-    pair: (phone, step) => phone.version !== released && pairs.play(phone, step),
+    pair: (phone, step) => pairs.play(phone, step),
     updateApp: (phone) =>
       update(phone, versions[versions.indexOf(phone.version) + 1] ?? phone.version),
     updateServer: () => server.update(Math.min(server.at + 1, versions.length - 1)),
@@ -142,7 +133,7 @@ export function createStorm({ server, updateApp }, phones, versions) {
     wait: (phone, { ms }) => server.advanceClock(ms),
     deliverLate: (phone, { pick }) => inTransit.splice(pick % (inTransit.length || 1), 1)[0]?.(),
     backUp: async () => void (backup = await server.snapshot()),
-    restore: () => server.restore(backup, { isLater }),
+    restore: () => server.restore(backup),
   };
 
   return {
