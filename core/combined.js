@@ -1,7 +1,8 @@
 import { DETAIL_FIELDS, descriptionOf, endIsLength } from './entryTypes.js';
 import { MINUTE_MS } from './limits.js';
 import { lengthOf, toInstant } from './records.js';
-import { normalise } from './text.js';
+import { asEdited, joinNotes, pick, TIMER } from './stated.js';
+import { spelling } from './text.js';
 
 // Combine rewrites neither entry: it links the two, and they are shown as one while the link holds.
 // Whatever the partner does to either meanwhile, nothing is doubled and nothing is lost.
@@ -10,7 +11,6 @@ export const DUPLICATE_WINDOW_MS = 5 * MINUTE_MS;
 
 // These say together how long an entry took, so they all come from one of the two.
 const LENGTH = ['ended_at', 'ended_by', 'left_seconds', 'right_seconds'];
-const TIMER = ['timer', 'timer_at'];
 const TIMES = ['started_at', ...LENGTH, ...TIMER];
 
 // Where these differ, the two are different things. Other details may just be remembered differently.
@@ -28,10 +28,7 @@ const QUESTIONS = [
 const isStated = (value) => value !== null && value !== undefined && value !== '';
 const fieldsOf = (question) => (question === HOW_LONG ? LENGTH : [question]);
 const states = (entry, question) => fieldsOf(question).some((field) => isStated(entry[field]));
-const pick = (entry, fields) => Object.fromEntries(fields.map((field) => [field, entry[field]]));
 
-/** A name as it is compared, whatever its case, width and spaces. */
-export const spelling = (text) => normalise(text, 'NFKC').toLowerCase().replace(/\s/g, '');
 const agree = (a, b) => !isStated(a) || !isStated(b) || spelling(a) === spelling(b);
 
 /** The same order on every phone. The first gives the combined entry its id. */
@@ -48,6 +45,8 @@ export function areAlike(a, b) {
   // Wet and dirty are one diaper, seen by two parents.
   const kindsFit = a.type === 'diaper' || wasOnSideOf(a, b) || wasOnSideOf(b, a);
   const kind = kindsFit ? [] : [descriptionOf(a).kindField];
+  const isNotNursing = (entry) => entry.feed_kind && !descriptionOf(entry).isNursing;
+  if ((a.at_breast && isNotNursing(b)) || (b.at_breast && isNotNursing(a))) return false;
   return [...kind, ...NAMES].every((field) => agree(a[field], b[field]));
 }
 
@@ -77,16 +76,21 @@ export function disagreements([a, b]) {
   );
 }
 
+/** The values of a pair's `disagreements` in `fields` that its entry does not show, as clashes. */
+export function valuesHidden(pair, fields) {
+  const shown = asEdited(combinedEntry(pair));
+  const asked = disagreements(pair).flatMap((question) =>
+    fieldsOf(question).some((field) => fields.includes(field)) ? fieldsOf(question) : [],
+  );
+  return pair
+    .map((was) => ({ was, fields: asked.filter((field) => asEdited(was)[field] !== shown[field]) }))
+    .filter((clash) => clash.fields.length > 0);
+}
+
 /** The `yields` of a pair's first entry. `choices` has, for each question, the id that was chosen. */
 export const yieldsFor = (first, choices) =>
   QUESTIONS.filter((question) => choices[question] && choices[question] !== first.id).join() ||
   null;
-
-function joinNotes(a, b) {
-  if (!a || !b) return a || b;
-  if (b.includes(a)) return b;
-  return a.includes(b) ? a : `${a}\n${b}`;
-}
 
 /**
  * The one entry that a pair makes: the earlier start and all that either states. Its `twin` has the

@@ -10,7 +10,7 @@ const FIELD_NAME = /^[a-z][a-z0-9_]{0,39}$/;
 // What a record, its row or its `field_at` uses for something else.
 const RESERVED = new Set([
   ...['id', 'household_id', 'baby_id', 'recorded_by', 'updated_at', 'field_at'],
-  ...['log_id', 'sync_state', 'sync_error', 'extra', 'rest', 'length', 'twin'],
+  ...['log_id', 'sync_state', 'sync_error', 'goes_first', 'extra', 'rest', 'length', 'twin'],
 ]);
 
 /** Every client knows these, so one that is left out or blank means just that. */

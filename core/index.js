@@ -6,6 +6,8 @@ export * from './fields.js';
 export * from './limits.js';
 export * from './merge.js';
 export * from './records.js';
+export * from './replaced.js';
 export * from './stamps.js';
+export * from './stated.js';
 export * from './text.js';
 export * from './widget.js';

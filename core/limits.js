@@ -39,6 +39,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** How long a deleted record, an earlier version, a merge or an import can be got back. */
+export const RESTORABLE_DAYS = 30;
+
 /** How far ahead of a phone's clock a time can be and still mean "now". */
 export const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
 

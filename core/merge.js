@@ -1,21 +1,18 @@
-import { endIsLength } from './entryTypes.js';
 import { fieldsOf, isBasic, isBlank, isWritten } from './fields.js';
-import { lengthOf, RECORD_KINDS, toInstant } from './records.js';
-import { justAfter, lastStamp, later, listStamps, stampOf, writtenAt } from './stamps.js';
-
-/**
- * A record in the terms that a parent edits. A feed is a start and a length, so its `ended_at` stands
- * for that length: one parent can move it while the other says how long it took.
- */
-const asEdited = (record) =>
-  record.started_at && endIsLength(record) ? { ...record, ended_at: lengthOf(record) } : record;
-
-const asStored = (record) =>
-  typeof record.ended_at === 'number'
-    ? { ...record, ended_at: toInstant(Date.parse(record.started_at) + record.ended_at) }
-    : record;
-
-const isSame = (a, b) => a === b || (isBlank(a) && isBlank(b));
+import { RECORD_KINDS, toInstant } from './records.js';
+import { listReplaced, tokensGone } from './replaced.js';
+import { fieldsOverruled, SETTLING } from './settle.js';
+import {
+  justAfter,
+  lastStamp,
+  later,
+  laterSide,
+  listStamps,
+  movedAt,
+  stampOf,
+  writtenAt,
+} from './stamps.js';
+import { asEdited, asStored, isSame } from './stated.js';
 
 /**
  * Applies a parent's edit at `nowMs` (server time, as far as the phone knows it). The stamp beats
@@ -30,75 +27,81 @@ export function applyEdit(kind, record, changes, nowMs) {
   const changed = fields.filter((field) => !isSame(before[field], after[field]));
   const led = changed.flatMap((field) => RECORD_KINDS[kind].leads[field] ?? []);
   // Every edit also stamps `deleted`, so that edit against delete goes to the last writer.
-  const touched = [...changed, ...led, 'deleted'];
+  const touched = [...changed, ...led, 'deleted', 'replaced'];
   const stamps = {};
   for (const field of fields) {
     if (touched.includes(field)) stamps[field] = updated_at;
     else if (isWritten(record, field)) stamps[field] = stampOf(record, field);
   }
-  return { ...edited, field_at: listStamps(edited, stamps) };
+  edited.replaced = listReplaced([record], tokensGone(kind, before, after, stamps));
+  const moved = edited.baby_id === record.baby_id ? movedAt(record) : updated_at;
+  return { ...edited, field_at: listStamps(edited, stamps, moved) };
 }
 
-function isLarger(a, b) {
-  if (isBlank(a) || isBlank(b)) return !isBlank(a);
-  return a > b;
+/** The side whose child stands: the last to be moved by a parent, or else the server's. */
+function laterMover(local, server) {
+  if (movedAt(local) !== movedAt(server)) return movedAt(local) > movedAt(server) ? local : server;
+  return movedAt(local) && local.baby_id > server.baby_id ? local : server;
 }
 
-/** The side that wrote `fields` last. A tie goes to the larger value, so every phone picks alike. */
-function laterSide(fields, local, server) {
-  const [localStamp, serverStamp] = [lastStamp(local, fields), lastStamp(server, fields)];
-  if (localStamp !== serverStamp) return localStamp > serverStamp ? local : server;
-  const differing = fields.find((field) => !isSame(local[field], server[field]));
-  return differing && isLarger(local[differing], server[differing]) ? local : server;
-}
-
-/** Whether another phone has settled a clash against an edit that this one made. */
-function wasOverruled(linked, local, server) {
-  // No parent edits an entry's type, so only a settled clash gives it a stamp of its own.
-  const isSettled = server.field_at?.type > lastStamp(local, ['type']);
-  const isLost = (field) => local.field_at?.[field] && !isSame(local[field], server[field]);
-  return isSettled && linked.some(isLost);
+/** The later value of each field that either side has written, and its stamp. */
+function laterOfEach(kind, sides) {
+  const merged = { ...sides[1] };
+  const stamps = {};
+  for (const field of fieldsOf(kind, ...sides)) {
+    const writers = sides.filter((side) => isWritten(side, field));
+    if (writers.length === 0) continue;
+    merged[field] = (writers[1] ? laterSide([field], ...sides) : writers[0])[field] ?? null;
+    stamps[field] = later(...sides.map((side) => stampOf(side, field)));
+  }
+  return { merged, stamps };
 }
 
 /**
- * Folds the server's row into the phone's, field by field.
+ * Folds the server's row into the phone's, field by field and then by the rules of settle.js.
  *
- * `ahead` lists the fields in which the result holds something that the server lacks. With any, it is
- * stamped above both, to win the server's last-writer-wins. `hasClashed` says that two edits could
- * not both hold, and that one was dropped.
+ * A result that holds something which the server lacks is `pending`, and stamped above both, to win
+ * the server's last-writer-wins. Each of `clashes` is `{ was, fields }`: one of the two rows, and its
+ * stated values that gave way to a parent who never saw them.
  */
 export function mergeRecords(kind, localRow, serverRow) {
-  const { linked, together } = RECORD_KINDS[kind];
-  const [local, server] = [localRow, serverRow].map(asEdited);
-  const merged = { ...server };
-  const stamps = {};
-  const writersOf = (field) => [local, server].filter((side) => isWritten(side, field));
-  const take = (group, side) => {
-    const stamp = later(lastStamp(local, group), lastStamp(server, group));
-    for (const field of group.filter((name) => writersOf(name).length > 0)) {
-      merged[field] = side[field] ?? null;
-      stamps[field] = stamp;
-    }
-  };
-  for (const field of fieldsOf(kind, local, server)) {
-    const [writer, rival] = writersOf(field);
-    if (writer) take([field], rival ? laterSide([field], local, server) : writer);
+  const rows = [localRow, serverRow];
+  const sides = rows.map(asEdited);
+  const [local, server] = sides;
+  const { merged, stamps } = laterOfEach(kind, sides);
+  for (const settle of SETTLING[kind]) {
+    const values = settle({ kind, sides, merged, stamps }) || {};
+    const fields = Object.keys(values).filter((field) => field in stamps);
+    if (fields.every((field) => isSame(values[field], merged[field]))) continue;
+    // Above both, so that it also wins on a phone that knows no such rule.
+    const stamp = justAfter(fields.map((field) => stamps[field]).reduce(later));
+    for (const field of fields) [merged[field], stamps[field]] = [values[field], stamp];
   }
-  // Two valid edits can make an invalid pair, such as an end before its start.
-  const isInvalid = Boolean(together(asStored(merged)) && !together(serverRow));
-  if (isInvalid) take(linked, laterSide(linked, local, server));
-  const hasClashed = isInvalid || wasOverruled(linked, local, server);
+
+  const overruled = sides.map((side, at) => fieldsOverruled(kind, side, sides[1 - at], merged));
+  const clashes = rows
+    .map((was, at) => ({ was, fields: overruled[at] }))
+    .filter(({ fields }) => fields.length > 0);
 
   const isOnServer = (field) =>
     isWritten(server, field) &&
     isSame(merged[field], server[field]) &&
     stamps[field] === stampOf(server, field);
-  const ahead = Object.keys(stamps).filter((field) => !isOnServer(field));
-  if (ahead.length === 0) return { record: serverRow, ahead, pending: false, hasClashed };
-  const record = asStored(merged);
-  record.field_at = listStamps(record, stamps);
-  record.updated_at = justAfter(later(writtenAt(local), writtenAt(server)));
-  return { record, ahead, pending: true, hasClashed };
+  const mover = laterMover(local, server);
+  // A server of 1.1 drops the stamp of a move, so the stamp alone is no reason to push again.
+  const isMoveAhead = mover.baby_id !== server.baby_id || (movedAt(server) && mover === local);
+  const isAhead =
+    isMoveAhead || Object.keys(stamps).some((field) => field !== 'replaced' && !isOnServer(field));
+  if (!isAhead) return { record: serverRow, pending: false, clashes };
+
+  const latest = Object.values(stamps).reduce(later);
+  const gone = sides.flatMap((side, at) => tokensGone(kind, side, merged, stamps, overruled[at]));
+  const lists = (local.replaced ?? '') < (server.replaced ?? '') ? sides : [server, local];
+  const record = asStored({ ...merged, replaced: listReplaced(lists, gone.sort()) });
+  if (mover === local) record.baby_id = local.baby_id;
+  record.field_at = listStamps(record, { ...stamps, replaced: latest }, movedAt(mover));
+  record.updated_at = justAfter([latest, ...rows.map(writtenAt)].reduce(later));
+  return { record, pending: true, clashes };
 }
 
 /**

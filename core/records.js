@@ -50,9 +50,11 @@ const inRange = (field) =>
  *
  * A new field is optional, and holds text, a number or a flag: see fields.js.
  */
-function recordKind({ rules, owned, linked = [], together = () => {}, leads = {} }) {
+function recordKind({ rules: ownRules, owned, linked = [], together = () => {}, leads = {} }) {
+  // Which values the record's edits have replaced: see replaced.js.
+  const rules = { ...ownRules, replaced: optional(z.string().regex(/^[!\da-f ]{1,600}$/)) };
   const fields = Object.keys(rules);
-  const stamped = [...fields, 'length', 'rest'];
+  const stamped = [...fields, 'baby_id', 'length', 'rest'];
   const stamps = z.object(Object.fromEntries(stamped.map((name) => [name, stampRule.optional()])));
   const schema = z.object({
     id: idRule,
@@ -76,7 +78,7 @@ function recordKind({ rules, owned, linked = [], together = () => {}, leads = {}
   };
 }
 
-// The server sets these two, so they take no part in a merge.
+// The author never changes, and the child only by a parent's move.
 const authorship = { baby_id: optional(idRule), recorded_by: optional(userIdRule) };
 
 // `undone` marks a deletion that only took back a tap, a merge or an import.

@@ -17,6 +17,9 @@ export const normalise = (text, form) =>
     .map((piece, at) => (at % 2 ? piece : piece.normalize(form)))
     .join('');
 
+/** A name as it is compared, whatever its case, width and spaces. */
+export const spelling = (text) => normalise(text, 'NFKC').toLowerCase().replace(/\s/g, '');
+
 /** Counts as a reader does: a Hangul syllable is one character however it was composed. */
 const countCharacters = (text) => [...normalise(text, 'NFC')].length;
 

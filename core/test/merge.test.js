@@ -91,7 +91,8 @@ test('any two edited copies merge to one valid record, whichever phone merges', 
         checkRecord('entries', edit(record, changes, when)).record ?? record,
       { ...sleep, type },
     );
-  const values = (record) => RECORD_KINDS.entries.fields.map((field) => record[field]);
+  const fields = RECORD_KINDS.entries.fields.filter((field) => field !== 'replaced');
+  const values = (record) => fields.map((field) => record[field]);
   fc.assert(
     fc.property(fc.constantFrom('sleep', 'feed'), history, history, (type, ...histories) => {
       const [a, b] = histories.map((edits) => copyAfter(edits, type));
@@ -111,6 +112,7 @@ test('an edit lists the stamps of what it touched, and one for all the rest', ()
     ended_at: at('02:00'),
     note: at('03:00'),
     deleted: at('03:00'),
+    replaced: at('03:00'),
     rest: at('01:00'),
   };
   assert.deepEqual(checkRecord('entries', edited).record.field_at, stamps);

@@ -85,7 +85,7 @@ test('a phone whose clock is behind counts no time below zero', async () => {
   assert.deepEqual([feed.ended_at, feed.timer, ...minutesOf(feed)], [null, null, null, null]);
 });
 
-test('two phones that switch and end one timer while apart end as the last to tap had it', async (t) => {
+test('two phones that switch and end one timer while apart end as one had it: ended, or else tapped last', async (t) => {
   const { server, couple } = await openWorld(t);
   const phones = await couple();
   const TIMER = ['feed_kind', 'left_seconds', 'right_seconds', 'ended_at', 'timer', 'timer_at'];
@@ -100,16 +100,19 @@ test('two phones that switch and end one timer while apart end as the last to ta
     const { id } = await phones.mum.add(onTheLeft(server.now()));
     await settle(phones.mum, phones.dad);
     let last;
+    const ended = [];
     for (const [who, step] of taps) {
       server.advanceClock(3 * MINUTE_MS);
       const { db, now } = phones[who];
       // As bookkeeping, so that no sync starts and the phones stay apart.
       const tap = await db.write((sql) => stepTimer(sql, id, step, now()), null);
       last = tap.entries[0] ?? last;
+      if (step === 'done') ended.push(...tap.entries);
     }
     await settle(...reconnecting.map((who) => phones[who]));
     await assertInStep(phones.mum, phones.dad);
-    assert.deepEqual(timerOf(await phones.dad.find(id)), timerOf(last));
+    const [shortest] = ended.reverse().sort((a, b) => lengthOf(a) - lengthOf(b));
+    assert.deepEqual(timerOf(await phones.dad.find(id)), timerOf(shortest ?? last));
   }
 
   const order = fc.shuffledSubarray(['mum', 'dad'], { minLength: 2 });

@@ -1,14 +1,14 @@
-import { mergeRecords, RECORD_KINDS, unknownFields } from '@baby-log/core';
-import { noteClashes } from './clashes.js';
+import { isSame, mergeRecords, RECORD_KINDS, unknownFields } from '@baby-log/core';
+import { noteClashes, noteHidden } from './clashes.js';
 import { findRecords, storeRecords } from './rows.js';
 
 /** `field_at` is compared as text: a false alarm only costs a write. */
 function isSameRow(kind, local, row) {
   const { columns, blanks } = RECORD_KINDS[kind];
-  const isSame = (name, value = blanks[name]) =>
+  const isAsLocal = (name, value = blanks[name]) =>
     local[name] === value || JSON.stringify(local[name]) === JSON.stringify(value);
   const names = [...columns, ...unknownFields(kind, local), ...unknownFields(kind, row)];
-  return names.every((name) => isSame(name, row[name]));
+  return names.every((name) => isAsLocal(name, row[name]));
 }
 
 /**
@@ -22,17 +22,25 @@ export async function foldRecords(sql, kind, serverRows) {
   const localRows = new Map((await findRecords(sql, kind, ids)).map((row) => [row.id, row]));
   const synced = [];
   const pending = [];
-  const clashed = [];
+  const clashes = [];
+  const crossed = [];
   for (const row of serverRows) {
     const local = localRows.get(row.id);
     const differs = local && !isSameRow(kind, local, row);
     if (!differs && local?.sync_state === 'synced') continue;
-    const merge = differs ? mergeRecords(kind, local, row) : { record: row };
+    if (!differs) {
+      synced.push(row);
+      continue;
+    }
+    const merge = mergeRecords(kind, local, row);
     (merge.pending ? pending : synced).push(merge.record);
-    if (merge.hasClashed && !merge.record.deleted) clashed.push({ kind, id: row.id });
+    clashes.push(...merge.clashes);
+    if (isSame(local.combined_with, row.combined_with)) continue;
+    if (merge.record.combined_with) crossed.push([local, row]);
   }
   await storeRecords(sql, kind, synced, 'synced');
   await storeRecords(sql, kind, pending, 'pending');
-  await noteClashes(sql, clashed);
+  await noteClashes(sql, kind, clashes);
+  await noteHidden(sql, crossed);
   return synced.length + pending.length > 0;
 }

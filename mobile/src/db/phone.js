@@ -41,7 +41,7 @@ export async function adoptAccount(sql, { user_id, email }) {
 
 /** Leaves the phone as on its first launch. `purgeErased` must follow. */
 export async function clearPhone(sql) {
-  for (const table of [...KINDS, 'members', 'logs', 'last_merge', 'notices', 'clashes', 'phone']) {
+  for (const table of [...KINDS, 'members', 'logs', 'last_merge', 'notices', 'phone']) {
     await sql.run(`DELETE FROM ${table}`);
   }
   await ensurePhone(sql);

@@ -1,4 +1,5 @@
 import { ENTRY_TYPES, KINDS, RECORD_KINDS } from '@baby-log/core';
+import { makeKeepers } from './keepers.js';
 
 const UNDERSTOOD = JSON.stringify([ENTRY_TYPES, KINDS.map((kind) => RECORD_KINDS[kind].fields)]);
 
@@ -15,11 +16,15 @@ function replayKind(sql, kind) {
   );
 }
 
-/** After an update of the app, moves what it now understands from `extra` into the columns. */
+/**
+ * After an update of the app, moves what it now understands from `extra` into the columns, and has
+ * their earlier versions kept.
+ */
 export async function replayExtras(sql, transact) {
   if ((await sql.first('SELECT names FROM understood')).names === UNDERSTOOD) return;
   await transact(async () => {
     for (const kind of KINDS) await replayKind(sql, kind);
+    await makeKeepers(sql);
     await sql.run('UPDATE understood SET names = ?', [UNDERSTOOD]);
   });
 }

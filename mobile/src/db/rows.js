@@ -17,7 +17,7 @@ const FLAGS = Object.values(RECORD_KINDS).flatMap(({ fields, rules }) =>
   fields.filter((field) => rules[field].safeParse(true).success),
 );
 
-function toRecord({ log_id, extra, ...record }) {
+export function toRecord({ log_id, extra, ...record }) {
   record.field_at &&= JSON.parse(record.field_at);
   for (const flag of FLAGS) if (typeof record[flag] === 'number') record[flag] = record[flag] === 1;
   return extra ? Object.assign(record, JSON.parse(extra)) : record;

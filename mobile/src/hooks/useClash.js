@@ -1,10 +1,12 @@
-import { dropClash, readClash } from '../db/clashes';
+import { CLASH_ANSWERS, readClash } from '../db/clashes';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 
-/** The next `clash` of two edits that the parent has not been told of, and a way to `dismiss` it. */
+const readNext = (sql) => readClash(sql, Date.now());
+
+/** The next `clash` that the parent has not been told of, and a way to give one of `CLASH_ANSWERS`. */
 export default function useClash() {
-  const clash = useLogQuery(readClash);
+  const clash = useLogQuery(readNext);
   const write = useLogWrite();
-  return { clash, dismiss: () => write((sql) => dropClash(sql, clash.kind, clash.record.id)) };
+  return { clash, answer: (name) => write((sql, now) => CLASH_ANSWERS[name](sql, clash, now)) };
 }

@@ -20,6 +20,7 @@ function readSources(...paths) {
 
 const app = readSources('mobile/src', 'mobile/App.js', 'mobile/app.config.js');
 const core = readSources('core');
+const rules = readSources('core/records.js', 'core/text.js', 'core/accounts.js');
 const everything = [...app, ...core, ...readSources('backend')];
 
 const findAll = (sources, rule) => sources.flatMap((source) => source.findAll({ rule }));
@@ -78,7 +79,7 @@ export const ERROR_CODES = [
     (pair) => pair.field('value'),
   ),
   // A rule's message comes after its limit or its check.
-  ...findAll(core, { kind: 'string', follows: { regex: '^,$' }, inside: { kind: 'arguments' } }),
+  ...findAll(rules, { kind: 'string', follows: { regex: '^,$' }, inside: { kind: 'arguments' } }),
 ]
   .flatMap(textsOf)
   .filter((text) => /^[a-z_]+$/.test(text));
