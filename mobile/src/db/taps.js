@@ -1,11 +1,18 @@
 import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
 import { isFuture } from '../domain/calendar.js';
-import { hasJustEnded, isOpenSleep, opensSecondSleep, runningSleeps } from '../domain/sleep.js';
+import {
+  hasJustBegun,
+  hasJustEnded,
+  isOpenSleep,
+  opensSecondSleep,
+  runningSleeps,
+} from '../domain/sleep.js';
 import { createRecord, editAlone, editRecord, RuleError } from './edits.js';
 import { END_OF_TIME, entriesAround, findEntries, findEntry, selectEntries } from './entries.js';
 import { CURRENT_LOG } from './rows.js';
 
-// A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back.
+// A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back. One of the four
+// buttons also gives the `bare` entry that it made, for its chips to fill (see chips.js).
 
 const recentSleeps = (sql, now) => entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
 
@@ -24,7 +31,7 @@ export const tapOf = (entry) => ({ entries: [entry], undo: { deleted: true, undo
 
 export async function logEntry(sql, type, now, startedAt = now) {
   const entry = await createRecord(sql, 'entries', { type, started_at: toInstant(startedAt) }, now);
-  return tapOf(entry);
+  return { ...tapOf(entry), bare: entry };
 }
 
 export async function startSleep(sql, now) {
@@ -48,10 +55,14 @@ export async function endSleep(sql, userId, now, at = now) {
 
 /**
  * A tap on Sleep does what its button said, so it ends only if the parent saw a sleep running, the
- * one with `seenId`. If that has ended a moment ago, the tap writes nothing and gives it as `ended`.
+ * one with `seenId`. Where the partner has done the same a moment ago, the tap writes nothing and
+ * gives that sleep as `begun` or `ended`.
  */
 export async function tapSleep(sql, seenId, userId, now) {
-  if (!seenId) return startSleep(sql, now);
+  if (!seenId) {
+    const [begun] = runningSleeps(await recentSleeps(sql, now), now);
+    return begun && hasJustBegun(begun, now) ? { entries: [], begun } : startSleep(sql, now);
+  }
   const tap = await endSleep(sql, userId, now);
   if (tap.entries.length > 0) return tap;
   const seen = await findEntry(sql, seenId);
@@ -114,10 +125,14 @@ export async function isChangedSince(sql, { entries }) {
   return !entries.every(isAsWritten);
 }
 
+/** Takes a tap back. An entry that has been changed since goes to Recently deleted, as any other would. */
 export async function undoTap(sql, { entries, undo }, now) {
   const reopensSleep = entries[0].type === 'sleep' && undo.ended_at === null;
   if (reopensSleep) refuseSecondSleep(await recentSleeps(sql, now), now);
   // A tap made one row. The partner's, should the two have been combined since, is not its to take.
   const edit = undo.undone ? editAlone : editRecord;
-  for (const { id } of entries) await edit(sql, 'entries', id, undo, now);
+  for (const entry of entries) {
+    const isBuiltOn = undo.undone && (await isChangedSince(sql, { entries: [entry] }));
+    await edit(sql, 'entries', entry.id, isBuiltOn ? { deleted: true } : undo, now);
+  }
 }

@@ -1,5 +1,5 @@
 import { dayOf, isFuture } from './calendar.js';
-import { medicinesOfDay } from './medicine.js';
+import { currentMedicines } from './medicine.js';
 import { isTiming, lastNursingOf } from './nursing.js';
 import { awakeFor, interrupts, isStaleSleep, runningSleeps } from './sleep.js';
 import { buildTimeline, homeBegins } from './timeline.js';
@@ -32,6 +32,6 @@ export function buildHome({ entries, openSleeps, earlier }, { now, members, isWh
       : [],
     staleSleep: openSleeps.find((sleep) => isStaleSleep(sleep, entries, now)),
     awakeMs: awakeFor(entries, now),
-    medicines: medicinesOfDay(entries, now),
+    medicines: currentMedicines(entries, now),
   };
 }

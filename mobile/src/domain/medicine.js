@@ -1,22 +1,32 @@
-import { DAY_MS, spelling } from '@baby-log/core';
-import { isFuture } from './calendar.js';
+import { DAY_MS, HOUR_MS, spelling } from '@baby-log/core';
+import { dayOf, isFuture, shiftDay } from './calendar.js';
 
-const RECENT_MS = 30 * DAY_MS;
+// The app gives no dosing advice. These rules only say which logged doses are worth a second look.
+// All take `entries` newest first.
+
+/** How far back a medicine is offered again. */
+export const RECENT_MEDICINE_MS = 30 * DAY_MS;
+/** How far back a family's own rhythm of a medicine is read. */
+export const RHYTHM_MS = 7 * DAY_MS;
+const RHYTHM_DOSES = 3;
+const LEAST_GAP_MS = 4 * HOUR_MS;
+const DAILY_AFTER_DAYS = 3;
+const FEVER_C = 38;
 
 export const isDose = (entry) => entry.type === 'other' && entry.other_kind === 'medicine';
 
-const nameOf = (dose) => spelling(dose.medicine_name ?? '');
+/** A dose's medicine as it is compared. It is empty for all that have no name. */
+export const medicineOf = (dose) => spelling(dose.medicine_name ?? '');
+
+const timeOf = (entry) => Date.parse(entry.started_at);
 
 const dosesSince = (entries, from) =>
-  entries.filter((entry) => isDose(entry) && Date.parse(entry.started_at) > from);
+  entries.filter((entry) => isDose(entry) && timeOf(entry) > from);
 
-/** Doses, newest first, as each medicine's `{ last, count }`. Those with no name count as one. */
-function byMedicine(doses) {
-  const medicines = new Map();
-  for (const dose of doses) {
-    const { last = dose, count = 0 } = medicines.get(nameOf(dose)) ?? {};
-    medicines.set(nameOf(dose), { last, count: count + 1 });
-  }
+/** The doses of each medicine. */
+export function byMedicine(doses) {
+  const medicines = new Map(doses.map((dose) => [medicineOf(dose), []]));
+  for (const dose of doses) medicines.get(medicineOf(dose)).push(dose);
   return [...medicines.values()];
 }
 
@@ -26,19 +36,76 @@ const givenThenAhead = (doses, now) =>
     doses.filter((dose) => isFuture(dose.started_at, now) === isAhead),
   );
 
-/** Each medicine of the last 24 hours, as `{ last, count }`. `entries` are newest first. */
-export const medicinesOfDay = (entries, now) =>
-  givenThenAhead(dosesSince(entries, now - DAY_MS), now).flatMap(byMedicine);
+/**
+ * Each medicine of the last 24 hours, and each daily one that is yet to be given today, as its
+ * `last` dose and the count of `today`'s.
+ */
+export function currentMedicines(entries, now) {
+  const today = dayOf(now);
+  const countOn = (doses, day) => doses.filter((dose) => dayOf(timeOf(dose)) === day).length;
+  const daysBefore = Array.from({ length: DAILY_AFTER_DAYS }, (_, at) => shiftDay(today, -1 - at));
+  return givenThenAhead(entries.filter(isDose), now)
+    .flatMap(byMedicine)
+    .filter(
+      (doses) => timeOf(doses[0]) > now - DAY_MS || daysBefore.every((day) => countOn(doses, day)),
+    )
+    .map((doses) => ({ last: doses[0], today: countOn(doses, today) }));
+}
 
-/** The named medicines of the last 30 days, as `{ last, count }`, the most used first. */
-export const recentMedicines = (entries, now) =>
-  byMedicine(dosesSince(entries, now - RECENT_MS).filter(nameOf)).sort((a, b) => b.count - a.count);
+/** The named medicines of the last 30 days, as `{ last, count }`. `count` is of doses `since`. */
+export const recentMedicines = (entries, now, since = now - RECENT_MEDICINE_MS) =>
+  byMedicine(dosesSince(entries, now - RECENT_MEDICINE_MS).filter(medicineOf))
+    .map((doses) => ({ last: doses[0], count: dosesSince(doses, since).length }))
+    .sort((a, b) => b.count - a.count);
 
-/** The last other dose within 24 hours that may be of the same medicine. One with no name may be any. */
-export function repeatedDose(dose, entries) {
-  const at = Date.parse(dose.started_at);
-  const mayBeSame = (other) => !nameOf(dose) || !nameOf(other) || nameOf(other) === nameOf(dose);
-  return givenThenAhead(dosesSince(entries, at - DAY_MS), at)
+/** A name that contains another may be the same medicine, and so may a dose with no name. */
+const mayBeSame = (a, b) =>
+  medicineOf(a).includes(medicineOf(b)) || medicineOf(b).includes(medicineOf(a));
+
+/** The nearest other dose within 24 hours that may be of the same medicine. */
+export function previousDose(dose, entries) {
+  return givenThenAhead(dosesSince(entries, timeOf(dose) - DAY_MS), timeOf(dose))
     .flat()
-    .find((other) => other.id !== dose.id && mayBeSame(other));
+    .find((other) => other.id !== dose.id && mayBeSame(dose, other));
+}
+
+function median(numbers) {
+  const sorted = [...numbers].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+/** Whether a dose that is `gap` from another comes about as the family has been giving its medicine. */
+function fitsRhythm(dose, gap, entries) {
+  const times = dosesSince(entries, timeOf(dose) - RHYTHM_MS)
+    .filter((other) => other.id !== dose.id && medicineOf(other) && mayBeSame(dose, other))
+    .map(timeOf)
+    .filter((time) => time < timeOf(dose));
+  if (times.length < RHYTHM_DOSES || gap <= LEAST_GAP_MS) return false;
+  return 3 * gap >= 2 * median(times.slice(1).map((time, at) => times[at] - time));
+}
+
+/** The dose that this one repeats out of the family's rhythm, which is worth a warning. */
+export function repeatedDose(dose, entries) {
+  const other = previousDose(dose, entries);
+  return other && !fitsRhythm(dose, Math.abs(timeOf(dose) - timeOf(other)), entries)
+    ? other
+    : undefined;
+}
+
+/** Each dose of the last 24 hours that repeats an earlier one, as `[dose, earlier]`. */
+export function repeatsOfDay(entries, now) {
+  const [doses] = givenThenAhead(entries.filter(isDose), now);
+  return dosesSince(doses, now - DAY_MS)
+    .map((dose, at) => [dose, repeatedDose(dose, doses.slice(at + 1))])
+    .filter(([, earlier]) => earlier);
+}
+
+/** The temperatures of the last 24 hours, if one of them was a fever. */
+export function feverOf(entries, now) {
+  const readings = entries.filter(
+    (entry) =>
+      entry.temperature_c && timeOf(entry) > now - DAY_MS && !isFuture(entry.started_at, now),
+  );
+  return readings.some((entry) => entry.temperature_c >= FEVER_C) ? readings : [];
 }

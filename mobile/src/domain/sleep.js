@@ -11,6 +11,9 @@ export const isOpenSleep = (entry) => entry.type === 'sleep' && entry.ended_at =
 const hasEnded = (entry, now) =>
   entry.type === 'sleep' && entry.ended_at !== null && !isFuture(entry.ended_at, now);
 
+/** Whether a sleep began so lately that a tap on Sleep was probably meant to begin it too. */
+export const hasJustBegun = ({ started_at }, now) => now - Date.parse(started_at) < JUST_NOW_MS;
+
 /** Whether a sleep ended so lately that a tap on Sleep was probably meant to end it too. */
 export const hasJustEnded = ({ ended_at }, now) =>
   ended_at !== null && now - Date.parse(ended_at) < JUST_NOW_MS;
@@ -28,10 +31,11 @@ export function isStaleSleep(entry, others, now) {
   return now - Date.parse(entry.started_at) >= DAY_MS || others.some(outlasts);
 }
 
-/** The open sleeps that are not stale, earliest first. Two offline phones can each start one. */
+/** The open sleeps that have begun and are not stale, earliest first. Two offline phones can each start one. */
 export const runningSleeps = (entries, now) =>
   entries
-    .filter((entry) => isOpenSleep(entry) && !isStaleSleep(entry, entries, now))
+    .filter((entry) => isOpenSleep(entry) && !isFuture(entry.started_at, now))
+    .filter((sleep) => !isStaleSleep(sleep, entries, now))
     .sort((a, b) => Date.parse(a.started_at) - Date.parse(b.started_at));
 
 /** Whether an edit from `before` to `after` sets a sleep running while one of the `others` runs. */
@@ -56,9 +60,8 @@ export function spanOf(entry, others, now) {
 export function awakeFor(entries, now) {
   const ends = entries.filter((entry) => hasEnded(entry, now)).map((sleep) => sleep.ended_at);
   const wokeAt = ends.sort().at(-1);
-  if (!wokeAt || entries.some((entry) => isOpenSleep(entry) && entry.started_at >= wokeAt)) {
-    return null;
-  }
+  const isSinceWaking = ({ started_at }) => started_at >= wokeAt && !isFuture(started_at, now);
+  if (!wokeAt || entries.filter(isOpenSleep).some(isSinceWaking)) return null;
   const awake = Math.max(0, timeBetween(wokeAt, now));
   return awake < LONGEST_AWAKE_MS ? awake : null;
 }

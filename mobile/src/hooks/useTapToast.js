@@ -2,10 +2,9 @@ import { descriptionOf } from '@baby-log/core';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findEntry } from '../db/entries';
+import { chipsOf, pressChip } from '../db/chips';
 import { readHabits } from '../db/habits';
-import { editEntry, isChangedSince, undoTap } from '../db/taps';
-import { changesOfChip, chipsFor } from '../domain/chips';
+import { isChangedSince, undoTap } from '../db/taps';
 import { describeTap, nameOfDetails } from '../i18n/describeTap';
 import { confirm } from '../stores/dialog';
 import { useHomeMemory } from '../stores/home';
@@ -48,20 +47,16 @@ export default function useTapToast(home) {
     if (await write((sql, now) => undoTap(sql, tap, now))) showToast({ message: t('home.undone') });
   }
 
-  function show(tap, { offer, chips, chosen }) {
+  function show(tap, { offer, habits }) {
     const [entry] = tap.entries;
     const edit = (focus) => navigation.navigate('Entry', { id: entry.id, focus });
 
     async function choose(chip) {
-      const changes = await write(async (sql, now) => {
-        const made = changesOfChip(await findEntry(sql, entry.id), chip, chosen);
-        await editEntry(sql, entry.id, made, now);
-        return made;
-      });
-      if (!changes || !isShowing(toast)) return;
-      if (chip.asksFor) return edit(chip.asksFor);
-      // Kept on the tap, so that Undo does not take this parent's own detail for the partner's.
-      show({ ...tap, entries: [{ ...entry, ...changes }] }, { offer, chips, chosen: chip });
+      const next = await write((sql, now) => pressChip(sql, tap, chip, now));
+      if (!next || !isShowing(toast)) return;
+      if (chip.asksFor)
+        return navigation.navigate('Entry', { id: next.picks[0].id, focus: chip.asksFor });
+      show(next, { offer, habits });
     }
 
     const caution = cautionNow.current(entry);
@@ -71,14 +66,14 @@ export default function useTapToast(home) {
       tone: caution ? 'warning' : 'success',
       caution,
       offer,
-      chips: chips.map((chip) => ({
+      chips: chipsOf(tap, habits).map((chip) => ({
         id: chip.id,
         label: nameOfDetails(
           { type: entry.type, [kindField]: chip.kind, ...chip.values },
           t,
           format,
         ),
-        selected: chip === chosen,
+        selected: chip.isChosen,
         onPress: () => choose(chip),
       })),
       onUndo: () => undo(tap),
@@ -93,7 +88,6 @@ export default function useTapToast(home) {
     // This read waits behind Home's own, so that drawing the toast does not hold up the row.
     const habits = await db.read((sql) => readHabits(sql, entry.type)).catch(console.error);
     const { isTimed } = useHomeMemory.getState();
-    const chips = descriptionOf(entry).kind ? [] : chipsFor(entry, { ...habits, isTimed });
-    if (navigation.isFocused()) show(tap, { offer, chips });
+    if (navigation.isFocused()) show(tap, { offer, habits: { ...habits, isTimed } });
   };
 }

@@ -1,6 +1,6 @@
 import { impactAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { stepTimer } from '../db/nursing';
+import { stepTimer, topUp } from '../db/nursing';
 import { endSleep, logEntry, tapOf, tapSleep } from '../db/taps';
 import { findMember } from '../domain/members';
 import { interrupts } from '../domain/sleep';
@@ -68,7 +68,9 @@ export default function useTaps(home) {
   async function time(step, changes) {
     hideToast();
     const tap = await commit((sql, now) =>
-      stepTimer(sql, home.timedNursing.id, step, now, changes),
+      changes
+        ? topUp(sql, home.timedNursing.id, changes.amount_ml && { milk: null, ...changes }, now)
+        : stepTimer(sql, home.timedNursing.id, step, now),
     );
     if (tap && step === 'done') announce(tap);
   }

@@ -7,7 +7,7 @@ import Notice from '../Notice';
 export default function LastDoses({ medicines }) {
   const { t } = useTranslation();
   const { lineOf, doubt } = useDoseWords();
-  const lines = medicines.map(({ last, count }) =>
+  const lines = medicines.map(({ last, today: count }) =>
     count > 1 ? t('home.medicine.counted', { dose: lineOf(last), n: count }) : lineOf(last),
   );
   return (
