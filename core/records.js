@@ -84,6 +84,18 @@ const authorship = { baby_id: optional(idRule), recorded_by: optional(userIdRule
 // `undone` marks a deletion that only took back a tap, a merge or an import.
 const deletion = { deleted: flag, undone: optional(z.boolean()) };
 
+/** The longest name that an import keeps of a file's caregiver. */
+export const AUTHOR_CHARACTERS = 40;
+const foreignName = optional(freeText(AUTHOR_CHARACTERS, 'name_too_long'));
+
+// What a merge or an import leaves on a record. `steps` is explained in steps.js. `origin` is the
+// app and a hash of the row that an import read, and `author_name` whom that row named.
+const provenance = {
+  steps: optional(z.string().regex(/^[\w@:. -]{1,2000}$/)),
+  origin: optional(z.string().max(80)),
+  author_name: foreignName,
+};
+
 /** The synced records, under the names that their tables and their lists on the wire share. */
 export const RECORD_KINDS = {
   entries: recordKind({
@@ -119,6 +131,10 @@ export const RECORD_KINDS = {
       combined_with: optional(idRule),
       yields: optional(z.string().max(200)),
       ...deletion,
+      ...provenance,
+      ender_name: foreignName,
+      // An imported entry that this one may stand for, if the other app has moved its row.
+      moved_from: optional(idRule),
     },
     // Two phones' taps on one nursing timer end as the later one's, never as a sum of both.
     leads: { timer_at: ['timer', 'feed_kind', 'left_seconds', 'right_seconds', 'ended_at'] },
@@ -140,6 +156,7 @@ export const RECORD_KINDS = {
       weight_kg: inRange('weight_kg'),
       head_cm: inRange('head_cm'),
       ...deletion,
+      ...provenance,
     },
     linked: ['height_cm', 'weight_kg', 'head_cm'],
     together: ({ height_cm, weight_kg, head_cm }) =>

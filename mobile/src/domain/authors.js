@@ -27,4 +27,14 @@ export function nameInId(userId) {
   );
 }
 
-export const isImported = (record) => Boolean(record.recorded_by?.startsWith(PREFIX));
+/** The `recorded_by` or `ended_by` of someone whom a file names, and who has no account here. */
+export const FROM_FILE = 'import';
+
+const nameOf = (userId, name) => (userId === FROM_FILE ? name : nameInId(userId));
+
+/** Whom a file named as a record's author, or `undefined` for a parent's own. */
+export const authorNameOf = (record) => nameOf(record.recorded_by, record.author_name);
+
+export const enderNameOf = (entry) => nameOf(entry.ended_by, entry.ender_name);
+
+export const isImported = (record) => Boolean(authorNameOf(record));

@@ -1,17 +1,31 @@
 import { NAME_PRESETS, normalise } from '@baby-log/core';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { nameInId } from './authors.js';
+import { authorNameOf, enderNameOf, nameInId } from './authors.js';
 
 export const currentMembers = (members) => members.filter((member) => !member.left_at);
 
 export const isShared = (members) => currentMembers(members).length > 1;
 
-/** Who an id stands for. An imported record's author is the member of that name, or else just a name. */
-export function findMember(members, userId) {
-  const name = nameInId(userId);
-  if (!name) return members.find((member) => member.user_id === userId);
-  return members.find((member) => member.display_name === name) ?? { display_name: name };
+// How a file names a parent who had given no name.
+const UNNAMED = { ':owner': 'owner', ':member': 'member' };
+
+/** The member who has a name that a file gave, or else just that name. */
+function memberNamed(members, name) {
+  const role = Object.hasOwn(UNNAMED, name) ? UNNAMED[name] : undefined;
+  const named = role ? { display_name: '', role } : { display_name: name };
+  const isThem = (member) => Object.keys(named).every((key) => member[key] === named[key]);
+  return members.find(isThem) ?? named;
 }
+
+export function findMember(members, userId, name = nameInId(userId)) {
+  return name ? memberNamed(members, name) : members.find((member) => member.user_id === userId);
+}
+
+/** Who logged a record, as a member. For an imported one that may be no more than a name. */
+export const authorOf = (members, record) =>
+  findMember(members, record.recorded_by, authorNameOf(record));
+
+export const enderOf = (members, entry) => findMember(members, entry.ended_by, enderNameOf(entry));
 
 /** The other current member, if there is one. */
 export const partnerOf = (members, userId) =>
@@ -24,9 +38,7 @@ export const personOf = (members, userId) => findMember(members, userId)?.accoun
 const isSeatBack = (stored, given) =>
   !given.left_at && stored.left_at > stored.joined_at && given.joined_at <= stored.joined_at;
 
-/** A server of 1.0 keeps no stamps, and is behind only until it has been sent the edit. */
-const isServerBehind = (stored, ours, theirs) =>
-  Boolean(ours) && (theirs === undefined ? Boolean(stored.to_send) : ours > (theirs ?? ''));
+const isServerBehind = (ours, theirs) => Boolean(ours) && ours > (theirs ?? '');
 
 /**
  * Folds the server's row of a member into the phone's, if it has one. The server can be behind, after
@@ -39,11 +51,11 @@ export function foldMember(stored, given, isOwn) {
   if (!isOwn && isSeatBack(stored, given)) {
     Object.assign(row, { joined_at: stored.joined_at, left_at: stored.left_at, to_remove: 1 });
   }
-  if (isOwn && isServerBehind(stored, stored.profile_at, given.profile_at)) {
+  if (isOwn && isServerBehind(stored.profile_at, given.profile_at)) {
     const { display_name, colour, profile_at } = stored;
     Object.assign(row, { display_name, colour, profile_at, to_send: 1 });
   }
-  if (isServerBehind(stored, stored.brought?.at, given.brought && given.brought.at)) {
+  if (isServerBehind(stored.brought?.at, given.brought?.at)) {
     row.brought = stored.brought;
     if (isOwn) row.to_send = 1;
   }

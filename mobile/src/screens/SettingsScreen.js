@@ -54,6 +54,8 @@ export default function SettingsScreen({ navigation }) {
             onChange={(value) => useSettings.setState({ theme: value })}
           />
         </View>
+      </Section>
+      <Section title={t('settings.logging')}>
         <TimerChoice />
       </Section>
       <UnitsSection />

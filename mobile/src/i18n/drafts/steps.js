@@ -1,1 +1,5 @@
-export default { en: {}, ko: {}, us: {} };
+export default {
+  en: { settings: { logging: 'Logging' } },
+  ko: { settings: { logging: '기록 방법' } },
+  us: {},
+};
