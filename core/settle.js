@@ -7,6 +7,7 @@ import {
   isSame,
   joinNotes,
   pick,
+  ROUNDING_ML,
   SIDES,
   STATED_FIELDS,
   sumOf,
@@ -58,9 +59,12 @@ const keepSumTrue =
     const { whole, parts } = sum;
     const total = sumOf(merged, sum);
     if (!total || !merged[whole] || merged[whole] === total) return undefined;
-    const isWholeNew = sides.some((side) => side[whole] !== merged[whole]);
-    if (isWholeNew && parts.every((part) => !(stamps[part] >= stamps[whole])))
-      return { [whole]: merged[whole], ...pick({}, parts) };
+    if (parts.every((part) => !(stamps[part] >= stamps[whole]))) {
+      const isKnown = sides.every((side) => side[whole] === merged[whole]);
+      const fits = sum.mayBeMore && merged[whole] > total - ROUNDING_ML;
+      if (fits) return undefined;
+      if (!isKnown) return { [whole]: merged[whole], ...pick({}, parts) };
+    }
 
     // An imported nursing can be longer than its sides.
     const fields = [whole, ...parts];

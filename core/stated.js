@@ -19,11 +19,17 @@ export const STATED_FIELDS = {
 export const SIDES = ['left_seconds', 'right_seconds'];
 export const TIMER = ['timer', 'timer_at'];
 
-/** The fields that hold the sum of others, as a record is edited. `scale` is one of a part's unit. */
+/**
+ * The fields that hold the sum of others, as a record is edited. `scale` is one of a part's unit. A
+ * pumping's total `mayBeMore`, since either side can be left out.
+ */
 export const SUMS = [
   { whole: 'ended_at', parts: SIDES, scale: 1000 },
-  { whole: 'amount_ml', parts: ['left_ml', 'right_ml'], scale: 1 },
+  { whole: 'amount_ml', parts: ['left_ml', 'right_ml'], scale: 1, mayBeMore: true },
 ];
+
+/** A total and its sides are each rounded on screen, to a tenth of an ounce at worst. */
+export const ROUNDING_ML = 4.5;
 
 export const sumOf = (record, { parts, scale }) =>
   parts.reduce((sum, part) => sum + (record[part] ?? 0) * scale, 0);
