@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { createRecord, editRecord } from '../src/db/edits.js';
 import { entriesBetween } from '../src/db/entries.js';
 import { readLog } from '../src/db/logs.js';
+import { TRIGGERED, tableWrittenBy } from '../src/db/tables.js';
+import { watchQuery } from '../src/db/watch.js';
 import { addEntry, openLog } from './support/log.js';
 import { openConnection } from './support/sqlite.js';
 
@@ -53,4 +55,60 @@ test('a full disk is reported as itself', async () => {
   });
   await assert.rejects(overfill, /disk is full/);
   assert.deepEqual(await stored(db), []);
+});
+
+/** Watches `query`, and gives `heard()`: its results so far, once the database is at rest. */
+function watch(db, query, options) {
+  const results = [];
+  watchQuery(db, query, (data) => results.push(data), assert.ifError, options);
+  return async () => {
+    await new Promise(setImmediate);
+    return results;
+  };
+}
+
+test('a watcher reads again only after a write that changed a table that it read', async () => {
+  const db = await openLog();
+  const [entries, log] = [(sql) => entriesBetween(sql, 0, now + 1), readLog].map((query) =>
+    watch(db, query),
+  );
+  const runs = async () => [(await entries()).length, (await log()).length];
+  assert.deepEqual(await runs(), [1, 1]);
+  await addEntry(db, { type: 'feed', started_at });
+  assert.deepEqual(await runs(), [2, 1]);
+  await db.write((sql) => sql.run("UPDATE members SET colour = 'amber'"));
+  assert.deepEqual(await runs(), [2, 2]);
+  await db.write((sql) => sql.run('DELETE FROM entries WHERE deleted = 1'));
+  assert.deepEqual(await runs(), [2, 2]);
+});
+
+test('a record that was only sent wakes just the watchers that tell it from one that waits', async () => {
+  const db = await openLog();
+  await addEntry(db, { type: 'feed', started_at });
+  const state = async (sql) => (await entriesBetween(sql, 0, now + 1))[0].sync_state;
+  const waiting = async (sql) =>
+    (await sql.all("SELECT id FROM entries WHERE sync_state = 'pending'")).length;
+  const calm = watch(db, state, { showsWaiting: false });
+  const marked = watch(db, state, { showsWaiting: true });
+  const counting = watch(db, waiting, { showsWaiting: false });
+  await counting();
+  await db.write((sql) => sql.run("UPDATE entries SET sync_state = 'synced'"), 'sent');
+  assert.deepEqual(await Promise.all([calm(), marked(), counting()]), [
+    ['synced'],
+    ['pending', 'synced'],
+    [1, 0],
+  ]);
+});
+
+test('watchers know of every table that a trigger writes, and no view hides one', async () => {
+  const db = await openLog();
+  const hidden = await db.read((sql) =>
+    sql.all("SELECT tbl_name, sql FROM sqlite_schema WHERE type IN ('trigger', 'view')"),
+  );
+  for (const { tbl_name, sql } of hidden) {
+    for (const statement of sql.split('BEGIN').at(-1).split(';').slice(0, -1)) {
+      assert.ok(TRIGGERED[tbl_name]?.includes(tableWrittenBy(statement)), sql);
+    }
+    assert.match(sql, /^CREATE TRIGGER/);
+  }
 });

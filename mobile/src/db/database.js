@@ -1,6 +1,7 @@
 import { migrate } from './migrate.js';
 import { createQueue } from './queue.js';
 import { replayExtras } from './replay.js';
+import { tableWrittenBy } from './tables.js';
 
 /**
  * Puts one expo-sqlite connection behind one queue. Overlapping transactions on a connection fail
@@ -30,6 +31,16 @@ export async function openDatabase(connection) {
     }
   }
 
+  /** `sql` for a write: it adds each table in which it changes a row to `tables`. */
+  const noting = (tables) => ({
+    ...sql,
+    async run(statement, params) {
+      const result = await sql.run(statement, params);
+      if (result.changes > 0) tables.add(tableWrittenBy(statement));
+      return result;
+    },
+  });
+
   await migrate(connection, transact);
   await replayExtras(sql, transact);
 
@@ -37,14 +48,16 @@ export async function openDatabase(connection) {
     read: (job) => enqueue(() => job(sql)),
 
     /**
-     * Runs `job` in one transaction, and tells the listeners once it is committed. `source` says
-     * who wrote: 'parent' or 'sync'. Bookkeeping that no screen shows passes `null`, and is not told.
-     * A job that only learns which it is as it runs passes a function of its result.
+     * Runs `job` in one transaction. Once that is committed, the listeners hear its `source` and the
+     * tables that it changed. The source is 'parent', 'sync', or 'sent' if records only stopped being
+     * pending. Bookkeeping that no screen shows passes `null`, and is not told. A job that only learns
+     * which it is as it runs passes a function of its result. Only `sql.run` may change rows.
      */
     async write(job, source = 'parent') {
-      const result = await enqueue(() => transact(job));
+      const tables = new Set();
+      const result = await enqueue(() => transact(() => job(noting(tables))));
       const writer = typeof source === 'function' ? source(result) : source;
-      if (writer) for (const listener of listeners) listener(writer);
+      if (writer) for (const listener of listeners) listener(writer, [...tables]);
       return result;
     },
 

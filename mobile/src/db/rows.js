@@ -1,4 +1,4 @@
-import { ENTRY_TYPES, RECORD_KINDS, unknownFields } from '@baby-log/core';
+import { ENTRY_TYPES, LIMITS, RECORD_KINDS, unknownFields } from '@baby-log/core';
 
 /** The log that the phone shows, looked up inside the statement so that a join cannot outrun it. */
 export const CURRENT_LOG = '(SELECT log_id FROM phone)';
@@ -17,7 +17,7 @@ const FLAGS = Object.values(RECORD_KINDS).flatMap(({ fields, rules }) =>
   fields.filter((field) => rules[field].safeParse(true).success),
 );
 
-export function toRecord({ log_id, extra, ...record }) {
+export function toRecord({ log_id, goes_first, extra, ...record }) {
   record.field_at &&= JSON.parse(record.field_at);
   for (const flag of FLAGS) if (typeof record[flag] === 'number') record[flag] = record[flag] === 1;
   return extra ? Object.assign(record, JSON.parse(extra)) : record;
@@ -64,12 +64,14 @@ export async function storeRecords(sql, kind, records, syncState, logId = null) 
   if (records.length === 0) return;
   const columns = [...RECORD_KINDS[kind].columns, 'extra'];
   const rows = records.map((record) => toCells(kind, record));
+  // Only an import or a merge stores many at once.
+  const goesFirst = syncState === 'pending' && records.length <= LIMITS.fewRecords;
   // Without MATERIALIZED, SQLite would write each row out as text and parse it for every column.
   await sql.run(
     `WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-     INSERT OR REPLACE INTO ${kind} (log_id, sync_state, ${columns})
-     SELECT coalesce(?, ${CURRENT_LOG}), ?, ${columns.map((_, at) => `cells ->> '$[${at}]'`)}
+     INSERT OR REPLACE INTO ${kind} (log_id, sync_state, goes_first, ${columns})
+     SELECT coalesce(?, ${CURRENT_LOG}), ?, ?, ${columns.map((_, at) => `cells ->> '$[${at}]'`)}
      FROM given`,
-    [JSON.stringify(rows), logId, syncState],
+    [JSON.stringify(rows), logId, syncState, goesFirst ? 1 : null],
   );
 }

@@ -2,8 +2,8 @@ import { set } from 'date-fns/set';
 import { dayOf, MORNING_HOUR, shiftDay } from './calendar.js';
 import { isDosePair, pairDuplicates } from './duplicates.js';
 import { isTiming, lastNursingOf } from './nursing.js';
-import { isStaleSleep, LONGEST_AWAKE_MS, runningSleeps, spanOf } from './sleep.js';
-import { totalsOfDay } from './totals.js';
+import { isStaleSleep, runningSleeps, spanOf } from './sleep.js';
+import { awakeBefore, totalsOfDay } from './totals.js';
 
 const EVENING_HOUR = 18;
 
@@ -12,20 +12,6 @@ export function homeBegins(now) {
   const today = dayOf(now);
   if (new Date(now).getHours() >= MORNING_HOUR) return today;
   return set(shiftDay(today, -1), { hours: EVENING_HOUR }).getTime();
-}
-
-/** For each sleep among `rows`, how long the baby had been awake when it began, where that is known. */
-function awakeBefore(rows) {
-  const gaps = new Map();
-  let wokeAt = -Infinity;
-  for (const { entry, span, isStale } of rows
-    .filter((row) => row.entry.type === 'sleep')
-    .reverse()) {
-    const gap = span.start - wokeAt;
-    if (gap > 0 && gap < LONGEST_AWAKE_MS) gaps.set(entry, gap);
-    wokeAt = isStale ? -Infinity : Math.max(wokeAt, span.end);
-  }
-  return gaps;
 }
 
 function groupByDay(rows, isOnce) {
@@ -69,7 +55,7 @@ export function buildTimeline(entries, options) {
     isTiming: entry === lastNursing && isTiming(entry, now),
     twice: doubts.get(entry),
   }));
-  const gaps = awakeBefore(withGaps ? rows : []);
+  const gaps = awakeBefore(withGaps ? shown : [], now);
   const withItsGap = (row) => {
     const awakeMs = !row.beganEarlier && gaps.get(row.entry);
     return awakeMs ? [row, { key: `awake ${row.key}`, onDay: row.onDay, awakeMs }] : row;

@@ -1,7 +1,7 @@
 import { descriptionOf } from '@baby-log/core';
 import { isNight, shiftDay } from './calendar.js';
 import { hasSides, shownLength } from './lengths.js';
-import { spanOf } from './sleep.js';
+import { isStaleSleep, LONGEST_AWAKE_MS, spanOf } from './sleep.js';
 import { inUnit, UNITS } from './units.js';
 
 /** The time that `spans` cover between two instants, counting an overlap once. */
@@ -23,6 +23,21 @@ export const sleepSpans = (entries, now) =>
 /** The time asleep between two instants. Sleeps that overlap count once. */
 export function timeAsleep(entries, from, to, now) {
   return covered(sleepSpans(entries, now), from, to);
+}
+
+/**
+ * For each sleep among `entries`, which are newest first, how long the baby had been awake when it
+ * began, where that is known.
+ */
+export function awakeBefore(entries, now) {
+  const gaps = new Map();
+  let wokeAt = -Infinity;
+  for (const sleep of entries.filter(({ type }) => type === 'sleep').reverse()) {
+    const { start, end } = spanOf(sleep, entries, now);
+    if (start > wokeAt && start - wokeAt < LONGEST_AWAKE_MS) gaps.set(sleep, start - wokeAt);
+    wokeAt = isStaleSleep(sleep, entries, now) ? -Infinity : Math.max(wokeAt, end);
+  }
+  return gaps;
 }
 
 const sum = (entries, valueOf) =>

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { watchQuery } from '../db/watch';
 import { showFailure } from '../stores/toast';
+import useIsStalled from './useIsStalled';
 import usePhone from './usePhone';
 
 /**
@@ -13,6 +14,7 @@ import usePhone from './usePhone';
  */
 export default function useLogQuery(query, { goesFirst, ahead, fallback } = {}) {
   const { db } = usePhone();
+  const showsWaiting = useIsStalled();
   const [data, setData] = useState(ahead);
   useFocusEffect(
     useCallback(
@@ -25,9 +27,9 @@ export default function useLogQuery(query, { goesFirst, ahead, fallback } = {}) 
             showFailure(error, 'not_read');
             setData((previous) => previous ?? fallback);
           },
-          { goesFirst },
+          { goesFirst, showsWaiting },
         ),
-      [db, query, goesFirst, fallback],
+      [db, query, goesFirst, showsWaiting, fallback],
     ),
   );
   return data;

@@ -118,6 +118,9 @@ export function createFormat({ t, language, uses24HourClock, units }) {
     date: (dateText) => by('date')(fromDateText(dateText)),
     dayAndTime: (instant, now) =>
       t('time.dayAndTime', { day: day(instant, now), time: time(instant) }),
+    fullDay: by('day'),
+    shortDay: by('shortDay'),
+    hourMark: (hour) => by(uses24HourClock ? 'hour24' : 'hour12')(new Date(2000, 0, 1, hour)),
     locale: t('patterns.locale'),
     monthAndDay: by('monthAndDay'),
     weekday: by('weekday'),

@@ -8,16 +8,27 @@ const MOST_KEPT = 200;
  */
 export function preparedOnce(database) {
   const statements = new Map();
+  // Statements that have given their first row and still hold their lock, with their results.
+  const inMidRead = new Map();
+
+  /** Not awaited, since the worker takes its calls in order. */
+  function endReads() {
+    for (const result of inMidRead.values()) result.resetAsync().catch(console.error);
+    inMidRead.clear();
+  }
 
   async function prepare(source) {
     const statement = await database.prepareAsync(source);
     // The library would ask the worker for these with every result.
-    const names = statement.getColumnNamesAsync();
-    statement.nativeStatement.getColumnNamesAsync = () => names;
+    const { nativeStatement } = statement;
+    const askForNames = nativeStatement.getColumnNamesAsync.bind(nativeStatement);
+    let names;
+    nativeStatement.getColumnNamesAsync = () => (names ??= askForNames());
     return statement;
   }
 
   function discard(source) {
+    endReads();
     const statement = statements.get(source);
     statements.delete(source);
     return statement.finalizeAsync();
@@ -28,8 +39,10 @@ export function preparedOnce(database) {
       if (statements.size === MOST_KEPT) await discard(statements.keys().next().value);
       statements.set(source, await prepare(source));
     }
+    // Running a statement resets it.
+    inMidRead.delete(source);
     try {
-      return await read(await statements.get(source).executeAsync(params));
+      return await read(await statements.get(source).executeAsync(params), source);
     } catch (error) {
       // Finalizing throws SQLite's own message, which a failed step does not give.
       await discard(source);
@@ -38,14 +51,17 @@ export function preparedOnce(database) {
   };
 
   return {
-    execAsync: (source) => database.execAsync(source),
+    // No transaction begins or ends with a read left open.
+    execAsync(source) {
+      endReads();
+      return database.execAsync(source);
+    },
     isInTransactionAsync: () => database.isInTransactionAsync(),
     getAllAsync: withResult((result) => result.getAllAsync()),
     runAsync: withResult(({ changes, lastInsertRowId }) => ({ changes, lastInsertRowId })),
-    getFirstAsync: withResult(async (result) => {
+    getFirstAsync: withResult(async (result, source) => {
       const row = await result.getFirstAsync();
-      // A statement that is left in mid-read holds its lock. The worker takes its calls in order.
-      result.resetAsync().catch(console.error);
+      if (row) inMidRead.set(source, result);
       return row;
     }),
   };

@@ -23,5 +23,7 @@ export const TEXT_VARIANTS = {
   body: { fontFamily: REGULAR, size: 16, maxScale: 2 },
   label: { fontFamily: BOLD, size: 14, maxScale: 2 },
   caption: { fontFamily: REGULAR, size: 14, maxScale: 2 },
+  table: { fontFamily: REGULAR, size: 13, maxScale: 1.5 },
+  tableStrong: { fontFamily: BOLD, size: 13, maxScale: 1.5 },
   tab: { fontFamily: REGULAR, size: 11, maxScale: 1 },
 };
