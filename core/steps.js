@@ -40,19 +40,22 @@ export function holdersOf(record) {
 }
 
 // Keep both and Combine say how two entries relate, and nothing about either.
-const ANSWERS = ['kept_both', 'combined_with', 'yields'];
+export const ANSWERS = ['kept_both', 'combined_with', 'yields'];
 const UNSTATED = new Set([
   ...ANSWERS,
   ...['deleted', 'undone', 'replaced', 'steps', 'origin', 'author_name', 'ender_name'],
   'moved_from',
 ]);
 
-/** The stamps of the values that a parent has edited, by field. */
+/** The values of a record that have been written since it was made. */
 export const editsOf = ({ field_at }) =>
   Object.keys(field_at ?? {}).filter((field) => field !== 'rest' && !UNSTATED.has(field));
 
 const lastValueAt = (record) =>
-  editsOf(record).reduce((last, field) => later(last, stampOf(record, field)), stampOf(record));
+  editsOf(record).reduce(
+    (last, field) => later(last, stampOf(record, field)),
+    stampOf(record, 'rest'),
+  );
 
 const isAfter = (stamp, bound) => stamp > bound && !isFromFile(stamp);
 
@@ -88,7 +91,7 @@ export const isTakenBack = (record) =>
  * `stamp` if that is later, so that it loses to any edit that this phone has not yet heard of.
  */
 export function rewrite(record, values, stamp = '') {
-  const field_at = { ...record.field_at, rest: stampOf(record) };
+  const field_at = { ...record.field_at, rest: stampOf(record, 'rest') };
   let lastAt = writtenAt(record);
   for (const field in values) {
     field_at[field] = later(stamp, justAfter(stampOf(record, field)));
@@ -130,19 +133,17 @@ function withMarks(record, marks, isKept) {
   return marked;
 }
 
-/** Marks a write that a step has made, from `before` to `after`, as no parent's. */
-function marksAfter(before, after) {
-  const bound = later(lastValueAt(after), after.deleted ? stampOf(after, 'deleted') : '');
-  return [...marksOf(before), !isFromFile(bound) && `@${bound}`];
-}
+const boundAt = (stamp) => !isFromFile(stamp) && `@${stamp}`;
 
 /** The stored record `before`, once the step `id` has brought it too, and made it `after`. */
-export const holdRecord = (id, before, after = before) =>
-  withMarks(after, [...marksAfter(before, after), id], isParents(before));
+export function holdRecord(id, before, after = before) {
+  const bound = later(lastValueAt(after), after.deleted ? stampOf(after, 'deleted') : '');
+  return withMarks(after, [...marksOf(before), id, boundAt(bound)], isParents(before));
+}
 
 /** The record `before`, once an Undo has put back the values that make it `after`. */
 export const revertRecord = (before, after) =>
-  withMarks(after, marksAfter(before, after), isParents(before));
+  withMarks(after, [...marksOf(before), boundAt(lastValueAt(after))], isParents(before));
 
 /** A record once the step `id` is undone. It stays if it is a parent's, or `isNeeded` by one. */
 export const releaseRecord = (id, record, isNeeded) =>

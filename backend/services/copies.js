@@ -10,7 +10,7 @@ export function compareCopy(context, caller, { entries, measurements, ...given }
       const ids = copies.map((copy) => copy.id);
       const stored = await findRecords(trx, householdId, kind, ids);
       for (const copy of copies) {
-        const effect = effectOfCopy(kind, copy, stored.get(copy.id));
+        const effect = effectOfCopy(copy, stored.get(copy.id));
         if (effect) counts[effect === 'added' ? kind : 'changed'] += 1;
       }
     }

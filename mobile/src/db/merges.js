@@ -52,7 +52,7 @@ async function sortCopies(sql, kind, logId) {
   const sorted = { absent: JSON.parse(ids), revived: [], changed: [] };
   for (const stored of await findRecords(sql, kind, [...copyOf.keys()])) {
     const copy = copyOf.get(stored.id);
-    const effect = effectOfCopy(kind, copy, stored);
+    const effect = effectOfCopy(copy, stored);
     if (effect) sorted[effect === 'added' ? 'revived' : 'changed'].push({ copy, stored });
   }
   return { ...sorted, added: [...sorted.absent, ...idsOf(sorted.revived)] };
