@@ -66,9 +66,9 @@ test('the entries file has a BOM, times with their offset, both units and no del
   assert.deepEqual((await textOf(db, 'entries')).split('\r\n'), [
     '\uFEFFid,started_at,ended_at,type,feed_kind,amount_ml,amount,amount_unit,diaper_kind,other_kind,note,recorded_by' +
       ',ended_by,left_seconds,right_seconds,milk,amount_g,medicine_name,dose,temperature_c,temperature,temperature_unit' +
-      ',kept_both,started_ms,ended_ms',
-    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum,,,,,,,,,,,,0,0`,
-    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum,,,,,,,,,,,,0,`,
+      ',kept_both,started_ms,ended_ms,food,left_ml,right_ml,at_breast',
+    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum,,,,,,,,,,,,0,0,,,,`,
+    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum,,,,,,,,,,,,0,,,,,`,
   ]);
 });
 

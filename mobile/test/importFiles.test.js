@@ -3,11 +3,12 @@ import { test } from 'node:test';
 import { LIMITS } from '@baby-log/core';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
+import { answersKnown } from '../src/domain/import/children.js';
+import { unpack } from '../src/domain/import/files.js';
 import { readLength } from '../src/domain/import/quantities.js';
 import { IMPORT_LIMITS } from '../src/domain/import/refusal.js';
-import { answersKnown, readSource } from '../src/domain/import/source.js';
 import { readTime } from '../src/domain/import/times.js';
-import { fixtures, imported, lineOf, planOf, sourceOf } from './support/importing.js';
+import { fixtures, imported, itemsIn, lineOf, sourceOf } from './support/importing.js';
 
 process.env.TZ = 'America/New_York';
 
@@ -125,7 +126,7 @@ test("of several children, the one with the baby's name needs no asking", async 
 });
 
 test('a row that cannot be added is counted, with its place and its cause', async () => {
-  const { items, leftOut } = await planOf(
+  const { items, leftOut } = await itemsIn(
     sleeps(
       'Kid,3/13/26 10:00,30',
       'Total,yesterday,30',
@@ -207,7 +208,7 @@ test('a long file is read whole, with notes that span its chunks', async () => {
     1,
     note,
   ]);
-  const { items, leftOut } = await planOf({
+  const { items, leftOut } = await itemsIn({
     'sleep.csv': unparse([['Baby', 'Time', 'Duration', 'Note'], ...rows], { quotes: true }),
   });
   assert.deepEqual([items.length, leftOut], [3000, {}]);
@@ -219,7 +220,9 @@ test('a file that cannot be read is refused, with the cause', async () => {
   await refuses({ [name]: 'Date,Vomit\n2026-03-02,1' }, 'unknown_format', { name });
   await refuses({ [name]: '' }, 'empty', { name });
   await refuses(sleeps(), 'empty', { name });
-  await refuses({ [name]: Buffer.from('\uFEFFBaby,Time', 'utf16le') }, 'not_utf8', { name });
+  const photo = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x4a, 0x46, 0x49, 0x46, 0);
+  await refuses({ [name]: photo }, 'not_text', { name });
+  await refuses({ [name]: Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0) }, 'spreadsheet', { name });
   await refuses({ [name]: 'PK\x03\x04 and no more' }, 'broken_zip', { name });
   await refuses(
     { [name]: zipSync({ '[Content_Types].xml': Buffer.from('<a/>') }) },
@@ -259,7 +262,7 @@ test('a file past a limit is refused, and one that is too large is not even read
   const { megabytes, rows, files } = IMPORT_LIMITS;
   const size = megabytes * 1_000_000 + 1;
   const tooLarge = { code: 'too_many_megabytes', details: { limit: megabytes } };
-  await assert.rejects(readSource([{ name: 'a.csv', size, readBytes: assert.fail }]), tooLarge);
+  await assert.rejects(unpack([{ name: 'a.csv', size, readBytes: assert.fail }]), tooLarge);
   await assert.rejects(
     sourceOf({ 'a.zip': zipSync({ 'a.csv': new Uint8Array(size) }, { level: 1 }) }),
     tooLarge,

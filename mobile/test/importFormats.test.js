@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { zipSync } from 'fflate';
-import { babyIn } from '../src/domain/import/source.js';
-import { fixtures, imported, lineOf, planOf, sourceOf } from './support/importing.js';
+import { babyIn } from '../src/domain/import/children.js';
+import { fixtures, imported, itemsIn, lineOf, sourceOf } from './support/importing.js';
 
 process.env.TZ = 'America/New_York';
 
@@ -58,7 +58,7 @@ test('Baby Tracker: ragged rows, units in the header, and a file for each kind',
     '03-01 09:00 43m other pump',
     '03-01 22:00 726m feed breast_right right_seconds=43560',
     '03-02 08:00 diaper "Dry"',
-    '03-02 09:00 14m other amount_ml=73.93375 pump "1 oz + 1.5 oz"',
+    '03-02 09:00 14m other amount_ml=73.93375 left_ml=29.5735 pump right_ml=44.36025',
     '03-02 10:00 diaper dirty',
     '03-02 11:00 44m feed breast_right left_seconds=2160 right_seconds=480',
     '03-02 12:00 diaper wet',
@@ -91,7 +91,7 @@ test('Baby Tracker: other headings, day-first dates, 12-hour times and other kin
   assert.deepEqual(linesOf(log), [
     '06-01 13:05 4m feed breast_left left_seconds=240',
     '06-02 00:15 1000m sleep',
-    '06-04 10:00 other "medication · Drops · 2"',
+    '06-04 10:00 other medicine "Drops · 2"',
     '06-22 07:30 feed amount_ml=90 bottle formula "Warm"',
     '06-22 07:30 feed amount_ml=40 bottle breast_milk',
     '06-22 09:00 feed amount_ml=50 bottle',
@@ -113,8 +113,8 @@ test('Glow: rows in no order, year-first growth, and solids in grams', async () 
     '03-02 19:40 630m sleep',
     '03-14 00:05 720m sleep',
     '03-14 08:00 feed amount_ml=82.5 bottle breast_milk',
-    '03-14 12:00 feed amount_g=40 solids "Pears · Like it!"',
-    '03-14 12:00:30 feed amount_g=103 solids "Apples, Mango"',
+    '03-14 12:00 feed amount_g=40 food=Pears solids "Like it!"',
+    '03-14 12:00:30 feed amount_g=103 food=Apples, Mango solids',
     '03-14 16:00 diaper dirty',
   ]);
   assert.deepEqual(valuesOf(log), [
@@ -143,8 +143,8 @@ test('Baby Connect: units, sides and foods are only in the sentence', async () =
   assert.deepEqual(linesOf(log), [
     '03-02 10:00 other "Milestone · Kid Giggled"',
     '03-02 11:00 27m other tummy_time',
-    '03-02 12:00 feed solids "veggies: 5 tsp\nSquash"',
-    '03-02 13:00 feed "Nursing"',
+    '03-02 12:00 feed food=veggies solids "5 tsp\nSquash"',
+    '03-02 13:00 feed at_breast=true',
     '03-02 14:00 65m feed breast_right right_seconds=3900',
     '03-02 15:00 15m feed breast_left left_seconds=360 right_seconds=540',
     '03-02 17:00 20m feed amount_ml=90 bottle breast_milk',
@@ -192,20 +192,20 @@ test('BabyTime in English, from its zip: the unit follows the value', async () =
     '03-02 10:00 other "Hospital"',
     '03-02 10:30 other temperature temperature_c=38',
     '03-02 11:00 other medicine medicine_name=Analgesic "Half a dose"',
-    '03-02 12:00 feed solids "Pear, Rice"',
+    '03-02 12:00 feed food=Pear, Rice solids',
     '03-02 12:30 diaper both',
     '03-02 13:00 diaper dirty',
-    '03-02 13:30 11m feed "Breastfeeding"',
+    '03-02 13:30 11m feed at_breast=true',
     '03-02 14:00 8m feed breast_left left_seconds=480',
     '03-02 15:00 11m feed breast_right left_seconds=300 right_seconds=360',
-    '03-02 16:00 20m other amount_ml=177.441 pump "2.5 floz + 3.5 floz"',
+    '03-02 16:00 20m other amount_ml=177.441 left_ml=73.93375 pump right_ml=103.50725',
     '03-02 17:00 feed amount_ml=120 bottle formula',
     '03-02 18:00 feed amount_ml=133.08075 bottle breast_milk "Spilled some\nType: not a key"',
     '03-02 19:40 629m sleep',
   ]);
   assert.deepEqual(log.leftOut, { no_end: 1 });
   assert.deepEqual(babyIn(await sourceOf(files)), { name: 'Kid' });
-  assert.equal((await planOf(files)).items.at(-1).row, text.toString().split('\n').length - 3);
+  assert.equal((await itemsIn(files)).items.at(-1).row, text.toString().split('\n').length - 3);
 });
 
 test('BabyTime in Korean', async () => {
@@ -217,11 +217,11 @@ test('BabyTime in Korean', async () => {
     '03-02 10:30 other temperature temperature_c=37.8',
     '03-02 11:00 other medicine medicine_name=해열제',
     '03-02 11:45 feed solids "40 ml"',
-    '03-02 12:00 feed amount_g=60 solids "쌀미음"',
+    '03-02 12:00 feed amount_g=60 food=쌀미음 solids',
     '03-02 13:00 20m sleep',
     '03-02 13:30 diaper wet',
     '03-02 14:00 diaper dirty "배변색: 노랑"',
-    '03-02 15:00 8m feed "모유"',
+    '03-02 15:00 8m feed at_breast=true',
     '03-02 16:00 other amount_ml=110 pump',
     '03-02 17:00 feed amount_ml=90 bottle breast_milk',
     '03-02 18:00 feed amount_ml=150 bottle formula "잘 먹음"',
@@ -241,9 +241,9 @@ test("Nara: times are the file's own zone, six hours ahead of this phone", async
     '07-02 05:00 feed amount_ml=118.294 bottle formula',
     '07-02 06:00 feed amount_ml=90.5 bottle "Breast Milk 30 ML + Formula 60.5 ML"',
     '07-02 06:30 feed amount_ml=70 bottle breast_milk',
-    '07-02 07:00 10m feed amount_ml=40 breast_left left_seconds=600 "Formula"',
-    '07-02 07:30 7m other amount_ml=130 pump "60 ML + 70 ML"',
-    '07-02 08:00 feed solids "Pear"',
+    '07-02 07:00 10m feed amount_ml=40 breast_left formula left_seconds=600',
+    '07-02 07:30 7m other amount_ml=130 left_ml=60 pump right_ml=70',
+    '07-02 08:00 feed food=Pear solids',
     '07-02 09:00 other dose=2.5 ml medicine medicine_name=Paracetamol "Hot"',
     '07-02 09:00 other temperature temperature_c=38',
     '07-02 10:00 other bath',
@@ -303,7 +303,7 @@ test('Baby Buddy: no value has a unit, so the parent gives them', async () => {
   const log = await imported(files, { volume_unit: 'floz', weight_unit: 'lb', length_unit: 'in' });
   assert.deepEqual(linesOf(log), [
     '03-02 08:00:09 12m feed breast_left left_seconds=720',
-    '03-02 09:00 20m feed "both breasts"',
+    '03-02 09:00 20m feed at_breast=true "both breasts"',
     '03-02 10:00 feed amount_ml=103.50725 bottle formula "Hungry"',
     '03-02 11:00 10m feed amount_ml=59.147 bottle breast_milk "fortified breast milk"',
     '03-02 12:00 15m feed solids "1.5 · parent fed"',

@@ -1,4 +1,3 @@
-import { DETAIL_FIELDS, RECORD_KINDS } from '@baby-log/core';
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import { inUnit, unitOf } from './units.js';
@@ -51,37 +50,31 @@ const ender = {
   cells: (userId, { nameOf }) => [userId && nameOf(userId)],
 };
 
-// Spreadsheets and scripts count on the place of these, so new columns come after them.
-const FIRST_ENTRY_COLUMNS = [
-  plain('id'),
-  instant('started_at'),
-  instant('ended_at'),
-  plain('type'),
-  plain('feed_kind'),
-  quantity('amount_ml', 'amount'),
-  plain('diaper_kind'),
-  plain('other_kind'),
-  plain('note'),
-  recorder,
-  ender,
-];
+const flag = (field) => ({ field, names: [field], cells: (isSet) => [isSet ? 'true' : null] });
 
-const CONVERTED = { temperature_c: quantity('temperature_c', 'temperature') };
-
-const otherDetails = RECORD_KINDS.entries.fields
-  .filter((field) => DETAIL_FIELDS.includes(field))
-  .filter((field) => !FIRST_ENTRY_COLUMNS.some((column) => column.field === field))
-  .map((field) => CONVERTED[field] ?? plain(field));
-
-const FOR_IMPORT = [
-  { field: 'kept_both', names: ['kept_both'], cells: (isSet) => [isSet ? 'true' : null] },
-  milliseconds('started_at', 'started_ms'),
-  milliseconds('ended_at', 'ended_ms'),
-];
-
-// Each file starts with the record's id and the time that its rows are sorted by.
+// Each file starts with the record's id and the time that its rows are sorted by. Spreadsheets and
+// scripts count on each column's place, so a new one goes last.
 const COLUMNS = {
-  entries: [...FIRST_ENTRY_COLUMNS, ...otherDetails, ...FOR_IMPORT],
+  entries: [
+    plain('id'),
+    instant('started_at'),
+    instant('ended_at'),
+    plain('type'),
+    plain('feed_kind'),
+    quantity('amount_ml', 'amount'),
+    plain('diaper_kind'),
+    plain('other_kind'),
+    plain('note'),
+    recorder,
+    ender,
+    ...['left_seconds', 'right_seconds', 'milk', 'amount_g', 'medicine_name', 'dose'].map(plain),
+    quantity('temperature_c', 'temperature'),
+    flag('kept_both'),
+    milliseconds('started_at', 'started_ms'),
+    milliseconds('ended_at', 'ended_ms'),
+    ...['food', 'left_ml', 'right_ml'].map(plain),
+    flag('at_breast'),
+  ],
   measurements: [
     plain('id'),
     plain('measured_on'),

@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { importPlan, previewPlan } from '../db/imports';
+import { answersKnown } from '../domain/import/children';
+import { unpack } from '../domain/import/files';
 import { planImport } from '../domain/import/plan';
 import { ImportRefusal } from '../domain/import/refusal';
-import { answersKnown, readSource } from '../domain/import/source';
+import { readSource } from '../domain/import/source';
 import { partOf } from '../domain/import/steps';
 import { importWords } from '../i18n/importWords';
 import { pickFiles } from '../platform/pickFiles';
@@ -53,14 +55,22 @@ export default function useImport() {
     await letScreenDraw();
   };
 
-  async function preview(source, answers, report) {
-    setState({ source, answers });
-    if (source.questions.some(({ name }) => !answers[name])) return { source, answers };
+  async function preview(read, report) {
+    const { source, answers } = read;
+    setState(read);
+    if (source.questions.some(({ name }) => !answers[name])) return read;
     const now = Date.now();
     const pause = drawing(partOf(report, READING, 0.9));
     const plan = await planImport(source, answers, { now, pause, ...importWords(t) });
     const summary = await db.read((sql) => previewPlan(sql, plan, now, partOf(report, 0.9, 1)));
-    return { source, answers, plan, summary };
+    return { ...read, plan, summary };
+  }
+
+  /** Every other question depends on the `encoding`, since a child's name is in it. */
+  async function readIn(encoding, unpacked, report) {
+    const source = await readSource(unpacked, encoding, drawing(partOf(report, 0, READING)));
+    const answers = { encoding, ...answersKnown(source, babyName) };
+    return preview({ unpacked, source, answers }, report);
   }
 
   // A preview that is under way goes on if the parent closes the picker without choosing.
@@ -69,13 +79,18 @@ export default function useImport() {
       run(async (report) => {
         report(0);
         setState({});
-        const source = await readSource(files, drawing(partOf(report, 0, READING)));
-        return preview(source, answersKnown(source, babyName), report);
+        return readIn(undefined, await unpack(files), report);
       }),
     ).catch((error) => run(() => Promise.reject(error)));
 
   const answer = (name, choice) =>
-    run((report) => preview(state.source, { ...state.answers, [name]: choice }, report));
+    run((report) => {
+      const { unpacked, source } = state;
+      const answered = { unpacked, source, answers: { ...state.answers, [name]: choice } };
+      if (name !== 'encoding') return preview(answered, report);
+      setState(answered);
+      return readIn(choice, unpacked, report);
+    });
 
   // The database's own turns let the screen draw. A timer would stall the write in the background.
   const store = (sql, now) =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { babyIn } from '../domain/import/source';
+import { babyIn } from '../domain/import/children';
 import useGoHome from './account/useGoHome';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';

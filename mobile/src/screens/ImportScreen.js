@@ -29,6 +29,13 @@ export default function ImportScreen() {
   const { confirm, isAdding, form } = useImportConfirm(steps);
   const apps = source && [...new Set(source.files.map(({ app }) => app))].join(', ');
   const count = summary?.records;
+  const hasNothing = count === 0 && !summary.corrected;
+
+  function describeAction() {
+    if (!summary) return t('import.addThem');
+    const records = format.count('records', count || summary.corrected);
+    return count ? t('import.add', { records }) : t('import.correct', { records });
+  }
 
   function describeDates() {
     if (!summary?.from) return '';
@@ -46,13 +53,9 @@ export default function ImportScreen() {
       )}
       {progress && <ImportProgress {...progress} />}
       {/* There from the first row read, so that it takes a touch as soon as the preview shows. */}
-      {(source || progress) && count !== 0 && (
+      {(source || progress) && !hasNothing && (
         <Button
-          label={
-            count
-              ? t('import.add', { records: format.count('records', count) })
-              : t('import.addThem')
-          }
+          label={describeAction()}
           testID="import-confirm"
           busy={isAdding}
           disabled={!summary}
@@ -60,7 +63,7 @@ export default function ImportScreen() {
         />
       )}
       <Button
-        variant={source && count !== 0 ? 'link' : 'main'}
+        variant={source && !hasNothing ? 'link' : 'main'}
         label={t(source ? 'import.pickOthers' : 'import.pick')}
         testID="import-pick"
         disabled={isAdding}
@@ -73,7 +76,7 @@ export default function ImportScreen() {
     <HeroPage
       back
       icon="download-outline"
-      title={source ? t('import.from', { apps }) : t('import.title')}
+      title={apps ? t('import.from', { apps }) : t('import.title')}
       message={source ? describeDates() : t('import.intro')}
       footer={footer}
     >
@@ -91,7 +94,7 @@ export default function ImportScreen() {
           <WhoField control={form.control} />
         </Card>
       )}
-      {summary && <ImportPreview source={source} summary={summary} baby={baby} />}
+      {summary && <ImportPreview source={source} answers={answers} summary={summary} baby={baby} />}
     </HeroPage>
   );
 }

@@ -4,6 +4,8 @@ import { format } from 'date-fns/format';
 import { importPlan, previewPlan } from '../../src/db/imports.js';
 import { selectRecords } from '../../src/db/rows.js';
 import { nameInId } from '../../src/domain/authors.js';
+import { unpack } from '../../src/domain/import/files.js';
+import { readItems } from '../../src/domain/import/items.js';
 import { planImport } from '../../src/domain/import/plan.js';
 import { readSource } from '../../src/domain/import/source.js';
 import i18n from '../../src/i18n/index.js';
@@ -13,6 +15,7 @@ import { openLog } from './log.js';
 export const NOW = Date.parse('2027-01-06T12:00:00Z');
 
 const noPause = () => {};
+const OPTIONS = { pause: noPause, ...importWords(i18n.getFixedT('en')) };
 
 /** Files as the picker gives them, from their texts or bytes by name. */
 export const picked = (files) =>
@@ -21,14 +24,26 @@ export const picked = (files) =>
     return { name, size: bytes.length, readBytes: async () => bytes };
   });
 
-export const sourceOf = (files) => readSource(picked(files), noPause);
+export const sourceOf = async (files, encoding) =>
+  readSource(await unpack(picked(files)), encoding, noPause);
 
 export const planOf = async (files, answers = {}, now = NOW) =>
-  planImport(await sourceOf(files), answers, {
-    now,
-    pause: noPause,
-    ...importWords(i18n.getFixedT('en')),
-  });
+  planImport(await sourceOf(files, answers.encoding), answers, { ...OPTIONS, now });
+
+/** What the readers make of the files, before any plan: the `items`, and the rows `leftOut`. */
+export async function itemsIn(files, answers = {}) {
+  const [items, leftOut] = [[], {}];
+  await readItems(
+    await sourceOf(files, answers.encoding),
+    answers,
+    { ...OPTIONS, now: NOW },
+    {
+      onItem: (item) => items.push(item),
+      onLeftOut: (reason, first) => ((leftOut[reason] ??= { ...first, count: 0 }).count += 1),
+    },
+  );
+  return { items, leftOut };
+}
 
 export async function previewIn(db, files, answers, now = NOW) {
   const plan = await planOf(files, answers, now);

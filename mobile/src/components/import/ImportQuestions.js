@@ -1,25 +1,46 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ONE_CHILD } from '../../domain/import/children';
 import Card from '../Card';
 import Chip from '../Chip';
 import Field from '../Field';
 import Row from '../Row';
 import Segments from '../Segments';
 
+// Their choices quote the file, and can be of any length and number.
+const AS_CHIPS = ['child', 'encoding'];
+
 /** What the files cannot tell. Nothing is chosen on a guess: a wrong unit would change every amount. */
 export default function ImportQuestions({ questions, answers, onAnswer }) {
   const { t } = useTranslation();
 
-  function choicesOf({ name, choices }) {
+  function optionsOf({ name, choices, samples }) {
     if (name === 'child') {
+      return [
+        ...choices.map((value, at) => ({ value, label: value, testID: `import-child-${at}` })),
+        { value: ONE_CHILD, label: t('import.oneChild'), testID: 'import-one-child' },
+      ];
+    }
+    const wordsOf = (value) => t(name === 'order' ? `import.orders.${value}` : `units.${value}`);
+    return choices.map((value, at) => ({
+      value,
+      label: samples?.[at] ?? wordsOf(value),
+      testID: `import-${value}`,
+    }));
+  }
+
+  function choicesOf(question) {
+    const { name } = question;
+    if (AS_CHIPS.includes(name)) {
       return (
         <Row wrap>
-          {choices.map((child, at) => (
+          {optionsOf(question).map(({ value, ...chip }) => (
             <Chip
-              key={child}
-              label={child}
-              testID={`import-child-${at}`}
-              selected={answers.child === child}
-              onPress={() => onAnswer(name, child)}
+              key={chip.testID}
+              {...chip}
+              style={styles.chip}
+              selected={answers[name] === value}
+              onPress={() => onAnswer(name, value)}
             />
           ))}
         </Row>
@@ -28,11 +49,7 @@ export default function ImportQuestions({ questions, answers, onAnswer }) {
     return (
       <Segments
         label={t(`import.questions.${name}`)}
-        options={choices.map((value) => ({
-          value,
-          label: name === 'order' ? t(`import.orders.${value}`) : t(`units.${value}`),
-          testID: `import-${value}`,
-        }))}
+        options={optionsOf(question)}
         value={answers[name] ?? null}
         onChange={(value) => onAnswer(name, value)}
       />
@@ -53,3 +70,7 @@ export default function ImportQuestions({ questions, answers, onAnswer }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+});

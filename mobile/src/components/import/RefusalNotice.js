@@ -6,6 +6,7 @@ import Notice from '../Notice';
 export default function RefusalNotice({ refusal: { code, details }, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const message = t(`import.refusals.${code}`, { ...details, limit: format.number(details.limit) });
+  const [limit, row] = [details.limit, details.row].map((number) => format.number(number));
+  const message = t(`import.refusals.${code}`, { ...details, limit, row });
   return <Notice message={message} {...props} />;
 }

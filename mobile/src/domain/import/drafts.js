@@ -1,4 +1,4 @@
-import { isStated } from './quantities.js';
+import { inKnownUnit, isStated } from './quantities.js';
 import { keyword, plainText } from './words.js';
 
 /**
@@ -11,6 +11,7 @@ import { keyword, plainText } from './words.js';
  * @property {Object<string, string | string[]>} [quantities] By field. Several are added up.
  * @property {string[]} [words] What has no field here, and goes into the note.
  * @property {string} [name] Tells it from other events of its group in the same minute.
+ * @property {string} [idGroup] Stands for `group` in its id: see `withIdOf`.
  * @property {boolean} [isLacked] It is of a kind that we do not have.
  * @property {boolean} [isBySide] Its length and its sides stand in for each other.
  * @property {string} start
@@ -39,6 +40,20 @@ const other = (kind, fields, quantities, words) => ({
   words,
 });
 
+/**
+ * Gives `event` the id that `earlier` would have. A release read such rows as `earlier`, so importing
+ * them again corrects that entry, where a new id would add a second.
+ */
+export const withIdOf = (earlier, event) => ({
+  ...event,
+  idGroup: earlier.idGroup ?? earlier.group,
+  name: earlier.name,
+});
+
+const ifStated = (quantity) => (isStated(quantity) ? quantity : '');
+
+export const plainFeed = (...words) => feed('feed', {}, {}, words);
+
 export const sleep = (...words) => ({ group: 'sleep', fields: { type: 'sleep' }, words });
 
 const MILKS = new Map([
@@ -64,16 +79,21 @@ export const sideIn = (text) =>
 
 /**
  * `left` and `right` are lengths, and `first` and `last` sides. With both sides and no order, the
- * right counts as the last. With no side at all none is made up, and the note keeps `label`.
+ * right counts as the last. With no side at all none is made up. `topUp` is a `bottle`.
  */
-export function nursing(label, { left = '', right = '', first, last, topUp }, ...words) {
+export function nursing({ left = '', right = '', first, last, topUp }, ...words) {
   const used = [isStated(left) && 'left', isStated(right) && 'right'].filter(Boolean);
   const ofBoth = last ?? (first === 'right' ? 'left' : 'right');
   const side = used.length === 2 ? ofBoth : (used[0] ?? last ?? first);
-  const fields = { feed_kind: side && `breast_${side}` };
-  const quantities = { left_seconds: left, right_seconds: right, amount_ml: topUp };
+  const fields = side ? { feed_kind: `breast_${side}` } : { at_breast: true };
+  const sides = { left_seconds: ifStated(left), right_seconds: ifStated(right) };
   return {
-    ...feed('nursing', fields, quantities, side ? words : [label, ...words]),
+    ...feed(
+      'nursing',
+      { ...fields, milk: topUp?.fields.milk },
+      { ...sides, ...topUp?.quantities },
+      [...(topUp?.words ?? []), ...words],
+    ),
     isBySide: true,
   };
 }
@@ -81,9 +101,9 @@ export function nursing(label, { left = '', right = '', first, last, topUp }, ..
 /** Solids are kept by weight. An amount in spoons or millilitres stays as words. */
 export function solids(food, amount = '', ...words) {
   const grams = /\d ?(g|grams?)$/.test(plainText(amount)) ? amount : undefined;
-  const kept = [food, grams ? '' : amount, ...words];
+  const kept = grams ? words : [amount, ...words];
   return {
-    ...feed('solids', { feed_kind: 'solids' }, { amount_g: grams }, kept),
+    ...feed('solids', { feed_kind: 'solids', food }, { amount_g: grams }, kept),
     name: keyword(food),
   };
 }
@@ -97,7 +117,7 @@ const CONTENTS = new RegExp(
 );
 
 /** `contents` stay as words if they say more than wet or dirty, as "Dry" and "Poo:large" do. */
-export function diaper(contents, ...words) {
+export function diaper(contents = '', ...words) {
   const text = plainText(contents);
   const [isWet, isDirty] = [WET, DIRTY].map((word) => word.test(text) || BOTH.test(text));
   const kind = (isWet && isDirty && 'both') || (isWet && 'wet') || (isDirty && 'dirty') || null;
@@ -110,7 +130,7 @@ export function diaper(contents, ...words) {
 }
 
 export const medicine = (name, dose, ...words) => ({
-  ...other('medicine', { medicine_name: name || null, dose: dose || null }, {}, words),
+  ...other('medicine', { medicine_name: name, dose }, {}, words),
   name: keyword(name),
 });
 
@@ -123,16 +143,20 @@ export function temperature(reading, ...words) {
   return other('temperature', {}, { temperature_c }, words);
 }
 
-/** Takes the total, or else adds up the `sides`, left and right. With both, the note keeps them. */
-export function pump({ total = '', sides = [] }, ...words) {
-  const split = sides.every(isStated) ? sides.join(' + ') : '';
-  return other('pump', {}, { amount_ml: isStated(total) ? total : sides }, [split, ...words]);
+/** `total` is an amount or several. With none, the sides are added up. */
+export function pump({ total = '', left = '', right = '' }, ...words) {
+  const [left_ml, right_ml] = [left, right].map(ifStated);
+  const amount_ml = [total].flat().some(isStated) ? total : [left, right];
+  return other('pump', {}, { amount_ml, left_ml, right_ml }, words);
 }
 
+/** A measure of zero was not taken. */
 export const growth = (quantities, ...words) => ({
   group: 'growth',
   fields: {},
-  quantities,
+  quantities: Object.fromEntries(
+    Object.entries(quantities).map(([field, text]) => [field, inKnownUnit(ifStated(text))]),
+  ),
   words,
   name: Object.keys(quantities)
     .filter((field) => quantities[field])
@@ -144,16 +168,23 @@ const PLAIN_KINDS = [
   ['tummy_time', /^(tummytime|터미타임)$/],
 ];
 
-/** Any other row: a bath, tummy time, or a kind that we lack, which keeps its `label`. */
+// Kinds that we have, in a shape that no reader knows. Their values can only be kept as words.
+const NAMED_KINDS = [
+  [/^(medicines?|medications?|meds|supplements?|약|투약)$/, (words) => medicine('', '', ...words)],
+  [/^(temp|temperature|체온)$/, (words) => temperature('', ...words)],
+  [/^(pump|pumping|유축)$/, (words) => pump({}, ...words)],
+  [/^(solids?|solidfood|snack|이유식|간식)$/, (words) => solids('', '', ...words)],
+  [/^(nursing|breastfeeding)$/, (words) => nursing({}, ...words)],
+  [/^(feed|feeding|수유)$/, (words) => plainFeed(...words)],
+  [/^(diaper|nappy|기저귀)$/, (words) => diaper(...words)],
+];
+
+/** Any other row, known by its `label` alone. One of a kind that we lack keeps the label. */
 export function activity(label, ...words) {
   const name = keyword(label);
   const [kind] = PLAIN_KINDS.find(([, word]) => word.test(name)) ?? [];
   if (kind) return other(kind, {}, {}, words);
-  return {
-    group: 'other',
-    fields: { type: 'other' },
-    words: [label, ...words],
-    name,
-    isLacked: true,
-  };
+  const lacked = { group: 'other', fields: { type: 'other' }, words: [label, ...words], name };
+  const [, read] = NAMED_KINDS.find(([word]) => word.test(name)) ?? [];
+  return read ? withIdOf(lacked, read(words.filter(Boolean))) : { ...lacked, isLacked: true };
 }

@@ -1,14 +1,20 @@
-import { unzipSync } from 'fflate';
 import { ImportRefusal, refusePast } from './refusal.js';
 
 const MEGABYTE = 1_000_000;
 const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
 // Folders, and what a Mac adds to a zip.
-const NO_FILE = /\/$|(^|\/)(\.[^./]|__MACOSX\/)/;
+const NO_FILE = /[/\\]$|(^|\/)(\.[^./]|__MACOSX\/)/;
+// An .xlsx or .ods file is a zip too, and its parts mean nothing to a parent.
+const WORKBOOK_PARTS = ['[Content_Types].xml', 'mimetype'];
+
+export const startsWith = (bytes, start) => start.every((byte, at) => bytes[at] === byte);
 
 /**
- * The picked files with each zip opened, as `{ name, bytes }`. Sizes are checked before anything is
+ * The picked files with each zip opened, and each zip in it. Sizes are checked before anything is
  * read or unpacked. Each of `picked` is `{ name, size, readBytes() }`.
+ *
+ * @returns {Promise<{ path: string, pathBytes?: Uint8Array, bytes: Uint8Array }[]>} A path comes
+ *   with its bytes if its zip does not name their encoding.
  */
 export async function unpack(picked) {
   const files = [];
@@ -16,43 +22,31 @@ export async function unpack(picked) {
   function admit(size) {
     refusePast('files', (count += 1));
     refusePast('megabytes', (bytesInAll += size) / MEGABYTE);
-    return true;
   }
 
-  function unzip(name, bytes) {
-    const filter = (entry) => !NO_FILE.test(entry.name) && admit(entry.originalSize);
+  async function unzip({ path: name, bytes }) {
+    // Apart from the app's code, so that a browser loads it only for a zip.
+    const { entriesOf } = await import('./zip.js');
     try {
-      return Object.entries(unzipSync(bytes, { filter }));
+      for await (const { size, readBytes, ...entry } of entriesOf(bytes)) {
+        if (WORKBOOK_PARTS.includes(entry.path)) throw new ImportRefusal('spreadsheet', { name });
+        if (NO_FILE.test(entry.path)) continue;
+        admit(size);
+        await add({ ...entry, bytes: await readBytes() });
+      }
     } catch (error) {
       throw error instanceof ImportRefusal ? error : new ImportRefusal('broken_zip', { name });
     }
   }
 
+  const add = (file) => (startsWith(file.bytes, ZIP_START) ? unzip(file) : files.push(file));
+
   refusePast('megabytes', picked.reduce((sum, { size }) => sum + size, 0) / MEGABYTE);
   for (const { name, readBytes } of picked) {
     const bytes = await readBytes();
-    if (ZIP_START.every((byte, at) => bytes[at] === byte)) {
-      const entries = unzip(name, bytes);
-      // An .xlsx or .ods file is a zip too, and its parts mean nothing to a parent.
-      if (entries.some(([path]) => path === '[Content_Types].xml' || path === 'mimetype')) {
-        throw new ImportRefusal('spreadsheet', { name });
-      }
-      files.push(
-        ...entries.map(([path, content]) => ({ name: path.split('/').pop(), bytes: content })),
-      );
-    } else {
-      admit(bytes.length);
-      files.push({ name, bytes });
-    }
+    if (!startsWith(bytes, ZIP_START)) admit(bytes.length);
+    await add({ path: name, bytes });
   }
+  if (files.length === 0) throw new ImportRefusal('empty', { name: picked[0].name });
   return files;
-}
-
-/** UTF-8 is the one encoding that Expo's `TextDecoder` has on a phone. */
-export function textOf({ name, bytes }) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new ImportRefusal('not_utf8', { name });
-  }
 }

@@ -17,6 +17,20 @@ export function withUnit(text, unit) {
 /** Whether there is a quantity, and it is not zero. It need not be one that can be read. */
 export const isStated = (quantity) => quantity !== '' && !/^[0:.,]+(?![\d:.,])/.test(quantity);
 
+// Huckleberry's "2.05ft.in" and "9.75lbs.oz" are decimal feet and pounds, with no inches or ounces.
+const OTHER_UNITS = [
+  { spelling: /^(ft|feet|ft\.in)$/, unit: 'in', factor: 12 },
+  { spelling: /^lbs\.oz$/, unit: 'lb', factor: 1 },
+  { spelling: /^oz$/, unit: 'lb', factor: 1 / 16 },
+];
+
+/** Rewrites a body's measure, if a parent could not choose its unit here. */
+export function inKnownUnit(measure) {
+  const [, number, written] = /^(\d+(?:[.,]\d+)?) ?(\D+?)\.?$/.exec(plainText(measure)) ?? [];
+  const { unit, factor } = OTHER_UNITS.find(({ spelling }) => spelling.test(written)) ?? {};
+  return unit ? `${Number((number.replace(',', '.') * factor).toFixed(4))} ${unit}` : measure;
+}
+
 const LENGTH_PART = /(\d+(?:[.,]\d+)?) ?(h|시간|m|분|s|초)(?:(?:our|r|inute|in|econd|ec)s?)?\.? ?/g;
 // A spreadsheet takes 00:15 for a time of day, and may save it as 12:15:00 AM.
 const CLOCK_LENGTH = /^(\d+):(\d\d)(?::(\d\d))? ?([ap]m)?$/;

@@ -1,22 +1,30 @@
 import {
-  checkRecord,
+  checkChanges,
   DAY_MS,
   descriptionOf,
   FUTURE_ALLOWANCE_MS,
   LIMITS,
   MINUTE_MS,
   normalise,
+  RECORD_KINDS,
   toInstant,
 } from '@baby-log/core';
 import { readQuantity, unitOf } from '../units.js';
+import { isOfChild } from './children.js';
 import { eventOf } from './ids.js';
+import { storedName } from './names.js';
 import { readLength, withUnit } from './quantities.js';
 import { readTime } from './times.js';
 
-// The rules check a whole record, and its id and stamp are only known later.
-const UNSAVED = { id: '00000000-0000-4000-8000-000000000000', updated_at: toInstant(0) };
-
 const leaveOut = (reason, value) => ({ leftOut: { reason, value } });
+
+/** Gives `{ changes }`, the filled ones of `values` as the rules clean them, or a refused `field`. */
+function checkFilled(kind, values) {
+  const filled = {};
+  for (const field in values)
+    if (values[field] || values[field] === 0) filled[field] = values[field];
+  return checkChanges(kind, RECORD_KINDS[kind].blanks, filled);
+}
 
 /** A draft's quantities in stored units. Those that cannot be stored are added to `refused`. */
 function readQuantities({ quantities }, units, refused) {
@@ -39,8 +47,8 @@ function readQuantities({ quantities }, units, refused) {
  */
 function toEntry(values, draft, refused) {
   const said = [...new Set([...(draft.words ?? []), ...refused])].filter(Boolean).join(' · ');
-  const note = [said, draft.note].filter(Boolean).join('\n') || null;
-  const { record, field } = checkRecord('entries', { ...UNSAVED, ...values, note });
+  const note = [said, draft.note].filter(Boolean).join('\n');
+  const { changes: record, field } = checkFilled('entries', { ...values, note });
   if (record) {
     const caveat = refused.length > 0 && { reason: 'in_note', value: refused[0] };
     return {
@@ -58,18 +66,19 @@ function toEntry(values, draft, refused) {
 }
 
 /** A measurement has no note, so its words, and any value that is refused, make an Other entry. */
-function readGrowth(draft, start, common, context) {
+function readGrowth(draft, start, context) {
   const refused = [];
   const values = readQuantities(draft, context.units, refused);
   const measured_on = toInstant(start.wall).slice(0, 10);
-  const { record } = checkRecord('measurements', { ...UNSAVED, ...common, measured_on, ...values });
-  const entry = toEntry(
-    { ...common, type: 'other', started_at: toInstant(start.instant) },
-    draft,
-    refused,
-  );
+  const { changes: record } = checkFilled('measurements', { measured_on, ...values });
+  const entry = toEntry({ type: 'other', started_at: toInstant(start.instant) }, draft, refused);
   const items = [
-    record && { kind: 'measurements', group: 'growth', record, id: draft.id },
+    Object.keys(values).length > 0 && {
+      kind: 'measurements',
+      group: 'growth',
+      record,
+      id: draft.id,
+    },
     entry.record.note && { kind: 'entries', group: 'other', ...entry },
   ].filter(Boolean);
   return items.length > 0 ? { items } : leaveOut('no_value');
@@ -83,9 +92,9 @@ function fillSides(values, length) {
   return length > 0 ? length : sides * 1000;
 }
 
-function readEntry(draft, start, common, context) {
+function readEntry(draft, start, context) {
   const refused = [];
-  const values = { ...common, ...draft.fields, ...readQuantities(draft, context.units, refused) };
+  const values = { ...draft.fields, ...readQuantities(draft, context.units, refused) };
   const stated = readLength(draft.length);
   if (Number.isNaN(stated)) refused.push(draft.length);
   const end = draft.end && readTime(draft.end, context.order, draft.timeZone);
@@ -110,8 +119,10 @@ function readEntry(draft, start, common, context) {
   values.started_at = toInstant(start.instant);
   if (length > 0 && length < 365 * DAY_MS) values.ended_at = toInstant(start.instant + length);
   else if (length > 0) refused.push(draft.length || draft.end);
-  if (draft.ender) values.ended_by = context.authorOf(draft.ender);
-  return { items: [{ kind: 'entries', group, id: draft.id, ...toEntry(values, draft, refused) }] };
+  const ender = draft.ender ? storedName(draft.ender) : undefined;
+  return {
+    items: [{ kind: 'entries', group, id: draft.id, ender, ...toEntry(values, draft, refused) }],
+  };
 }
 
 /**
@@ -120,29 +131,48 @@ function readEntry(draft, start, common, context) {
  * @typedef {object} Item A record to add, whose id and stamp are yet to be set.
  * @property {'entries' | 'measurements'} kind
  * @property {string} group
- * @property {object} record
+ * @property {object} record Its filled fields alone.
+ * @property {string} author A name, as a member would store it.
+ * @property {string} [ender]
+ * @property {string} [id] If it is from our own export.
+ * @property {object} event What its id is made of otherwise.
+ * @property {object} [strayEntry] The event of an entry that an earlier reading may have made of
+ *   this measurement's row, and that the row no longer gives.
  * @property {{ reason, value }} [caveat] How it differs from its row.
  *
  * @returns {{ items: Item[] } | { leftOut: { reason, value } }}
  */
-export function readDraft(draft, context) {
+export function itemsOf(draft, context) {
   if (draft.isShifted) return leaveOut('extra_cells');
   if (!draft.group) return leaveOut('profile');
 
   const start = readTime(draft.start, context.order, draft.timeZone);
   const isGrowth = draft.group === 'growth';
   if (!start || !(start.hasClock || isGrowth)) return leaveOut('unreadable_time', draft.start);
-  if (draft.child && context.child && draft.child !== context.child) return leaveOut('other_child');
+  if (!context.isWanted(draft.child)) return leaveOut('other_child');
   if (start.instant > context.now + FUTURE_ALLOWANCE_MS) return leaveOut('future', draft.start);
 
-  const common = { recorded_by: context.authorOf(draft.author || context.app) };
-  const read = (isGrowth ? readGrowth : readEntry)(draft, start, common, context);
+  const read = (isGrowth ? readGrowth : readEntry)(draft, start, context);
+  const { idGroup = draft.group, name, key } = draft;
+  const eventIn = (kind) =>
+    eventOf(context.app, { group: `${kind} ${idGroup}`, name, key }, start.wall);
   for (const item of read.items ?? []) {
-    item.event = eventOf(
-      context.app,
-      { ...draft, group: `${item.kind} ${draft.group}` },
-      start.wall,
-    );
+    item.author = storedName(draft.author || context.app);
+    item.event = eventIn(item.kind);
+    if (item.kind === 'measurements' && read.items.length === 1)
+      item.strayEntry = eventIn('entries');
+  }
+  return read;
+}
+
+/** As `itemsOf`, with whole records. */
+export function readDraft(draft, context) {
+  const read = itemsOf(draft, { ...context, isWanted: isOfChild(context.child) });
+  for (const item of read.items ?? []) {
+    const recorded_by = context.authorOf(item.author);
+    const ended = item.ender && { ended_by: context.authorOf(item.ender) };
+    const { blanks } = RECORD_KINDS[item.kind];
+    item.record = { ...blanks, ...item.record, ...ended, recorded_by, field_at: null };
   }
   return read;
 }

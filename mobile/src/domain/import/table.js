@@ -1,15 +1,14 @@
 import Papa from 'papaparse';
 import { withUnit } from './quantities.js';
-import { ImportRefusal } from './refusal.js';
-import { keyword, plainText, tidyCell } from './words.js';
+import { ImportRefusal, refusePast } from './refusal.js';
+import { keyword, plainText, remembering, tidyCell } from './words.js';
 
 // A title may stand above the header, so the header is searched for, and it tells the separator.
 const SEPARATORS = [',', ';', '\t'];
 
 const CHUNK_CHARACTERS = 100_000;
 
-/** How many characters into a file its format must have shown itself. */
-export const START_OF_FILE = 10_000;
+const isFilled = (cell) => cell.trim() !== '';
 
 /** Each column under its whole heading, and under that without its unit: "Amount (oz.)". */
 function columnsOf(headings) {
@@ -23,9 +22,9 @@ function columnsOf(headings) {
 }
 
 /** Finds the first line that has all the columns that one of `layouts` `needs`, or gives nothing. */
-export function findHeader(text, layouts) {
+export function findHeader(start, layouts) {
   const keyed = layouts.map((layout) => ({ layout, keys: layout.needs.map(keyword) }));
-  const lines = [...text.slice(0, START_OF_FILE).matchAll(/([^\r\n]*)(\r\n|\r|\n|$)/g)];
+  const lines = [...start.matchAll(/([^\r\n]*)(\r\n|\r|\n|$)/g)];
   for (const [at, { 0: whole, 1: line, 2: end, index }] of lines.entries()) {
     for (const delimiter of SEPARATORS.filter((separator) => line.includes(separator))) {
       const [headings] = Papa.parse(line, { delimiter }).data;
@@ -34,8 +33,8 @@ export function findHeader(text, layouts) {
       if (!layout) continue;
       // With \n as the line end, a file that mixes it with \r\n still reads.
       const newline = end === '\r' ? end : '\n';
-      const body = text.slice(index + whole.length);
-      return { layout, headings, columns, delimiter, newline, body, number: at + 1 };
+      const length = index + whole.length;
+      return { layout, headings, columns, delimiter, newline, length, number: at + 1 };
     }
   }
   return undefined;
@@ -50,6 +49,10 @@ class Row {
 
   has(heading) {
     return this.table.columnOf(heading) !== undefined;
+  }
+
+  hasExtraCells() {
+    return this.cells.slice(this.table.headings.length).some(isFilled);
   }
 
   /** The cell exactly as it is written. */
@@ -76,35 +79,45 @@ class Row {
 }
 
 /**
- * Calls `onRow(row, number, hasExtraCells)` for each row under a header of `findHeader`, and awaits
- * `pause(fraction)` between chunks. Rows are numbered as a spreadsheet would.
+ * Calls `onRow(row, number)` for each row under a header of `findHeader`, with `null` for an empty
+ * one, and awaits `pause(fraction)` between chunks. Rows are numbered as a spreadsheet would.
  */
-export function readRows(name, header, onRow, pause) {
-  const { headings, columns, delimiter, newline, body } = header;
-  const asked = new Map();
+export function readRows({ name, text }, header, onRow, pause) {
+  const { headings, columns, delimiter, newline } = header;
+  const body = text.slice(header.length);
   const table = {
     headings,
     hasDecimalCommas: delimiter === ';',
-    columnOf(heading) {
-      if (!asked.has(heading)) asked.set(heading, columns.get(keyword(heading)));
-      return asked.get(heading);
-    },
+    columnOf: remembering((heading) => columns.get(keyword(heading))),
   };
-  const isFilled = (cell) => cell.trim() !== '';
   // Files that were joined into one repeat their header.
   const isHeader = (cells) => headings.every((heading, at) => heading === cells[at]);
   let { number } = header;
+  let charactersFed = 0;
 
-  function readChunk({ data, errors }) {
+  function checkLengths(cells) {
+    const place = { name, row: number };
+    let characters = cells.length - 1;
+    for (const { length } of cells) {
+      refusePast('cellCharacters', length, place);
+      characters += length;
+    }
+    refusePast('rowCharacters', characters, place);
+  }
+
+  function readChunk({ data, errors, meta }) {
     // After a stray quote there is no telling where a row ends. One past `data` is merely cut short.
     const broken = errors.find(({ row }) => row < data.length);
     if (broken) throw new ImportRefusal('broken_quotes', { name, row: number + broken.row + 1 });
     for (const cells of data) {
       number += 1;
       cells.push(cells.pop().replace(/\r$/, ''));
-      if (!cells.some(isFilled) || isHeader(cells)) continue;
-      onRow(new Row(table, cells), number, cells.slice(headings.length).some(isFilled));
+      checkLengths(cells);
+      onRow(cells.some(isFilled) && !isHeader(cells) ? new Row(table, cells) : null, number);
     }
+    // A row that is cut short is parsed again with each chunk, so its end cannot be waited for.
+    charactersFed = Math.min(body.length, charactersFed + CHUNK_CHARACTERS);
+    refusePast('rowCharacters', charactersFed - meta.cursor, { name, row: number + 1 });
   }
 
   return new Promise((resolve, reject) => {

@@ -12,6 +12,15 @@ export const plainText = (text) =>
 /** A heading or a fixed word as its letters and digits alone: "Tummy Time." is `tummytime`. */
 export const keyword = (text) => plainText(text).replace(/[^\p{L}\d]/gu, '');
 
+/** Has `work(text)` run once for each text, of the few that a file repeats in every row. */
+export function remembering(work) {
+  const results = new Map();
+  return (text) => {
+    if (!results.has(text)) results.set(text, work(text));
+    return results.get(text);
+  };
+}
+
 /** What `table` holds under a word of a file, which may be any word at all. */
 export function lookUp(table, text) {
   const key = keyword(text);

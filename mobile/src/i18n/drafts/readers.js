@@ -1,1 +1,54 @@
-export default { en: {}, ko: {}, us: {} };
+export default {
+  en: {
+    import: {
+      questions: { encoding: 'Which of these is written correctly?' },
+      oneChild: 'These are all one child',
+      otherChild:
+        'These files are about {{name}}, and this log is about {{baby}}. Is it the same baby?',
+      correct: 'Correct {{records}}',
+      corrected: 'Corrects {{records}} from an earlier import.',
+      moved:
+        '{{records}} may be here already, at another time or as another kind. Home will offer a review.',
+      effect:
+        'What was imported before is not added again, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo the import afterwards.',
+      refusals: {
+        unknown_format:
+          '{{name}} is not an export that this app knows. If it is one that you edited, choose the original.',
+        not_utf8: null,
+        not_text:
+          '{{name}} is not text: it may be a photo, or an app’s backup. Choose an exported CSV, text or zip file.',
+        long_row:
+          'Row {{row}} of {{name}} has more than {{limit}} characters. A quotation mark that is never closed can cause that.',
+        long_cell: 'A cell in row {{row}} of {{name}} has more than {{limit}} characters.',
+        too_many_empty_rows: 'That is more than {{limit}} empty rows. Delete them, and try again.',
+      },
+    },
+  },
+  ko: {
+    onboarding: { haveLog: '쓰던 계정으로 로그인' },
+    email: { purposes: { newPhone: { title: '쓰던 계정으로 로그인' } } },
+    import: {
+      questions: { encoding: '글자가 깨지지 않은 것은 어느 쪽인가요?' },
+      oneChild: '모두 같은 아이예요',
+      otherChild: '파일은 {{name}}의 기록인데, 여기는 {{baby}}의 기록이에요. 같은 아기가 맞나요?',
+      correct: '{{records}} 바로잡기',
+      corrected: '전에 가져온 {{records}}를 바로잡아요.',
+      moved:
+        '{{records}}는 시각이나 종류만 다르게 이미 있을 수 있어요. 가져온 뒤 홈에서 확인할 수 있어요.',
+      effect:
+        '전에 가져온 기록은 다시 추가하지 않고, 직접 수정한 내용도 그대로 둬요. 시간대가 없는 시각은 이 휴대폰의 시간대로 읽어요. 가져온 뒤에 되돌릴 수 있어요.',
+      refusals: {
+        unknown_format:
+          '{{name}} 파일은 이 앱에서 읽을 수 있는 형식이 아니에요. 내보낸 파일을 고쳤다면 원본을 선택해 주세요.',
+        not_utf8: null,
+        not_text:
+          '{{name}} 파일은 사진이나 앱의 백업처럼 글자로 되어 있지 않아요. 내보낸 CSV, 텍스트, 압축 파일을 선택해 주세요.',
+        long_row:
+          '{{name}} 파일 {{row}}행이 {{limit}}자를 넘어요. 닫지 않은 따옴표 때문일 수도 있어요.',
+        long_cell: '{{name}} 파일 {{row}}행에 {{limit}}자를 넘는 칸이 있어요.',
+        too_many_empty_rows: '빈 행이 {{limit}}개를 넘어요. 빈 행을 지우고 다시 선택해 주세요.',
+      },
+    },
+  },
+  us: {},
+};

@@ -3,6 +3,7 @@ import {
   bottle,
   diaper,
   growth,
+  medicine,
   nursing,
   pump,
   sideIn,
@@ -20,7 +21,8 @@ function readFeeding(row) {
   if (keyword(type) === 'solidfood') return solids('', amount, method);
   const words = keyword(type) === 'breastmilk' ? [] : [type];
   if (keyword(method).includes('breast')) {
-    return nursing(method, { last: sideIn(method), topUp: amount }, ...words);
+    const last = sideIn(method);
+    return nursing({ last, topUp: bottle('', amount) }, last ? '' : method, ...words);
   }
   return /breastmilk/.test(keyword(type))
     ? bottle('Breast milk', amount, ...words)
@@ -43,6 +45,12 @@ function readWeight(row) {
   return growth({ weight_kg: isGrams ? `${Math.round(weight)} g` : weight });
 }
 
+function readMedication(row) {
+  const interval = row.text('next_dose_interval');
+  const dose = row.quantity('dosage', row.text('dosage_unit'));
+  return medicine(row.text('name'), dose, interval && `next dose after ${interval}`);
+}
+
 const layout = (needs, readEvent) => ({
   needs: ['child_id', ...needs],
   read: (row) => ({
@@ -61,6 +69,7 @@ export default {
     layout(['start', 'nap'], () => sleep()),
     layout(['start', 'milestone'], (row) => activity('Tummy time', row.text('milestone'))),
     layout(['time', 'wet', 'solid'], readDiaper),
+    layout(['time', 'name', 'dosage'], readMedication),
     layout(['time', 'temperature'], (row) => temperature(row.quantity('temperature'))),
     layout(['time', 'note'], (row) => ({ ...activity('', row.text('note')), isLacked: false })),
     layout(['date', 'weight'], readWeight),

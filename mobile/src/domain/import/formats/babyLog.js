@@ -1,7 +1,7 @@
 import { DETAIL_FIELDS, descriptionOf, idRule, RANGES } from '@baby-log/core';
 import { unescapeFormula } from '../../csv.js';
 import { activity, growth } from '../drafts.js';
-import { plainText } from '../words.js';
+import { lookUp, plainText } from '../words.js';
 
 // Our own export, of any version: a column that an older one lacks reads as empty.
 
@@ -11,15 +11,30 @@ const quantitiesOf = (row, fields) =>
 
 const fixedWord = (row, field) => plainText(row.text(field)).replace(/\.$/, '') || null;
 const freeText = (row, field) => (row.text(field) ? unescapeFormula(row.raw(field)) : null);
-const nameUnder = (row, field) => unescapeFormula(row.text(field));
+
+// What an export calls a parent who gave no name, in either language.
+const UNNAMED = {
+  owner: ':owner',
+  관리자: ':owner',
+  partner: ':member',
+  공동양육자: ':member',
+  formermember: '',
+  이전양육자: '',
+};
+
+function nameUnder(row, field) {
+  const name = unescapeFormula(row.text(field));
+  return lookUp(UNNAMED, name) ?? name;
+}
 
 const QUANTITIES = DETAIL_FIELDS.filter((field) => field in RANGES);
 const FIXED_WORDS = ['type', 'feed_kind', 'diaper_kind', 'other_kind', 'milk'];
-const FREE_TEXTS = ['medicine_name', 'dose'];
+const FREE_TEXTS = ['medicine_name', 'dose', 'food'];
+const FLAGS = ['kept_both', 'at_breast'];
 
 function groupOf(fields) {
-  const { kind, side } = descriptionOf(fields);
-  if (side) return 'nursing';
+  const { kind, isNursing } = descriptionOf(fields);
+  if (isNursing) return 'nursing';
   return (fields.type !== 'diaper' && kind) || fields.type;
 }
 
@@ -34,7 +49,7 @@ function readEntry(row) {
   const fields = Object.fromEntries([
     ...FIXED_WORDS.map((field) => [field, fixedWord(row, field)]),
     ...FREE_TEXTS.map((field) => [field, freeText(row, field)]),
-    ['kept_both', fixedWord(row, 'kept_both') === 'true'],
+    ...FLAGS.map((field) => [field, fixedWord(row, field) === 'true']),
   ]);
   const isOfKnownType = descriptionOf({ type: fields.type }).isKnown;
   return {

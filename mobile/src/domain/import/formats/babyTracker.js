@@ -1,10 +1,24 @@
-import { activity, bottle, diaper, growth, nursing, pump, sideIn, sleep } from '../drafts.js';
+import {
+  activity,
+  bottle,
+  diaper,
+  growth,
+  medicine,
+  nursing,
+  pump,
+  sideIn,
+  sleep,
+  solids,
+  temperature,
+  withIdOf,
+} from '../drafts.js';
+import { lacksUnit } from '../quantities.js';
 import { keyword } from '../words.js';
 
 const totalLength = (row) => row.quantity('Total Duration', 'min') || row.quantity('Total', 'min');
 
 const readNursing = (row) => ({
-  ...nursing('Nursing', {
+  ...nursing({
     left: row.quantity('Left duration', 'min'),
     right: row.quantity('Right duration', 'min'),
     first: sideIn(row.text('Start Side')),
@@ -15,7 +29,8 @@ const readNursing = (row) => ({
 const readPump = (row) => ({
   ...pump({
     total: row.quantity('Total amount'),
-    sides: [row.quantity('Left amount'), row.quantity('Right amount')],
+    left: row.quantity('Left amount'),
+    right: row.quantity('Right amount'),
   }),
   length: totalLength(row),
 });
@@ -37,14 +52,36 @@ function readBottle(row, fileName) {
 
 const COMMON = ['baby', 'time', 'note', 'durationmin', 'durationminutes'];
 
-/** A file of some other kind, such as Kid_milestone.csv, is named after it. */
-const readOther = (row, fileName) => ({
-  ...activity(
+/** An amount's unit is in a column with no heading. */
+const amountIn = (row) =>
+  row.quantity(
+    'Amount',
+    row.textsUnder((heading) => heading.trim() === '').find((cell) => !lacksUnit(cell)),
+  );
+
+const readMedicine = (row, heading) => medicine(row.text(heading), amountIn(row));
+
+// By the column that marks its file.
+const OTHER_KINDS = {
+  'Medication name': readMedicine,
+  Supplement: readMedicine,
+  Food: (row) => solids(row.text('Food'), amountIn(row)),
+  Temperature: (row) => temperature(row.quantity('Temperature')),
+  'Other activity': (row) => activity(row.text('Other activity')),
+};
+
+/** A file of a kind that has no such column, such as Kid_milestone.csv, is named after it. */
+function readOther(row, fileName) {
+  const named = activity(
     fileName.replace(`${row.text('Baby')}_`, '').replace(/( ?\(\d+\))?\.\w+$/, ''),
     ...row.textsUnder((heading) => !COMMON.includes(keyword(heading))),
-  ),
-  length: row.quantity('Duration', 'min'),
-});
+  );
+  const heading = Object.keys(OTHER_KINDS).find((each) => row.has(each));
+  return {
+    ...(heading ? withIdOf(named, OTHER_KINDS[heading](row, heading)) : named),
+    length: row.quantity('Duration', 'min'),
+  };
+}
 
 const readSleep = (row) => ({ ...sleep(), length: row.quantity('Duration', 'min') });
 
@@ -71,6 +108,7 @@ export default {
     layout(['Baby', 'Left duration'], readNursing),
     layout(['Baby', 'Status'], (row) => diaper(row.text('Status'))),
     layout(['Baby', 'Weight'], readGrowth),
+    ...Object.keys(OTHER_KINDS).map((heading) => layout(['Baby', heading], readOther)),
     layout(['Baby', 'Amount'], unlessOtherKind(readBottle)),
     layout(['Baby', 'Duration'], unlessOtherKind(readSleep)),
     layout(['Baby', 'Note'], readOther),

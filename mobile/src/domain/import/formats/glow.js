@@ -1,7 +1,18 @@
-import { bottle, diaper, growth, sleep, solids } from '../drafts.js';
+import {
+  activity,
+  bottle,
+  diaper,
+  growth,
+  nursing,
+  pump,
+  sleep,
+  solids,
+  temperature,
+} from '../drafts.js';
 
 // Glow gives each value in both units, and the metric one is taken.
 const either = (row, metric, other) => row.quantity(metric) || row.quantity(other);
+const volume = (row, heading) => either(row, `${heading}(ml)`, `${heading}(oz)`);
 
 export default {
   name: 'Glow',
@@ -11,10 +22,43 @@ export default {
       read: (row) => ({ start: row.text('Begin time'), end: row.text('End time'), ...sleep() }),
     },
     {
+      needs: ['Begin time', 'Left(min)', 'Right(min)'],
+      read: (row) => ({
+        start: row.text('Begin time'),
+        ...nursing({ left: row.quantity('Left(min)'), right: row.quantity('Right(min)') }),
+      }),
+    },
+    {
+      needs: ['Begin time', 'Total amount'],
+      read: (row) => ({
+        start: row.text('Begin time'),
+        length: row.quantity('Duration', 'min'),
+        ...pump({
+          total: volume(row, 'Total amount'),
+          left: volume(row, 'Left amount'),
+          right: volume(row, 'Right amount'),
+        }),
+      }),
+    },
+    {
+      needs: ['Temperature taken on'],
+      read: (row) => ({
+        start: row.text('Temperature taken on'),
+        ...temperature(either(row, 'Temperature(°C)', 'Temperature(°F)')),
+      }),
+    },
+    {
+      needs: ['Symptom occurred in', 'Symptom'],
+      read: (row) => ({
+        start: row.text('Symptom occurred in'),
+        ...activity(row.text('Symptom') || 'Symptom'),
+      }),
+    },
+    {
       needs: ['Time of feeding', 'Milk type'],
       read: (row) => ({
         start: row.text('Time of feeding'),
-        ...bottle(row.text('Milk type'), either(row, 'Amount(ml)', 'Amount(oz)')),
+        ...bottle(row.text('Milk type'), volume(row, 'Amount')),
       }),
     },
     {

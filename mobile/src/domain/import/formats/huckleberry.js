@@ -10,22 +10,24 @@ import {
   solids,
   temperature,
 } from '../drafts.js';
-import { keyword, lookUp, plainText } from '../words.js';
+import { isStated } from '../quantities.js';
+import { keyword, lookUp } from '../words.js';
 
-/** "2.05ft.in" is decimal feet, and not feet and inches. */
-function lengthIn(text) {
-  const [, feet] = /^([\d.]+) ?ft\.in$/.exec(plainText(text).replace(',', '.')) ?? [];
-  return feet ? `${(feet * 12).toFixed(4)} in` : text;
-}
-
-// "00:09R" is nine minutes on the right.
-const sideLength = (text) => text.replace(/ ?[LR]$/i, '');
+// "00:09R" is nine minutes on the right. A side that was not used is empty, or "Null r".
+const unlessNull = (text) => (/^null/i.test(text) ? '' : text);
+const sideLength = (text) => unlessNull(text).replace(/ ?[LR]$/i, '');
 
 function readFeed({ condition, location, outcome }) {
-  if (keyword(location) === 'bottle') return bottle(condition, outcome);
+  if (keyword(location) === 'bottle') return bottle(condition, unlessNull(outcome));
   if (keyword(location) !== 'breast') return activity('Feed', condition, location, outcome);
-  const last = (/R$/i.test(condition) && 'right') || (/L$/i.test(outcome) && 'left') || undefined;
-  return nursing(location, { right: sideLength(condition), left: sideLength(outcome), last });
+  const [right, left] = [condition, outcome].map(sideLength);
+  return nursing({ right, left, last: (right && 'right') || (left && 'left') || undefined });
+}
+
+/** The file does not show which amount is which side's, so the note keeps the two. */
+function readPump({ condition, location, outcome }) {
+  const amounts = [condition, outcome].map(unlessNull);
+  return pump({ total: amounts }, amounts.every(isStated) ? amounts.join(' + ') : '', location);
 }
 
 // The three middle columns mean something else for each type, and so does Duration for a diaper.
@@ -37,9 +39,9 @@ const TYPES = {
     length: '',
   }),
   growth: ({ condition, location, outcome }) =>
-    growth({ weight_kg: condition, height_cm: lengthIn(location), head_cm: lengthIn(outcome) }),
+    growth({ weight_kg: condition, height_cm: location, head_cm: outcome }),
   meds: ({ condition, location, outcome }) => medicine(location, condition, outcome),
-  pump: ({ condition, location, outcome }) => pump({ sides: [condition, outcome] }, location),
+  pump: readPump,
   solids: ({ condition, location, outcome }) => solids(condition, '', location, outcome),
   temp: ({ condition, location, outcome }) => temperature(condition, location, outcome),
 };

@@ -10,7 +10,7 @@ import nara from './nara.js';
 /**
  * The apps whose files can be read. One that writes CSV has `layouts`, each with the columns that it
  * `needs` and a `read(row, fileName)` that gives a `Draft` or several. Any other says whether it
- * `recognises` the start of a text, and gives the `recordsOf` it to its own `read`.
+ * `recognises` the start of a text, and `readRecords` splits one for its own `read`.
  *
  * `name` is part of each imported record's id, so it must stay as it is.
  */

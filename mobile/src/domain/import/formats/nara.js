@@ -34,7 +34,7 @@ function readBottle({ text, quantity }) {
   const amounts = parts.length > 0 ? parts.map(({ amount }) => amount) : quantity('Volume');
   const mix = parts.map(({ milk, amount }) => `${milk} ${amount}`).join(' + ');
   const content = parts.length > 1 ? mix : (parts[0]?.milk ?? text('Type'));
-  return { content, amounts, brand: text('Formula Name') };
+  return bottle(content, amounts, text('Formula Name'));
 }
 
 const sidesOf = ({ text, seconds }) => ({
@@ -58,15 +58,9 @@ function readMedical({ text, quantity }) {
 }
 
 const TYPES = {
-  breastfeed: (cells) => nursing('Breastfeed', sidesOf(cells)),
-  bottlefeed(cells) {
-    const { content, amounts, brand } = readBottle(cells);
-    return bottle(content, amounts, brand);
-  },
-  combofeed(cells) {
-    const { content, amounts, brand } = readBottle(cells);
-    return nursing('Combo Feed', { ...sidesOf(cells), topUp: amounts }, content, brand);
-  },
+  breastfeed: (cells) => nursing(sidesOf(cells)),
+  bottlefeed: readBottle,
+  combofeed: (cells) => nursing({ ...sidesOf(cells), topUp: readBottle(cells) }),
   sleep: () => sleep(),
   diaper: ({ text }) => diaper(...['Type', 'Detail', 'Dirty Color', 'Dirty Texture'].map(text)),
   growth: ({ quantity }) =>
@@ -76,8 +70,13 @@ const TYPES = {
       head_cm: quantity('Head Size'),
     }),
   pump: ({ quantity }) =>
-    pump({ total: quantity('Total Volume'), sides: ['Left Volume', 'Right Volume'].map(quantity) }),
-  solidfeed: ({ all }) => solids(all().join(', ')),
+    pump({
+      total: quantity('Total Volume'),
+      left: quantity('Left Volume'),
+      right: quantity('Right Volume'),
+    }),
+  solidfeed: ({ text, all }) =>
+    solids(text('Food'), '', ...all().filter((cell) => cell !== text('Food'))),
   medical: readMedical,
   routine: ({ text }) => activity(text('Routine') || 'Routine'),
   profile: ({ text }) => ({ baby: { birth_date: text('Birth Date'), sex: keyword(text('Sex')) } }),
