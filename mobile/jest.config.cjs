@@ -5,6 +5,7 @@ const UNBUILT = [
   '@?react-native',
   '@react-navigation',
   '@?expo',
+  '@exodus',
   '@shopify',
   'pretendard',
   'standard-navigation',
