@@ -9,5 +9,6 @@ export * from './records.js';
 export * from './replaced.js';
 export * from './stamps.js';
 export * from './stated.js';
+export * from './steps.js';
 export * from './text.js';
 export * from './widget.js';

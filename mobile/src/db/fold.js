@@ -1,4 +1,4 @@
-import { isSame, mergeRecords, RECORD_KINDS, unknownFields } from '@baby-log/core';
+import { isSame, mergeRecords, RECORD_KINDS, settleSteps, unknownFields } from '@baby-log/core';
 import { noteClashes, noteHidden } from './clashes.js';
 import { findRecords, storeRecords } from './rows.js';
 
@@ -33,7 +33,8 @@ export async function foldRecords(sql, kind, serverRows) {
       continue;
     }
     const merge = mergeRecords(kind, local, row);
-    (merge.pending ? pending : synced).push(merge.record);
+    const record = settleSteps(merge.record, [local, row]);
+    (record === row ? synced : pending).push(record);
     clashes.push(...merge.clashes);
     if (isSame(local.combined_with, row.combined_with)) continue;
     if (merge.record.combined_with) crossed.push([local, row]);
