@@ -7,6 +7,22 @@ const setting = (name) => process.env[name]?.trim() || undefined;
 // Apple signs an id for one team only, so a build for your own phone sets its own.
 const appId = setting('APP_ID') ?? 'app.babylog';
 
+const version = '1.1.0';
+
+// A store takes each number once, and none lower than the last. 1.2.3 is 1020300, and BUILD counts any
+// further uploads of it.
+const build = setting('BUILD') ?? '0';
+if (!/^\d\d?$/.test(build)) throw new Error('BUILD must be a number from 0 to 99');
+const buildNumber = [...version.split('.'), build].reduce(
+  (sum, part) => sum * 100 + Number(part),
+  0,
+);
+
+// What is only reached by reflection, and which R8's optimiser is known to break: the options of Expo's
+// modules (expo/expo 49081), and WorkManager's database.
+const KEEP_RULES = `-keep class expo.modules.** { *; }
+-keep class * extends androidx.room.RoomDatabase { <init>(); }`;
+
 const serverUrl = setting('SERVER_URL')?.replace(/\/+$/, '');
 if (serverUrl && !(/^https?:\/\//i.test(serverUrl) && URL.canParse(serverUrl)))
   throw new Error('SERVER_URL must look like https://log.example.org');
@@ -47,13 +63,14 @@ export default {
   name: i18n.t('appName'),
   slug: 'baby-log',
   scheme: 'babylog',
-  version: '1.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales,
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
     appleTeamId: setting('APPLE_TEAM_ID'),
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     // The folder and the keychain group that the app shares with its widget, which derives the name.
@@ -61,6 +78,7 @@ export default {
   },
   android: {
     package: appId,
+    versionCode: buildNumber,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
@@ -83,8 +101,14 @@ export default {
   plugins: [
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     'expo-background-task',
-    // Built with Xcode 27 or later, an app that has no scenes closes at launch.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      {
+        android: { enableMinifyInReleaseBuilds: true, extraProguardRules: KEEP_RULES },
+        // Built with Xcode 27 or later, an app that has no scenes closes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
@@ -107,6 +131,8 @@ export default {
       },
     ],
     './plugins/withBackupRules.cjs',
+    './plugins/withOptimisedRelease.cjs',
+    './plugins/withoutBackgroundFetch.cjs',
     ['./plugins/withDefaultStrings.cjs', locales.en.android],
   ],
   // The web build talks to the server that served it; a phone build needs the address.

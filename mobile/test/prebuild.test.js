@@ -31,7 +31,10 @@ before(async () => {
     cpSync(join(mobile, part), join(copy, part), { recursive: true });
   }
   symlinkSync(join(mobile, '../node_modules'), join(copy, 'node_modules'));
-  writeFileSync(join(copy, '.env'), `APP_ID=${APP_ID}\nSERVER_URL=https://log.example.org/\n`);
+  writeFileSync(
+    join(copy, '.env'),
+    `APP_ID=${APP_ID}\nSERVER_URL=https://log.example.org/\nBUILD=7\n`,
+  );
   node([require.resolve('expo/bin/cli'), 'prebuild', '--no-install']);
   ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     join(copy, 'android/app/src/main/AndroidManifest.xml'),
@@ -48,6 +51,40 @@ test("a phone build carries the server's address", () => {
 test('an address that is not one is refused by name', () => {
   const env = { SERVER_URL: 'log.example.org' };
   assert.throws(() => node(['app.config.js'], { env }), /SERVER_URL must look like/);
+});
+
+test('the app and the iOS widget have one build number, which grows with the version', () => {
+  const { version } = JSON.parse(read('package.json'));
+  const [major, minor, patch] = version.split('.').map(Number);
+  const number = String(major * 1_000_000 + minor * 10_000 + patch * 100 + 7);
+  const gradle = read('android/app/build.gradle');
+  assert.deepEqual(/versionCode (\d+)\s+versionName "(.+)"/.exec(gradle).slice(1), [
+    number,
+    version,
+  ]);
+  const info = readPlist('BabyLog/Info.plist');
+  assert.deepEqual([info.CFBundleVersion, info.CFBundleShortVersionString], [number, version]);
+
+  // Apple refuses an extension whose numbers are not its app's.
+  const ofWidget = read('ios/BabyLog.xcodeproj/project.pbxproj')
+    .split('buildSettings = {')
+    .filter((settings) => settings.includes(`PRODUCT_BUNDLE_IDENTIFIER = ${APP_ID}.widget;`));
+  assert.equal(ofWidget.length, 2);
+  for (const settings of ofWidget) {
+    assert.ok(settings.includes(`CURRENT_PROJECT_VERSION = ${number};`));
+    assert.ok(settings.includes(`MARKETING_VERSION = ${version};`));
+  }
+  assert.throws(() => node(['app.config.js'], { env: { BUILD: '100' } }), /BUILD must be/);
+});
+
+test("Android's release is shrunk and optimised, but for what is reached by reflection", () => {
+  assert.match(read('android/gradle.properties'), /^android.enableMinifyInReleaseBuilds=true$/m);
+  assert.deepEqual(read('android/app/build.gradle').match(/proguard-android[\w.-]+/g), [
+    'proguard-android-optimize.txt',
+  ]);
+  const rules = read('android/app/proguard-rules.pro');
+  assert.match(rules, /^-keep class expo.modules.\*\* /m);
+  assert.match(rules, /^-keep class \* extends androidx.room.RoomDatabase { <init>/m);
 });
 
 test('a release for phones refuses to be bundled without an HTTPS address', () => {
@@ -98,6 +135,11 @@ test('expo-audio is compiled from its patched source, and not taken ready-made',
   }
 });
 
+test('expo-modules-core has no ready-made Android binary, which would leave its patch out', () => {
+  const { android } = JSON.parse(read('node_modules/expo-modules-core/expo-module.config.json'));
+  assert.equal(android.publication, undefined);
+});
+
 test('iOS starts the app in a scene, as Xcode 27 demands', () => {
   const { UISceneConfigurations } = readPlist('BabyLog/Info.plist').UIApplicationSceneManifest;
   const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
@@ -145,7 +187,7 @@ test("Android's own screens name the app and its widgets in both languages", () 
 
 test('iOS plays and syncs in the background, has the URL scheme, and asks for no microphone or Face ID', () => {
   const info = readPlist('BabyLog/Info.plist');
-  assert.deepEqual(info.UIBackgroundModes.sort(), ['audio', 'fetch', 'processing']);
+  assert.deepEqual(info.UIBackgroundModes.sort(), ['audio', 'processing']);
   assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
     'com.expo.modules.backgroundtask.processing',
   ]);

@@ -1,7 +1,9 @@
 // Compiles the iOS widget's logic with the open-source Swift, and runs it against the real backend.
 import assert from 'node:assert/strict';
 import { execFile, execFileSync, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { promisify } from 'node:util';
@@ -50,6 +52,7 @@ function newWidget() {
       const { stdout } = await promisify(execFile)(program, [folder, widget.token, ...args], {
         env,
       });
+      widget.printed = stdout;
       return JSON.parse(stdout.trim().split('\n').at(-1));
     },
     refresh: (at) => widget.run(String(at)),
@@ -65,13 +68,13 @@ async function openFamily(t) {
   const widget = newWidget();
   const keychain = { set: (_, token) => (widget.token = token), remove: () => (widget.token = '') };
 
-  async function leaveApp(language = 'en') {
+  async function leaveApp(language = 'en', serverUrl = world.server.url) {
     const wording = { t: i18n.getFixedT(language), language, uses24HourClock: true };
     const facts = await dad.db.read((sql) => readWidgetFacts(sql, NOW));
     const snapshot = makeSnapshot(facts, {
       ...wording,
       format: createFormat(wording),
-      serverUrl: world.server.url,
+      serverUrl,
     });
     widget.write('snapshot.json', JSON.stringify(snapshot));
     await dad.keepWidgetToken(keychain);
@@ -154,6 +157,18 @@ describe('the iOS widget', { skip }, () => {
       assert.equal((await mumHas()).length, 1);
     });
   }
+
+  test('a tap shows while its request is still unanswered', async (t) => {
+    const { widget, leaveApp } = await openFamily(t);
+    const silent = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
+    t.after(() => silent.close());
+    await once(silent, 'listening');
+    await leaveApp('en', `http://127.0.0.1:${silent.address().port}`);
+
+    const { feed, nextRefresh } = await widget.run(String(NOW), 'feed', 'briefly');
+    assert.deepEqual([feed, nextRefresh], [NOW, minutes(5)]);
+    assert.doesNotMatch(widget.printed, /could not sync/);
+  });
 
   test("a feed that the app has yet to send is not hidden by the server's answer", async (t) => {
     const { dad, widget, leaveApp } = await openFamily(t);
