@@ -39,7 +39,7 @@ export async function buildApp(
     config,
     db: database.db,
     waiters,
-    health: createHealth(database.db),
+    health: createHealth(database.db, app.log),
     eraser: createEraser(database, app.log),
     mailer: mailer ?? createMailer(config, app.log),
     now,

@@ -43,6 +43,8 @@ const settings = z
     SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
     INVITE_GUESSES_PER_HOUR: wholeNumber(1, 1_000_000).default(1000),
     LOG_QUOTA_MB: wholeNumber(1, 1_000_000).default(1000),
+    OPERATOR: z.string().optional(),
+    OPERATOR_EMAIL: z.email('must look like log@example.com').optional(),
     APP_ID: z.string().default('app.babylog'),
     APPLE_TEAM_ID: z
       .string()
@@ -98,6 +100,8 @@ export function readConfig(environment) {
     keyFile: path.resolve(env.DATA_DIR, 'secret.key'),
     webDir: path.resolve(import.meta.dirname, '../mobile/dist'),
     logQuotaMb: env.LOG_QUOTA_MB,
+    operator: env.OPERATOR,
+    operatorEmail: env.OPERATOR_EMAIL,
     phoneApp: {
       id: env.APP_ID,
       appleTeamId: env.APPLE_TEAM_ID,
@@ -120,6 +124,7 @@ export function readConfig(environment) {
       mailsFromNetwork: 100,
       anonymousFromNetwork: 1000,
       kilobytesToLog: 200_000,
+      kilobytesByHand: 20_000,
     },
   };
 }

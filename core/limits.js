@@ -6,7 +6,9 @@ export const LIMITS = {
   pushRecords: 1000,
   // As many as a parent writes by hand at one go. More than this is bulk, and waits its turn.
   fewRecords: 20,
-  pushBytes: 8 * 1024 * 1024,
+  pushBytes: 2 * 1024 * 1024,
+  // The names, texts, lists and objects in a body.
+  bodyParts: 100_000,
   bodyBytes: 16 * 1024,
   pageRecords: 1000,
   pageBytes: 1_000_000,

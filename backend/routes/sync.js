@@ -25,11 +25,19 @@ const target = z.object({
 });
 const cursor = target.extend({
   since: stamp,
+  children: omittable(z.stringbool()),
   count: omittable(z.stringbool()),
   latest_since: stamp,
 });
 
-const head = z.object({ changed_at: instant, mark: z.int(), rules: z.string() });
+const head = z.object({
+  changed_at: instant,
+  mark: z.int(),
+  rules: z.string(),
+  first_child: idRule.optional(),
+  children: z.int().optional(),
+  partner_behind: z.boolean().optional(),
+});
 const records = z.object({ ...byKind(z.array), server_time: instant });
 const page = records.extend({
   latest: z.object(byKind(z.array)).optional(),
@@ -51,9 +59,19 @@ export function syncRoutes(app, context) {
     bodyLimit: LIMITS.pushBytes,
     schema: {
       summary: 'Stores records, last writer wins. Returns the stored row of each that lost',
-      body: target.extend({ if_seen: omittable(z.boolean()), ...byKind(uncheckedList) }),
+      body: target.extend({
+        since: stamp,
+        if_seen: omittable(z.boolean()),
+        children: omittable(z.boolean()),
+        ...byKind(uncheckedList),
+      }),
       response: {
-        200: records.extend({ rejected: z.array(rejection), changed_at: instant, head }),
+        200: records.extend({
+          rejected: z.array(rejection),
+          changed_at: instant,
+          head,
+          page: page.optional(),
+        }),
       },
     },
     handler: async ({ caller, body }) => push(context, caller, body),

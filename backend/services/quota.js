@@ -7,10 +7,18 @@ import { spendTries } from './tries.js';
 export const kilobytesOf = (kind, record) =>
   1 + Math.floor((Buffer.byteLength(record.note ?? '') + unknownSize(kind, record)) / 1000);
 
-/** Counts a write against its locked log's limits, by the hour and in all. Past one, it throws. */
-export async function chargeLog(context, trx, householdId, kilobytes) {
+// Of `LOG_QUOTA_MB`, and on top of it. By default that is years of a household's taps.
+const RESERVE = 0.1;
+
+/**
+ * Counts a write against its locked log's limits, by the hour and in all. Past one, it throws.
+ * Bulk has an hourly limit of its own and is kept out of a reserve, so it leaves room for a tap.
+ */
+export async function chargeLog(context, trx, householdId, kilobytes, { isBulk } = {}) {
   const { logQuotaMb } = context.config;
-  if ((await addWritten(trx, householdId, kilobytes)) > logQuotaMb * 1000)
+  const room = logQuotaMb * 1000 * (isBulk ? 1 : 1 + RESERVE);
+  if ((await addWritten(trx, householdId, kilobytes)) > room)
     throw new Refusal('log_full', { limit: logQuotaMb });
-  await spendTries(context, trx, [['kilobytesToLog', householdId]], kilobytes);
+  const budget = isBulk ? 'kilobytesToLog' : 'kilobytesByHand';
+  await spendTries(context, trx, [[budget, householdId]], kilobytes);
 }

@@ -16,6 +16,7 @@ const PERIODS_MS = {
   mailsFromNetwork: HOUR_MS,
   anonymousFromNetwork: HOUR_MS,
   kilobytesToLog: HOUR_MS,
+  kilobytesByHand: HOUR_MS,
 };
 
 /** One IPv6 subscriber can hold a whole /48, so its addresses count as one. */

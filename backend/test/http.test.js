@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { LIMITS } from '#core';
 import { temporaryFolder } from './support/databases.js';
+import { largestPush } from './support/heavy.js';
 import {
   baby,
   entries,
@@ -40,10 +41,10 @@ test('a request past a limit is refused with the limit, and stores nothing', asy
   assert.deepEqual(await owner.pullEntries(), []);
 });
 
-test('a full push of the longest Korean notes fits, and comes back compressed', async () => {
-  const parent = await soloOwner(server);
-  const note = '가'.repeat(LIMITS.noteCharacters);
-  await ok(parent.push({ entries: entries(LIMITS.pushRecords, { note }) }));
+test('the largest push of a released phone fits, and comes back compressed', async () => {
+  const [parent, largest] = [await soloOwner(server), largestPush()];
+  const [{ note }] = largest;
+  assert.deepEqual((await ok(parent.push({ entries: largest }))).rejected, []);
   const { headers, body } = await parent.pull();
   assert.deepEqual([headers.get('content-encoding'), body.entries[0].note], ['gzip', note]);
 

@@ -61,7 +61,7 @@ test('guesses at ever new emails store nothing', async (t) => {
 });
 
 test('a log takes only so much an hour, and a repeated push counts once', async (t) => {
-  const server = await serverWith(t, { kilobytesToLog: 10 });
+  const server = await serverWith(t, { kilobytesByHand: 10 });
   const { partner } = await family(server);
   const [first, longNote] = [entries(6), entries(1, { note: '가'.repeat(2000) })];
   await ok(partner.push({ entries: first }));
@@ -71,12 +71,21 @@ test('a log takes only so much an hour, and a repeated push counts once', async 
   await ok(partner.push({ entries: longNote }));
 });
 
-test('a full log refuses writes, and can still be read and left', async (t) => {
+test("bulk that has used up the hour leaves room for a parent's own", async (t) => {
+  const { partner } = await family(await serverWith(t, { kilobytesToLog: 100 }));
+  await ok(partner.push({ entries: entries(100) }));
+  await refused(partner.push({ entries: entries(21) }), '429 too_many_tries');
+  await ok(partner.push({ entries: entries(20) }));
+});
+
+test('a full log refuses bulk, then all writes, and can still be read and left', async (t) => {
   const server = await testServer({ env: { LOG_QUOTA_MB: '1' } }, t);
   const { owner, partner } = await family(server);
   await ok(partner.push({ entries: entries(1000) }));
+  await refused(partner.push({ entries: entries(21) }), '413 log_full');
+  for (let round = 0; round < 5; round++) await ok(partner.push({ entries: entries(20) }));
   await refused(partner.push({ entries: entries(1) }), '413 log_full');
   await refused(partner.edit({ display_name: 'Dad' }), '413 log_full');
-  assert.equal((await owner.pullEntries()).length, 1000);
+  assert.equal((await owner.pullEntries()).length, 1100);
   await ok(partner.remove(partner));
 });
