@@ -68,7 +68,7 @@ test('a backup that is no good is refused, and the database stays as it is', asy
   const bad = path.join(folder, 'bad');
   const isRefused = (why) => stopsWith(why, ['restore', bad], settings);
 
-  await isRefused(/cannot restore .*bad: ENOENT/);
+  await isRefused(/cannot restore .*bad: there is no such file/);
   fs.writeFileSync(bad, '');
   await isRefused(/not a database/);
   fs.writeFileSync(bad, whole.subarray(0, -20));

@@ -33,7 +33,7 @@ export function copyCheckout() {
   return checkout;
 }
 
-function launch(options, env, cwd = temporaryFolder(), checkout = THIS_CHECKOUT) {
+export function launch(options, env, cwd = temporaryFolder(), checkout = THIS_CHECKOUT) {
   const child = spawn(process.execPath, [path.join(checkout, 'backend/cli.js'), ...options], {
     cwd,
     env: { PATH: process.env.PATH, HOME: cwd, DATA_DIR: cwd, PORT: '0', ...env },
