@@ -118,16 +118,27 @@ const DESCRIPTIONS = Object.values(TYPES).flatMap((type) => [
 /** Every field that some type or kind has as a detail. */
 export const DETAIL_FIELDS = [...new Set(DESCRIPTIONS.flatMap(({ details = [] }) => details))];
 
-/**
- * The changes that give an entry another kind. Details that the new kind has no place for are
- * cleared, so that a bottle's 120 ml does not stay behind in the volume as solids.
- */
-export function changeOfKind(entry, kind) {
-  const before = descriptionOf(entry);
-  const named = { [before.kindField]: kind, ...(entry.at_breast && { at_breast: null }) };
-  const after = descriptionOf({ ...entry, ...named });
-  // A nursing's length is kept beside its sides.
-  const stays = (field) => after.details.includes(field) || (field === 'ended_at' && after.side);
-  const cleared = before.details.filter((field) => !stays(field) && entry[field] !== null);
-  return { ...named, ...Object.fromEntries(cleared.map((field) => [field, null])) };
+const naming = (entry, kind) => ({
+  [descriptionOf(entry).kindField]: kind,
+  ...(entry.at_breast && { at_breast: null }),
+});
+
+/** The details that an entry states, and that another `kind` has no place for. */
+export function displacedBy(entry, kind) {
+  const [before, after] = [entry, { ...entry, ...naming(entry, kind) }].map(descriptionOf);
+  // A bottle is no top-up, though the two have the same fields.
+  const wasOwnFeed = after.isNursing && !before.isNursing && before.kind !== null;
+  const stays = (field) =>
+    // A nursing's length is kept beside its sides.
+    (field === 'ended_at' && after.isNursing) || (after.details.includes(field) && !wasOwnFeed);
+  return before.details.filter((field) => !stays(field) && (entry[field] ?? null) !== null);
 }
+
+/**
+ * The changes that give an entry another kind. What that displaces is cleared, so that a bottle's
+ * 120 ml does not stay behind in the volume as solids.
+ */
+export const changeOfKind = (entry, kind) => ({
+  ...naming(entry, kind),
+  ...Object.fromEntries(displacedBy(entry, kind).map((field) => [field, null])),
+});

@@ -18,33 +18,98 @@ async function pick(page, testID, time) {
   await byId(page, testID).fill(time);
 }
 
-test('five events forgotten during an outing take 20 taps, while the baby sleeps', async (t) => {
+test('a daycare sheet of eight events takes 20 taps, while the baby sleeps', async (t) => {
   const page = await newParent(t, AFTERNOON);
   await tap(page, 'log-sleep');
   await sees(page, 'Asleep for');
-  const events = [
-    ['feed', () => tap(page, 'kind-bottle'), () => tap(page, 'start-earlier-120')],
-    ['diaper', () => tap(page, 'kind-wet'), () => pick(page, 'start-time', '14:10')],
-    ['sleep', () => pick(page, 'start-time', '14:15'), () => pick(page, 'end-time', '14:55')],
-    ['feed', () => tap(page, 'kind-breast_left'), () => tap(page, 'start-earlier-60')],
-    ['diaper', () => tap(page, 'kind-dirty'), () => tap(page, 'start-earlier-30')],
+  const sheet = [
+    ['bottle', '08:30'],
+    ['wet', '09:00'],
+    ['sleep', '09:30', '10:40'],
+    ['solids', '11:30'],
+    ['dirty', '12:10'],
+    ['sleep', '12:45', '14:15'],
+    ['bottle', '14:30'],
+    ['wet', '15:00'],
   ];
   const taps = await tapsOf(page, async () => {
-    for (const [type, ...steps] of events) {
-      await byId(page, `log-${type}`).click({ delay: 800 });
-      for (const step of steps) await step();
-      await tap(page, 'done');
+    await byId(page, 'log-feed').click({ delay: 800 });
+    await tap(page, 'kind-bottle');
+    await byId(page, 'amount').fill('120');
+    for (const [at, [what, start, end]] of sheet.entries()) {
+      if (at > 0) {
+        await tap(page, `another-${what}`);
+        const before = sheet[at - 1][1];
+        await sees(
+          byId(page, 'saved'),
+          new RegExp(`${before.slice(0, 2) % 12 || 12}${before.slice(2)}`),
+        );
+        assert.equal(await byId(page, 'start-time').inputValue(), before);
+      }
+      await pick(page, 'start-time', start);
+      if (end) await pick(page, 'end-time', end);
     }
+    await tap(page, 'done');
   });
 
   assert.equal(taps, 20);
-  await waitForCount(homeRows(page), 6);
-  const rows = await homeRows(page).allTextContents();
-  [/Asleep/, /Dirty/, /Left/, /2:15 PM.*40 m/, /2:10 PM.*Wet/, /Bottle/].forEach((words, at) =>
-    assert.match(rows[at], words),
-  );
-  await sees(page, /Last feed 1 h \d m ago/);
   await sees(page, 'Asleep for');
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await tap(page, 'tab-history');
+  for (const [title, time] of [
+    ['Bottle 120 ml', '8:30 AM'],
+    ['Wet', '9:00 AM'],
+    ['Sleep 1 h 10 m', '9:30 AM'],
+    ['Solids', '11:30 AM'],
+    ['Dirty', '12:10 PM'],
+    ['Sleep 1 h 30 m', '12:45 PM'],
+    ['Bottle 120 ml', '2:30 PM'],
+    ['Wet', '3:00 PM'],
+  ]) {
+    await sees(historyRows(page).filter({ hasText: time }), title);
+  }
+  await waitForCount(historyRows(page), 9);
+});
+
+test('"+" adds to the day in view, as does the next entry, and "Last feed" stays', async (t) => {
+  const page = await newParent(t, { time: '2027-01-06T00:30:00+09:00' });
+  await tap(page, 'log-feed');
+  await tap(page, 'tab-history');
+  await byId(page, 'history-date').fill('2026-12-21');
+  await add(page, 'feed');
+  await tap(page, 'kind-solids');
+  await byId(page, 'food').fill('Pear');
+  await byId(page, 'start-time').fill('23:40');
+  await tap(page, 'another-solids');
+  await sees(byId(page, 'saved'), /Dec.*11:40/);
+  await byId(page, 'start-time').fill('00:15');
+  assert.equal(await byId(page, 'start-date').inputValue(), '2026-12-21');
+  await tap(page, 'recent-food-0');
+  await tap(page, 'done');
+  await waitForCount(historyRows(page).filter({ hasText: 'Pear' }), 2);
+  await tap(page, 'tab-home');
+  await sees(page, /Last feed (just now|\d m ago)/);
+  await waitForCount(homeRows(page), 1);
+});
+
+test('a new entry can be discarded after a change, and undone after it is added', async (t) => {
+  const page = await newParent(t, AFTERNOON);
+  await tap(page, 'tab-history');
+  await add(page, 'diaper');
+  await tap(page, 'kind-wet');
+  await tap(page, 'delete-entry');
+  await tap(page, 'dialog-confirm');
+
+  await add(page, 'diaper');
+  await tap(page, 'kind-both');
+  await tap(page, 'another-dirty');
+  await tap(page, 'saved-undo');
+  await seesNo(page, 'Added');
+  await tap(page, 'done');
+  await sees(historyRows(page), /^Dirty$/);
+  await waitForCount(historyRows(page), 1);
+  await tap(page, 'toast-undo');
+  await waitForCount(historyRows(page), 0);
 });
 
 test('a new entry is stored by Done or by leaving after a change, and not otherwise', async (t) => {
@@ -118,5 +183,5 @@ test('a medicine is typed once, and then offered with a word that it was given',
   assert.equal(await byId(page, 'dose').inputValue(), '2.5 ml');
   await sees(byId(page, 'dose-caution'), /Already given: Tylenol.*2 h \d m ago/);
   await tap(page, 'done');
-  await waitForCount(historyRows(page).filter({ hasText: /Tylenol.*2\.5 ml/ }), 2);
+  await waitForCount(historyRows(page).filter({ hasText: 'Tylenol 2.5 ml' }), 2);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { byId, declineToLeave, newParent, sees, seesNo, tap } from './support/app.js';
+import { shareLog } from './support/sharing.js';
 import { historyRows, homeRows, openEntry, waitForCount } from './support/timeline.js';
 
 async function editingFeed(t, options) {
@@ -9,6 +10,8 @@ async function editingFeed(t, options) {
   await openEntry(page, 'Feed');
   return page;
 }
+
+const seesRow = (page, title, detail) => sees(homeRows(page).filter({ hasText: title }), detail);
 
 async function useUnit(page, unit) {
   await tap(page, 'tab-settings');
@@ -31,7 +34,7 @@ test('acceptance 2: 120 ml set from the toast shows in the timeline, and as 4.1 
   await byId(page, 'note').fill('drank well');
   await tap(page, 'back');
   await useUnit(page, 'ml');
-  await sees(homeRows(page), '120 ml · drank well');
+  await seesRow(page, '120 ml', 'drank well');
 });
 
 test("each refused field is named, an amount in the parent's unit, and the other edits are kept", async (t) => {
@@ -52,7 +55,7 @@ test("each refused field is named, an amount in the parent's unit, and the other
   await openEntry(page, 'Feed');
   await byId(page, 'amount').fill(' １６，９ ');
   await tap(page, 'done');
-  await sees(homeRows(page), '16.9 fl oz · sleepy');
+  await seesRow(page, '16.9 fl oz', 'sleepy');
 });
 
 test("the browser's back button and going to the background both save", async (t) => {
@@ -60,7 +63,7 @@ test("the browser's back button and going to the background both save", async (t
   await tap(page, 'amount-more');
   await byId(page, 'duration').fill('15');
   await page.goBack();
-  await sees(homeRows(page), '10 ml · 15 m');
+  await seesRow(page, '10 ml', '15 m');
 
   await openEntry(page, 'Feed');
   await byId(page, 'note').fill('half asleep');
@@ -97,7 +100,7 @@ test('"Still asleep" beside a running sleep is refused in place, and the note is
   await sees(page, 'A sleep is already running.');
   await tap(page, 'done');
   await tap(page, 'dialog-confirm');
-  await sees(homeRows(page), /until .* · in the pram$/);
+  await seesRow(page, 'until', 'in the pram');
 });
 
 test('at 00:10, a feed moved to 23:50 is yesterday, and the quick steps go back from there', async (t) => {
@@ -108,6 +111,73 @@ test('at 00:10, a feed moved to 23:50 is yesterday, and the quick steps go back 
   await tap(page, 'back');
   await sees(homeRows(page), '11:35 PM');
   await sees(page, /^Last feed 3[56] m ago$/);
+});
+
+test("at 12:30, last night's 23:50 changed to 00:10 is today, and yesterday is one tap away", async (t) => {
+  const page = await newParent(t, { time: '2027-01-04T23:50:00+09:00' });
+  await tap(page, 'log-feed');
+  await waitForCount(homeRows(page), 1);
+  await page.clock.fastForward('12:40:00');
+  await tap(page, 'tab-history');
+  await historyRows(page).click();
+  await byId(page, 'start-time').fill('00:10');
+  await sees(page, 'Guessed date: Today');
+  await tap(page, 'start-other-day');
+  await seesNo(page, 'Guessed date');
+  assert.equal(await byId(page, 'start-date').inputValue(), '2027-01-04');
+});
+
+test('a kind that does not fit asks, and what a change replaces can be got back', async (t) => {
+  const page = await newParent(t, { baby: { who: null } });
+  await tap(page, 'log-other');
+  await tap(page, 'toast-edit');
+  await sees(page, 'Recorded by you');
+  await tap(page, 'kind-medicine');
+  await byId(page, 'medicine-name').fill('Tylenol');
+  await byId(page, 'dose').fill('2.5 ml');
+  await tap(page, 'kind-medicine');
+  await tap(page, 'kind-temperature');
+  await tap(page, 'dialog-confirm');
+  await sees(byId(page, 'saved'), 'Tylenol 2.5 ml');
+  await byId(page, 'temperature-c').fill('38.2');
+  await tap(page, 'done');
+  await sees(homeRows(page), 'Temperature 38.2 °C');
+
+  await openEntry(page, 'Tylenol 2.5 ml');
+  await tap(page, 'kind-pump');
+  await tap(page, 'dialog-replace');
+  await page.getByRole('heading', { name: 'Pumping' }).waitFor();
+  await byId(page, 'left-ml').fill('60');
+  await byId(page, 'right-ml').fill('50');
+  await tap(page, 'done');
+  await openEntry(page, 'Pumping 110 ml');
+  await byId(page, 'note').fill('oops');
+  await tap(page, 'earlier-versions');
+  await tap(page, 'version-0');
+  await byId(page, 'dose').waitFor();
+  await tap(page, 'done');
+  await sees(homeRows(page), 'Tylenol 2.5 ml');
+  await waitForCount(homeRows(page), 2);
+});
+
+test("Combine leaves the partner's open form as it is", async (t) => {
+  const { mum, dad } = await shareLog(t);
+  await tap(mum, 'log-feed');
+  await tap(mum, 'toast-edit');
+  await byId(mum, 'amount').fill('90');
+  await tap(mum, 'done');
+  await tap(dad, 'log-feed');
+  await tap(dad, 'toast-edit');
+  await byId(dad, 'amount').fill('140');
+  await byId(dad, 'note').fill('burped');
+
+  await byId(mum, 'review-mark').first().click();
+  await tap(mum, 'combine');
+  await sees(byId(dad, 'meanwhile'), 'Amount 90 ml');
+  assert.equal(await byId(dad, 'amount').inputValue(), '140');
+  await tap(dad, 'done');
+  await seesRow(mum, '140 ml', 'burped');
+  await waitForCount(homeRows(mum), 1);
 });
 
 test('deleting asks first, and can be undone', async (t) => {

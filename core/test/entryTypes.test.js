@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeOfKind, descriptionOf, DETAIL_FIELDS, RECORD_KINDS } from '../index.js';
+import { changeOfKind, descriptionOf, DETAIL_FIELDS, displacedBy, RECORD_KINDS } from '../index.js';
 
 const pick = (entry, ...names) => names.map((name) => descriptionOf(entry)[name]);
 
@@ -39,6 +39,9 @@ test('a change of kind clears only what the new kind has no place for', () => {
     milk: null,
     amount_ml: null,
   });
+  assert.deepEqual(displacedBy(bottle, 'breast_left'), ['milk', 'amount_ml']);
+  assert.deepEqual(displacedBy({ ...bottle, feed_kind: 'breast_right' }, 'breast_left'), []);
+  assert.deepEqual(displacedBy({ type: 'feed', amount_ml: 40 }, 'breast_left'), []);
 });
 
 test('a feed at the breast is a nursing, with or without its side, until it is given another kind', () => {

@@ -138,13 +138,15 @@ test('nothing that a parent has set changes by itself, and what is on screen at 
 
     const screen = screenOf(editor);
     const isUntouched = (name) => !(`${name} date` in set || `${name} time` in set);
-    for (const name of ['start', 'end'].filter(isUntouched)) {
+    // A finished sleep can go whole to its start's new date.
+    const isCarried = (name) => name === 'end' && editor.form().times.ended_at?.isGuess;
+    for (const name of ['start', 'end'].filter((each) => isUntouched(each) && !isCarried(each))) {
       for (const box of [`${name} date`, `${name} time`]) assert.equal(screen[box], opened[box]);
     }
 
-    const { changes, errors, isHeldBack } = editor.form();
+    const { errors, isHeldBack } = editor.form();
     if (isHeldBack) return;
-    await db.write((sql) => saveEntry(sql, entry, changes, { isNew: given.isNew, now }));
+    await db.write((sql) => saveEntry(sql, editor.form(), now));
     const stored = screenOf(openEditor(await db.read((sql) => findEntry(sql, entry.id)), now));
     const refused = Object.keys(errors).flatMap((name) => BOXES[name] ?? name);
     for (const name of Object.keys(screen).filter((each) => !refused.includes(each))) {
@@ -154,7 +156,7 @@ test('nothing that a parent has set changes by itself, and what is on screen at 
   await fc.assert(story, RUNS);
 });
 
-test('the order of picking makes no difference, and an old start keeps its day', async () => {
+test('the order of picking makes no difference, and an old start keeps its day or moves two hours at most', async () => {
   const db = await openLog();
   const picks = fc
     .tuple(clockTime, daysAgo, clockTime, daysAgo)
@@ -176,14 +178,20 @@ test('the order of picking makes no difference, and an old start keeps its day',
       // An end's date box appears only once it has a time.
       const later = order.filter((pick) => !perform(editor, now, pick));
       for (const pick of later) perform(editor, now, pick);
-      return { screen: screenOf(editor), ...editor.result() };
+      return {
+        screen: screenOf(editor),
+        start: editor.form().times.started_at.instant,
+        ...editor.result(),
+      };
     });
     assert.deepEqual(second, first);
 
     const isDated = orders[0].some(([verb, name]) => verb === 'date' && name === 'start');
     const isOld = now - Date.parse(entry.started_at) > 12 * HOUR_MS;
     const day = toDateText(entry.started_at);
-    if (isOld && !isDated && day !== toDateText(now)) assert.equal(first.screen['start date'], day);
+    const isCorrection = Math.abs(first.start - Date.parse(entry.started_at)) <= 2 * HOUR_MS;
+    if (isOld && !isDated && !isCorrection && day !== toDateText(now))
+      assert.equal(first.screen['start date'], day);
   });
   await fc.assert(story, RUNS);
 });

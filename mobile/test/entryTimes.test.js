@@ -36,7 +36,7 @@ test("an old feed's time changes, and its day does not", () => {
   for (const [from, to, now] of [
     ['02:21', '23:30', jan(7, '00:30')],
     ['02:21', '23:30', jan(6, '23:45')],
-    ['23:50', '00:05', jan(8, '10:00')],
+    ['22:00', '00:05', jan(8, '10:00')],
   ]) {
     assert.equal(
       openEditor(feedAt(jan(6, from)), now)
@@ -56,6 +56,37 @@ test("a recent entry's day is guessed, and the guess is marked", () => {
     const editor = openEditor(feedAt(from), now).time('start', time);
     assert.deepEqual([editor.shown('start'), startIn(editor).isGuess], [expected, true]);
   }
+});
+
+test('a correction across midnight takes the nearer day at any age, and offers the other', () => {
+  for (const [entry, time, nearer, other] of [
+    [feedAt(jan(5, '23:50')), '00:10', '2027-01-06', '2027-01-05'],
+    [feedAt(jan(2, '00:30')), '22:30', '2027-01-01', '2027-01-02'],
+    [sleepFrom(jan(4, '00:20'), jan(4, '06:00')), '23:40', '2027-01-03', '2027-01-04'],
+  ]) {
+    const editor = openEditor(entry, jan(6, '12:30')).time('start', time);
+    assert.deepEqual(editor.result(), {
+      changes: { started_at: toInstant(`${nearer}T${time}`) },
+      errors: {},
+    });
+    assert.equal(startIn(editor).otherDay, Date.parse(`${other}T${time}`));
+    assert.equal(editor.date('start', other).shown('start'), `${other} ${time}`);
+    assert.equal(startIn(editor).otherDay, undefined);
+  }
+  const justNow = openEditor(feedAt(jan(6, '00:10')), jan(6, '00:10')).time('start', '23:50');
+  assert.equal(startIn(justNow).otherDay, undefined);
+});
+
+test("a finished sleep goes whole to its start's new date, unless its end still fits", () => {
+  const open = () => openEditor(sleepFrom(jan(5, '22:00'), jan(6, '04:00')), jan(6, '23:00'));
+  assert.deepEqual(open().date('start', '2027-01-04').result(), {
+    changes: { started_at: toInstant(jan(4, '22:00')), ended_at: toInstant(jan(5, '04:00')) },
+    errors: {},
+  });
+  assert.deepEqual(open().date('start', '2027-01-06').result().errors, { started_at: 'needs_end' });
+  assert.deepEqual(open().date('start', '2027-01-06').time('start', '00:30').result().changes, {
+    started_at: toInstant(jan(6, '00:30')),
+  });
 });
 
 test('a date that was picked is not guessed at again once it is stored', () => {

@@ -1,110 +1,51 @@
+import { changeOfKind, DAY_MS, descriptionOf, displacedBy, SIDES } from '@baby-log/core';
 import {
-  changeOfKind,
-  checkField,
-  DAY_MS,
-  descriptionOf,
-  DETAIL_FIELDS,
-  lengthOf,
-  MINUTE_MS,
-  toInstant,
-  normalise,
-} from '@baby-log/core';
+  endAfter,
+  INPUTS,
+  inputsOf,
+  readTyped,
+  refused,
+  setsAny,
+  shownBy,
+  withChanges,
+} from './entryInputs.js';
+import { withSharesAdded } from './entryPumping.js';
 import { hasSides } from './lengths.js';
-import { isTiming, secondsAt, TIMER_STEPS } from './nursing.js';
-import { inUnit, readNumber, readQuantity, unitOf } from './units.js';
+import { FORGOTTEN_STEPS, hasTimer, isTiming, secondsAt, TIMER_STEPS } from './nursing.js';
 
-const SIDES = ['left_seconds', 'right_seconds'];
-
-const minutesText = (ms) => (ms === null ? '' : String(Math.round(ms / MINUTE_MS)));
-const endAfter = ({ started_at }, ms) => (ms ? toInstant(Date.parse(started_at) + ms) : null);
-
-/** Reads typed minutes as whole seconds, which `toValue` turns into what is stored. */
-function readMinutes(text, toValue) {
-  const { value, suffix, error } = readNumber(text);
-  if (error) return { error };
-  if (!/^(m|mins?|minutes?|분)?$/.test(suffix)) return { error: 'not_a_number' };
-  const seconds = Math.round(value * 60);
-  return seconds < 0 || seconds * 1000 >= DAY_MS
-    ? { error: 'duration_out_of_range' }
-    : { value: toValue(seconds) };
+/** The changes that end an entry's timer, if it has one. A forgotten one's last turn is not known. */
+function endTimer(entry, now) {
+  if (!hasTimer(entry)) return undefined;
+  return isTiming(entry, now) ? TIMER_STEPS.done(entry, now) : FORGOTTEN_STEPS.abandon(entry);
 }
 
-// How each sort of input shows a field of an entry, and reads it back.
-const CONTROLS = {
-  choice: { show: (field, entry) => entry[field], read: (field, value) => ({ value }) },
-  quantity: {
-    show: (field, entry, units) =>
-      entry[field] === null ? '' : String(inUnit(entry[field], unitOf(field, units))),
-    read: (field, text, entry, units) => readQuantity(field, text, units),
-  },
-  length: {
-    show: (field, entry) => minutesText(lengthOf(entry)),
-    read: (field, text, entry) => readMinutes(text, (seconds) => endAfter(entry, seconds * 1000)),
-  },
-  side: {
-    show: (field, entry) => minutesText(entry[field] && entry[field] * 1000),
-    read: (field, text) => readMinutes(text, (seconds) => seconds || null),
-  },
-  line: {
-    show: (field, entry) => entry[field] ?? '',
-    read: (field, text) =>
-      checkField('entries', field, normalise(text, 'NFC').replace(/\s+/g, ' ').trim() || null),
-  },
-  note: {
-    show: (field, entry) => entry[field] ?? '',
-    read: (field, text) => checkField('entries', field, text.trim() === '' ? null : text),
-  },
-};
-
-// Both amounts have one `name`, so that a typed number stays when the kind changes under it.
-const INPUTS = {
-  milk: { control: 'choice' },
-  amount_ml: { control: 'quantity', name: 'amount' },
-  amount_g: { control: 'quantity', name: 'amount' },
-  left_ml: { control: 'quantity' },
-  right_ml: { control: 'quantity' },
-  temperature_c: { control: 'quantity' },
-  ended_at: { control: 'length', name: 'duration' },
-  left_seconds: { control: 'side' },
-  right_seconds: { control: 'side' },
-  food: { control: 'line' },
-  medicine_name: { control: 'line' },
-  dose: { control: 'line' },
-  note: { control: 'note' },
-};
-
-/** The inputs of an entry's kind, then one for any other detail that it has, so that none is hidden. */
-function inputsOf(entry) {
-  const { details, labels, endIsLength, side } = descriptionOf(entry);
-  const others = DETAIL_FIELDS.filter((field) => !details.includes(field) && entry[field] !== null);
-  const hasAmount = details.some((field) => INPUTS[field].name === 'amount');
-  return [...details, ...others, 'note']
-    .filter((field) => field !== 'ended_at' || (endIsLength && !side))
-    .map((field) => {
-      const { control, name = field } = INPUTS[field];
-      const isSecondAmount = name === 'amount' && hasAmount && others.includes(field);
-      const label = labels[field] ?? (field === 'ended_at' ? name : field);
-      return { field, control, label, name: isSecondAmount ? field : name };
-    });
-}
-
-function changeKind(entry, kind, usualBottle) {
-  if (kind === undefined || kind === entry[descriptionOf(entry).kindField]) return {};
-  const usual = Object.entries((kind === 'bottle' && usualBottle) || {});
-  const unsaid = usual.filter(([field]) => entry[field] === null);
-  return { ...changeOfKind(entry, kind), ...Object.fromEntries(unsaid) };
+function changeKind(entry, touched, { usualBottle, now }) {
+  const { kind } = touched;
+  const { kindField, isNursing } = descriptionOf(entry);
+  if (kind === undefined || kind === entry[kindField]) return {};
+  // Taking a kind away is never a way to lose what the partner has given it since.
+  if (kind === null && (displacedBy(entry, kind).length > 0 || hasTimer(entry))) return {};
+  const endsNursing =
+    isNursing && !descriptionOf({ ...entry, ...changeOfKind(entry, kind) }).isNursing;
+  // A nursing that becomes another feed loses its sides, but not the time that it took.
+  const ofLength = endsNursing && endTimer(entry, now);
+  const changes = { ...ofLength, ...changeOfKind({ ...entry, ...ofLength }, kind) };
+  // The usual bottle fills only what nobody has spoken of, even in words that were refused.
+  const isUnsaid = ([field]) =>
+    entry[field] === null && touched[INPUTS[field].name ?? field] === undefined;
+  const usual = Object.entries((kind === 'bottle' && usualBottle) || {}).filter(isUnsaid);
+  return { ...changes, ...Object.fromEntries(usual) };
 }
 
 /** What reads as it did is no change, so that no rounding is ever written back. */
 function readInput(input, entry, touched, units) {
-  const { show, read } = CONTROLS[input.control];
-  const opened = show(input.field, entry, units);
+  const opened = shownBy(input, entry, units);
   const typed = touched[input.name];
   // A side always counts as typed if the whole length stood there, or a timer is moving it on.
   const isSettled = input.control !== 'side' || (hasSides(entry) && entry.ended_at !== null);
   const isAsItWas = typed === opened && isSettled;
   if (typed === undefined || isAsItWas) return { ...input, value: opened };
-  const { value, error } = read(input.field, typed, entry, units);
+  const { value, error } = readTyped(input, typed, entry, units);
   return { ...input, value: typed, error, change: !error && { [input.field]: value } };
 }
 
@@ -125,35 +66,37 @@ function withLengthOnSide(inputs, entry, touched, units) {
   }));
 }
 
-const setsSide = ({ change }) => change && SIDES.some((field) => field in change);
+const setsSide = setsAny(SIDES);
 
 /** A nursing lasts as long as its two sides together. */
 function withSidesAdded(inputs, entry) {
   if (!inputs.some(setsSide)) return inputs;
-  const edited = Object.assign({}, entry, ...inputs.map(({ change }) => change));
+  const edited = withChanges(entry, inputs);
   const length = (edited.left_seconds + edited.right_seconds) * 1000;
   const ended_at = endAfter(entry, length);
   return inputs.map((input) => {
     if (!setsSide(input)) return input;
     return length < DAY_MS
       ? { ...input, change: { ...input.change, ended_at } }
-      : { ...input, change: null, error: 'duration_out_of_range' };
+      : refused(input, 'duration_out_of_range');
   });
 }
 
 /**
  * Reads what a parent has `touched` of an entry's kind, details and note. Each of `inputs` is
  * `{ name, field, control, label, value, error, pins }`, in the order shown. While the entry
- * `hasTimer` on, its sides are the timer's as they stand, and typing one ends the timer there.
+ * `hasTimer` on, its sides are the timer's as they stand, and typing one ends it by `timerEnd`.
  */
-export function readDetails(stored, touched, { units, usualBottle, now }) {
-  const ofKind = changeKind(stored, touched.kind, usualBottle);
+export function readDetails(stored, touched, context) {
+  const { units, now } = context;
+  const ofKind = changeKind(stored, touched, context);
   const chosen = { ...stored, ...ofKind };
-  const hasTimer = isTiming(chosen, now);
-  const entry = hasTimer ? { ...chosen, ...secondsAt(chosen, now) } : chosen;
+  const isTimed = isTiming(chosen, now);
+  const entry = isTimed ? { ...chosen, ...secondsAt(chosen, now) } : chosen;
   const plain = inputsOf(entry).map((input) => readInput(input, entry, touched, units));
-  const inputs = withSidesAdded(withLengthOnSide(plain, entry, touched, units), entry);
-  const ofTimer = hasTimer && inputs.some(setsSide) && TIMER_STEPS.done(chosen, now);
-  const changes = Object.assign(ofKind, ofTimer, ...inputs.map(({ change }) => change));
-  return { inputs, changes, hasTimer };
+  const timed = withSidesAdded(withLengthOnSide(plain, entry, touched, units), entry);
+  const inputs = withSharesAdded(timed, entry, touched, units);
+  const timerEnd = inputs.some(setsSide) ? endTimer(chosen, now) : undefined;
+  const changes = withChanges({ ...timerEnd, ...ofKind }, inputs);
+  return { inputs, changes, hasTimer: isTimed, timerEnd };
 }

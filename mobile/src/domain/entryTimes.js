@@ -1,7 +1,17 @@
 import { applyEdit, endIsLength, lengthOf, RECORD_KINDS, toInstant } from '@baby-log/core';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isFuture } from './calendar.js';
 import { onTheMinute } from './lengths.js';
-import { endOf, isOnGuessedDay, isPicked, startOf, timeOf, toTimeText } from './pickedTime.js';
+import {
+  endOf,
+  isOnGuessedDay,
+  isPicked,
+  startOf,
+  timeOf,
+  toTimeText,
+  unguessedStart,
+} from './pickedTime.js';
 import { isOpenSleep, isStaleSleep, opensSecondSleep, runningSleeps, spanOf } from './sleep.js';
 
 // An earlier time is a slip in the year.
@@ -40,12 +50,31 @@ function showStart(entry, pick, { otherSleeps, now }) {
   if (!isPicked(pick)) return unpicked(entry.started_at);
   const start = startOf(pick);
   const isMovedSleep = entry.type === 'sleep' && start !== pick.from;
-  return picked(pick, isMovedSleep ? afterAdjoining(start, otherSleeps) : start, start, now);
+  const instant = isMovedSleep ? afterAdjoining(start, otherSleeps) : start;
+  return { ...picked(pick, instant, start, now), otherDay: unguessedStart(pick) };
+}
+
+const fitsAsSleep = (start, end) =>
+  !RECORD_KINDS.entries.together({
+    type: 'sleep',
+    started_at: toInstant(start),
+    ended_at: toInstant(end),
+  });
+
+/** A finished sleep whose start is given a date that its end cannot reach moves there whole. */
+function carriedEnd(entry, startPick, start, now) {
+  if (!startPick?.date || !entry.ended_at || fitsAsSleep(start, entry.ended_at)) return undefined;
+  const end = addDays(entry.ended_at, differenceInCalendarDays(start, entry.started_at)).getTime();
+  return fitsAsSleep(start, end) && !isFuture(end, now)
+    ? { ...unpicked(toInstant(end)), isGuess: true, from: Date.parse(entry.ended_at) }
+    : undefined;
 }
 
 function showEnd(entry, touched, start, { isNew, now }) {
   const pick = touched.ended_at;
-  if (!isPicked(pick)) return unpicked(pick === null ? null : entry.ended_at);
+  if (pick === null) return unpicked(null);
+  if (!isPicked(pick))
+    return carriedEnd(entry, touched.started_at, start, now) ?? unpicked(entry.ended_at);
   const end = picked(pick, endOf(pick, start), start, now);
   // A new sleep's start is only a stand-in until it is picked, and the end's day follows it.
   const waitsForStart = isNew && end.error === 'time_in_future' && !touched.started_at?.isTimed;
@@ -71,9 +100,9 @@ function openProblem(entry, edited, { otherSleeps, isNew, now }) {
 /** Why a sleep's start and end do not fit. It is no fault while either has yet to be set. */
 function pairProblem(edited, touched) {
   const problem = RECORD_KINDS.entries.together(edited);
-  if (problem && !touched.started_at?.isTimed) return { error: 'needs_start' };
+  if (problem && !isPicked(touched.started_at)) return { error: 'needs_start' };
   if (problem && !touched.ended_at?.isTimed) return { error: 'needs_end' };
-  return problem;
+  return problem && !touched.started_at.isTimed ? { error: 'needs_start' } : problem;
 }
 
 /** Refuses a sleep's new end, and then its new start, until they fit each other and the log. */
@@ -97,7 +126,8 @@ function fitSleep(entry, touched, { changes, errors }, context) {
 
 /**
  * Reads the picks for an entry's start and end. `times` are what to show for each:
- * `{ instant, time, isGuess }`. `changes` are what can be stored, and `errors` why the rest can't.
+ * `{ instant, time, isGuess, otherDay, from }`, where `from` is what a pick starts from if that is not
+ * the instant. `changes` are what can be stored, and `errors` why the rest can't.
  */
 export function readTimes(entry, touched, context) {
   const times = { started_at: showStart(entry, touched.started_at, context) };

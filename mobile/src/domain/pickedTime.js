@@ -14,9 +14,10 @@ import { onTheMinute } from './lengths.js';
 //   isDated   the day is the parent's own, and is never guessed
 //   isTimed   the clock time is the parent's own
 
-// A change this small is a correction, even across midnight.
+// A change this small is a correction, even across midnight, however old the entry is.
+const SLIP_MS = 2 * HOUR_MS;
+// For a recent entry, so is one this small.
 const NEARBY_MS = 3 * HOUR_MS;
-// The day of an entry that is any older is never guessed forwards.
 const RECENT_MS = 12 * HOUR_MS;
 
 export const toTimeText = (instant) => format(instant, 'HH:mm');
@@ -74,8 +75,8 @@ const onOwnDay = (pick, notBefore) =>
   onDay(pick.date ? fromDateText(pick.date) : pick.from, pick, notBefore);
 
 /**
- * The start that a pick means. Only a recent entry whose date was not picked can change its day: at
- * 00:10, 23:50 is twenty minutes ago, and at 10:00, 21:00 is last night.
+ * The start that a pick means. Its day changes only if no date was picked: 23:50 corrected to 00:10
+ * is twenty minutes later, and at 10:00, 21:00 is last night.
  */
 export function startOf(pick) {
   const same = onOwnDay(pick);
@@ -83,7 +84,15 @@ export function startOf(pick) {
   const { from, at } = pick;
   const [before, after] = [-1, 1].map((days) => onDay(addDays(from, days), pick));
   if (same > at) return same - at > NEARBY_MS || from - before <= NEARBY_MS ? before : same;
-  return at - from <= RECENT_MS && after - from <= NEARBY_MS && after <= at ? after : same;
+  if (from - before <= SLIP_MS) return before;
+  const reach = at - from <= RECENT_MS ? NEARBY_MS : SLIP_MS;
+  return after - from <= reach && after <= at ? after : same;
+}
+
+/** The start that a pick would mean had its day not been guessed, if that has gone by too. */
+export function unguessedStart(pick) {
+  const same = onOwnDay(pick);
+  return same !== startOf(pick) && same <= pick.at ? same : undefined;
 }
 
 /**

@@ -1,37 +1,32 @@
 import { ENTRY_TYPES, timeOrderedId } from '@baby-log/core';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { newId } from '../db/edits';
-import { findEntry } from '../db/entries';
-import { recentOthers, usualBottle, usualTopUp } from '../db/habits';
-import { otherSleeps } from '../db/taps';
-import { draftEntry } from '../domain/entryForm';
+import { openEntry } from '../db/openEntry';
+import { copyAsDraft, draftEntry } from '../domain/entryForm';
 import useLogQuery from './useLogQuery';
 
-const draftNow = (type) => draftEntry(timeOrderedId(newId(), Date.now()), type, Date.now());
+const nextId = () => timeOrderedId(newId(), Date.now());
 
-/**
- * The `entry` with an `id` as it stands, kept current, with what its editor needs to know of the
- * others. Given a `type` in place of an id, it is one that `isNew` until it has been stored.
- */
-export default function useEntry({ id, type }) {
-  const [draft] = useState(() => (!id && ENTRY_TYPES.includes(type) ? draftNow(type) : undefined));
-  const wanted = id ?? draft?.id;
-  return useLogQuery(
-    useCallback(
-      async (sql) => {
-        const stored = await findEntry(sql, wanted);
-        return {
-          entry: stored ?? draft,
-          isNew: !stored,
-          otherSleeps: await otherSleeps(sql, wanted, Date.now()),
-          habits: {
-            bottle: await usualBottle(sql),
-            topUp: await usualTopUp(sql),
-            others: (await recentOthers(sql)).filter((other) => other.id !== stored?.id),
-          },
-        };
-      },
-      [wanted, draft],
-    ),
-  );
+function queryFor({ id, type, start }) {
+  const isAdding = !id && ENTRY_TYPES.includes(type);
+  const wanted = { id: id ?? nextId(), spareId: nextId() };
+  // In a link, the start is text, and may be anything.
+  let draft = isAdding ? draftEntry(wanted.id, type, Date.parse(start) || Date.now()) : undefined;
+  let wasStored = false;
+
+  return async (sql) => {
+    const found = await openEntry(sql, { ...wanted, draft }, Date.now());
+    // Should the phone change logs under the editor, the form stays, and is for a new entry.
+    if (found.entry && !found.isNew) {
+      draft = copyAsDraft(wanted.spareId, found.entry);
+      wasStored = true;
+    }
+    return { ...found, isGone: wasStored && found.isNew };
+  };
+}
+
+/** `openEntry` for what the screen opens on, kept current. An entry that has left the log `isGone`. */
+export default function useEntry(opening) {
+  const [query] = useState(() => queryFor(opening));
+  return useLogQuery(query);
 }

@@ -4,6 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { holdUnsaved } from '../platform/unsaved';
 import { confirm } from '../stores/dialog';
 
+/** Asks whether to go on without what is unsaved. `reason` says what that is, if there is more to say. */
+export const confirmLeaving = (t, reason) =>
+  confirm({
+    title: t('common.discardTitle'),
+    message: reason || t('common.discardMessage'),
+    action: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+  });
+
 /**
  * Stands in every way out of a screen while `isDirty`. `save()` may store what it can first, and
  * resolves with `true` if nothing is left, or with the reason; otherwise the parent is asked.
@@ -16,13 +25,7 @@ export default function useLeaveGuard(isDirty, save) {
 
   async function mayLeave() {
     const outcome = isReleased.current || (await save?.());
-    if (outcome === true) return true;
-    return confirm({
-      title: t('common.discardTitle'),
-      message: outcome || t('common.discardMessage'),
-      action: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-    });
+    return outcome === true || confirmLeaving(t, outcome);
   }
 
   useEffect(() => (isDirty ? holdUnsaved() : undefined), [isDirty]);

@@ -7,7 +7,8 @@ import useLogQuery from './useLogQuery';
 import useNow from './useNow';
 
 /** What the sleep in the editor's `form` `stops` or `overlaps`, among the sleeps around its day. */
-export default function useSleepClashes({ entry, isNew, form }) {
+export default function useSleepClashes(form) {
+  const { entry, isNew } = form;
   const now = useNow();
   const day = dayOf(form.times.started_at.instant);
   const sleeps = useLogQuery(

@@ -5,6 +5,7 @@ export const useDialog = create(() => ({ question: null }));
 /**
  * Asks in the app's own dialog, since the web build has no `Alert`. Each of `choices` is
  * `{ id, label, variant?, icon?, testID? }`, beside a Cancel that `cancelLabel` renames.
+ * Equal options go in `rows`, each `{ id, title, icon, tone, testID }`.
  * What is too long for a centred `message` goes in `points`, a sentence each.
  * Resolves with the chosen id, or with nothing.
  */

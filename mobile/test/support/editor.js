@@ -1,6 +1,8 @@
 import { checkRecord, MINUTE_MS, toInstant } from '@baby-log/core';
 import { format } from 'date-fns/format';
-import { readEntryForm } from '../../src/domain/entryForm.js';
+import { openEntry } from '../../src/db/openEntry.js';
+import { saveEntry } from '../../src/db/saveEntry.js';
+import { draftEntry, readEntryForm, touch, wouldDisplace } from '../../src/domain/entryForm.js';
 import { onTheMinute } from '../../src/domain/lengths.js';
 import { pickDate, pickInstant, pickTime } from '../../src/domain/pickedTime.js';
 
@@ -15,32 +17,45 @@ export function entryOf({ started_at, ended_at, ...values }) {
 }
 
 /** The editor's form without its screen. Each thing that a parent does gives the editor back. */
-export function openEditor(entry, time, options) {
+export function openEditor(opened, time, options) {
   const now = new Date(time).getTime();
   const units = { volume_unit: 'ml', temperature_unit: 'c' };
-  const context = { units, now, userId: 'mum', otherSleeps: [], ...options };
+  const spareId = crypto.randomUUID();
+  const context = { units, now, userId: 'mum', otherSleeps: [], spareId, ...options };
   const touched = {};
+  let entry = opened;
   const form = () => readEntryForm(entry, touched, context);
   const input = (name) => form().inputs.find((each) => each.name === name);
 
-  function pick(which, add) {
-    const field = FIELDS[which];
-    touched[field] = add(touched[field], form().times[field].instant);
+  function set(name, value) {
+    Object.assign(touched, touch(form(), touched, name, value));
     return editor;
+  }
+
+  function pick(which, add) {
+    const { instant, from = instant } = form().times[FIELDS[which]];
+    return set(FIELDS[which], add(touched[FIELDS[which]], from, instant));
   }
 
   const editor = {
     form,
     input,
-    set(name, value) {
-      Object.assign(touched, input(name)?.pins, { [name]: value });
+    set,
+    /** Whether a tap on `kind` would first ask if it is a second entry. */
+    asks: (kind) => wouldDisplace(entry, touched, context, kind),
+    /** The stored entry, and perhaps what is `known` of the others, changes under the open form. */
+    arrives(changes, known) {
+      entry = { ...entry, ...changes };
+      Object.assign(context, known);
       return editor;
     },
-    date: (which, date) => pick(which, (soFar, shown) => pickDate(soFar, shown, date, now)),
-    time: (which, text) => pick(which, (soFar, shown) => pickTime(soFar, shown, text, now)),
+    date: (which, date) => pick(which, (soFar, shown) => pickDate(soFar, shown, date, context.now)),
+    time: (which, text) => pick(which, (soFar, shown) => pickTime(soFar, shown, text, context.now)),
     earlier: (which, minutes) =>
-      pick(which, (soFar, shown) => pickInstant(soFar, onTheMinute(shown) - minutes * MINUTE_MS)),
-    endNow: () => pick('end', (soFar) => pickInstant(soFar, now)),
+      pick(which, (soFar, from, shown) =>
+        pickInstant(soFar, onTheMinute(shown) - minutes * MINUTE_MS),
+      ),
+    endNow: () => pick('end', (soFar) => pickInstant(soFar, context.now)),
     stillAsleep: () => pick('end', () => null),
     /** The date and the time in the two boxes: 2027-01-06 22:45. */
     shown(which) {
@@ -50,4 +65,42 @@ export function openEditor(entry, time, options) {
     result: () => ({ changes: form().changes, errors: form().errors }),
   };
   return editor;
+}
+
+/** The editor on a device's entry with an `id`, or on a new one of a `type` at a `start`. */
+export async function editorOn(device, { id, type, start = device.now() }) {
+  const wanted = { id: id ?? crypto.randomUUID(), spareId: crypto.randomUUID() };
+  const draft = type && draftEntry(wanted.id, type, start);
+  const read = () => device.db.read((sql) => openEntry(sql, { ...wanted, draft }, device.now()));
+  const { entry, habits, ...known } = await read();
+  const { userId } = await device.log();
+  const editor = openEditor(entry, device.now(), { ...known, userId, usualBottle: habits.bottle });
+
+  return Object.assign(editor, {
+    /** Shows what has been stored since, as the screen does by itself. */
+    async refresh() {
+      const { entry: live, habits: _, ...fresh } = await read();
+      return editor.arrives({ twin: undefined, ...live }, { ...fresh, now: device.now() });
+    },
+
+    /** Done. Gives the entry that was stored, if any was. */
+    async save() {
+      const form = (await editor.refresh()).form();
+      const isToStore = !form.isHeldBack && (form.isNew || Object.keys(form.changes).length > 0);
+      return isToStore && device.db.write((sql) => saveEntry(sql, form, device.now()));
+    },
+
+    /**
+     * Taps a kind, and gives the `answer`, 'both' or 'replace', if the editor asks. Gives the
+     * editor that is then on screen.
+     */
+    async choose(kind, answer = 'both') {
+      const { description, edited } = editor.form();
+      if (kind === description.kind) return editor.asks(null) ? editor : editor.set('kind', null);
+      if (!editor.asks(kind) || answer === 'replace') return editor.set('kind', kind);
+      await editor.save();
+      const next = await editorOn(device, { type: edited.type, start: edited.started_at });
+      return next.set('kind', kind);
+    },
+  });
 }

@@ -1,27 +1,27 @@
-import { descriptionOf, ENTRY_TYPES } from '@baby-log/core';
+import { toInstant } from '@baby-log/core';
 import { useNavigation } from '@react-navigation/native';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
-import { ask } from '../../stores/dialog';
+import useFormat from '../../hooks/useFormat';
 import IconButton from '../IconButton';
+import { askForType } from './askForType';
 
-/** A "+" that asks for a type, and opens the editor on a new entry of it. */
-export default function AddEntryButton(props) {
+/** A "+" that asks for a type, and opens the editor on a new entry of it: today, or on a past `day`. */
+export default function AddEntryButton({ day, ...props }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
 
   async function add() {
-    const type = await ask({
-      icon: 'add',
-      title: t('entry.add'),
-      message: t('entry.addMessage'),
-      choices: ENTRY_TYPES.map((id) => ({
-        id,
-        label: t(`types.${id}`),
-        icon: descriptionOf({ type: id }).icon,
-        testID: `add-${id}`,
-      })),
-    });
-    if (type) navigation.navigate('Entry', { type });
+    const now = Date.now();
+    const days = differenceInCalendarDays(day ?? now, now);
+    const onDay = days < 0 && { start: toInstant(addDays(now, days)), isDated: true };
+    const message = onDay
+      ? t('entry.addToDay', { day: format.day(day, now) })
+      : t('entry.addMessage');
+    const type = await askForType(t, message);
+    if (type) navigation.navigate('Entry', { type, ...onDay });
   }
 
   return (

@@ -6,11 +6,11 @@ import Row from '../Row';
 
 const FIT_IN_A_ROW = 4;
 
-/** An entry's kind, or a bottle's milk. Tapping the chosen one again clears it. */
-export default function ChoiceField({ label, choices, value, onChange, testID }) {
+/** An entry's kind, or a bottle's milk. A tap on the chosen one gives `null`. */
+export default function ChoiceField({ label, hint, choices, value, onChange, testID }) {
   const { t } = useTranslation();
   return (
-    <Field label={label}>
+    <Field label={label} hint={hint}>
       <Row wrap gap={6}>
         {choices.map((choice) => (
           <Chip

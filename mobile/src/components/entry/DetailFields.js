@@ -1,15 +1,18 @@
 import { MILKS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useFormat from '../../hooks/useFormat';
 import { fontScale, space } from '../../theme';
 import Card from '../Card';
 import TextField from '../TextField';
 import ChoiceField from './ChoiceField';
 import QuantityField from './QuantityField';
+import RecentFoods from './RecentFoods';
 import RecentMedicines from './RecentMedicines';
 
 const CHOICES = { milk: MILKS };
 const NORMAL_TEMPERATURE_C = 37;
+const IN_PAIRS = ['side', 'share'];
 
 function MinutesField({ label, ...props }) {
   const { t } = useTranslation();
@@ -23,8 +26,29 @@ function MinutesField({ label, ...props }) {
   );
 }
 
+function ShareField({ field, label, ...props }) {
+  const { t } = useTranslation();
+  const unit = useFormat().unit(field);
+  return (
+    <TextField
+      label={t('entry.inUnit', { label, unit })}
+      inputMode="decimal"
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}
+
+/** What the chips alone would leave unsaid of a nursing. */
+function sideHint({ description, edited }, t) {
+  if (!description.isNursing) return undefined;
+  if (!description.side) return t('entry.sideUnknown');
+  const hasBoth = edited.left_seconds > 0 && edited.right_seconds > 0;
+  return hasBoth ? t('entry.lastSide', { side: t(`chips.${description.kind}`) }) : undefined;
+}
+
 /** An entry's kind, and the details that its description gives it. `focus` names one to type in. */
-export default function DetailFields({ form, focus, habits }) {
+export default function DetailFields({ form, focus, habits, choose }) {
   const { t } = useTranslation();
   const { choices, kind } = form.description;
   const inputs = form.inputs.filter(({ control }) => control !== 'note');
@@ -32,9 +56,9 @@ export default function DetailFields({ form, focus, habits }) {
 
   // Where a stepper starts, by the input's label.
   const usual = {
-    amount_ml: habits.bottle.amount_ml,
-    top_up: habits.topUp,
-    pumped: habits.others.find((other) => other.other_kind === kind && other.amount_ml)?.amount_ml,
+    amount_ml: habits.bottle?.amount_ml,
+    top_up: habits.topUp?.amount_ml,
+    pumped: habits.others?.find((other) => other.other_kind === kind && other.amount_ml)?.amount_ml,
     temperature_c: NORMAL_TEMPERATURE_C,
   };
 
@@ -45,6 +69,7 @@ export default function DetailFields({ form, focus, habits }) {
     if (control === 'line') return <TextField autoCorrect={false} {...props} />;
     if (control === 'quantity')
       return <QuantityField field={field} usual={usual[label]} {...props} />;
+    if (control === 'share') return <ShareField field={field} {...props} />;
     return <MinutesField {...props} />;
   }
 
@@ -57,13 +82,20 @@ export default function DetailFields({ form, focus, habits }) {
             testID="kind"
             choices={choices}
             value={kind}
-            onChange={(chosen) => form.set('kind', chosen)}
+            hint={sideHint(form, t)}
+            onChange={choose.kind}
           />
-          {kind === 'medicine' && <RecentMedicines form={form} others={habits.others} />}
+          {kind === 'medicine' && (
+            <RecentMedicines form={form} others={habits.others} choose={choose.medicine} />
+          )}
+          {kind === 'solids' && <RecentFoods input={form.input('food')} foods={habits.foods} />}
         </View>
       )}
       {inputs.map((input) => (
-        <View key={input.name} style={input.control === 'side' ? styles.half : styles.whole}>
+        <View
+          key={input.name}
+          style={IN_PAIRS.includes(input.control) ? styles.half : styles.whole}
+        >
           {draw(input)}
         </View>
       ))}

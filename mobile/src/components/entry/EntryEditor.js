@@ -1,8 +1,10 @@
 import { hasUnknownDetail } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findMember } from '../../domain/members';
+import { authorOf } from '../../domain/members';
+import useMembers from '../../hooks/account/useMembers';
 import useDeleteEntry from '../../hooks/useDeleteEntry';
+import useEntryChoices from '../../hooks/useEntryChoices';
 import useEntryForm from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
@@ -18,55 +20,65 @@ import CombinedNotice from '../review/CombinedNotice';
 import Row from '../Row';
 import TextField from '../TextField';
 import ThemedText from '../ThemedText';
+import EarlierVersions from '../versions/EarlierVersions';
+import AddAnother from './AddAnother';
 import DetailFields from './DetailFields';
 import DoseCaution from './DoseCaution';
 import InstantField from './InstantField';
+import Meanwhile from './Meanwhile';
+import SavedNotice from './SavedNotice';
 import SleepClashes from './SleepClashes';
 import SleepEndField from './SleepEndField';
 
 /** Has no Save: every way of leaving saves. Done is there for the thumb that can't reach Back. */
-export default function EntryEditor({ focus, ...found }) {
+export default function EntryEditor({ found, opening, onNext }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { entry, isNew, habits } = found;
-  const member = findMember(useLog().members, entry.recorded_by);
-  const form = useEntryForm(found);
+  const { habits } = found;
+  const form = useEntryForm(found, opening, onNext);
+  const { entry, isNew } = form;
+  const choose = useEntryChoices(form);
+  const member = authorOf(useLog().members, entry);
+  const { me } = useMembers();
   const deleteEntry = useDeleteEntry();
   const [start, note] = [form.time('started_at'), form.input('note')];
   const isFromNewer = !form.description.isKnown || hasUnknownDetail('entries', entry);
   const hasOwnEnd = !form.description.endIsLength;
+  const remove = async () => (await deleteEntry(entry, form.changes)) && form.leave();
+  // A parent with no name is "Partner" elsewhere, which here would mean the other one.
+  const isUnnamedSelf = member === me && !me?.display_name;
 
   return (
     <Page
       header={
-        <Header back title={t([`types.${entry.type}`, 'types.unknown'])}>
-          {!isNew && (
-            <IconButton
-              icon="trash-outline"
-              tone="danger"
-              label={t('common.delete')}
-              testID="delete-entry"
-              onPress={async () => (await deleteEntry(entry, form.changes)) && form.leave()}
-            />
-          )}
+        <Header back title={t(form.description.titleKey)}>
+          <IconButton
+            icon="trash-outline"
+            tone="danger"
+            label={t(isNew ? 'entry.discard' : 'common.delete')}
+            testID="delete-entry"
+            onPress={isNew ? form.discard : remove}
+          />
         </Header>
       }
       footer={
         <View style={styles.footer}>
           {/* Here they are always in view, and move no field. */}
-          {entry.deleted && <Notice message={t('entry.deletedMeanwhile')} />}
-          {hasOwnEnd && <SleepClashes entry={entry} isNew={isNew} form={form} />}
-          <DoseCaution form={form} others={habits.others} />
+          <Meanwhile form={form} found={found} />
+          {hasOwnEnd && <SleepClashes form={form} />}
+          {habits.others && <DoseCaution form={form} others={habits.others} />}
+          {!opening.id && <AddAnother onAdd={form.addAnother} />}
           <Button label={t('common.done')} testID="done" onPress={form.done} />
         </View>
       }
     >
+      {opening.saved && <SavedNotice {...opening.saved} />}
       {entry.sync_error && <Notice message={format.rejection(entry.sync_error)} />}
       {isFromNewer && <Notice tone="accent" message={t('entry.fromNewerVersion')} />}
       {form.hasTimer && (
         <Notice tone="accent" icon="stopwatch-outline" message={t('entry.timerOn')} />
       )}
-      <DetailFields form={form} focus={focus} habits={habits} />
+      <DetailFields form={form} focus={opening.focus} habits={habits} choose={choose} />
       <Card>
         <InstantField name="start" {...start} />
         {hasOwnEnd && <SleepEndField form={form} />}
@@ -74,12 +86,15 @@ export default function EntryEditor({ focus, ...found }) {
       <Card>
         <TextField testID="note" multiline style={styles.note} {...note} />
       </Card>
+      {!isNew && <EarlierVersions kind="entries" id={entry.id} onBeforeRestore={form.storeTyped} />}
       {entry.twin && <CombinedNotice entry={entry} onSeparated={form.done} />}
       {!isNew && (
         <Row>
           <MemberBadge member={member} />
           <ThemedText variant="caption" tone="quiet" style={styles.recorder}>
-            {t('entry.recordedBy', { name: format.memberName(member) })}
+            {isUnnamedSelf
+              ? t('entry.recordedByYou')
+              : t('entry.recordedBy', { name: format.memberName(member) })}
           </ThemedText>
         </Row>
       )}

@@ -23,8 +23,9 @@ export default function InstantField({ name, label, shown, onPick, error, hint }
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { instant, time, isGuess } = shown;
+  const { instant, time, isGuess, otherDay, from = instant } = shown;
   const day = format.day(instant, now);
+  const pickDay = (date) => onPick((pick) => pickDate(pick, from, date, Date.now()));
 
   function stepBack(minutes) {
     const step =
@@ -56,7 +57,7 @@ export default function InstantField({ name, label, shown, onPick, error, hint }
           text={day}
           value={toDateText(instant)}
           max={toDateText(now)}
-          onChange={(date) => onPick((pick) => pickDate(pick, instant, date, Date.now()))}
+          onChange={pickDay}
           error={error}
           style={styles.picker}
         />
@@ -66,11 +67,19 @@ export default function InstantField({ name, label, shown, onPick, error, hint }
           testID={`${name}-time`}
           text={format.time(onPlainDay(time, now))}
           value={time}
-          onChange={(picked) => onPick((pick) => pickTime(pick, instant, picked, Date.now()))}
+          onChange={(picked) => onPick((pick) => pickTime(pick, from, picked, Date.now()))}
           error={error}
           style={styles.picker}
         />
       </Row>
+      {otherDay && (
+        <Chip
+          icon="calendar-outline"
+          label={t('entry.otherDay', { when: format.dayAndTime(otherDay, now) })}
+          testID={`${name}-other-day`}
+          onPress={() => pickDay(toDateText(otherDay))}
+        />
+      )}
       <Row wrap gap={space.xs}>
         {EARLIER_MINUTES.map((steps) => (
           <Row key={steps[0]} wrap gap={space.xs} style={{ flexGrow: steps.length, flexShrink: 1 }}>

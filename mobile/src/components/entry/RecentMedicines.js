@@ -9,7 +9,7 @@ import Row from '../Row';
 const MOST_SHOWN = 4;
 
 /** The medicines among the `others` that were given lately. One tap fills in a name and its last dose. */
-export default function RecentMedicines({ form, others }) {
+export default function RecentMedicines({ form, others, choose }) {
   const { t } = useTranslation();
   const medicines = recentMedicines(others, useNow()).slice(0, MOST_SHOWN);
   const [name, dose] = [form.input('medicine_name'), form.input('dose')];
@@ -25,10 +25,7 @@ export default function RecentMedicines({ form, others }) {
             testID={`recent-medicine-${index}`}
             selected={name.value === last.medicine_name && dose.value === (last.dose ?? '')}
             style={styles.chip}
-            onPress={() => {
-              name.onChange(last.medicine_name);
-              dose.onChange(last.dose ?? '');
-            }}
+            onPress={() => choose(last)}
           />
         ))}
       </Row>

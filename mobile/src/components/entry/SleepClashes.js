@@ -5,11 +5,11 @@ import useSleepClashes from '../../hooks/useSleepClashes';
 import Notice from '../Notice';
 
 /** Says, before a sleep is saved, what its times do to the other sleeps. */
-export default function SleepClashes(props) {
+export default function SleepClashes({ form }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { stops, overlaps } = useSleepClashes(props);
+  const { stops, overlaps } = useSleepClashes(form);
   const from = (sleep) => format.dayAndTime(sleep.started_at, now);
 
   if (stops)

@@ -6,6 +6,7 @@ import { fontScale, radii, space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import IconTile from '../IconTile';
+import ListRow from '../ListRow';
 import ThemedText from '../ThemedText';
 
 function Point({ children }) {
@@ -28,7 +29,7 @@ export default function DialogHost() {
   const { question } = useDialog();
   if (!question) return null;
 
-  const { title, message, points, icon = 'help', choices, answer } = question;
+  const { title, message, points, icon = 'help', rows, choices = [], answer } = question;
   const tone = choices.some((choice) => choice.variant === 'danger') ? 'danger' : 'accent';
   const isSideBySide = choices.length === 1 && fontScale() <= 1.3;
   const cancel = { label: question.cancelLabel ?? t('common.cancel'), variant: 'outline' };
@@ -53,6 +54,13 @@ export default function DialogHost() {
             <View role="list" style={styles.points}>
               {points.filter(Boolean).map((point) => (
                 <Point key={point}>{point}</Point>
+              ))}
+            </View>
+          )}
+          {rows && (
+            <View>
+              {rows.map(({ id, ...row }) => (
+                <ListRow key={id} isAnswer {...row} onPress={() => answer(id)} />
               ))}
             </View>
           )}
