@@ -35,3 +35,6 @@ export const emailRule = z
       .toLowerCase(),
   )
   .regex(z.regexes.email, 'email_invalid');
+
+/** How many shut-outs a phone keeps, to bring to a server that has been restored. */
+export const MOST_SHUT_OUTS = 20;

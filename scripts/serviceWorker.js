@@ -12,7 +12,7 @@ export async function writeServiceWorker(folder) {
     // A file with a hash in its name comes from the browser's cache instead of loading twice.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/health/, /^[^?]*\.json$/],
+    navigateFallbackDenylist: [/^\/(health|privacy|delete-account)/, /^[^?]*\.json$/],
     // A new version takes over the files at once. The open page runs on until it is reloaded.
     skipWaiting: true,
     clientsClaim: true,

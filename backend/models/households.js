@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { addErasure } from './erasures.js';
+import { deleteShutOutsOf } from './shutOuts.js';
 
 /** Resolves to nothing when the id is taken. */
 export const addHousehold = (db, id, baby_id) =>
@@ -21,6 +22,7 @@ export async function addWritten(trx, id, kilobytes) {
 /** Leaves only the id, so that the partner can be told. The eraser then deletes the records. */
 export async function eraseHousehold(trx, id) {
   await addErasure(trx, id);
+  await deleteShutOutsOf(trx, id);
   for (const table of ['invites', 'members', 'authors'])
     await trx.deleteFrom(table).where('household_id', '=', id).execute();
   await trx

@@ -7,7 +7,7 @@ export const addToken = (db, hash, user_id, signed_in_at) =>
 export const deleteToken = (db, hash) => db.deleteFrom('tokens').where('hash', '=', hash).execute();
 
 export const listTokensOf = (db, userId) =>
-  db.selectFrom('tokens').select('hash').where('user_id', '=', userId).execute();
+  db.selectFrom('tokens').select(['hash', 'signed_in_at']).where('user_id', '=', userId).execute();
 
 /** Ends a user's tokens, but for the hash `except` and those issued after `until`. */
 export const deleteTokensOf = (db, userId, { except = '', until = Number.MAX_SAFE_INTEGER } = {}) =>

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { LANGUAGES, emailRule, idRule, userIdRule } from '#core';
+import { LANGUAGES, MOST_SHUT_OUTS, emailRule, idRule, userIdRule } from '#core';
 import { bearerOf } from '../plugins/bearer.js';
-import { signInAnonymously, signOut, signOutOthers } from '../services/accounts.js';
+import { signInAnonymously, signOut } from '../services/accounts.js';
 import { sendEmailCode } from '../services/emailCodes.js';
 import { signInByEmail } from '../services/emailSignIn.js';
+import { repeatCarried, repeatFiled, signOutOthers } from '../services/shutOuts.js';
 import {
   account,
   BEARER_OPTIONAL,
@@ -16,8 +17,11 @@ import {
 } from './schemas.js';
 
 const secret = omittable(deviceSecret);
+const shutOut = z.object({ body: z.string(), seal: z.string(), at: instant });
 
 export function authRoutes(app, context) {
+  app.addHook('onReady', () => repeatFiled(context));
+
   app.post('/auth/anonymous', {
     schema: {
       summary: "Registers a phone's id, or signs it in again with its secret",
@@ -78,10 +82,22 @@ export function authRoutes(app, context) {
 
   app.post('/auth/sign-out-others', {
     schema: {
-      summary: "Ends the tokens of the account's other phones",
+      summary: "Ends the tokens of the account's other phones, and an owner's unused invite",
       body: z.object({ before: omittable(instant) }),
-      response: { 200: z.object({ ended_at: instant }) },
+      response: { 200: z.object({ ended_at: instant, shut_outs: z.array(shutOut) }) },
     },
     handler: ({ caller, body }) => signOutOthers(context, caller, body),
+  });
+
+  app.post('/auth/shut-outs', {
+    schema: {
+      summary: 'Repeats those of the shut-outs that a restore has undone',
+      body: z.object({ shut_outs: z.array(shutOut).max(MOST_SHUT_OUTS) }),
+      response: { 204: nothing },
+    },
+    async handler({ body }, reply) {
+      await repeatCarried(context, body.shut_outs);
+      reply.code(204);
+    },
   });
 }

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { displayNameRule, LIMITS, RECORD_KINDS, userIdRule } from '#core';
 import { deleteEarlierLog } from '../services/deletion.js';
 import { createHousehold } from '../services/households.js';
-import { removeMember } from '../services/members.js';
 import { editMember } from '../services/profiles.js';
+import { removeMember } from '../services/shutOuts.js';
 import {
   appearance,
   brought,
@@ -20,6 +20,7 @@ const newBaby = RECORD_KINDS.babies.schema.partial({ id: true, updated_at: true 
 const author = member
   .pick({ user_id: true, colour: true })
   .extend({ account_id: omittable(userIdRule), display_name: displayNameRule });
+const authors = z.array(author).max(LIMITS.authors).default([]);
 
 export function householdRoutes(app, context) {
   app.put('/households/:id', {
@@ -28,7 +29,7 @@ export function householdRoutes(app, context) {
       params: householdParams,
       body: appearance.extend({
         baby: newBaby,
-        authors: z.array(author).max(LIMITS.authors).default([]),
+        authors,
       }),
       response: { 200: log },
     },
@@ -52,7 +53,11 @@ export function householdRoutes(app, context) {
     schema: {
       summary: "Changes the caller's own name or colour, or tells what they brought",
       params: memberParams,
-      body: appearance.extend({ profile_at: omittable(instant), brought: omittable(brought) }),
+      body: appearance.extend({
+        profile_at: omittable(instant),
+        brought: omittable(brought),
+        authors,
+      }),
       response: { 200: member },
     },
     handler: ({ caller, params, body }) => editMember(context, caller.user_id, params, body),

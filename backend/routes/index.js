@@ -6,6 +6,7 @@ import { authRoutes } from './auth.js';
 import { healthRoutes } from './health.js';
 import { householdRoutes } from './households.js';
 import { inviteRoutes } from './invites.js';
+import { pageRoutes } from './pages.js';
 import { syncRoutes } from './sync.js';
 import { widgetRoutes } from './widgets.js';
 
@@ -18,6 +19,7 @@ const ROUTES = [
   syncRoutes,
   widgetRoutes,
   appLinkRoutes,
+  pageRoutes,
 ];
 
 // All that JSON needs. Every poll carries them, so a page's longer set stays with the web app.

@@ -4,7 +4,6 @@ import { listLogsNaming } from '../models/authors.js';
 import { wasDeleted } from '../models/deletions.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findMembership, findSeat, listMembershipsOf } from '../models/members.js';
-import { stampMembers } from '../models/stamps.js';
 import { addToken, deleteToken, deleteTokensOf, listTokensOf } from '../models/tokens.js';
 import { addUser, findUser } from '../models/users.js';
 import { deletedAccount, Refusal } from '../refusal.js';
@@ -40,32 +39,22 @@ export function signInAnonymously(context, address, identity) {
 
 export const signOut = ({ db }, caller) => deleteToken(db, caller.token_hash);
 
-/**
- * Ends the tokens of the account's other phones. With `before`, it repeats that for a restored
- * server, and spares the phones that have signed in since.
- */
-export function signOutOthers({ db, now }, { user_id, token_hash }, { before }) {
-  return db.transaction().execute(async (trx) => {
-    await lockAccount(trx, user_id);
-    const until = before ? Date.parse(before) : undefined;
-    await deleteTokensOf(trx, user_id, { except: token_hash, until });
-    // The stamp ends their long polls, and lets this phone notice a restore to before now.
-    const seat = await findMembership(trx, user_id);
-    if (seat) await stampMembers(trx, seat.household_id, now());
-    return { ended_at: before ?? toInstant(now()) };
-  });
-}
-
-/** Why an account is no longer in the log that it was last in, if it has been in one. */
-async function whyNoLog(db, userId) {
+/** Why an account is no longer in the log that it was last in, and since when it had been in it. */
+async function describeLastSeat(db, userId, memberships) {
   const seat = await findSeat(db, (await findUser(db, userId))?.household_id ?? null, userId);
-  if (!seat) return null;
-  return seat.baby_id ? seat.left_reason : 'household_deleted';
+  if (!seat) return {};
+  const ended = memberships.find(
+    ({ household_id, user_id }) => household_id === seat.household_id && user_id === userId,
+  );
+  return {
+    why_no_log: seat.baby_id ? seat.left_reason : 'household_deleted',
+    last_joined_at: ended ? toInstant(ended.joined_at) : null,
+  };
 }
 
 /** Whether the account's name stands on records of a log other than `householdId`. */
-async function isNamedElsewhere(db, userId, householdId) {
-  const joined = (await listMembershipsOf(db, userId)).filter(({ role }) => role === 'member');
+async function isNamedElsewhere(db, userId, memberships, householdId) {
+  const joined = memberships.filter(({ role }) => role === 'member');
   const ids = [
     ...joined.map((member) => member.household_id),
     ...(await listLogsNaming(db, userId)),
@@ -75,6 +64,7 @@ async function isNamedElsewhere(db, userId, householdId) {
 
 export async function describeAccount(db, { user_id, email }) {
   const current = await findMembership(db, user_id);
+  const memberships = await listMembershipsOf(db, user_id);
   const log = current
     ? await describeLog(db, current.household_id)
     : { household_id: null, baby: null, members: [] };
@@ -84,10 +74,15 @@ export async function describeAccount(db, { user_id, email }) {
     user_id,
     email,
     ...log,
-    why_no_log: current ? null : await whyNoLog(db, user_id),
+    why_no_log: null,
+    last_joined_at: null,
+    ...(!current && (await describeLastSeat(db, user_id, memberships))),
+    earlier_household_ids: memberships
+      .filter(({ role, left_at }) => role === 'owner' && left_at)
+      .map(({ household_id }) => household_id),
     phones: await countPhones(user_id),
     partner_phones: partner ? await countPhones(partner.user_id) : null,
-    named_elsewhere: await isNamedElsewhere(db, user_id, log.household_id),
+    named_elsewhere: await isNamedElsewhere(db, user_id, memberships, log.household_id),
   };
 }
 

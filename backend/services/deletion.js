@@ -4,14 +4,16 @@ import { addDeletion } from '../models/deletions.js';
 import { eraseHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findSeat, updateMember } from '../models/members.js';
+import { deleteShutOutsOf } from '../models/shutOuts.js';
 import { announceChange, stampMembers } from '../models/stamps.js';
 import { listTokensOf } from '../models/tokens.js';
 import { deleteUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
 import { lockAccount } from './access.js';
 import { lockLogsOf } from './accounts.js';
-import { giveUpSeat } from './members.js';
 import { hashSecret } from './secrets.js';
+import { fileShutOut } from './shutOutFile.js';
+import { endSeat } from './shutOuts.js';
 
 // A phone that comes back later than this is only asked to sign in.
 const REMEMBERED_MS = 365 * DAY_MS;
@@ -22,8 +24,10 @@ async function rememberDeletion(trx, userId, now) {
 }
 
 /** Erases the account, its name in every log, and the logs that it owns. */
-export async function deleteAccount({ db, eraser, now }, userId) {
-  await db.transaction().execute(async (trx) => {
+export async function deleteAccount(context, userId) {
+  const { db, eraser, now } = context;
+  const shutOut = await db.transaction().execute(async (trx) => {
+    let endedSeat;
     const user = await lockAccount(trx, userId);
     const naming = await listLogsNaming(trx, userId);
     const memberships = await lockLogsOf(trx, userId, ...naming);
@@ -32,7 +36,7 @@ export async function deleteAccount({ db, eraser, now }, userId) {
     for (const member of memberships.filter(({ role }) => role === 'member')) {
       await updateMember(trx, member, { display_name: '', account_id: null });
       if (member.left_at) await stampMembers(trx, member.household_id, now());
-      else await giveUpSeat(trx, now(), member, 'left');
+      else endedSeat = await endSeat(trx, now(), member, 'left');
     }
     for (const { household_id } of memberships.filter(({ role }) => role === 'owner')) {
       await eraseHousehold(trx, household_id);
@@ -40,8 +44,11 @@ export async function deleteAccount({ db, eraser, now }, userId) {
     }
     // Anyone can make an account with neither, and it has no other phone to tell.
     if (user.email || user.household_id) await rememberDeletion(trx, userId, now());
+    await deleteShutOutsOf(trx, userId);
     await deleteUser(trx, userId);
+    return endedSeat;
   });
+  if (shutOut) await fileShutOut(context, shutOut);
   await eraser.run();
 }
 

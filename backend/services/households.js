@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '#core';
-import { addAuthor } from '../models/authors.js';
-import { wasDeleted } from '../models/deletions.js';
 import { addHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findMembership, findSeat } from '../models/members.js';
@@ -9,8 +7,7 @@ import { findRecords, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { lockAccount, requireSeat } from './access.js';
-import { describeMembers, takeSeat } from './members.js';
-import { hashSecret } from './secrets.js';
+import { addAuthors, describeMembers, takeSeat } from './members.js';
 
 /** Whose log it is, for a parent who is about to enter it. */
 export async function describeLog(db, household_id) {
@@ -27,15 +24,6 @@ async function requireOwnLog(trx, userId, householdId) {
   if (seat.baby_id && !seat.role) throw new Refusal('not_member');
   await requireSeat(trx, userId, seat);
   throw new Refusal('owner_only');
-}
-
-/** A copy of a log may still name a parent whose account has been deleted since. */
-async function addAuthors(trx, household_id, authors) {
-  for (const { account_id, ...author } of authors) {
-    const named = { household_id, ...author, account_id: account_id ?? author.user_id };
-    const isDeleted = await wasDeleted(trx, hashSecret(named.account_id));
-    await addAuthor(trx, isDeleted ? { ...named, display_name: '', account_id: null } : named);
-  }
 }
 
 /** Puts a phone's log on the server. Its owner may repeat this, or come back to it from no log. */

@@ -24,6 +24,8 @@ import { giveUpSeat, isShared, takeSeat } from './members.js';
 import { randomCode } from './secrets.js';
 import { limitGuesses, networkOf } from './tries.js';
 
+export const INVITE_MS = DAY_MS;
+
 const describeInvite = ({ publicUrl }, { code, link_key: key, expires_at }) => ({
   code,
   key,
@@ -45,7 +47,7 @@ export function createInvite(context, callerId, household_id) {
         household_id,
         code: randomCode(INVITE_ALPHABET, INVITE_LENGTH),
         link_key: randomCode(INVITE_ALPHABET, INVITE_KEY_LENGTH),
-        expires_at: now() + DAY_MS,
+        expires_at: now() + INVITE_MS,
       });
     }
     return describeInvite(config, invite);

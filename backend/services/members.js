@@ -1,12 +1,13 @@
-import { MEMBER_COLOURS, toInstant } from '#core';
-import { listAuthors } from '../models/authors.js';
+import { LIMITS, MEMBER_COLOURS, toInstant } from '#core';
+import { addAuthor, listAuthors } from '../models/authors.js';
+import { wasDeleted } from '../models/deletions.js';
 import { deleteInviteOf } from '../models/invites.js';
 import { listCurrentMembers, listMembers, saveMember, updateMember } from '../models/members.js';
 import { stampMembers } from '../models/stamps.js';
 import { updateUser } from '../models/users.js';
 import { endWidgetTokensOf } from '../models/widgets.js';
-import { Refusal } from '../refusal.js';
-import { writeAsMember } from './access.js';
+import { describeShutOutsOf } from './seals.js';
+import { hashSecret } from './secrets.js';
 
 export const describeMember = (member) => ({
   user_id: member.user_id,
@@ -37,7 +38,24 @@ export async function describeMembers(db, householdId) {
   const authors = (await listAuthors(db, householdId))
     .filter(({ user_id }) => !members.some((member) => member.user_id === user_id))
     .map(({ household_id, ...author }) => ({ ...author, ...AS_FORMER_MEMBER }));
-  return [...authors, ...members.map(describeMember)];
+  const described = [];
+  for (const member of members) {
+    const shut_outs = member.left_at ? [] : await describeShutOutsOf(db, member);
+    described.push({ ...describeMember(member), ...(shut_outs.length > 0 && { shut_outs }) });
+  }
+  return [...authors, ...described];
+}
+
+/** Names the other parents on records that come into a locked log, but none who has been deleted. */
+export async function addAuthors(trx, household_id, authors) {
+  const stored = await listAuthors(trx, household_id);
+  const known = [...stored, ...(await listMembers(trx, household_id))];
+  const unknown = authors.filter(({ user_id }) => !known.some((row) => row.user_id === user_id));
+  for (const { account_id, ...author } of unknown.slice(0, LIMITS.authors - stored.length)) {
+    const named = { household_id, ...author, account_id: account_id ?? author.user_id };
+    const isDeleted = await wasDeleted(trx, hashSecret(named.account_id));
+    await addAuthor(trx, isDeleted ? { ...named, display_name: '', account_id: null } : named);
+  }
 }
 
 /** Seats a user in a locked household. Someone who comes back keeps their name and colour. */
@@ -61,23 +79,14 @@ export async function takeSeat(trx, now, { household_id, user_id, role, display_
   await updateUser(trx, user_id, { household_id });
 }
 
-/** Makes a former member, in a locked household. No code made before then lets anyone in. */
+/** Makes a former member in a locked household, and gives the stamp. No earlier code then works. */
 export async function giveUpSeat(trx, now, member, left_reason) {
   const left_at = await stampMembers(trx, member.household_id, now);
   await updateMember(trx, member, { left_at, left_reason });
   await deleteInviteOf(trx, member.household_id);
   await endWidgetTokensOf(trx, member.user_id);
+  return left_at;
 }
 
 export const isShared = async (db, householdId) =>
   (await listCurrentMembers(db, householdId)).length > 1;
-
-export function removeMember(context, callerId, { id, userId }) {
-  return writeAsMember(context, callerId, id, async (trx, { role }) => {
-    const isSelf = userId === callerId;
-    if (isSelf && role === 'owner') throw new Refusal('owner_cannot_leave');
-    if (!isSelf && role !== 'owner') throw new Refusal('owner_only');
-    const member = (await listCurrentMembers(trx, id)).find(({ user_id }) => user_id === userId);
-    if (member) await giveUpSeat(trx, context.now(), member, isSelf ? 'left' : 'removed');
-  });
-}

@@ -2,7 +2,7 @@ import { listMembers, updateMember } from '../models/members.js';
 import { stampMembers } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { writeAsMember } from './access.js';
-import { describeMember } from './members.js';
+import { addAuthors, describeMember } from './members.js';
 import { chargeLog } from './quota.js';
 
 /**
@@ -21,7 +21,7 @@ function laterProfile(self, { display_name, colour, profile_at }, now) {
   };
 }
 
-export function editMember(context, callerId, { id, userId }, { brought, ...changes }) {
+export function editMember(context, callerId, { id, userId }, { brought, authors, ...changes }) {
   return writeAsMember(context, callerId, id, async (trx) => {
     if (userId !== callerId) throw new Refusal('self_only');
     const members = await listMembers(trx, id);
@@ -38,6 +38,7 @@ export function editMember(context, callerId, { id, userId }, { brought, ...chan
       self.brought = JSON.stringify(brought);
       await updateMember(trx, self, { brought: self.brought });
     }
+    await addAuthors(trx, id, authors);
     await stampMembers(trx, id, context.now());
     return describeMember({ ...self, ...profile });
   });

@@ -30,11 +30,18 @@ async function latestTime(db, householdId, type, now) {
   return Date.parse(shown.started_at);
 }
 
-/** Stores the taps as any push would, and gives the latest times. A bad tap holds up no other. */
-export async function syncWidget(context, caller, { household_id, taps, now }) {
+/**
+ * Stores the taps that are new, and gives the latest times. A bad tap holds up no other. A widget's
+ * token must neither change an entry nor read back through the log.
+ */
+export async function syncWidget(context, caller, { household_id, taps, now: deviceNow }) {
   requireFewEnough(taps.length);
-  const entries = entriesOfTaps(taps.flatMap((tap) => tapRule.safeParse(tap).data ?? []));
+  const tapped = entriesOfTaps(taps.flatMap((tap) => tapRule.safeParse(tap).data ?? []));
+  const ids = tapped.map(({ id }) => id);
+  const stored = await findRecords(context.db, household_id, 'entries', ids);
+  const entries = tapped.filter(({ id }) => !stored.has(id));
   await push(context, caller, { household_id, ...NO_RECORDS, entries });
+  const now = Math.max(deviceNow, context.now());
   const latest = {};
   for (const type of TAP_TYPES)
     latest[type] = await latestTime(context.db, household_id, type, now);

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { MINUTE_MS } from '#core';
+import { HOUR_MS, MINUTE_MS } from '#core';
 import { AT, entry, family, later, ok, phone, refused, soloOwner } from './support/parents.js';
 import { testServer } from './support/setup.js';
 
-const server = await testServer();
 const NOW = Date.parse(AT);
+const server = await testServer({ now: () => NOW });
 const tap = (type, tappedAt = NOW) => ({ id: randomUUID().toUpperCase(), type, tappedAt });
 
 async function widgetOf(parent) {
@@ -65,6 +65,30 @@ test('the latest times leave out what is deleted or in the future, and count a c
     owner.push({ entries: [{ ...link(first, second), deleted: true, updated_at: later(AT, 1) }] }),
   );
   assert.equal((await ok(widget.sync([]))).latest.feed, NOW - 57 * MINUTE_MS);
+});
+
+test('a time in the past reads nothing but the latest', async () => {
+  const owner = await soloOwner(server);
+  const feeds = [1, 2, 3].map((hours) => entry({ started_at: later(AT, -hours * HOUR_MS) }));
+  await ok(owner.push({ entries: feeds }));
+  const { sync } = await widgetOf(owner);
+  for (const now of [NOW, NOW - 1.5 * HOUR_MS, NOW - 2.5 * HOUR_MS, 0])
+    assert.deepEqual((await ok(sync([], { now }))).latest, { feed: NOW - HOUR_MS });
+});
+
+test('a tap with a stored id changes no entry, and brings back none', async () => {
+  const owner = await soloOwner(server);
+  const medicine = entry({ type: 'other', other_kind: 'medicine' });
+  const stored = [medicine, entry({ deleted: true }), entry({ id: randomUUID().toUpperCase() })];
+  await ok(owner.push({ entries: stored }));
+  const before = await owner.pullEntries();
+  const taps = stored.map(({ id }, at) => ({
+    id,
+    type: 'diaper',
+    tappedAt: NOW + (at + 1) * 1000,
+  }));
+  await ok((await widgetOf(owner)).sync(taps));
+  assert.deepEqual(await owner.pullEntries(), before);
 });
 
 test("a widget's token opens one route, for its own log, and asking again gives the same", async () => {

@@ -14,8 +14,9 @@ export async function checkCode(page, text) {
   await tap(page, 'join-check');
 }
 
-/** From onboarding: signs in, as on a new phone. */
+/** From onboarding: signs in to the account's log, as on a new phone. */
 export async function signInAs(page, server, email) {
   await tap(page, 'have-log');
   await enterEmail(page, server, email);
+  await tap(page, 'who-holder');
 }

@@ -5,7 +5,14 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { listSetAside } from '../src/db/setAside.js';
 import { KILLED } from './support/device.js';
-import { invite, MUM, openWorld, settle } from './support/family.js';
+import {
+  DAD,
+  invite,
+  MUM,
+  openWorldOnEitherDatabase as openWorld,
+  settle,
+} from './support/family.js';
+import { offline } from './support/network.js';
 import { openConnection } from './support/sqlite.js';
 
 async function signedIn(world) {
@@ -60,6 +67,94 @@ for (const moment of ['before', 'after']) {
     assert.deepEqual([tablet.status().signedOut, await mum.account.countPhones()], [false, 2]);
   });
 }
+
+test("after a restore, the partner's phone keeps the lost one out before it sends a note", async (t) => {
+  const world = await openWorld(t);
+  const { mum: lost, dad } = await world.couple();
+  const mum = await signedIn(world);
+  const backup = await world.server.snapshot();
+  await mum.account.signOutOthers();
+  const { id } = await mum.add({ note: 'later' });
+  await settle(mum, dad);
+
+  await world.server.restore(backup);
+  await settle(dad, lost);
+  assert.deepEqual([lost.status().signedOut, await lost.find(id)], [true, undefined]);
+  assert.equal((await (await signedIn(world)).find(id)).note, 'later');
+});
+
+test("after a restore, any of the owner's phones keeps a removed partner out", async (t) => {
+  const world = await openWorld(t);
+  const { mum, dad } = await world.couple();
+  const backup = await world.server.snapshot();
+  await mum.account.removeMember((await dad.log()).userId);
+  const { id } = await mum.add();
+  await settle(mum);
+  const tablet = await signedIn(world);
+
+  await world.server.restore(backup);
+  await tablet.signIn(MUM);
+  await settle(tablet, dad);
+  assert.deepEqual([await dad.find(id), await dad.notices()], [undefined, ['removed']]);
+});
+
+test('a partner who was invited again is asked for a code after a restore, and is not "removed"', async (t) => {
+  const world = await openWorld(t);
+  const { mum, dad } = await world.couple();
+  const backup = await world.server.snapshot();
+  await mum.account.removeMember((await dad.log()).userId);
+  await invite(mum, dad);
+  await settle(dad, mum);
+
+  await world.server.restore(backup);
+  await world.server.repeatFiled();
+  await settle(dad, mum);
+  assert.deepEqual([await dad.state(), await dad.notices()], ['seat_lost', ['server_restored']]);
+  assert.ok((await mum.notices()).includes('partner_lost'));
+  await invite(mum, dad);
+  await settle(dad, mum);
+  assert.equal(await dad.state(), 'live');
+});
+
+test('a phone that was signed out from another counts only what it has not sent', async (t) => {
+  const world = await openWorld(t);
+  const lost = await world.linked('Mum', MUM, 20);
+  await (await signedIn(world)).account.signOutOthers();
+  await lost.add();
+  const { total, isUnchecked } = await lost.account.prepareSignOut();
+  assert.deepEqual([total, isUnchecked, lost.status().offline], [1, true, false]);
+  await assert.rejects(lost.account.readInvite(), { code: 'signed_out' });
+});
+
+test('a sign-out that was made offline reaches the server, also after a restart', async (t) => {
+  const world = await openWorld(t);
+  const { mum, dad } = await world.couple();
+  await dad.signIn(DAD);
+  dad.network.tamper = offline;
+  await dad.account.signOut();
+  await dad.reopen();
+  await settle(dad);
+  const effects = async () => (await mum.account.prepareDeletion()).effects;
+  assert.ok((await effects()).includes('partnerKeepsCopy'));
+
+  dad.network.tamper = null;
+  await settle(dad);
+  assert.ok((await effects()).includes('partnerLoses'));
+  assert.deepEqual([...dad.secrets.values.keys()], []);
+  await dad.signIn(DAD);
+  assert.equal(await dad.account.countPhones(), 1);
+});
+
+test('a sign-in that was given up offline does not stay among the phones', async (t) => {
+  const world = await openWorld(t);
+  const [mum, dad] = [await world.linked('Mum', MUM), await world.solo('Dad')];
+  assert.equal(await dad.signIn(MUM), 'question');
+  dad.network.tamper = offline;
+  await dad.account.cancelQuestion();
+  dad.network.tamper = null;
+  await settle(dad);
+  assert.equal(await mum.account.countPhones(), 1);
+});
 
 const NOTE = 'a private note';
 

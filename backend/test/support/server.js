@@ -2,6 +2,8 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { buildApp } from '../../app.js';
 import { readConfig } from '../../config.js';
 import { listTables } from '../../database/schema.js';
+import { repeatFiled } from '../../services/shutOuts.js';
+import { temporaryFolder } from './databases.js';
 import { createFaults } from './faults.js';
 
 /** Builds the app with the faults ahead of all its own hooks, as a network would be. */
@@ -26,7 +28,11 @@ function buildWithFaults(install, ...options) {
  */
 export async function startServer(options = {}) {
   const { dataDir, databaseUrl, port = 0, listen = true, now = Date.now, web, env } = options;
-  const config = readConfig({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
+  const config = readConfig({
+    DATA_DIR: dataDir ?? temporaryFolder(),
+    DATABASE_URL: databaseUrl,
+    ...env,
+  });
   if (!dataDir) Object.assign(config, { databaseFile: ':memory:', secretKey: 'development' });
   if (web !== true) config.webDir = web;
   config.waitMs = options.waitMs ?? config.waitMs;
@@ -75,6 +81,9 @@ export async function startServer(options = {}) {
         for (const table of tables)
           for (const row of snapshot[table]) await trx.insertInto(table).values(row).execute();
       }),
+
+    /** What a start does after a restore, if DATA_DIR was not lost with the database. */
+    repeatFiled: () => repeatFiled(app.context),
 
     async close() {
       const closing = app.close();

@@ -3,6 +3,7 @@ import { routes } from './routes.js';
 
 const TOKENS = 'tokens';
 const DEVICE_SECRET = 'device-secret';
+const RETIRED = 'retired-tokens';
 
 const refusedKey = (userId) => `${userId} refused`;
 
@@ -62,11 +63,44 @@ export function createSession({ send, secrets, randomSecret }) {
     return send(request, { token, signal });
   }
 
-  async function forgetAll() {
+  const readRetired = async () => JSON.parse((await secrets.get(RETIRED)) ?? '[]');
+
+  /** Takes an account's token out of use. It is kept only for `endRetired`. */
+  async function retireToken({ user_id }) {
+    const token = await tokenOf({ user_id });
+    if (!token) return;
+    await secrets.set(RETIRED, JSON.stringify([...(await readRetired()), token]));
+    await keepToken({ user_id });
+  }
+
+  /** Has the server end the retired tokens, and forgets them once it has. */
+  async function endRetired() {
+    for (const token of await readRetired())
+      await send(routes.signOut(), { token }).catch(allowing('unauthorized', 'account_deleted'));
+    await secrets.remove(RETIRED);
+  }
+
+  async function forgetSignIn() {
     tokens = undefined;
     await secrets.remove(TOKENS);
     await secrets.remove(DEVICE_SECRET);
   }
 
-  return { send, call, tokenOf, keepToken, deviceSecret, signInWithSecret, forgetAll };
+  async function forgetAll() {
+    await forgetSignIn();
+    await secrets.remove(RETIRED);
+  }
+
+  return {
+    send,
+    call,
+    tokenOf,
+    keepToken,
+    deviceSecret,
+    signInWithSecret,
+    retireToken,
+    endRetired,
+    forgetSignIn,
+    forgetAll,
+  };
 }

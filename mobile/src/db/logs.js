@@ -16,8 +16,8 @@ export async function ensurePhone(sql) {
 /** Adds an empty log, and gives its id. */
 export async function addLog(sql, { householdId, babyId, phase }, now) {
   const { lastInsertRowId } = await sql.run(
-    'INSERT INTO logs (household_id, baby_id, phase, created_at) VALUES (?, ?, ?, ?)',
-    [householdId, babyId, phase, toInstant(now)],
+    'INSERT INTO logs (household_id, baby_id, phase, part_of, created_at) VALUES (?, ?, ?, ?, ?)',
+    [householdId, babyId, phase, phase === PHASE.catchingUp ? householdId : null, toInstant(now)],
   );
   return lastInsertRowId;
 }

@@ -1,5 +1,7 @@
 import { findMember, foldMember } from '../domain/members.js';
+import { compareEarlierLogsAgain } from './earlierLogs.js';
 import { CURRENT_LOG, updateRows } from './rows.js';
+import { keepShutOuts } from './shutOuts.js';
 
 const SHOWN = ['user_id', 'account_id', 'display_name', 'colour', 'role', 'joined_at', 'left_at'];
 const COLUMNS = [...SHOWN, 'profile_at', 'brought', 'to_send', 'to_remove'];
@@ -28,10 +30,21 @@ export const storeMemberRows = (sql, rows, logId = null) =>
     [logId, JSON.stringify(rows)],
   );
 
+/** Whether the server's `members` tell of a merge or an import by this parent, on another phone. */
+export async function hasBroughtElsewhere(sql, members) {
+  const own = await readOwnMember(sql);
+  return Boolean(own) && findMember(members, own.user_id)?.brought?.at > (own.brought?.at ?? '');
+}
+
 /** Takes the server's whole list. A member whom it lacks, as after a restore, becomes a former one. */
 export async function storeMembers(sql, members) {
   const { user_id } = await sql.first('SELECT user_id FROM phone');
   const stored = await readMemberRows(sql);
+  await keepShutOuts(
+    sql,
+    members.flatMap((member) => member.shut_outs ?? []),
+  );
+  if (await hasBroughtElsewhere(sql, members)) await compareEarlierLogsAgain(sql);
   await storeMemberRows(sql, [
     ...members.map((given) =>
       foldMember(findMember(stored, given.user_id), given, given.user_id === user_id),

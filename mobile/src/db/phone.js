@@ -3,6 +3,8 @@ import { PHASE } from '../domain/standing.js';
 import { ensurePhone } from './logs.js';
 import { CURRENT_LOG, LOGGED_KINDS, updateRows } from './rows.js';
 
+const TABLES = [...KINDS, 'members', 'logs', 'last_merge', 'notices', 'shut_outs', 'phone'];
+
 export const updatePhone = (sql, values) => updateRows(sql, 'phone', values);
 
 /** The server's time at the device's `now`, as far as this phone knows it. */
@@ -18,9 +20,11 @@ export const hasShared = async (sql) =>
   Boolean(await sql.first('SELECT 1 FROM members WHERE user_id != (SELECT user_id FROM phone)'));
 
 /** Makes this phone the account's. What the server has yet to take goes under the account's id. */
-export async function adoptAccount(sql, { user_id, email }) {
+export async function adoptAccount(sql, { user_id, email, earlier_household_ids = [] }) {
   const { user_id: oldId } = await sql.first('SELECT user_id FROM phone');
-  await updatePhone(sql, { user_id, email });
+  const held = (await sql.all('SELECT household_id FROM logs')).map((log) => log.household_id);
+  const to_fetch = JSON.stringify(earlier_household_ids.filter((id) => !held.includes(id)));
+  await updatePhone(sql, { user_id, email, to_fetch });
   if (user_id === oldId) return;
 
   const renamePending = (table, column) =>
@@ -41,11 +45,10 @@ export async function adoptAccount(sql, { user_id, email }) {
 
 /** Leaves the phone as on its first launch. `purgeErased` must follow. */
 export async function clearPhone(sql) {
-  for (const table of [...KINDS, 'members', 'logs', 'last_merge', 'notices', 'phone']) {
-    await sql.run(`DELETE FROM ${table}`);
-  }
+  const { to_sign_out } = await sql.first('SELECT to_sign_out FROM phone');
+  for (const table of TABLES) await sql.run(`DELETE FROM ${table}`);
   await ensurePhone(sql);
-  await updatePhone(sql, { to_purge: 1 });
+  await updatePhone(sql, { to_purge: 1, to_sign_out });
 }
 
 /** Rids the file of the rows that were deleted before `to_purge` was set. */

@@ -33,9 +33,11 @@ export const stateOf = ({ intent, phase }) =>
 
 export const isOnServer = (phase) => phase === PHASE.catchingUp || phase === PHASE.live;
 
-/** Whether all of a log has come down. One that lost its seat half way still has a `total` to reach. */
-export const isWhole = ({ phase, cursor, total }) =>
-  phase !== PHASE.catchingUp && (cursor === null || total === null);
+/** Whether a log has nothing more to come down. One that lost its seat half way still has. */
+export const isWhole = ({ part_of, household_id }) => !part_of || part_of !== household_id;
+
+/** Whether a log was cut loose from its household before all of it had come down. */
+export const isCutShort = (log) => Boolean(log.was_cut_short || (log.part_of && isWhole(log)));
 
 /** Whether records pass between phone and server in this state. A lost seat keeps trying. */
 export const isSyncing = (state) => isOnServer(state) || state === STATE.seatLost;

@@ -3,8 +3,8 @@ import { findMember, partnerOf } from './members.js';
 import { PHASE, STATE } from './standing.js';
 
 /** Couples share addresses, so an email does not show that this phone's parent is its `holder`. */
-export function mayBeSomeoneElse({ log_id, user_id, display_name }, holder) {
-  if (!log_id || !holder || holder.user_id === user_id) return false;
+export function mayBeSomeoneElse({ user_id, display_name }, holder) {
+  if (!holder || holder.user_id === user_id) return false;
   return !display_name || display_name !== holder.display_name;
 }
 
@@ -36,8 +36,7 @@ export function decideSignIn(standing, account, { hasPast, asOwner }) {
   const isElsewhere = account.household_id && account.household_id !== standing.household_id;
   // A join that a 401 interrupted has had its question already, and goes on by itself.
   if (isElsewhere && !(state === STATE.joining && isSameUser)) {
-    const isNamedOtherwise = standing.display_name && mayBeSomeoneElse(standing, holder);
-    const asks = !isSameUser && (hasPast || isNamedOtherwise);
+    const asks = !isSameUser && (hasPast || mayBeSomeoneElse(standing, holder));
     return asks ? { question: 'signed_in' } : { entersLog: true };
   }
 
@@ -98,7 +97,10 @@ const UPKEEP_OF_INTENT = {
 };
 
 /** What a phone owes the server before any record moves. */
-function chooseFirst({ state, role, to_remove, to_end_others, to_claim }) {
+function chooseFirst(standing, taken) {
+  const { state, role, cursor, last_shut_out, to_remove, to_end_others, to_claim } = standing;
+  // Once the cursor is past a shut-out, a server that has lost it refuses this phone's history.
+  if (last_shut_out > (cursor ?? '') && !taken.has('repeatShutOuts')) return 'repeatShutOuts';
   if (to_end_others) return 'endOthersAgain';
   if (state === STATE.toUpload) return 'createHousehold';
   if (to_remove && role === 'owner') return 'repeatRemoval';
@@ -110,21 +112,25 @@ function chooseFirst({ state, role, to_remove, to_end_others, to_claim }) {
  * of the steps that it has finished.
  */
 export function chooseUpkeep(standing, { wantsPull, taken }) {
-  const { state, email, has_plan, to_send, to_purge, waiting } = standing;
+  const { state, email, has_plan, to_send, to_purge, to_sign_out, to_fetch, waiting } = standing;
+  const isDue = (step) => wantsPull && !taken.has(step);
+  if (standing.intent?.setAsideId) return isDue('checkQuestion') ? 'checkQuestion' : undefined;
   if (standing.intent) return UPKEEP_OF_INTENT[state];
+  if (to_sign_out && isDue('finishSignOut')) return 'finishSignOut';
 
   if (state === STATE.noLog || state === STATE.deviceOnly) {
     if (has_plan && state === STATE.deviceOnly) return 'settlePlan';
     if (to_purge) return 'purgeErased';
-    return email && wantsPull && !taken.has('checkAccount') ? 'checkAccount' : undefined;
+    return email && isDue('checkAccount') ? 'checkAccount' : undefined;
   }
 
-  const first = chooseFirst(standing);
+  const first = chooseFirst(standing, taken);
   if (first || state !== STATE.live) return first;
   if (has_plan && taken.has('pull')) return 'settlePlan';
   // The partner is told of a merge once its records are there.
   if (waiting.length > 0) return undefined;
   // A full log refuses this too, and must still be read.
   if (to_send && (taken.has('pull') || !wantsPull)) return 'sendProfile';
+  if (to_fetch.length > 0 && taken.has('pull')) return 'offerEarlierLog';
   return to_purge && taken.has('pull') ? 'purgeErased' : undefined;
 }

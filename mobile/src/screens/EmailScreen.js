@@ -13,6 +13,7 @@ export default function EmailScreen({ route }) {
   const hasLog = useLog() !== null;
   const { mail, send, verify, forgetMail } = useEmailSteps();
   const [typed, setTyped] = useState();
+  const [isOpenedToAnswer] = useState(state === STATE.asking);
 
   function changeAddress() {
     setTyped(mail.email);
@@ -27,7 +28,7 @@ export default function EmailScreen({ route }) {
     return route.params?.next === 'invite' ? 'invite' : 'link';
   }
 
-  if (state === STATE.asking) return <MergeQuestion />;
+  if (isOpenedToAnswer || state === STATE.asking) return <MergeQuestion />;
   if (mail) {
     const steps = { mail, send, verify };
     return <EmailCodeForm key={mail.sentAt} {...steps} onChangeAddress={changeAddress} />;

@@ -11,6 +11,27 @@ import { pull } from './pull.js';
 
 const outOfLog = ({ db }, standing, error) => db.write((sql) => loseLog(sql, error.code), 'sync');
 
+/** A restore lost the log or the seat. The owner puts the log back; a partner waits for a code. */
+async function forgotten({ db }, standing, { status }) {
+  if (standing.phase === PHASE.seatLost) throw new ApiError('unknown_household', { status });
+  await db.write(async (sql) => {
+    if (standing.role === 'owner') {
+      await restartSync(sql, PHASE.toUpload);
+    } else {
+      await updateLog(sql, { phase: PHASE.seatLost });
+      await dropLogNotices(sql);
+    }
+    await addNotice(sql, 'server_restored');
+  }, 'sync');
+}
+
+/** A restored server may speak of an earlier seat, after whose end this parent was invited again. */
+async function seatEnded(context, standing, error) {
+  const { last_joined_at } = await context.call(standing, routes.account());
+  const isEarlierSeat = last_joined_at && last_joined_at < standing.joined_at;
+  return (isEarlierSeat ? forgotten : outOfLog)(context, standing, error);
+}
+
 /** New entries go up before any pull, so those that a quota refuses would stop the log being read. */
 async function readAnyway(context, standing, error) {
   if (standing.phase === PHASE.live && standing.waiting.length > 0) await pull(context, standing);
@@ -19,8 +40,8 @@ async function readAnyway(context, standing, error) {
 
 /** What a phone does about each refusal that concerns its whole log. None of them loses a record. */
 export const RECOVERIES = {
-  removed: outOfLog,
-  left: outOfLog,
+  removed: seatEnded,
+  left: seatEnded,
   household_deleted: outOfLog,
   account_deleted: forgetAccount,
 
@@ -30,19 +51,7 @@ export const RECOVERIES = {
       await addNotice(sql, 'server_restored');
     }, 'sync'),
 
-  /** A restore lost the log or the seat. The owner puts the log back; a partner waits for a code. */
-  async unknown_household({ db }, standing, error) {
-    if (standing.phase === PHASE.seatLost) throw error;
-    await db.write(async (sql) => {
-      if (standing.role === 'owner') {
-        await restartSync(sql, PHASE.toUpload);
-      } else {
-        await updateLog(sql, { phase: PHASE.seatLost });
-        await dropLogNotices(sql);
-      }
-      await addNotice(sql, 'server_restored');
-    }, 'sync');
-  },
+  unknown_household: forgotten,
 
   /** A restore went back to before the email was linked: signing in links it again. */
   async email_required({ session }, { user_id }) {

@@ -158,9 +158,17 @@ export async function openDevice(server, options = {}) {
 
     pushRaw: (...entries) => device.callRaw('POST', '/sync/push', { entries }),
 
-    async signIn(email) {
+    async verify(email) {
       await device.account.startEmail(email, 'en');
       return device.account.verifyEmail(email, await server.codeFor(email));
+    },
+
+    /** As `verify`, but on a new phone the parent also says that the email is their own. */
+    async signIn(email) {
+      const outcome = await device.verify(email);
+      if (outcome !== 'question' || (await device.log())) return outcome;
+      await device.account.answerQuestion({ merge: true });
+      return 'signed_in';
     },
   };
 

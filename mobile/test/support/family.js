@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { KINDS } from '@baby-log/core';
+import { createDatabase } from '../../../backend/test/support/databases.js';
 import { startServer } from '../../../backend/test/support/server.js';
 import { openDevice } from './device.js';
 
@@ -67,6 +68,14 @@ export async function openWorld(t, { version = TODAY, ...serverOptions } = {}) {
   }
 
   return { server, phone, solo, linked, couple, closePhones, updateApp, updateServer };
+}
+
+/** As `openWorld`, on PostgreSQL when TEST_DATABASE_URL is set. */
+export async function openWorldOnEitherDatabase(t) {
+  const { databaseUrl, drop } = await createDatabase();
+  const world = await openWorld(t, { databaseUrl });
+  t.after(drop);
+  return world;
 }
 
 export async function invite(owner, joiner, options) {

@@ -1,25 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import useSetAside from '../../hooks/account/useSetAside';
-import useUndoMerge from '../../hooks/account/useUndoMerge';
 import useFormat from '../../hooks/useFormat';
 import BusyRow from '../BusyRow';
 import Section from '../Section';
 
-/** The logs that this phone keeps apart, and the last merge, which can be. Most days, nothing. */
+/** The logs that this phone keeps apart. Most days, nothing. */
 export default function SetAsideLogs() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { logs, open, busyId } = useSetAside();
-  const undo = useUndoMerge();
-  if (logs.length === 0 && !undo.counts) return null;
+  const { logs, titleOf, open, busyId } = useSetAside();
+  if (logs.length === 0) return null;
 
   return (
-    <Section title={t(logs.length > 0 ? 'setAside.title' : 'merge.undo.section')}>
+    <Section title={t('setAside.title')}>
       {logs.map((log) => (
         <BusyRow
           key={log.id}
           icon="archive-outline"
-          title={t('setAside.name', { baby: log.baby.name })}
+          title={titleOf(log)}
           detail={t(log.onServer ? 'setAside.detailOnServer' : 'setAside.detail', {
             records: format.count('records', log.records),
           })}
@@ -28,16 +26,6 @@ export default function SetAsideLogs() {
           onPress={() => open(log)}
         />
       ))}
-      {Boolean(undo.counts) && (
-        <BusyRow
-          icon="arrow-undo-outline"
-          title={t('merge.undo.row')}
-          detail={undo.counts}
-          testID="undo-merge"
-          busy={undo.isPending}
-          onPress={undo.start}
-        />
-      )}
     </Section>
   );
 }

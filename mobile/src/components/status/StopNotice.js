@@ -10,13 +10,13 @@ import Notice from '../Notice';
 
 const MAX_SCALE = 1.15;
 
-function HeldUpNotice({ isBrief, maxScale }) {
+function HeldUpNotice({ problem, isBrief, maxScale }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Notice
       testID="notice-held_up"
-      message={t(isBrief ? 'sync.titles.heldUp' : 'sync.heldUpNotice')}
+      message={t(isBrief ? 'sync.titles.heldUp' : [`sync.stops.${problem}`, 'sync.heldUpNotice'])}
       isBrief={isBrief}
       maxScale={maxScale}
     >
@@ -36,13 +36,13 @@ function HeldUpNotice({ isBrief, maxScale }) {
  */
 export default function StopNotice({ style }) {
   const isBlocked = useBlocker() !== null;
-  const isHeldUp = useSyncStatus(({ problem }) => problem !== null);
-  if (!isBlocked && !isHeldUp) return null;
+  const problem = useSyncStatus((status) => status.problem);
+  if (!isBlocked && problem === null) return null;
 
   const Stop = isBlocked ? BlockerNotice : HeldUpNotice;
   return (
     <View style={style}>
-      <Stop isBrief={fontScale() > 1} maxScale={MAX_SCALE} />
+      <Stop problem={problem} isBrief={fontScale() > 1} maxScale={MAX_SCALE} />
     </View>
   );
 }

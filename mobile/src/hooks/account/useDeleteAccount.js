@@ -29,7 +29,7 @@ export default function useDeleteAccount() {
     const answer = await ask({
       icon: 'trash-outline',
       title: t('deleteAccount.title'),
-      message: effects.map((effect) => t(`deleteAccount.effects.${effect}`, words)).join(' '),
+      points: effects.map((effect) => t(`deleteAccount.effects.${effect}`, words)),
       choices: [
         ...(logs.some(({ records }) => records > 0) ? [exportChoice] : []),
         { id: 'confirm', label: t('common.delete'), variant: 'danger' },

@@ -1,6 +1,7 @@
 import { emailRule, MINUTE_MS } from '@baby-log/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { readStanding } from '../../db/standing';
 import { confirm } from '../../stores/dialog';
 import { keep, KEPT, useKept } from '../../stores/queries';
 import { showToast } from '../../stores/toast';
@@ -22,17 +23,19 @@ export default function useEmailSteps() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { params } = useRoute();
-  const { account } = usePhone();
+  const { db, account } = usePhone();
   const hasLog = useLog() !== null;
   const kept = useKept(KEPT.mail);
   const mail = useNow((now) => (now - kept?.sentAt < MAIL_KEPT_MS ? kept : null));
   const forgetMail = () => keep(KEPT.mail, null);
 
   async function explainNoLog(outcome, email) {
+    const hasEarlier = (await db.read(readStanding)).to_fetch.length > 0;
     const isStarting = await confirm({
       icon: 'mail-outline',
       title: t(`email.noLog.${outcome}.title`),
       message: t(`email.noLog.${outcome}.message`, { email }),
+      points: [hasEarlier && t('email.earlierLog')],
       action: t('email.startLog'),
       variant: 'main',
       cancelLabel: t('email.other'),

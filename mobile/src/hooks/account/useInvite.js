@@ -7,6 +7,7 @@ import { keep, KEPT, queryClient } from '../../stores/queries';
 import useLog from '../useLog';
 import useNow from '../useNow';
 import usePhone from '../usePhone';
+import useSyncStatus from '../useSyncStatus';
 import useMembers from './useMembers';
 import useServerAnswer from './useServerAnswer';
 import useStanding from './useStanding';
@@ -28,7 +29,9 @@ export default function useInvite() {
   const { db, account } = usePhone();
   const { email } = useStanding();
   const { isOwner, partner } = useMembers();
-  const canInvite = isOwner && !partner;
+  const isSignedOut = useSyncStatus((status) => status.signedOut);
+  // Signing a phone out from another ends the code that it kept.
+  const canInvite = isOwner && !partner && !isSignedOut;
   const { data, error, isFetchedAfterMount } = useServerAnswer(
     keyOf(useLog()),
     account.readInvite,
@@ -63,7 +66,7 @@ export default function useInvite() {
   }, [isBackFromEmail]);
 
   return {
-    canInvite,
+    canInvite: canInvite && error?.code !== 'signed_out',
     invite:
       data && !hasExpired ? { ...data, link: data.link ?? inviteLink(serverUrl, data) } : null,
     hasExpired,

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../stores/dialog';
-import { keep, KEPT } from '../../stores/queries';
+import { keep, KEPT, queryClient } from '../../stores/queries';
 import { showToast } from '../../stores/toast';
 import usePhone from '../usePhone';
 import useSyncStatus from '../useSyncStatus';
+import useMembers from './useMembers';
 import useServerAnswer from './useServerAnswer';
 import useStanding from './useStanding';
 import useStep from './useStep';
@@ -13,6 +14,7 @@ export default function usePhones() {
   const { t } = useTranslation();
   const { account } = usePhone();
   const { email } = useStanding();
+  const { isOwner, partner } = useMembers();
   const key = [...KEPT.phones, email];
   const isSignedIn = useSyncStatus((status) => Boolean(email) && !status.signedOut);
   const { data } = useServerAnswer(key, account.countPhones, { enabled: isSignedIn });
@@ -20,6 +22,7 @@ export default function usePhones() {
   const step = useStep(async () => {
     await account.signOutOthers();
     keep(key, 1);
+    queryClient.removeQueries({ queryKey: KEPT.invite });
     showToast({ message: t('phones.done') });
   });
 
@@ -27,7 +30,11 @@ export default function usePhones() {
     const isSure = await confirm({
       icon: 'phone-portrait-outline',
       title: t('phones.title'),
-      message: t('phones.message', { email }),
+      points: [
+        t('phones.effect', { email }),
+        t('phones.kept'),
+        isOwner && !partner && t('phones.invite'),
+      ],
       action: t('phones.action'),
     });
     if (isSure) step.run();

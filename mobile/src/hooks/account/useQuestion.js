@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { readQuestion } from '../../db/question';
 import useLogQuery from '../useLogQuery';
 import usePhone from '../usePhone';
@@ -21,5 +22,12 @@ export default function useQuestion() {
     if (next) navigation.replace(next);
     else navigation.goBack();
   });
-  return { question: useLogQuery(readQuestion), answer, cancel };
+
+  const question = useLogQuery(readQuestion);
+  const isAnsweredElsewhere = question === null && answer.isIdle && cancel.isIdle;
+  const leave = useEffectEvent(goHome);
+  useEffect(() => {
+    if (isAnsweredElsewhere) leave();
+  }, [isAnsweredElsewhere]);
+  return { question, answer, cancel };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { previewMerge } from '../../db/merges';
 import { listSetAside } from '../../db/setAside';
@@ -31,6 +32,14 @@ export default function useSetAside() {
     current: current.baby.name,
   });
 
+  /** Two logs of one baby are told apart by the days that they span. */
+  function titleOf({ baby, from, to }) {
+    if (!from) return t('setAside.name', { baby: baby.name });
+    const [first, last] = [from, to].map(format.monthAndDay);
+    const days = isSameDay(from, to) ? first : t('merge.span', { from: first, to: last });
+    return t('setAside.nameWithDays', { baby: baby.name, days });
+  }
+
   const actions = {
     export: (log) => exportLogs([log]),
     async merge(log) {
@@ -60,7 +69,7 @@ export default function useSetAside() {
       isWhole && describeBrought(await db.read((sql) => previewMerge(sql, log.id)), t, format);
     const action = await ask({
       icon: 'archive-outline',
-      title: t('setAside.name', wordsFor(log)),
+      title: titleOf(log),
       message: [
         t(isSameBaby ? 'setAside.message' : 'setAside.messageOtherBaby', wordsFor(log)),
         isWhole && (counts ? t('setAside.brings', { counts }) : t('merge.nothingNew')),
@@ -76,5 +85,5 @@ export default function useSetAside() {
     if (action) step.run({ action, log });
   }
 
-  return { logs, open, busyId: step.isPending && step.variables.log.id };
+  return { logs, titleOf, open, busyId: step.isPending && step.variables.log.id };
 }

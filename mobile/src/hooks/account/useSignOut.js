@@ -30,32 +30,32 @@ export default function useSignOut() {
     });
 
   async function agreesToLose(atRisk) {
-    const { records, setAside, total } = atRisk;
+    const { records, setAside, total, isUnchecked } = atRisk;
+    const counted = (count) => ({ records: format.count('records', count) });
     const answer = await ask({
       icon: 'warning-outline',
-      title: t('signOut.unsentTitle', { records: format.count('records', total) }),
-      message: [
-        records > 0 && t('signOut.unsent', { records: format.count('records', records) }),
-        total > records &&
-          t('signOut.setAside', { records: format.count('records', total - records) }),
-        t('signOut.lost'),
-      ]
-        .filter(Boolean)
-        .join('\n'),
+      title: total > 0 ? t('signOut.unsentTitle', counted(total)) : t('signOut.title'),
+      points: [
+        records > 0 && t('signOut.unsent', counted(records)),
+        total > records && t('signOut.setAside', counted(total - records)),
+        total > 0 && t('signOut.lost'),
+        isUnchecked && t('signOut.unchecked', { email }),
+      ],
       choices: [
         { id: 'export', label: t('account.export'), variant: 'main' },
         { id: 'discard', label: t('signOut.discard'), variant: 'danger' },
       ],
     });
     if (answer !== 'export') return answer === 'discard';
-    await exportLogs(records > 0 ? [await db.read(summariseCurrent), ...setAside] : setAside);
+    const current = records > 0 || isUnchecked ? [await db.read(summariseCurrent)] : [];
+    await exportLogs([...current, ...setAside]);
     return agreesToLose(atRisk);
   }
 
   return useStep(async () => {
     await importWidgetTaps(db);
     const atRisk = await account.prepareSignOut();
-    const discard = atRisk.total > 0;
+    const discard = atRisk.total > 0 || atRisk.isUnchecked;
     if (!(await (discard ? agreesToLose(atRisk) : agreesToGo()))) return;
     await account.signOut({ discard });
   });

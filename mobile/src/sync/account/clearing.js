@@ -11,31 +11,33 @@ import { isOnServer, STATE } from '../../domain/standing.js';
 import { effectsOfDeletion } from '../../domain/transitions.js';
 import { HEALTHY, storedStatus, updateStatus } from '../status.js';
 import { ignoreRefusal, ignoreServerFailure } from './failures.js';
+import { finishSignOut, retireToken } from './phones.js';
 
 /**
  * What exists only on this phone. Widget taps count once they have been imported.
  *
  * @typedef {object} AtRisk
- * @property {number} records Of the current log: pending, parked, or all if the server may lack it.
+ * @property {number} records Of the current log: pending, parked, or all if it is not on the server.
  * @property {import('../../db/setAside.js').LogSummary[]} setAside
  * @property {number} total The two together.
+ * @property {boolean} isUnchecked The server has refused this phone, so it cannot be asked whether it
+ *   still has the rest. A restore may have lost both the token and the log.
  *
  * @returns {Promise<AtRisk>}
  */
 async function readAtRisk(sql, token) {
   const { log_id, phase } = await readStanding(sql);
-  // A server that has lost the token, as in a restore, may have lost the log with it.
-  const records =
-    token && isOnServer(phase)
-      ? (await countWaiting(sql)) + (await listParked(sql)).length
-      : (await summariseLog(sql, log_id)).records;
+  const records = isOnServer(phase)
+    ? (await countWaiting(sql)) + (await listParked(sql)).length
+    : (await summariseLog(sql, log_id)).records;
   const setAside = await listSetAside(sql);
-  return { records, setAside, total: setAside.reduce((sum, log) => sum + log.records, records) };
+  const total = setAside.reduce((sum, log) => sum + log.records, records);
+  return { records, setAside, total, isUnchecked: isOnServer(phase) && !token };
 }
 
 /** The keychain goes first: a kill between the two must not leave a token behind on a clear phone. */
 async function startAfresh({ db, session, status }, check) {
-  await session.forgetAll();
+  await session.forgetSignIn();
   const standing = await db.write(async (sql) => {
     await check?.(sql);
     await clearPhone(sql);
@@ -92,20 +94,21 @@ export function clearingSteps(context) {
 
     /**
      * Clears the phone, after `prepareSignOut`; offline too. Fails with `email_required` for an
-     * anonymous parent, and with `unsent_records` if anything would be lost and `discard` is not set.
+     * anonymous parent, and with `unsent_records` if anything could be lost and `discard` is not set.
      */
     signOut: ({ discard = false } = {}) =>
       exclusive(async (standing) => {
         if (!standing.email) throw new ApiError('email_required');
         const token = await session.tokenOf(standing);
         async function check(sql) {
-          if (!discard && (await readAtRisk(sql, token)).total > 0)
-            throw new ApiError('unsent_records');
+          const { total, isUnchecked } = await readAtRisk(sql, token);
+          if (!discard && (total > 0 || isUnchecked)) throw new ApiError('unsent_records');
         }
         // Once for the token's sake, and again with the clearing, for a tap that came between.
         await db.read(check);
+        await retireToken(context, standing);
         await startAfresh(context, check);
-        if (token) await session.send(routes.signOut(), { token }).catch(ignoreServerFailure);
+        await finishSignOut(context);
       }),
 
     /**

@@ -11,6 +11,7 @@ import { PLAN } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
 import { findMember } from '../../domain/members.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
+import { cancelQuestion } from './question.js';
 
 /** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
 async function finishJoin({ db, call, now }, standing) {
@@ -52,8 +53,12 @@ export function joiningSteps(context) {
     // A lost seat is just what a new code is for.
     await syncFully().catch(allowing('unknown_household'));
     const standing = await db.read(readStanding);
-    // The account's own log may not be on this phone yet, and a join would leave it behind.
-    if (standing.state === STATE.asking) throw new ApiError('log_changed');
+    if (standing.state === STATE.asking) {
+      // The account's own log may not be on this phone yet, and a join would leave it behind.
+      if (standing.log_id) throw new ApiError('log_changed');
+      // On a new phone, a code answers "Whose email is this?"
+      await cancelQuestion(context, standing);
+    }
     return call(standing, routes.redeem({ ...invite, preview: true }));
   }
 

@@ -1,7 +1,20 @@
 import { routes } from '../../api/routes.js';
 import { updatePhone } from '../../db/phone.js';
+import { keepShutOuts } from '../../db/shutOuts.js';
 import { readStanding } from '../../db/standing.js';
 import { ignoreServerFailure } from './failures.js';
+
+/** Takes an account's token out of use on this phone. `finishSignOut` ends it on the server. */
+export async function retireToken({ db, session }, account) {
+  await db.write((sql) => updatePhone(sql, { to_sign_out: 1 }), null);
+  await session.retireToken(account);
+}
+
+/** Until this gets through, the account counts this among its phones. It holds nothing else up. */
+export async function finishSignOut({ db, session }) {
+  const forget = () => db.write((sql) => updatePhone(sql, { to_sign_out: 0 }), null);
+  await session.endRetired().then(forget, ignoreServerFailure);
+}
 
 /** The steps for a parent who has lost a phone, or given one away. */
 export function phonesSteps({ db, call, exclusive, syncFully }) {
@@ -9,11 +22,14 @@ export function phonesSteps({ db, call, exclusive, syncFully }) {
     /** How many phones are signed in to the account, this one included. */
     countPhones: async () => (await call(await db.read(readStanding), routes.account())).phones,
 
-    /** Signs out every other phone of the account. If a restore undoes that, a sync does it again. */
+    /** Signs out every other phone of the account, and ends an unused invite, which they may show. */
     signOutOthers: () =>
       exclusive(async (standing) => {
-        const { ended_at } = await call(standing, routes.signOutOthers());
-        await db.write((sql) => updatePhone(sql, { others_ended_at: ended_at }), null);
+        const { ended_at, shut_outs } = await call(standing, routes.signOutOthers());
+        await db.write(async (sql) => {
+          await updatePhone(sql, { others_ended_at: ended_at });
+          await keepShutOuts(sql, shut_outs);
+        }, null);
         // A restore to before now is noticed only by a phone that has seen the log since.
         await syncFully().catch(ignoreServerFailure);
       }),

@@ -1,4 +1,3 @@
-import { routes } from '../../api/routes.js';
 import { mergeLog } from '../../db/merges.js';
 import { detachLog, enterLog, setAside } from '../../db/moves.js';
 import { addNotice, dropNotice } from '../../db/notices.js';
@@ -7,7 +6,7 @@ import { readQuestion } from '../../db/question.js';
 import { PLAN } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
 import { PHASE, STATE } from '../../domain/standing.js';
-import { ignoreServerFailure } from './failures.js';
+import { finishSignOut, retireToken } from './phones.js';
 
 /** Saves the merge question. `account` is the server's: who the phone would be, and in which log. */
 export function saveQuestion(sql, reason, { token, ...account }, setAsideId) {
@@ -48,8 +47,17 @@ async function answer(sql, { account, setAsideId }, merge, now) {
   return followAccount(sql, account, merge ? PLAN.merge : PLAN.keep, now);
 }
 
+/** Drops the merge question, and ends the token of a sign-in that waited for its answer. */
+export async function cancelQuestion(context, { intent: { account }, user_id }) {
+  await context.db.write((sql) => saveIntent(sql, null), 'sync');
+  if (account.user_id === user_id) return;
+  await retireToken(context, account);
+  await finishSignOut(context);
+}
+
 /** The steps that settle what `readQuestion` shows, and a notice. All work offline. */
-export function questionSteps({ db, session, exclusive, now }) {
+export function questionSteps(context) {
+  const { db, exclusive, now } = context;
   const withQuestion = (step) =>
     exclusive((standing) => standing.state === STATE.asking && step(standing.intent, standing));
 
@@ -59,15 +67,7 @@ export function questionSteps({ db, session, exclusive, now }) {
       withQuestion((intent) => db.write((sql) => answer(sql, intent, merge, now()), 'sync')),
 
     /** Gives up the sign-in that raised the merge question. The phone is as it was before. */
-    cancelQuestion: () =>
-      withQuestion(async ({ account: { user_id } }, standing) => {
-        await db.write((sql) => saveIntent(sql, null), 'sync');
-        if (user_id === standing.user_id) return;
-        const token = await session.tokenOf({ user_id });
-        await session.keepToken({ user_id });
-        // Or the account would count this among its phones.
-        await session.send(routes.signOut(), { token }).catch(ignoreServerFailure);
-      }),
+    cancelQuestion: () => withQuestion((_intent, standing) => cancelQuestion(context, standing)),
 
     dismissNotice: (topic) => db.write((sql) => dropNotice(sql, topic), 'sync'),
   };

@@ -1,6 +1,8 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
+import { isAllOnServer } from '../../db/earlierLogs.js';
 import { readLog } from '../../db/logs.js';
+import { hasBroughtElsewhere } from '../../db/members.js';
 import { bringsAnything, dropCopies, mergeLog, previewMerge, undoMerge } from '../../db/merges.js';
 import { setAside } from '../../db/moves.js';
 import { purgeErased, saveIntent, updatePhone } from '../../db/phone.js';
@@ -15,6 +17,7 @@ async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
   // A phone that is out of the log again has nothing to ask about it.
   if (state !== STATE.live) return setAside(sql, id, PLAN.keep);
   if (!bringsAnything(await previewMerge(sql, id))) return dropLog(sql, id);
+  if (plan === PLAN.moved && (await isAllOnServer(sql, id))) return setAside(sql, id, PLAN.keep);
   await planLog(sql, id, null);
   const { baby, members } = await readLog(sql);
   return saveQuestion(sql, plan, { user_id, email, baby, members }, id);
@@ -23,6 +26,16 @@ async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
 /** Does what was planned for a set-aside log, now that it can be compared with the current one. */
 export const settlePlan = ({ db, now }, standing) =>
   db.write(async (sql) => carryOut(sql, await findPlanned(sql), standing, now()), 'sync');
+
+/** Takes back a question that another phone of the account may have answered, to compare again. */
+export async function checkQuestion({ db, call }, standing) {
+  const { members } = await call(standing, routes.account());
+  if (!(await db.read((sql) => hasBroughtElsewhere(sql, members)))) return;
+  await db.write(async (sql) => {
+    await planLog(sql, standing.intent.setAsideId, standing.intent.reason);
+    await saveIntent(sql, null);
+  }, 'sync');
+}
 
 /** The steps for the logs of `listSetAside` (db/setAside.js). Each fails with `record_gone`. */
 export function setAsideSteps({ db, call, exclusive, now }) {

@@ -1,26 +1,33 @@
 import { LIMITS } from '@baby-log/core';
 import { routes } from '../../api/routes.js';
 import { readLog, updateLog } from '../../db/logs.js';
-import { markRemoved, readOwnMember } from '../../db/members.js';
+import { markRemoved, readMembers, readOwnMember } from '../../db/members.js';
 import { addNotice } from '../../db/notices.js';
 import { followMembers } from '../../db/partner.js';
 import { purgeErased, updatePhone } from '../../db/phone.js';
 import { markProfileSent } from '../../db/profile.js';
 import { PLAN } from '../../db/setAside.js';
+import { listShutOuts } from '../../db/shutOuts.js';
 import { PHASE } from '../../domain/standing.js';
 import { followsAccount } from '../../domain/transitions.js';
 import { finishDeletion } from './clearing.js';
-import { fetchEarlierLog } from './earlierLog.js';
+import { fetchEarlierLog, offerEarlierLog } from './earlierLog.js';
 import { ignoreRefusal } from './failures.js';
 import { resumeJoin } from './joining.js';
+import { finishSignOut } from './phones.js';
 import { followAccount } from './question.js';
-import { settlePlan } from './setAside.js';
+import { checkQuestion, settlePlan } from './setAside.js';
+
+const authorsAmong = (members) => members.filter(({ left_at }) => left_at).slice(-LIMITS.authors);
 
 /** What a sync does for the account, with no one waiting. `chooseUpkeep` says which is due. */
 export const UPKEEP = {
   resumeJoin,
   fetchEarlierLog,
+  offerEarlierLog,
   finishDeletion,
+  finishSignOut,
+  checkQuestion,
   settlePlan,
   purgeErased: ({ db }) => purgeErased(db),
 
@@ -33,7 +40,7 @@ export const UPKEEP = {
 
   async createHousehold({ db, call }, standing) {
     const { baby, members: before } = await db.read(readLog);
-    const authors = before.filter((member) => member.left_at).slice(-LIMITS.authors);
+    const authors = authorsAmong(before);
     const { members } = await call(standing, routes.createHousehold(standing, baby, authors));
     await db.write(async (sql) => {
       await followMembers(sql, standing, members);
@@ -41,6 +48,11 @@ export const UPKEEP = {
     }, 'sync');
   },
 
+  async repeatShutOuts({ db, call }, standing) {
+    await call(standing, routes.repeatShutOuts(await db.read(listShutOuts)));
+  },
+
+  // These two need no seal, so they also hold for a backup that is older than the server's key.
   async repeatRemoval({ db, call }, standing) {
     await call(standing, routes.removeMember(standing, standing.to_remove));
     await db.write((sql) => markRemoved(sql, standing.to_remove), null);
@@ -61,8 +73,10 @@ export const UPKEEP = {
   async sendProfile({ db, call }, standing) {
     const sent = await db.read(readOwnMember);
     const { display_name, colour, profile_at, brought } = sent;
+    // A merge can bring the records of a parent whom the log does not know.
+    const authors = brought ? authorsAmong(await db.read(readMembers)) : [];
     const send = (profile) =>
-      call(standing, routes.updateMember(standing, { ...profile, profile_at, brought }));
+      call(standing, routes.updateMember(standing, { ...profile, profile_at, brought, authors }));
     let isColourTaken = false;
     const member = await send(profile_at && { display_name, colour }).catch((error) => {
       isColourTaken = error.code === 'colour_taken';
