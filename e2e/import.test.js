@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { zipSync } from 'fflate';
 import { byId, newParent, openApp, sees, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
 import { pickFiles } from './support/importing.js';
@@ -25,7 +26,7 @@ test('a file is previewed, added with no network, known again, and taken back', 
     await byId(page, 'import-no_end').innerText(),
     /never ended[^]*baby-connect.csv, row 16/,
   );
-  await byId(page, 'import-before-birth').waitFor();
+  await sees(byId(page, 'import-other-baby'), 'These files are about Kid');
   await tap(page, 'import-confirm');
 
   await sees(page, 'Imported 14 records.');
@@ -66,6 +67,17 @@ test('a refusal names its cause, and what a file cannot tell is asked', async (t
   await tap(page, 'tab-history');
   await sees(page, '2 Dec');
   await sees(historyRows(page), '104 ml');
+
+  // The browser's own decoders read this, and the code for a zip is only now loaded.
+  await openImport(page);
+  const inCp949 = Buffer.from('Baby,Time,Status,Note\n,2026-01-05 10:00,Wet,\x8c\x63', 'latin1');
+  await pickFiles(page, ['a.zip', zipSync({ 'diaper.csv': inCp949 })]);
+  await sees(byId(page, 'import-windows-1252'), 'Wet,Œc');
+  await tap(page, 'import-euc-kr');
+  await byId(page, 'import-before-birth').waitFor();
+  await tap(page, 'import-confirm');
+  await tap(page, 'tab-history');
+  await sees(historyRows(page), '똠');
 });
 
 test('on the first screen, the file starts the log', async (t) => {

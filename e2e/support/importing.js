@@ -4,7 +4,7 @@ import { tap } from './page.js';
 
 const FIXTURES = join(import.meta.dirname, '../../mobile/test/fixtures/import');
 
-/** Chooses `files` on the import screen: each a fixture's name, or `[name, text]`. */
+/** Chooses `files` on the import screen: each a fixture's name, or `[name, text or bytes]`. */
 export async function pickFiles(page, ...files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'import-pick')]);
   const toFile = async (file) => {

@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkRecord, MINUTE_MS, toInstant } from '@baby-log/core';
+import { checkRecord, DETAIL_FIELDS, MINUTE_MS, toInstant } from '@baby-log/core';
 import Papa from 'papaparse';
 import { buildCsv } from '../src/db/csvExport.js';
 import { createRecord, editRecord, newId } from '../src/db/edits.js';
 import { startLog } from '../src/db/logs.js';
 import { readQuestion } from '../src/db/question.js';
 import { storeRecords } from '../src/db/rows.js';
+import { csvFields } from '../src/domain/csv.js';
 import { createFormat } from '../src/i18n/format.js';
 import i18n from '../src/i18n/index.js';
 import { DAD, openWorld, settle } from './support/family.js';
+import { imported, lineOf } from './support/importing.js';
 import { addEntry, BABY, openLog } from './support/log.js';
 
 process.env.TZ = 'America/New_York';
@@ -178,4 +180,48 @@ test('an earlier log that came down from the server is exported under its own na
   const { own } = await dad.db.read(readQuestion);
   const names = (await rowsOf(dad.db, 'entries', own.id)).map((row) => row.recorded_by);
   assert.deepEqual(names, ['민수', '민수']);
+});
+
+test('every detail of an entry has a column', () => {
+  assert.deepEqual(
+    DETAIL_FIELDS.filter((field) => !csvFields('entries').includes(field)),
+    [],
+  );
+});
+
+test("a food, a pumping's sides and a nursing with no side come back in an import", async () => {
+  const db = await openLog();
+  const entries = [
+    { type: 'feed', feed_kind: 'solids', food: '=배, "퓌레"' },
+    { type: 'other', other_kind: 'pump', amount_ml: 70.5, left_ml: 70.5, right_ml: 0 },
+    { type: 'feed', at_breast: true, ended_at: toInstant(NOW + 10 * MINUTE_MS) },
+  ];
+  for (const [at, entry] of entries.entries())
+    await addEntry(db, { ...entry, started_at: toInstant(NOW + at * MINUTE_MS) });
+  const log = await imported({ 'a.csv': await textOf(db, 'entries') });
+  assert.deepEqual(log.entries.map(lineOf), [
+    '01-05 09:00 feed food==배, "퓌레" solids',
+    '01-05 09:01 other amount_ml=70.5 left_ml=70.5 pump right_ml=0',
+    '01-05 09:02 8m feed at_breast=true',
+  ]);
+  assert.deepEqual(log.groups, { solids: 1, pump: 1, nursing: 1 });
+});
+
+test('Dad, and a parent with no name, are who they were, from a phone in either language', async () => {
+  for (const language of ['en', 'ko']) {
+    const theirs = createFormat({ t: i18n.getFixedT(language), language, units });
+    for (const [name, expected] of [
+      [':dad', ':dad'],
+      [':mum', ':mum'],
+      ['', ':owner'],
+    ]) {
+      const db = await openLog();
+      await setName(db, name);
+      await addEntry(db, { type: 'feed', started_at: AT });
+      await addFeeds(db, 1);
+      const text = (await buildCsv(db, 'entries', { format: theirs })).join('');
+      const { entries } = await imported({ 'a.csv': text });
+      assert.deepEqual(entries.map((entry) => entry.recorded_by).sort(), [expected, 'Baby Log']);
+    }
+  }
 });

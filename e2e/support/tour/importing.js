@@ -16,6 +16,15 @@ export async function* importing({ page, typed: { baby } }) {
   await byId(page, 'import-questions').waitFor();
   yield 'import-questions';
 
+  // Its note is 0xA1A4, which is a middle dot in Korean Excel's encoding.
+  const saved = Buffer.from(
+    'Baby,Time,Status,Note\n,2026-12-02 10:00,1,2 3 4 5 6 7 \xa1\xa4',
+    'latin1',
+  );
+  await pickFiles(page, [baby, saved]);
+  await byId(page, 'import-euc-kr').waitFor();
+  yield 'import-encoding';
+
   const types = ['Sleep', 'Diaper', 'Tummy time', 'Temp', baby];
   const header = 'Type,Start,Start Condition,Start Location,End Condition';
   await pickFiles(

@@ -1,6 +1,5 @@
 import { withPairsCombined } from '@baby-log/core';
 import { csvFields, csvHeader, csvLines, oldestFirst } from '../domain/csv.js';
-import { findMember } from '../domain/members.js';
 import { selectRecords } from './rows.js';
 
 // Small enough that a tap waits for one batch at most, in the database's queue or on the thread.
@@ -62,11 +61,12 @@ async function readRecorders(sql, logId) {
 export async function buildCsv(db, kind, { logId, format }) {
   const { id, members } = await db.read((sql) => readRecorders(sql, logId));
   const names = new Map();
-  function nameOf(userId) {
-    if (!names.has(userId)) names.set(userId, format.memberName(findMember(members, userId)));
-    return names.get(userId);
+  function memberName(member) {
+    const key = `${member?.user_id} ${member?.role} ${member?.display_name}`;
+    if (!names.has(key)) names.set(key, format.memberName(member));
+    return names.get(key);
   }
-  const reader = { units: format.units, nameOf };
+  const reader = { units: format.units, members, memberName };
 
   const rows = await readRows(db, kind, id);
   const parts = [csvHeader(kind)];

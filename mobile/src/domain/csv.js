@@ -1,5 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
+import { authorOf, enderOf } from './members.js';
 import { inUnit, unitOf } from './units.js';
 
 // Without it, Excel reads Hangul as another encoding.
@@ -13,44 +14,44 @@ const FORMULA = /^'*(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 export const unescapeFormula = (cell) =>
   cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 
-const plain = (field) => ({ field, names: [field], cells: (value) => [value] });
+// A column is made of stored `fields`, and its `cells(record, reader)` stand under its `names`.
 
-const instant = (field) => ({
-  field,
-  names: [field],
-  cells: (value) => [value && formatISO(new Date(value))],
+const column = (field, names, cellsOf) => ({
+  fields: [field],
+  names,
+  cells: (record, reader) => cellsOf(record[field], reader),
 });
+
+const plain = (field) => column(field, [field], (value) => [value]);
+
+const flag = (field) => column(field, [field], (isSet) => [isSet ? 'true' : null]);
+
+const instant = (field) => column(field, [field], (value) => [value && formatISO(new Date(value))]);
 
 /** What `instant` leaves out, so that an import gives back the very time. */
-const milliseconds = (field, name) => ({
-  field,
-  names: [name],
-  cells: (value) => [value && Number(value.slice(-4, -1))],
-});
+const milliseconds = (field, name) =>
+  column(field, [name], (value) => [value && Number(value.slice(-4, -1))]);
 
 /** The stored metric value, then the same as the parent sees it, then that unit. */
-const quantity = (field, name) => ({
-  field,
-  names: [field, name, `${name}_unit`],
-  cells(value, { units }) {
+const quantity = (field, name) =>
+  column(field, [field, name, `${name}_unit`], (value, { units }) => {
     const unit = unitOf(field, units);
     return value === null ? [null, null, null] : [value, inUnit(value, unit), unit];
-  },
-});
+  });
 
 const recorder = {
-  field: 'recorded_by',
+  fields: ['recorded_by', 'author_name'],
   names: ['recorded_by'],
-  cells: (userId, { nameOf }) => [nameOf(userId)],
+  cells: (record, { members, memberName }) => [memberName(authorOf(members, record))],
 };
 
 const ender = {
-  field: 'ended_by',
+  fields: ['ended_by', 'ender_name'],
   names: ['ended_by'],
-  cells: (userId, { nameOf }) => [userId && nameOf(userId)],
+  cells: (entry, { members, memberName }) => [
+    entry.ended_by && memberName(enderOf(members, entry)),
+  ],
 };
-
-const flag = (field) => ({ field, names: [field], cells: (isSet) => [isSet ? 'true' : null] });
 
 // Each file starts with the record's id and the time that its rows are sorted by. Spreadsheets and
 // scripts count on each column's place, so a new one goes last.
@@ -86,18 +87,21 @@ const COLUMNS = {
 };
 
 /** The stored fields that a file is made of. A `row` below is their values, in this order. */
-export const csvFields = (kind) => COLUMNS[kind].map(({ field }) => field);
+export const csvFields = (kind) => [...new Set(COLUMNS[kind].flatMap(({ fields }) => fields))];
 
 export const oldestFirst = (a, b) => (a[1] < b[1] ? -1 : Number(a[1] > b[1]));
 
 export const csvHeader = (kind) =>
   BOM + Papa.unparse([COLUMNS[kind].flatMap(({ names }) => names)]);
 
-/** The text that adds `rows` to a file. `reader` holds the parent's `units`, and `nameOf(userId)`. */
+/** The text that adds `rows` to a file. `reader` is `{ units, members, memberName(member) }`. */
 export function csvLines(kind, rows, reader) {
+  const fields = csvFields(kind);
+  const record = {};
   const table = rows.map((row) => {
+    fields.forEach((field, at) => (record[field] = row[at]));
     const line = [];
-    COLUMNS[kind].forEach(({ cells }, index) => line.push(...cells(row[index], reader)));
+    for (const { cells } of COLUMNS[kind]) line.push(...cells(record, reader));
     return line;
   });
   return NEWLINE + Papa.unparse(table, { newline: NEWLINE, escapeFormulae: FORMULA });

@@ -3,7 +3,7 @@ import { lengthOf, MINUTE_MS } from '@baby-log/core';
 import { format } from 'date-fns/format';
 import { importPlan, previewPlan } from '../../src/db/imports.js';
 import { selectRecords } from '../../src/db/rows.js';
-import { nameInId } from '../../src/domain/authors.js';
+import { authorNameOf, enderNameOf } from '../../src/domain/authors.js';
 import { unpack } from '../../src/domain/import/files.js';
 import { readItems } from '../../src/domain/import/items.js';
 import { planImport } from '../../src/domain/import/plan.js';
@@ -65,14 +65,21 @@ export const liveRecords = (db, kind = 'entries') =>
     ),
   );
 
-const BOOKKEEPING = ['id', 'baby_id', 'updated_at', 'field_at', 'sync_state'];
+const BOOKKEEPING = [
+  ...['id', 'baby_id', 'updated_at', 'field_at', 'sync_state'],
+  ...['steps', 'origin', 'replaced', 'author_name', 'ender_name'],
+];
 
 /** A record's filled fields, with its authors by name. */
 export const inShort = (record) =>
   Object.fromEntries(
-    Object.entries(record)
-      .filter(([field, value]) => value !== null && value !== false && !BOOKKEEPING.includes(field))
-      .map(([field, value]) => [field, field.endsWith('_by') ? nameInId(value) : value]),
+    Object.entries({
+      ...record,
+      recorded_by: authorNameOf(record),
+      ended_by: record.ended_by ? enderNameOf(record) : null,
+    }).filter(
+      ([field, value]) => value !== null && value !== false && !BOOKKEEPING.includes(field),
+    ),
   );
 
 export const countsOf = (tallies) =>

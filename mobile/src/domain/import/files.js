@@ -2,8 +2,8 @@ import { ImportRefusal, refusePast } from './refusal.js';
 
 const MEGABYTE = 1_000_000;
 const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
-// Folders, and what a Mac adds to a zip.
-const NO_FILE = /[/\\]$|(^|\/)(\.[^./]|__MACOSX\/)/;
+// What a Mac adds to a zip.
+const HIDDEN = /(^|\/)(\.[^./]|__MACOSX\/)/;
 // An .xlsx or .ods file is a zip too, and its parts mean nothing to a parent.
 const WORKBOOK_PARTS = ['[Content_Types].xml', 'mimetype'];
 
@@ -30,9 +30,10 @@ export async function unpack(picked) {
     try {
       for await (const { size, readBytes, ...entry } of entriesOf(bytes)) {
         if (WORKBOOK_PARTS.includes(entry.path)) throw new ImportRefusal('spreadsheet', { name });
-        if (NO_FILE.test(entry.path)) continue;
         admit(size);
-        await add({ ...entry, bytes: await readBytes() });
+        // Reading checks the name too, which damage could have made a hidden one.
+        const file = { ...entry, bytes: await readBytes() };
+        if (!HIDDEN.test(file.path)) await add(file);
       }
     } catch (error) {
       throw error instanceof ImportRefusal ? error : new ImportRefusal('broken_zip', { name });

@@ -15,7 +15,8 @@ export function withUnit(text, unit) {
 }
 
 /** Whether there is a quantity, and it is not zero. It need not be one that can be read. */
-export const isStated = (quantity) => quantity !== '' && !/^[0:.,]+(?![\d:.,])/.test(quantity);
+export const isStated = (quantity) =>
+  quantity !== '' && !/^[0:.,]+(?![\d:.,])/.test(plainText(quantity));
 
 // Huckleberry's "2.05ft.in" and "9.75lbs.oz" are decimal feet and pounds, with no inches or ounces.
 const OTHER_UNITS = [

@@ -1,12 +1,13 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js/index-native.js';
 
 // A zip lists each file twice. With both lists compared and the checksums too, damage always shows.
-const OPTIONS = { checkCrc32: true, checkLocalDirectory: true, useWebWorkers: false };
+const OPTIONS = { checkCrc32: true, strictness: 'strict', useWebWorkers: false };
 
-/** A zip's files and folders. `readBytes()` rejects if there are more or fewer than `size`. */
+/** A zip's files. `readBytes()` rejects if there are more or fewer than `size`. */
 export async function* entriesOf(bytes) {
   const reader = new ZipReader(new Uint8ArrayReader(bytes), OPTIONS);
   for await (const entry of reader.getEntriesGenerator()) {
+    if (entry.directory) continue;
     yield {
       path: entry.filename,
       // Windows writes a path in the computer's own encoding, and does not say which.
