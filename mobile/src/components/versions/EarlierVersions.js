@@ -41,7 +41,7 @@ export default function EarlierVersions({ kind, id, onBeforeRestore }) {
         testID={`version-${at}`}
         title={title}
         detail={[detail, when].filter(Boolean).join('\n')}
-        label={[t('deleted.restore'), title, detail, when].filter(Boolean).join(', ')}
+        label={[title, detail, when, t('deleted.restore')].filter(Boolean).join(', ')}
         onPress={() => bringBack(version)}
         trailing={
           <ThemedText variant="label" tone="accent">
