@@ -1,7 +1,7 @@
 // The measurement, profile and first forms keep what is typed, and erase nothing that is not seen.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { byId, inView, openApp, sees, serve, tap } from './support/app.js';
+import { byId, inView, newParent, openApp, sees, serve, tap } from './support/app.js';
 import { pickFiles } from './support/importing.js';
 import { shareLog } from './support/sharing.js';
 
@@ -67,6 +67,30 @@ test('an open form shows what the partner saves, and asks before it replaces tha
   await sees(byId(mum, 'settings-profile'), 'Jiwu');
   await tap(mum, 'settings-profile');
   await holds(mum, 'due-date', '2026-11-19');
+});
+
+test('a restored measurement shows in its form, and what was being typed can be got back', async (t) => {
+  const page = await newParent(t, PHONE);
+  await tap(page, 'tab-growth');
+  await tap(page, 'add-measurement');
+  for (const weight of ['5.8', '8.5']) {
+    await fill(page, { weight });
+    await tap(page, 'save-measurement');
+    await row(page).click();
+  }
+  async function restore(text) {
+    await tap(page, 'earlier-versions');
+    await byId(page, /^version-/)
+      .filter({ hasText: text })
+      .click();
+  }
+  await fill(page, { weight: '6.1' });
+  await restore(/5\.8/);
+  await holds(page, 'weight', '5.8');
+  await restore(/6\.1/);
+  await holds(page, 'weight', '6.1');
+  await tap(page, 'back');
+  await sees(row(page), /^6.1\skg/);
 });
 
 test('the first form fits a small phone, and is typed once for Import and back', async (t) => {

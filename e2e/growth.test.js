@@ -139,3 +139,38 @@ test(
     assert.equal(await byId(page, 'chart-weight').locator('circle').count(), 2);
   },
 );
+
+test('a newborn’s weights show their changes', async (t) => {
+  const measurements = [
+    ['01', 2.15],
+    ['03', 1.96],
+    ['06', 2.04],
+  ].map(([day, weight_kg]) => measurement({ measured_on: `2027-01-${day}`, weight_kg }));
+  const { page } = await joinFilledLog(t, { ...PHONE, born: '2027-01-01', measurements });
+  await tap(page, 'tab-growth');
+  await sees(byId(page, 'growth-weight'), /^−110\sg \(−5.1%\) from birth$/);
+  await sees(rows(page).first(), /\+80\sg since 3\sJan/);
+  await sees(byId(page, 'chart-weight'), 'Age in days');
+});
+
+test(
+  'a due date puts the corrected percentile beside the other, until it is removed',
+  needsTables,
+  async (t) => {
+    const page = await newParent(t, { ...PHONE, baby: { born: '2026-09-08', sex: 'male' } });
+    await openForm(page);
+    await save(page, { weight: '5.6' });
+    async function editProfile(edit) {
+      for (const testID of ['tab-settings', 'settings-profile']) await tap(page, testID);
+      await edit();
+      for (const testID of ['save-profile', 'tab-growth']) await tap(page, testID);
+    }
+    await editProfile(() => byId(page, 'due-date').fill('2026-10-20'));
+    await sees(byId(page, 'corrected-percentile-weight'), '26th percentile');
+    await sees(byId(page, 'growth-weight'), /Corrected age, 78\sdays/);
+    await sees(byId(page, 'percentile-weight'), '3rd percentile');
+
+    await editProfile(() => tap(page, 'clear-due-date'));
+    await seesNo(page, 'Corrected age');
+  },
+);

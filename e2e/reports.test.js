@@ -6,7 +6,8 @@ import { joinFilledLog } from './support/seeded.js';
 
 const inSeoul = (time) => `2027-01-${time}:00+09:00`;
 const feed = (time, amount_ml) => entry({ started_at: inSeoul(time), amount_ml });
-const shows = (page, figure, text) => sees(byId(page, `report-${figure}`), new RegExp(`^${text}$`));
+const shows = (page, figure, text) =>
+  sees(byId(page, `report-${figure}`), new RegExp(`^${text.replaceAll(' ', '\\s')}$`));
 const hasBar = (page, figure, name) =>
   byId(page, `report-${figure}`).getByRole('img', { name, exact: true }).waitFor();
 
@@ -30,20 +31,21 @@ test('acceptance 9: a night’s sleep is split between its days, and is whole as
   await tap(page, 'tab-reports');
   await shows(page, 'sleepMs', '5 h 0 m');
   await shows(page, 'longestSleepMs', '6 h 0 m');
+  await shows(page, 'longestSleepMs', 'With 3 h 0 m before midnight');
   assert.equal(await byId(page, 'report-later').isDisabled(), true);
 
   await tap(page, 'report-earlier');
   await sees(byId(page, 'report-period'), 'Yesterday');
   await shows(page, 'sleepMs', '3 h 0 m');
   await shows(page, 'longestSleepMs', '–');
-  await shows(page, 'longestSleepMs', 'A sleep counts on the day it ends');
+  await shows(page, 'longestSleepMs', 'No sleep ended on this day');
   assert.equal(await byId(page, 'report-earlier').isDisabled(), true);
 
   await tap(page, 'report-later');
   await tap(page, 'report-week');
   await shows(page, 'sleepMs', '4 h 0 m');
-  await shows(page, 'sleepMs', 'Daily average over 2 days, with today so far');
-  await shows(page, 'longestSleepMs', 'Daily average over 1 day, with today so far');
+  await sees(byId(page, 'report-averages'), 'Averages over 2 days, with today so far');
+  await shows(page, 'sleepMs', '5.0 h');
   await hasBar(page, 'longestSleepMs', '5 Jan: no sleep ended');
   await hasBar(page, 'sleepMs', '4 Jan: before the first entry');
   await hasBar(page, 'sleepMs', '5 Jan: 3 h 0 m');
@@ -61,6 +63,7 @@ test('an open report follows a running sleep, and turns to the new day at midnig
 
   await page.clock.setSystemTime(new Date(inSeoul('06T02:10')));
   await shows(page, 'sleepMs', '2 h 10 m');
+  await shows(page, 'longestSleepMs', 'So far: still asleep');
   await sees(byId(page, 'report-period'), 'Today');
 });
 
@@ -115,8 +118,46 @@ test('feed figures take in the partner’s feeds at once, in this phone’s unit
   await shows(page, 'volumeMl', '8.1 fl oz');
 
   await tap(page, 'report-week');
-  await shows(page, 'volumeMl', '하루 평균 \\(7일 기준, 오늘은 지금까지\\)');
+  await sees(byId(page, 'report-averages'), '하루 평균 (7일 기준, 오늘은 지금까지)');
   await tap(page, 'report-earlier');
   await sees(byId(page, 'report-period'), '12월 27일 ~ 1월 2일');
   await hasBar(page, 'volumeMl', '1월 1일: 7.1 fl oz');
+});
+
+test('Pattern gives the full days’ average, opens a day in History, and is shared as text', async (t) => {
+  const night = (from, to) =>
+    entry({ type: 'sleep', started_at: inSeoul(from), ended_at: inSeoul(to) });
+  const entries = [
+    ...[
+      night('05T20:00', '06T06:00'),
+      night('06T20:00', '07T07:00'),
+      night('07T20:00', '08T06:00'),
+    ],
+    ...[feed('06T12:00', 100), feed('07T12:00', 200), feed('08T09:00', 30)],
+  ];
+  const { page } = await joinFilledLog(t, {
+    time: inSeoul('08T12:00'),
+    permissions: ['clipboard-read', 'clipboard-write'],
+    entries,
+  });
+  await tap(page, 'tab-reports');
+  await tap(page, 'report-week');
+  await shows(page, 'sleepMs', '7 h 45 m');
+  await shows(page, 'sleepMs', 'Full days only: 10 h 30 m');
+  await tap(page, 'report-pattern');
+  await sees(byId(page, 'pattern-average'), /^10\sh\s30\sm$/);
+  await sees(byId(page, 'pattern-average'), /^150$/);
+
+  await tap(page, 'share-pattern');
+  await sees(page, 'Copied.');
+  const text = await page.evaluate(() => navigator.clipboard.readText());
+  assert.match(text, /^Thu 7 Jan: feeds 1, volume 200 ml, sleep 11 h 0 m$/m);
+
+  await byId(page, 'pattern-chart')
+    .getByRole('img', { name: /^Wed 6 Jan: Asleep/ })
+    .click();
+  assert.equal(await byId(page, 'history-date').inputValue(), '2027-01-06');
+  await tap(page, 'tab-reports');
+  await tap(page, 'pattern-day-2027-01-07');
+  await sees(byId(page, 'day-totals').first(), /200\sml/);
 });

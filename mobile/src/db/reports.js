@@ -12,13 +12,13 @@ async function firstEntryAt(sql) {
   return first && Date.parse(first);
 }
 
-/** What `reportOf` needs for the `length` days that end with `lastDay`. `null` with no entries. */
+/** What `daysOf` needs for the `length` days that end with `lastDay`. `null` with no entries. */
 export async function readReportSource(sql, lastDay, length) {
   const firstAt = await firstEntryAt(sql);
   if (firstAt === null) return null;
   // A further day on each side holds any sleep that makes an open one stale.
   const from = shiftDay(lastDay, 1 - length) - DAY_MS;
   const to = shiftDay(lastDay, 1) + DAY_MS;
-  const entries = await entriesAround(sql, from, to, ['feed', 'sleep']);
+  const entries = await entriesAround(sql, from, to);
   return { entries, firstAt, lastDay, length };
 }

@@ -1,37 +1,73 @@
 import { dayOf, shiftDay } from './calendar.js';
-import { totalsOfDay } from './totals.js';
+import { runningSleeps, spanOf } from './sleep.js';
+import { sleepSpans, totalsOfDay } from './totals.js';
 
 /** How many days each period spans. */
-export const PERIODS = { day: 1, week: 7 };
+export const PERIODS = { day: 1, week: 7, pattern: 14 };
 
-/** The figures of `totalsOfDay` that a report shows. */
+/** The figures of `totalsOfDay` that have a card. */
 export const FIGURES = ['sleepMs', 'longestSleepMs', 'nightFeeds', 'volumeMl'];
 
 /** A day on which no sleep ended has no longest one, which is not a sleep of no length. */
 export const hasFigure = (day, figure) => day.isCounted && day[figure] !== null;
 
-/**
- * The report on the `length` days that end with `lastDay`. `firstAt` is when the log's first entry
- * started: days before it are not `isCounted`. Each figure's `average` is over its `countedDays`,
- * the days that are counted and have that figure, and is `null` if there are none.
- */
-export function reportOf({ entries, firstAt, lastDay, length }, now) {
-  const days = Array.from({ length }, (_, index) => {
-    const day = shiftDay(lastDay, index + 1 - length);
-    const marks = { isCounted: day >= dayOf(firstAt), isToday: day === dayOf(now) };
-    return { day, ...marks, ...totalsOfDay(entries, day, now) };
-  });
-  const counted = (figure) => days.filter((day) => hasFigure(day, figure)).length;
-  const sum = (figure) => days.reduce((total, totals) => total + totals[figure], 0);
-  const byFigure = (toValue) => Object.fromEntries(FIGURES.map((name) => [name, toValue(name)]));
+/** The mean of each of `figures` over the `days` that have it, or `null` if none does. */
+export function averageOf(days, figures) {
+  function mean(figure) {
+    const values = days.filter((day) => hasFigure(day, figure)).map((day) => day[figure]);
+    return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
+  }
+  return Object.fromEntries(figures.map((figure) => [figure, mean(figure)]));
+}
 
+/**
+ * The totals of the `length` days that end with `lastDay`, oldest first. Days before `firstAt`, when
+ * the log's first entry started, are not `isCounted`. A day `isFull` if the log ran through all of it:
+ * it is not the log's first day, not today, and not one on which nothing was logged.
+ */
+export function daysOf({ entries, firstAt, lastDay, length }, now, volumeUnit) {
+  const daysLogged = new Set(entries.map((entry) => dayOf(entry.started_at)));
+  return Array.from({ length }, (_, index) => {
+    const day = shiftDay(lastDay, index + 1 - length);
+    const isToday = day === dayOf(now);
+    return {
+      day,
+      isToday,
+      isCounted: day >= dayOf(firstAt),
+      isFull: day >= firstAt && !isToday && daysLogged.has(day),
+      ...totalsOfDay(entries, day, now, volumeUnit),
+    };
+  });
+}
+
+/** Whether a day's longest sleep still runs, and how much of it the day before has in its total. */
+function aboutLongest(entries, { day, longestSleepMs }, now) {
+  const isLongest = ({ start, end }) => dayOf(end - 1) === day && end - start === longestSleepMs;
+  const span = sleepSpans(entries, now).find(isLongest);
+  if (!span) return null;
+  return {
+    isRunning: runningSleeps(entries, now).some((sleep) => isLongest(spanOf(sleep, entries, now))),
+    beforeMidnightMs: Math.max(0, day - span.start),
+  };
+}
+
+/**
+ * The report on the `days` of a `source` (see `daysOf`). Its `average` takes in today, and
+ * `fullDayAverage` only full days. `longest` tells of the last day's longest sleep.
+ */
+export function reportOf(source, now, volumeUnit) {
+  const days = daysOf(source, now, volumeUnit);
   return {
     days,
-    countedDays: byFigure(counted),
-    average: byFigure((name) => (counted(name) > 0 ? sum(name) / counted(name) : null)),
-    feedsWithoutAmount: sum('feedsWithoutAmount'),
-    firstDay: dayOf(firstAt),
-    hasEarlier: days[0].day > firstAt,
-    hasLater: lastDay < dayOf(now),
+    average: averageOf(days, FIGURES),
+    fullDayAverage: averageOf(
+      days.filter((day) => day.isFull),
+      FIGURES,
+    ),
+    longest: aboutLongest(source.entries, days.at(-1), now),
+    feedsWithoutAmount: days.reduce((sum, day) => sum + day.feedsWithoutAmount, 0),
+    firstDay: dayOf(source.firstAt),
+    hasEarlier: days[0].day > source.firstAt,
+    hasLater: source.lastDay < dayOf(now),
   };
 }

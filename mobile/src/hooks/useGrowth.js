@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { readMeasurements } from '../db/measurements';
-import { growthOf, MEASURES } from '../domain/growth';
+import { growthOf, MEASURES, weightChanges } from '../domain/growth';
 import { loadWhoTables } from '../platform/whoTables';
 import useLog from './useLog';
 import useLogQuery from './useLogQuery';
 
-/** The `measurements`, and a chart for each measure (see `growthOf`). `undefined` while they load. */
+/**
+ * The `measurements`, a chart for each measure (see `growthOf`) and the weights' `changes`.
+ * `undefined` while they load.
+ */
 export default function useGrowth() {
   const baby = useLog()?.baby;
   const measurements = useLogQuery(readMeasurements);
@@ -17,6 +20,13 @@ export default function useGrowth() {
       ...measure,
       ...growthOf(measure, measurements, baby, tables),
     }));
-    return { measurements, charts, birthDate: baby.birth_date, hasTables: tables !== null };
+    const changes = weightChanges(charts.find(({ name }) => name === 'weight').points);
+    return {
+      measurements,
+      charts,
+      changes,
+      birthDate: baby.birth_date,
+      hasTables: tables !== null,
+    };
   }, [baby, measurements]);
 }

@@ -21,7 +21,7 @@ export default function useMeasurementForm(stored) {
   const write = useLogWrite();
   const birthDate = useLog()?.baby.birth_date;
   const [openedAt] = useState(useNow());
-  const { form, isDirty, agreeOn } = useSharedForm(
+  const { form, isDirty, agreeOn, release } = useSharedForm(
     measurementForm(stored, units, openedAt),
     (typed, seen, now) => readMeasurement(typed, { stored, seen, birthDate, units }, now),
     boxesOf,
@@ -72,7 +72,15 @@ export default function useMeasurementForm(stored) {
     if (isSure) await edit({ deleted: true });
   }
 
+  /** Before an earlier version is restored: what was typed then becomes one too, and hides nothing. */
+  async function storeTyped() {
+    const store = (changes) =>
+      write((sql, now) => editRecord(sql, 'measurements', stored.id, changes, now));
+    await handleSubmit(store)();
+    release();
+  }
+
   // The keyboard may hide the field at fault.
   const submit = handleSubmit(save, () => Keyboard.dismiss());
-  return { control, birthDate, isBusy, remove, submit };
+  return { control, birthDate, isBusy, remove, storeTyped, submit };
 }

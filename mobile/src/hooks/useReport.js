@@ -2,12 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { readReportSource } from '../db/reports';
 import { dayOf, fromDateText, shiftDay } from '../domain/calendar';
+import { patternOf } from '../domain/pattern';
 import { PERIODS, reportOf } from '../domain/report';
+import useFormat from './useFormat';
 import useLogQuery from './useLogQuery';
 import useNow from './useNow';
 
 /**
- * The `report` (see `reportOf`) on a `period`: `undefined` while it loads, `null` with no entries.
+ * The `report` (see `reportOf`) on a `period`, or its `pattern`, or neither while it loads or `isEmpty`.
  * It ends today, until `step(-1)` and `step(1)` move it by its length, or `jump` ends it on a date.
  */
 export default function useReport() {
@@ -24,7 +26,13 @@ export default function useReport() {
   const source = useLogQuery(
     useCallback((sql) => readReportSource(sql, lastDay, length), [lastDay, length]),
   );
-  const report = useMemo(() => source && reportOf(source, now), [source, now]);
+  const unit = useFormat().units.volume_unit;
+  const { report, pattern } = useMemo(() => {
+    if (!source) return {};
+    return source.length === PERIODS.pattern
+      ? { pattern: patternOf(source, now, unit) }
+      : { report: reportOf(source, now, unit) };
+  }, [source, now, unit]);
 
   function step(direction) {
     const day = shiftDay(lastDay, direction * length);
@@ -38,5 +46,5 @@ export default function useReport() {
   }
 
   const jump = (date) => endOn(Math.max(fromDateText(date), report.firstDay));
-  return { report, period, choosePeriod, step, jump };
+  return { report, pattern, isEmpty: source === null, period, choosePeriod, step, jump };
 }

@@ -56,5 +56,11 @@ export default function useSharedForm(live, read, boxesOf) {
     return answer && Object.fromEntries(Object.entries(changes).filter(isAgreed));
   }
 
-  return { form, isDirty: Object.keys(dirtyFields).length > 0, agreeOn };
+  /** Drops what was typed, so that every field follows the record again. */
+  function release() {
+    setShown({ followed: live, seen: live });
+    form.reset(live, { keepDirty: false, keepDirtyValues: false, keepErrors: false });
+  }
+
+  return { form, release, isDirty: Object.keys(dirtyFields).length > 0, agreeOn };
 }

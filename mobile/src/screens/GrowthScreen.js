@@ -42,13 +42,14 @@ export default function GrowthScreen({ navigation }) {
       {growth && !isEmpty && (
         <>
           {growth.charts.map((chart) => (
-            <GrowthCard key={chart.name} chart={chart} />
+            <GrowthCard key={chart.name} chart={chart} changes={growth.changes} />
           ))}
           <Section title={t('growth.measurements')}>
             {growth.measurements.map((measurement) => (
               <MeasurementRow
                 key={measurement.id}
                 measurement={measurement}
+                change={growth.changes.get(measurement.id)}
                 isBeforeBirth={measurement.measured_on < growth.birthDate}
               />
             ))}

@@ -2,21 +2,39 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
+import IconButton from '../components/IconButton';
 import Page from '../components/Page';
+import Pattern from '../components/reports/Pattern';
 import PeriodStepper from '../components/reports/PeriodStepper';
-import ReportCard from '../components/reports/ReportCard';
+import Report from '../components/reports/Report';
 import Segments from '../components/Segments';
 import PartialLog from '../components/status/PartialLog';
-import { FIGURES, PERIODS } from '../domain/report';
+import PartialLogNotice from '../components/status/PartialLogNotice';
+import { PERIODS } from '../domain/report';
 import useStanding from '../hooks/account/useStanding';
 import useReport from '../hooks/useReport';
+import useSharePattern from '../hooks/useSharePattern';
 import { space } from '../theme';
 
 export default function ReportsScreen() {
   const { t } = useTranslation();
-  const { report, period, choosePeriod, step, jump } = useReport();
-  const header = <Header title={t('tabs.reports')} />;
-  if (!useStanding().isWhole) {
+  const { report, pattern, isEmpty, period, choosePeriod, step, jump } = useReport();
+  const share = useSharePattern(pattern);
+  const { isWhole } = useStanding();
+  const header = (
+    <Header title={t('tabs.reports')}>
+      {isWhole && pattern && (
+        <IconButton
+          icon="share-outline"
+          tone="accent"
+          label={t('pattern.share.label')}
+          testID="share-pattern"
+          onPress={share}
+        />
+      )}
+    </Header>
+  );
+  if (!isWhole) {
     return (
       <Page header={header}>
         <PartialLog message={t('sync.partial.reports')} />
@@ -26,6 +44,7 @@ export default function ReportsScreen() {
 
   return (
     <Page header={header}>
+      <PartialLogNotice />
       <View style={styles.controls}>
         <Segments
           label={t('reports.period')}
@@ -48,8 +67,9 @@ export default function ReportsScreen() {
           />
         )}
       </View>
-      {report && FIGURES.map((name) => <ReportCard key={name} figure={name} report={report} />)}
-      {report === null && (
+      {report && <Report report={report} />}
+      {pattern && <Pattern pattern={pattern} />}
+      {isEmpty && (
         <EmptyState
           icon="bar-chart-outline"
           title={t('reports.emptyTitle')}

@@ -21,7 +21,7 @@ function Label({ y, anchor = 'middle', ...props }) {
   return <Text y={y + FONT_SIZE * 0.35} textAnchor={anchor} {...look} {...props} />;
 }
 
-function Drawing({ plot: { curves, dots, xTicks, yTicks }, unit, width }) {
+function Drawing({ plot: { curves, dots, xTicks, yTicks, ageUnit }, unit, width }) {
   const { t } = useTranslation();
   const { tones, hairline, card } = usePalette();
   const toX = scale(xTicks, LEFT, width - RIGHT);
@@ -54,7 +54,7 @@ function Drawing({ plot: { curves, dots, xTicks, yTicks }, unit, width }) {
         </Label>
       ))}
       <Label x={width / 2} y={HEIGHT - 8}>
-        {t('growth.ageAxis')}
+        {t(`growth.ageIn.${ageUnit}`)}
       </Label>
 
       {curves.length > 0 && (

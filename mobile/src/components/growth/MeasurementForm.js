@@ -17,6 +17,7 @@ import Page from '../Page';
 import Row from '../Row';
 import TextField from '../TextField';
 import ThemedText from '../ThemedText';
+import EarlierVersions from '../versions/EarlierVersions';
 
 function MeasureBox({ control, name, field, unit, testID = name }) {
   const { t } = useTranslation();
@@ -51,7 +52,7 @@ function MeasureField(props) {
 export default function MeasurementForm({ stored }) {
   const { t } = useTranslation();
   const today = useNow(toDateText);
-  const { control, birthDate, isBusy, remove, submit } = useMeasurementForm(stored);
+  const { control, birthDate, isBusy, remove, storeTyped, submit } = useMeasurementForm(stored);
   const date = useField(control, 'measured_on');
 
   const header = (
@@ -89,6 +90,9 @@ export default function MeasurementForm({ stored }) {
           {t('growth.formHint')}
         </ThemedText>
       </Card>
+      {stored && (
+        <EarlierVersions kind="measurements" id={stored.id} onBeforeRestore={storeTyped} />
+      )}
     </Page>
   );
 }

@@ -8,21 +8,15 @@ const TALLEST = 72;
 const BAR_WIDTH = 22;
 // What is left of a bar at zero.
 const STUB = 3;
-// Holds a second line open under every bar, so that all stand on one base.
-const NO_BREAK_SPACE = '\u00A0';
 
-/**
- * Each of `bars` is `{ value, text, label, mark, spoken }`: `text` goes above it, and `label` below.
- * A `mark` says that the bar is still growing.
- */
+/** Each of `bars` is `{ value, text, label, isGrowing, spoken }`: `text` goes above it, and `label` below. */
 export default function BarChart({ bars, tone }) {
   const { tones, outline } = usePalette();
   const highest = Math.max(...bars.map(({ value }) => value)) || 1;
-  const hasMark = bars.some(({ mark }) => mark);
 
   return (
     <View style={styles.chart}>
-      {bars.map(({ value, text, label, mark, spoken }) => {
+      {bars.map(({ value, text, label, isGrowing, spoken }) => {
         const height = Math.max(STUB, (TALLEST * value) / highest);
         return (
           <View key={label} accessible role="img" aria-label={spoken} style={styles.column}>
@@ -35,11 +29,11 @@ export default function BarChart({ bars, tone }) {
                 height={height}
                 rx={Math.min(6, height / 2)}
                 fill={value > 0 ? tones[tone] : outline}
-                opacity={mark ? 0.5 : 1}
+                opacity={isGrowing ? 0.5 : 1}
               />
             </Svg>
             <ThemedText variant="tab" tone="quiet" centred>
-              {hasMark ? `${label}\n${mark || NO_BREAK_SPACE}` : label}
+              {label}
             </ThemedText>
           </View>
         );

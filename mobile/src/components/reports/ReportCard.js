@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { hasFigure } from '../../domain/report';
 import { inUnit, unitOf } from '../../domain/units';
@@ -12,8 +13,7 @@ const NO_VALUE = '–';
 const duration = {
   tone: 'sleep',
   word: (ms, format) => format.duration(ms),
-  // The minutes go on a line of their own.
-  brief: (ms, format) => format.duration(ms).replace(/ (?=\d)/, '\n'),
+  brief: (ms, _, t) => t('reports.hours', { hours: (ms / HOUR_MS).toFixed(1) }),
 };
 const LOOKS = {
   sleepMs: { ...duration, icon: TYPE_ICONS.sleep },
@@ -32,38 +32,47 @@ const LOOKS = {
   },
 };
 
+/** Why a day's longest sleep may outgrow its total, or be no sleep's final length yet. */
+function explainLongest(longest, t, format) {
+  if (!longest) return [t('reports.noneEnded')];
+  const { isRunning, beforeMidnightMs } = longest;
+  return [
+    isRunning && t('reports.stillAsleep'),
+    beforeMidnightMs > 0 &&
+      t('reports.beforeMidnight', { duration: format.duration(beforeMidnightMs) }),
+  ];
+}
+
 /** One figure of a report. Over several days it is their average, above a bar for each. */
 export default function ReportCard({ figure, report }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { icon, tone, word, brief } = LOOKS[figure];
-  const { days, countedDays, average, feedsWithoutAmount } = report;
+  const { days, average, fullDayAverage, longest, feedsWithoutAmount } = report;
   const isOneDay = days.length === 1;
 
   const notes = {
-    longestSleepMs: t('reports.countsAtEnd'),
+    longestSleepMs: isOneDay ? explainLongest(longest, t, format) : t('reports.countsWhole'),
     nightFeeds: t('reports.nightHours'),
     volumeMl:
       feedsWithoutAmount > 0 &&
       t('reports.withoutAmount', { feeds: format.count('feeds', feedsWithoutAmount) }),
   };
-  const hasAverage = average[figure] !== null;
-  const hasToday = days.some((day) => day.isToday && hasFigure(day, figure));
-  const averageNote = t(hasToday ? 'reports.averageSoFar' : 'reports.average', {
-    days: format.count('days', countedDays[figure]),
-  });
+  const [value, ofFullDays] = [average[figure], fullDayAverage[figure]].map((mean) =>
+    mean === null ? null : word(mean, format, t),
+  );
 
   function spokenValue(day) {
     if (!day.isCounted) return t('reports.beforeFirstEntry');
-    const value = day[figure] === null ? t('reports.noSleepEnded') : word(day[figure], format, t);
-    return day.isToday ? t('reports.valueSoFar', { value }) : value;
+    const said = day[figure] === null ? t('reports.noSleepEnded') : word(day[figure], format, t);
+    return day.isToday ? t('reports.valueSoFar', { value: said }) : said;
   }
 
   const toBar = (day) => ({
     value: day[figure] ?? 0,
-    text: hasFigure(day, figure) ? brief(day[figure], format) : NO_VALUE,
-    label: format.weekday(day.day),
-    mark: day.isToday && t('reports.soFar'),
+    text: hasFigure(day, figure) ? brief(day[figure], format, t) : NO_VALUE,
+    label: day.isToday ? t('time.today') : format.weekday(day.day),
+    isGrowing: day.isToday,
     spoken: t('reports.bar', { day: format.monthAndDay(day.day), value: spokenValue(day) }),
   });
 
@@ -73,9 +82,12 @@ export default function ReportCard({ figure, report }) {
       icon={icon}
       tone={tone}
       label={t(`reports.figures.${figure}`)}
-      value={hasAverage ? word(average[figure], format, t) : NO_VALUE}
+      value={value ?? NO_VALUE}
       valueID={`figure-${figure}`}
-      details={[!isOneDay && hasAverage && averageNote, notes[figure]]}
+      details={[
+        ofFullDays && ofFullDays !== value && t('reports.fullDays', { value: ofFullDays }),
+        notes[figure],
+      ].flat()}
     >
       {!isOneDay && <BarChart tone={tone} bars={days.map(toBar)} />}
     </FigureCard>
