@@ -4,6 +4,7 @@
 import { adding } from './adding.js';
 import { busyHome } from './busyHome.js';
 import { catchingUp } from './catchingUp.js';
+import { checkUp } from './checkUp.js';
 import { comingBack } from './comingBack.js';
 import { firstDay } from './firstDay.js';
 import { puttingRight } from './history.js';
@@ -20,6 +21,7 @@ export const LEGS = {
   inviting,
   invitedByLink,
   joiningFullLog,
+  checkUp,
   catchingUp,
   merging,
   comingBack,
