@@ -1,7 +1,7 @@
 import { spelling } from '@baby-log/core';
 import { shiftDay } from './calendar.js';
 import { isDose } from './medicine.js';
-import { averageOf, daysOf } from './report.js';
+import { averageOf, daysOf, startingBetween } from './report.js';
 import { awakeBefore, sleepSpans } from './totals.js';
 
 /** The figures of `totalsOfDay` that the table can have, in its order. */
@@ -68,19 +68,19 @@ export function placeInDay(instant, day) {
  */
 export function patternOf(source, now, volumeUnit) {
   const { entries, lastDay, length } = source;
-  const startsBetween = (from, to) => (entry) =>
-    Date.parse(entry.started_at) >= from && Date.parse(entry.started_at) < to;
-  const isShown = startsBetween(shiftDay(lastDay, 1 - length), shiftDay(lastDay, 1));
-  const shown = entries.filter(isShown).reverse();
+  const shown = startingBetween(
+    entries,
+    shiftDay(lastDay, 1 - length),
+    shiftDay(lastDay, 1),
+  ).reverse();
   const feeds = shown.filter(({ type }) => type === 'feed');
   const stretches = joined(sleepSpans(entries, now));
 
   const days = daysOf(source, now, volumeUnit).map((totals) => {
     const [from, to] = [totals.day, shiftDay(totals.day, 1)];
     const timesOf = (isSolids) =>
-      feeds
+      startingBetween(feeds, from, to)
         .filter((feed) => (feed.feed_kind === 'solids') === isSolids)
-        .filter(startsBetween(from, to))
         .map((feed) => Date.parse(feed.started_at));
     const sleeps = stretches
       .filter(({ start, end }) => start < to && end > from)
@@ -89,7 +89,8 @@ export function patternOf(source, now, volumeUnit) {
   });
   const columns = COLUMNS.filter((column) => days.some((day) => uses(column, day)));
   const fullDays = days.filter((day) => day.isFull);
-  const gaps = [...awakeBefore(entries, now)].filter(([sleep]) => isShown(sleep));
+  const gapsBySleep = awakeBefore(entries, now);
+  const gaps = shown.flatMap((entry) => gapsBySleep.get(entry) ?? []);
 
   return {
     days,
@@ -97,7 +98,7 @@ export function patternOf(source, now, volumeUnit) {
     fullDays: fullDays.length,
     // The mean of a few fevers would read as the baby's usual temperature.
     average: { ...averageOf(fullDays, columns), highestTemperatureC: null },
-    usualAwakeMs: median(gaps.map(([, awakeMs]) => awakeMs)),
+    usualAwakeMs: median(gaps),
     medicines: byMedicineAndDose(shown.filter(isDose)),
   };
 }

@@ -1,3 +1,4 @@
+import { DAY_MS, toInstant } from '@baby-log/core';
 import { dayOf, shiftDay } from './calendar.js';
 import { runningSleeps, spanOf } from './sleep.js';
 import { sleepSpans, totalsOfDay } from './totals.js';
@@ -10,6 +11,11 @@ export const FIGURES = ['sleepMs', 'longestSleepMs', 'nightFeeds', 'volumeMl'];
 
 /** A day on which no sleep ended has no longest one, which is not a sleep of no length. */
 export const hasFigure = (day, figure) => day.isCounted && day[figure] !== null;
+
+export function startingBetween(entries, from, to) {
+  const [first, last] = [from, to].map(toInstant);
+  return entries.filter(({ started_at }) => started_at >= first && started_at < last);
+}
 
 /** The mean of each of `figures` over the `days` that have it, or `null` if none does. */
 export function averageOf(days, figures) {
@@ -26,16 +32,17 @@ export function averageOf(days, figures) {
  * it is not the log's first day, not today, and not one on which nothing was logged.
  */
 export function daysOf({ entries, firstAt, lastDay, length }, now, volumeUnit) {
-  const daysLogged = new Set(entries.map((entry) => dayOf(entry.started_at)));
   return Array.from({ length }, (_, index) => {
     const day = shiftDay(lastDay, index + 1 - length);
     const isToday = day === dayOf(now);
+    const around = startingBetween(entries, day - 2 * DAY_MS, day + 2 * DAY_MS);
     return {
       day,
       isToday,
       isCounted: day >= dayOf(firstAt),
-      isFull: day >= firstAt && !isToday && daysLogged.has(day),
-      ...totalsOfDay(entries, day, now, volumeUnit),
+      isFull:
+        day >= firstAt && !isToday && startingBetween(entries, day, shiftDay(day, 1)).length > 0,
+      ...totalsOfDay(around, day, now, volumeUnit),
     };
   });
 }

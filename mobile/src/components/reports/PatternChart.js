@@ -85,6 +85,7 @@ function Key({ name }) {
 export default function PatternChart({ pattern: { days, columns, usualAwakeMs }, width }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasSolids = columns.includes('solids');
 
   return (
     <>
@@ -104,7 +105,7 @@ export default function PatternChart({ pattern: { days, columns, usualAwakeMs },
       <Row wrap gap={space.md}>
         <Key name="sleep" />
         <Key name="feed" />
-        {columns.includes('solids') && <Key name="solids" />}
+        {hasSolids && <Key name="solids" />}
         {usualAwakeMs !== null && (
           <ThemedText variant="table" tone="quiet" testID="pattern-awake" style={styles.awake}>
             {t('pattern.usuallyAwake', { duration: format.duration(usualAwakeMs) })}

@@ -17,6 +17,11 @@ import ThemedText from '../ThemedText';
 import DayTarget from './DayTarget';
 
 const NO_VALUE = '–';
+const LOOKS = {
+  average: { variant: 'tableStrong' },
+  full: { variant: 'table' },
+  partial: { variant: 'table', tone: 'quiet' },
+};
 const NAME_WIDTH = 54;
 // What each column needs in either language, in the order in which they are given room.
 const WIDTHS = {
@@ -68,13 +73,13 @@ export default function PatternTable({ pattern, width }) {
   const row = [styles.row, { borderColor: usePalette().hairline }];
   const averageName = t('pattern.averageOf', { days: format.count('fullDays', fullDays) });
 
-  function draw(name, figures, { variant = 'table', tone } = {}) {
+  function draw(name, figures, look) {
     const words = describeFigures(figures, rest, t, format);
     const textOf = (column) =>
       figures[column] === null ? NO_VALUE : cellText(column, figures[column], format);
     return (
       <>
-        <Cells name={name} columns={fitting} textOf={textOf} variant={variant} tone={tone} />
+        <Cells name={name} columns={fitting} textOf={textOf} {...look} />
         {words.length > 0 && <DottedList parts={words} variant="table" tone="quiet" />}
       </>
     );
@@ -99,7 +104,7 @@ export default function PatternTable({ pattern, width }) {
           testID="pattern-average"
           style={row}
         >
-          {draw(t('pattern.average'), average, { variant: 'tableStrong' })}
+          {draw(t('pattern.average'), average, LOOKS.average)}
         </View>
       )}
       {days
@@ -108,9 +113,11 @@ export default function PatternTable({ pattern, width }) {
         .map((day) => (
           <View key={day.day} testID={`pattern-day-${toDateText(day.day)}`} style={row}>
             <View aria-hidden>
-              {draw(day.isToday ? t('pattern.today') : format.shortDay(day.day), day, {
-                tone: day.isFull ? 'text' : 'quiet',
-              })}
+              {draw(
+                day.isToday ? t('pattern.today') : format.shortDay(day.day),
+                day,
+                day.isFull ? LOOKS.full : LOOKS.partial,
+              )}
             </View>
             <DayTarget
               day={day.day}
@@ -131,7 +138,7 @@ export default function PatternTable({ pattern, width }) {
 const styles = StyleSheet.create({
   heading: { paddingBottom: space.sm },
   row: {
-    minHeight: TARGET,
+    minHeight: TARGET + 1,
     justifyContent: 'center',
     paddingVertical: space.xs,
     borderTopWidth: 1,

@@ -172,6 +172,7 @@ export default {
     growth: {
       ageAxis: null,
       ageIn: { days: '일령 (일)', months: '월령 (개월)' },
+      reading: '{{value}} ({{date}})',
       sinceLast: '{{date}}보다 {{change}}',
       fromBirth: '출생 체중보다 {{change}} ({{percent}}%)',
       addBirthWeight: '태어난 날짜로 몸무게를 입력하면 출생 체중과 비교해 드려요.',
