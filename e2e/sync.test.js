@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { temporaryFolder } from '../backend/test/support/databases.js';
 import { entries, entry } from '../backend/test/support/parents.js';
 import { byId, newParent, onboard, openApp, sees, seesNo, serve, tap } from './support/app.js';
-import { enterEmail, linkEmail, ownerOverHttp, shareLog, signInAs } from './support/sharing.js';
+import { linkEmail, ownerOverHttp, shareLog, signInAs } from './support/sharing.js';
 import { homeRows } from './support/timeline.js';
 
 const OFFLINE = 'offline — saved on this phone';
@@ -59,8 +59,7 @@ test('entries survive a reload and a server restart', async (t) => {
   await Promise.all([mum.reload(), dad.reload()]);
 
   const newPhone = await openApp(t, restarted);
-  await tap(newPhone, 'have-log');
-  await enterEmail(newPhone, restarted, 'mum@example.com');
+  await signInAs(newPhone, restarted, 'mum@example.com');
   for (const page of [mum, dad, newPhone]) {
     await row(page, 'Feed').waitFor();
     await row(page, 'Diaper').waitFor();

@@ -53,6 +53,8 @@ export const brought = z.object({
   at: z.iso.datetime({ precision: 3 }),
 });
 
+export const shutOut = z.object({ body: z.string(), seal: z.string(), at: instant });
+
 export const member = z.object({
   user_id: userIdRule,
   account_id: userIdRule.nullable(),
@@ -64,11 +66,13 @@ export const member = z.object({
   left_reason: z.enum(['left', 'removed', 'moved']).nullable(),
   profile_at: instant.nullable(),
   brought: brought.nullable(),
+  shut_outs: z.array(shutOut).optional(),
 });
 
 export const log = z.object({
   household_id: idRule,
   baby: RECORD_KINDS.babies.schema,
+  babies: z.array(RECORD_KINDS.babies.schema),
   members: z.array(member),
 });
 
@@ -80,6 +84,8 @@ export const account = log.extend({
   why_no_log: z.enum(['left', 'removed', 'moved', 'household_deleted']).nullable(),
   phones: count,
   partner_phones: count.nullable(),
+  last_joined_at: instant.nullable(),
+  earlier_household_ids: z.array(idRule),
   named_elsewhere: z.boolean(),
 });
 

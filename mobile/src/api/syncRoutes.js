@@ -1,6 +1,6 @@
 import { toInstant } from '@baby-log/core';
 
-// The requests that carry records, in the form of routes.js.
+// The requests that carry records, in the form of routes.js. All ask for every child.
 
 const LONG_POLL_MS = 25_000;
 const UPLOAD_MS_A_RECORD = 60;
@@ -16,24 +16,31 @@ const page = (url, from, options) => ({
   url,
   params: {
     ...history(from),
+    children: 1,
     since: from.cursor,
     latest_since: from.cursor ?? toInstant(0),
     ...options,
   },
   expects: 'next_since',
   needs: 'head',
+  mayBeLong: true,
 });
 
 export const syncRoutes = {
   push: (from, kind, records, options) => ({
     method: 'post',
     url: '/sync/push',
-    data: { ...history(from), ...options, [kind]: records },
+    data: { ...history(from), children: true, ...options, [kind]: records },
     expects: 'changed_at',
     needs: 'head',
     extraMs: records.length * UPLOAD_MS_A_RECORD,
   }),
   pull: (from, options) => page('/sync/pull', from, { count: 1, ...options }),
   nextPage: (from, { head }) => page('/sync/pull', from, { latest_since: head.changed_at }),
-  wait: (from) => ({ ...page('/sync/wait', from, { count: 1 }), extraMs: LONG_POLL_MS }),
+  // If its page is too long to arrive in time, a pull follows.
+  wait: (from) => ({
+    ...page('/sync/wait', from, { count: 1 }),
+    mayBeLong: false,
+    extraMs: LONG_POLL_MS,
+  }),
 };

@@ -7,8 +7,11 @@ export const WAITING = `${PENDING} AND sync_error IS NULL`;
 /** The `sync_error` of a record that holds more than the server can. It is nothing to fix. */
 export const SERVER_TOO_OLD = 'server_too_old';
 
-// Keeps a push of long notes far below the server's limit, and short enough for a weak signal.
-const NOTE_CHARACTERS_A_PUSH = 100_000;
+// Within the server's limit in any script, and short enough for a weak signal.
+const CHARACTERS_A_PUSH = 600_000;
+
+// A record's child goes before it.
+const IN_ORDER = [...new Set(['babies', ...KINDS])];
 
 async function countWhere(sql, condition) {
   const counts = KINDS.map((kind) => `(SELECT count(*) FROM ${kind} WHERE ${condition})`);
@@ -49,41 +52,67 @@ export const countHeld = (sql) =>
 /** The records of a query as they go on the wire, as many as suit one push. */
 async function selectBatch(sql, statement) {
   const batch = [];
-  let room = NOTE_CHARACTERS_A_PUSH;
+  let room = CHARACTERS_A_PUSH;
   for (const { sync_state, sync_error, ...record } of await selectRecords(sql, statement)) {
     batch.push(record);
-    room -= record.note?.length ?? 0;
+    room -= JSON.stringify(record).length;
     if (room < 0) break;
   }
   return batch;
 }
 
-/** The next records of one kind to push. */
-export const readBatch = (sql, kind) =>
-  selectBatch(sql, `SELECT * FROM ${kind} WHERE ${WAITING} LIMIT ${LIMITS.pushRecords}`);
-
-/** The last few records of one kind that wait: what the parent has just written. */
-export const readLatest = (sql, kind) =>
-  selectBatch(sql, `SELECT * FROM ${kind} WHERE ${WAITING} ORDER BY rowid DESC LIMIT 20`);
-
-/** Parks records that the server will not take, unless the parent has edited them since. */
-export async function parkRecords(sql, kind, records, error) {
-  for (const { id, updated_at } of records) {
-    await sql.run(
-      `UPDATE ${kind} SET sync_error = ? WHERE ${PENDING} AND id = ? AND updated_at = ?`,
-      [error, id, updated_at],
-    );
-  }
+/** The latest of what a parent has written by hand, and any child, in the order of their writing. */
+async function readOwn(sql, kind, limit) {
+  const from =
+    kind === 'babies'
+      ? `babies WHERE ${WAITING}`
+      : `${kind} INDEXED BY ${kind}_going_first WHERE ${WAITING} AND goes_first`;
+  return (
+    await selectBatch(sql, `SELECT * FROM ${from} ORDER BY rowid DESC LIMIT ${limit}`)
+  ).reverse();
 }
 
-/** Notes the server's `rules`, and says if they are new. All that is parked then has another try. */
-export async function followRules(sql, rules) {
-  const statement = 'UPDATE phone SET server_rules = ? WHERE server_rules IS NOT ?';
-  if ((await sql.run(statement, [rules, rules])).changes === 0) return false;
+/**
+ * The next push, as `{ kind, batch }`, out of the kinds that have something `waiting`. A parent's own
+ * writes go before bulk, such as an import. With `onlyFew`, bulk stays, and so `batch` may be empty.
+ */
+export async function readBatch(sql, waiting, { onlyFew }) {
+  const kinds = IN_ORDER.filter((kind) => waiting.includes(kind));
+  for (const kind of kinds) {
+    const batch = await readOwn(sql, kind, onlyFew ? LIMITS.fewRecords : LIMITS.pushRecords);
+    if (batch.length > 0) return { kind, batch };
+  }
+  const [kind] = kinds;
+  if (!kind || onlyFew) return { batch: [] };
+  const statement = `SELECT * FROM ${kind} WHERE ${WAITING} LIMIT ${LIMITS.pushRecords}`;
+  return { kind, batch: await selectBatch(sql, statement) };
+}
+
+/** Sets `changes` on the rows of pushed records, but for any that has been edited since. */
+function updatePushed(sql, kind, records, changes, values = []) {
+  const versions = JSON.stringify(records.map(({ id, updated_at }) => [id, updated_at]));
+  // The plus keeps SQLite from going through every pending row.
+  return sql.run(
+    `UPDATE ${kind} SET ${changes}
+     WHERE log_id = ${CURRENT_LOG} AND +sync_state = 'pending'
+       AND (id, updated_at) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+    [...values, versions],
+  );
+}
+
+/** For records that the server holds just as they were sent. */
+export const markSent = (sql, kind, records) =>
+  updatePushed(sql, kind, records, "sync_state = 'synced', sync_error = NULL, goes_first = NULL");
+
+/** Parks records that the server will not take. */
+export const parkRecords = (sql, kind, records, error) =>
+  updatePushed(sql, kind, records, 'sync_error = ?', [error]);
+
+/** Gives all that is parked another try. */
+export async function unparkRecords(sql) {
   for (const kind of KINDS) {
     await sql.run(
       `UPDATE ${kind} SET sync_error = NULL WHERE sync_state = 'pending' AND sync_error IS NOT NULL`,
     );
   }
-  return true;
 }

@@ -1,38 +1,20 @@
-import { KINDS } from '@baby-log/core';
 import { allowing } from '../api/errors.js';
 import { syncRoutes } from '../api/syncRoutes.js';
-import { downloadAfter } from '../db/download.js';
-import { foldRecords } from '../db/fold.js';
 import { updateLog } from '../db/logs.js';
-import { followMembers } from '../db/partner.js';
+import { updatePhone } from '../db/phone.js';
 import { readStanding } from '../db/standing.js';
-import { followRules, readLatest } from '../db/waiting.js';
-import { PHASE } from '../domain/standing.js';
-import { afterReply, seenIn } from './head.js';
+import { readBatch } from '../db/waiting.js';
+import { followServer, isSamePlace, seenIn } from './head.js';
+import { afterPage, storePage } from './page.js';
 import { push } from './push.js';
 
-const countRecords = (page) => KINDS.reduce((total, kind) => total + page[kind].length, 0);
-
-/** Says whether a screen could tell the difference. */
-async function storePage(sql, standing, page, next) {
-  const hasNewRules = await followRules(sql, next.server_rules);
-  let hasChanged = hasNewRules || page.has_more || page.members.length > 0;
-  if (page.members.length > 0) await followMembers(sql, standing, page.members);
-  for (const kind of KINDS) {
-    for (const rows of [page[kind], page.latest?.[kind] ?? []])
-      hasChanged = (await foldRecords(sql, kind, rows)) || hasChanged;
+async function commitPage(db, standing, page, next) {
+  async function store(sql) {
+    const isNews = await followServer(sql, standing, next);
+    return (await storePage(sql, standing, page, next)) || isNews;
   }
-  const download = await downloadAfter(sql, countRecords(page), page);
-  await updateLog(sql, { cursor: next.cursor, seen: next.seen, phase: next.phase, ...download });
-  return hasChanged || next.phase !== standing.phase;
+  await db.write(store, (hasChanged) => hasChanged && 'sync');
 }
-
-/** A page and the cursor that follows it are committed together. */
-const commitPage = (db, standing, page, next) =>
-  db.write(
-    (sql) => storePage(sql, standing, page, next),
-    (hasChanged) => hasChanged && 'sync',
-  );
 
 /**
  * A long poll's page stands in for a pull if it starts at the cursor, and no push since has seen a
@@ -50,21 +32,24 @@ const fits = ({ from, page }, standing) =>
  * An edit must not replace a version that has yet to come down, so the server is asked to hand any
  * such back.
  */
-async function pushLatest(context, next) {
+async function pushOwn(context, next) {
   const { db } = context;
-  let standing = next;
-  for (const kind of KINDS) {
-    const batch = await db.read((sql) => readLatest(sql, kind));
-    // A member whom a restore has brought back is removed again before anything is pushed.
-    if (batch.length === 0 || (await db.read(readStanding)).to_remove) continue;
-    const pushing = push(context, standing, kind, batch, { if_seen: true });
-    standing = (await pushing.catch(allowing('log_full', 'too_many_tries'))) ?? standing;
-  }
-  return standing;
+  const stored = await db.read(readStanding);
+  const { kind, batch } = await db.read((sql) => readBatch(sql, stored.waiting, { onlyFew: true }));
+  // A member whom a restore has brought back is removed again before anything is pushed.
+  if (batch.length === 0 || stored.to_remove) return next;
+  const pushing = push(context, next, kind, batch, { if_seen: true });
+  return (await pushing.catch(allowing('log_full', 'too_many_tries'))) ?? next;
 }
 
-const isSamePlace = (a, b) =>
-  ['cursor', 'seen', 'phase', 'server_rules'].every((name) => a[name] === b[name]);
+/** A version that knew of one child has left the cursor past the others' records. */
+async function pullEveryChild(context, standing) {
+  await context.db.write(async (sql) => {
+    await updateLog(sql, { cursor: null });
+    await updatePhone(sql, { first_child_only: 0 });
+  }, null);
+  return pull(context, { ...standing, cursor: null, first_child_only: 0 });
+}
 
 /** Pulls to the end of the log, fetching each page while the one before it is being stored. */
 export async function pull(context, start, offer) {
@@ -74,14 +59,12 @@ export async function pull(context, start, offer) {
     offer && fits(offer, standing) ? offer.page : await call(standing, syncRoutes.pull(standing));
 
   while (page) {
-    let next = {
-      ...afterReply(standing, page),
-      cursor: page.next_since,
-      phase: page.has_more ? PHASE.catchingUp : PHASE.live,
-    };
-    if (isSamePlace(next, standing)) return;
+    if (standing.first_child_only && page.head.children > 1)
+      return pullEveryChild(context, standing);
+    let next = afterPage(standing, page);
+    if (isSamePlace(next, standing)) break;
     // Not before the first page is stored: it says who is in the log.
-    if (page.has_more && standing !== start) next = await pushLatest(context, next);
+    if (page.has_more && standing !== start) next = await pushOwn(context, next);
     const fetching = page.has_more && call(next, syncRoutes.nextPage(next, page));
     const storing = commitPage(db, standing, page, next);
     [page] = await Promise.all([fetching, storing]).finally(() => storing);

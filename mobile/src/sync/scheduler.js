@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@baby-log/core';
-import { ApiError, isPassing } from '../api/errors.js';
 import { createQueue } from '../db/queue.js';
 import { readStanding } from '../db/standing.js';
 import { hasParked } from '../db/waiting.js';
 import { exchange } from './exchange.js';
+import { seenIn } from './head.js';
 import { createLongPoll } from './notifiers.js';
-import { HEALTHY, storedStatus, updateStatus } from './status.js';
+import { describeFailure, HEALTHY, storedStatus, updateStatus } from './status.js';
 
 const POLL_MS = 5000;
 const RETRY_WAIT_MS = 9000;
@@ -18,15 +18,8 @@ const MAX_HOLD_MS = MINUTE_MS;
 const backoffMs = (failures) =>
   Math.min(1000 * 1.5 ** (failures - 1), POLL_MS) * (1 - Math.random() / 5);
 
-function describeFailure(error, isConnected) {
-  const { code, retryAfterMs } = error;
-  if (isPassing(error) && code !== 'too_many_tries') return { offline: true, problem: null };
-  const known = { ...HEALTHY, offline: !isConnected };
-  if (code === 'signed_out') return { ...known, signedOut: true };
-  if (error instanceof ApiError) return { ...known, problem: code, retryAfterMs };
-  console.error('Sync failed on this phone', error);
-  return { ...known, problem: 'sync_failed' };
-}
+/** What is left of a `{ from, until }`. A clock that is set back ends it. */
+const msLeftOf = (span, now) => (span && now >= span.from ? span.until - now : 0);
 
 /** Decides when to sync. One runs at a time: poll, write, reconnect and wake-up all share it. */
 export function createScheduler(parts, notifiers) {
@@ -38,7 +31,11 @@ export function createScheduler(parts, notifiers) {
   let stoppers = null;
   let timer = null;
   let failures = 0;
+  // A `Retry-After` holds every sync back, and a log's limit only bulk.
   let hold = null;
+  let bulkHold = null;
+  // Where the last sync ended, while the long poll may go on from there.
+  let reached = null;
   let isConnected = true;
 
   function schedule(delayMs) {
@@ -46,8 +43,7 @@ export function createScheduler(parts, notifiers) {
     timer = stoppers && setTimeout(() => request(), delayMs);
   }
 
-  /** What is left of a `Retry-After`. A clock that is set back ends it. */
-  const heldMs = () => (hold && now() >= hold.from ? hold.until - now() : 0);
+  const heldMs = () => msLeftOf(hold, now());
 
   function noteFailure(error, startedAt) {
     failures += 1;
@@ -63,17 +59,23 @@ export function createScheduler(parts, notifiers) {
 
   /** Says whether the log is now in step with the server, or nothing if it was not seen through. */
   async function attempt(run) {
+    reached = null;
     if (heldMs() > 0) return schedule(heldMs());
     const wantsPull = run.wantsPull || failures > 0;
     const startedAt = now();
     try {
-      const standing = await exchange(parts, { ...run, wantsPull });
+      const bulkProblem = msLeftOf(bulkHold, startedAt) > 0 ? bulkHold.problem : undefined;
+      const standing = await exchange(parts, { ...run, wantsPull, bulkProblem });
       failures = 0;
+      const problem = standing?.bulkProblem ?? null;
+      if (!problem) bulkHold = null;
+      else if (!bulkProblem) bulkHold = { problem, from: now(), until: now() + MAX_HOLD_MS };
       // Without a pull, there may have been no request at all to say that the network is back.
       const offline = standing ? !wantsPull && status.getState().offline : !isConnected;
-      updateStatus(status, { ...HEALTHY, offline });
+      updateStatus(status, { ...HEALTHY, offline, problem });
       if (wantsPull) schedule(POLL_MS);
-      if (standing && stoppers && !run.signal.aborted) longPoll.listenFrom(standing);
+      if (stoppers && !run.signal.aborted) reached = standing;
+      if (reached) longPoll.listenFrom(reached);
       return standing !== null;
     } catch (error) {
       if (run.signal.aborted) return undefined;
@@ -97,13 +99,23 @@ export function createScheduler(parts, notifiers) {
     return queued.done;
   }
 
+  /** A long poll also brings back this phone's own push, which its reply has brought already. */
+  async function hear(offer) {
+    await enqueue(() => {});
+    if (!stoppers) return;
+    const isKnown =
+      offer && offer.page.next_since === reached?.cursor && seenIn(offer.page) === reached.seen;
+    if (isKnown) longPoll.listenFrom(reached);
+    else request({ offer });
+  }
+
   /** Gives up on the requests under way, which may hang on a network that is gone. */
   function interrupt() {
     interruption.abort();
     interruption = new AbortController();
     queued = null;
     failures = 0;
-    hold = null;
+    hold = bulkHold = reached = null;
     longPoll.hangUp();
   }
 
@@ -113,11 +125,11 @@ export function createScheduler(parts, notifiers) {
     // Coming back to the app drops the sync under way for a new one.
     while (isInStep === undefined) isInStep = await syncNow();
     if (!isInStep) return 'failed';
-    return (await db.read(hasParked)) ? 'partly' : 'synced';
+    return status.getState().problem || (await db.read(hasParked)) ? 'partly' : 'synced';
   }
 
   function syncNow() {
-    hold = null;
+    hold = bulkHold = null;
     return request();
   }
 
@@ -130,10 +142,9 @@ export function createScheduler(parts, notifiers) {
       if (stoppers) return;
       stoppers = [
         db.subscribe((source) => source === 'parent' && request({ wantsPull: false })),
-        ...[longPoll, ...notifiers].flatMap((notifier) => [
-          notifier.onMessage((message) => request({ offer: message?.page && message })),
-          notifier.register(),
-        ]),
+        longPoll.onMessage(hear),
+        ...notifiers.map((notifier) => notifier.onMessage(() => request())),
+        ...[longPoll, ...notifiers].map((notifier) => notifier.register()),
       ];
       interrupt();
       request();
@@ -142,7 +153,7 @@ export function createScheduler(parts, notifiers) {
     /** On background. Resolves once whatever waits has had one more try. */
     stop() {
       stoppers?.forEach((stop) => stop());
-      stoppers = null;
+      stoppers = reached = null;
       clearTimeout(timer);
       longPoll.hangUp();
       return request({ wantsPull: false });
@@ -153,7 +164,7 @@ export function createScheduler(parts, notifiers) {
 
     /**
      * The parent's "Sync now", which waits for no request that hangs. Resolves within 10 s to
-     * 'synced', 'partly' (some records are parked), 'failed' or 'unfinished' (it goes on).
+     * 'synced', 'partly' (some records stay behind), 'failed' or 'unfinished' (it goes on).
      */
     retry() {
       let deadline;

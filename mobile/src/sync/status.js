@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { createStore } from 'zustand/vanilla';
+import { ApiError, isPassing } from '../api/errors.js';
 import { updateLog } from '../db/logs.js';
 import { updatePhone } from '../db/phone.js';
 
@@ -22,6 +23,17 @@ const noticeableSkew = (offsetMs) => (Math.abs(offsetMs) > SKEW_NOTICE_MS ? -off
  */
 
 export const HEALTHY = { offline: false, signedOut: false, problem: null };
+
+/** The part of the status that says why a sync failed. */
+export function describeFailure(error, isConnected) {
+  const { code, retryAfterMs } = error;
+  if (isPassing(error) && code !== 'too_many_tries') return { offline: true, problem: null };
+  const known = { ...HEALTHY, offline: !isConnected };
+  if (code === 'signed_out') return { ...known, signedOut: true };
+  if (error instanceof ApiError) return { ...known, problem: code, retryAfterMs };
+  console.error('Sync failed on this phone', error);
+  return { ...known, problem: 'sync_failed' };
+}
 
 /** The part of the status that outlives a restart. */
 export const storedStatus = (standing) => ({

@@ -13,7 +13,8 @@ export default `
   -- Whether the server last said that it can hold more than one child.
   ALTER TABLE phone ADD COLUMN server_has_children INTEGER NOT NULL DEFAULT 0;
   -- The partner's phones show the first child alone.
-  ALTER TABLE logs ADD COLUMN partner_behind INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE phone ADD COLUMN partner_behind INTEGER NOT NULL DEFAULT 0;
   -- The cursor was reached by pulls that asked for the first child alone.
-  ALTER TABLE logs ADD COLUMN first_child_only INTEGER NOT NULL DEFAULT 0;
-  UPDATE logs SET first_child_only = 1 WHERE cursor IS NOT NULL`;
+  ALTER TABLE phone ADD COLUMN first_child_only INTEGER NOT NULL DEFAULT 0;
+  UPDATE phone SET first_child_only = 1
+  WHERE log_id IN (SELECT id FROM logs WHERE cursor IS NOT NULL)`;
