@@ -101,13 +101,15 @@ export function rewrite(record, values, stamp = '') {
   return { ...record, ...values, field_at, updated_at: lastAt };
 }
 
+/** Whether a merge brought a record that was deleted already, for Recently deleted to list. */
+const cameDeleted = (record) =>
+  Boolean(record.deleted) && stampOf(record, 'deleted') <= boundIn(marksOf(record));
+
 /** How a record must be deleted, or not, given its marks. A parent's deletion always stands. */
 function fateOf(record, isKept) {
   const isGone = !isKept && holdersOf(record).length === 0;
   const isByParent = record.deleted && !isTakenBack(record);
-  // A merge also brings what was recently deleted, and its Undo takes that off the list again.
-  const cameDeleted = isGone && stampOf(record, 'deleted') <= boundIn(marksOf(record));
-  if (isByParent && !cameDeleted) return { deleted: true, undone: null };
+  if (isByParent && !(isGone && cameDeleted(record))) return { deleted: true, undone: null };
   return { deleted: isGone, undone: isGone || null };
 }
 
@@ -156,6 +158,11 @@ export const releaseRecord = (id, record, isNeeded) =>
 export function settleSteps(merged, sides) {
   const marks = sides.flatMap(marksOf);
   if (marks.length === 0) return merged;
+  // A merge deletes nothing, even of a record that its phone had not yet heard of.
+  const [live, deleted] = sides[0].deleted ? [sides[1], sides[0]] : sides;
+  if (merged.deleted && !live.deleted && cameDeleted(deleted) && !isTakenBack(deleted))
+    return withMarks(rewrite(merged, { deleted: false }), marks, isParents(live));
+
   // A side with no marks is a record that was logged, unless it is the very one that a step brought.
   const isKeptBy = (side) =>
     side.steps ? isWanted(side) : !side.deleted && lastValueAt(side) > boundIn(marks);

@@ -13,7 +13,7 @@ import fc from 'fast-check';
 import { buildCsv } from '../src/db/csvExport.js';
 import { readMembers } from '../src/db/members.js';
 import { LOGGED_KINDS, storeRecords } from '../src/db/rows.js';
-import { findMember } from '../src/domain/members.js';
+import { authorOf, enderOf } from '../src/domain/members.js';
 import { createFormat } from '../src/i18n/format.js';
 import i18n from '../src/i18n/index.js';
 import {
@@ -127,19 +127,25 @@ const author = fc.constantFrom('mum', 'partner', 'nobody');
 
 const DETAILS = {
   ...Object.fromEntries(
-    ['amount_ml', 'amount_g', 'temperature_c'].map((field) => [field, quantity(field)]),
+    ['amount_ml', 'amount_g', 'left_ml', 'right_ml', 'temperature_c'].map((field) => [
+      field,
+      quantity(field),
+    ]),
   ),
   left_seconds: quantity('left_seconds', 1),
   right_seconds: quantity('right_seconds', 1),
   milk: maybe(fc.constantFrom(...MILKS)),
   medicine_name: maybe(text),
   dose: maybe(text),
+  food: maybe(text),
 };
 
-const EVERY_KIND = Object.entries(TYPES).flatMap(([type, { kindField, kinds = {} }]) => [
-  { type },
-  ...Object.keys(kinds).map((kind) => ({ type, [kindField]: kind })),
-]);
+const EVERY_KIND = Object.entries(TYPES)
+  .flatMap(([type, { kindField, kinds = {} }]) => [
+    { type },
+    ...Object.keys(kinds).map((kind) => ({ type, [kindField]: kind })),
+  ])
+  .concat({ type: 'feed', at_breast: true });
 
 const entry = fc.constantFrom(...EVERY_KIND).chain((kind) => {
   const details = descriptionOf(kind).details.filter((field) => field !== 'ended_at');
@@ -205,22 +211,25 @@ async function logWith(records, partnerName) {
 /** Every record by its id, with its authors as the screens name them. */
 async function asShown(db) {
   const members = await db.read(readMembers);
-  const nameOf = (id) => id && format.memberName(findMember(members, id));
   const records = [...(await liveRecords(db)), ...(await liveRecords(db, 'measurements'))];
   return new Map(
     records.map((record) => [
       record.id,
       {
         ...inShort(record),
-        recorded_by: nameOf(record.recorded_by),
-        ended_by: nameOf(record.ended_by),
+        recorded_by: format.memberName(authorOf(members, record)),
+        ended_by: record.ended_by && format.memberName(enderOf(members, record)),
       },
     ]),
   );
 }
 
 test('export then import changes nothing, in a new log or in the same one', async () => {
-  const records = fc.record({ entries: listOf(entry), measurements: listOf(measurement) });
+  const records = fc
+    .record({ entries: listOf(entry), measurements: listOf(measurement) })
+    .filter(
+      ({ entries, measurements }) => !entries.some((a) => measurements.some((b) => a.id === b.id)),
+    );
   const name = fc.constantFrom(':dad', '=Jo', "'@home", '김민준', 'Zoë 🍼', 'A name of 20 letters');
   const isUnchanged = async (logged, partnerName) => {
     const [original, restored] = [await logWith(logged, partnerName), await openLog()];

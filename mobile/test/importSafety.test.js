@@ -4,30 +4,21 @@ import { HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core';
 import { buildCsv } from '../src/db/csvExport.js';
 import { readDeleted } from '../src/db/deleted.js';
 import { findMergePairs, listMergePairs } from '../src/db/duplicates.js';
-import { importPlan, undoImport } from '../src/db/imports.js';
-import { findMember } from '../src/domain/members.js';
+import { importPlan } from '../src/db/imports.js';
+import { authorOf } from '../src/domain/members.js';
 import { createFormat } from '../src/i18n/format.js';
 import i18n from '../src/i18n/index.js';
 import { assertInStep, MUM, openWorld, settle } from './support/family.js';
 import { countsOf, importInto, liveRecords, NOW, planOf, previewIn } from './support/importing.js';
 import { addEntry, openLog } from './support/log.js';
 import { offline, only } from './support/network.js';
+import { amounts, bottle, huckleberry, undo } from './support/steps.js';
 
 process.env.TZ = 'UTC';
 
-const huckleberry = (...rows) => ({
-  'huckleberry.csv': [
-    'Type,Start,End,Duration,Start Condition,Start Location,End Condition,Notes,Logged By',
-    ...rows,
-  ].join('\n'),
-});
-const bottle = (hour, ml, author = '') =>
-  `Feed,2026-03-02 ${hour}:00,,,Formula,Bottle,${ml}ml,,${author}`;
 const THREE = huckleberry(bottle(10, 100), bottle(11, 110), bottle(12, 120));
 
-const amounts = async ({ db }) => (await liveRecords(db)).map((entry) => entry.amount_ml);
 const bring = (device, files = THREE) => importInto(device.db, files, {}, device.now());
-const undo = ({ db, now }) => db.write((sql) => undoImport(sql, now()));
 
 /** Changes the first of three imported bottles, and deletes the second. */
 async function editAndDelete(device) {
@@ -46,7 +37,7 @@ test('the same file again, or a later export, doubles nothing and overwrites no 
   const later = huckleberry(bottle(13, 130), bottle(12, 125), bottle(11, 110), bottle(10, 100));
   assert.equal((await bring(dad, later)).records, 1);
   await settle(dad, mum);
-  assert.deepEqual(await amounts(mum), [5, 120, 130]);
+  assert.deepEqual(await amounts(mum), [5, 125, 130]);
   await assertInStep(mum, dad);
 });
 
@@ -83,8 +74,8 @@ for (const [what, changes] of Object.entries({
 
 test('a row keeps its id in another zone, in a spreadsheet, and in later versions', async () => {
   const idOf = async (time) =>
-    (await planOf({ 'a.csv': `Time of feeding,Milk type,Amount(ml)\n${time},Formula,90` })).items[0]
-      .record.id;
+    (await planOf({ 'a.csv': `Time of feeding,Milk type,Amount(ml)\n${time},Formula,90` }))
+      .events[0][0].id;
   const id = await idOf('03/14/2026 6:00:12 PM');
   process.env.TZ = 'Asia/Seoul';
   const elsewhere = await idOf('2026-03-14 18:00');
@@ -200,7 +191,7 @@ test("authors keep their names on the partner's phone, members or not", async (t
   await settle(mum, dad);
   const authorsOn = async (device) => {
     const { members } = await device.log();
-    return (await liveRecords(device.db)).map((entry) => findMember(members, entry.recorded_by));
+    return (await liveRecords(device.db)).map((entry) => authorOf(members, entry));
   };
   assert.deepEqual(
     (await authorsOn(dad)).map((author) => author.display_name),
@@ -222,7 +213,7 @@ test('a sleep with no end comes in only if it can be running, and a later export
   );
   assert.deepEqual([first.records, countsOf(first.leftOut)], [2, { no_end: 2 }]);
 
-  assert.equal((await importInto(db, huckleberry(sleepFrom(1, 45)))).records, 1);
+  assert.equal((await importInto(db, huckleberry(sleepFrom(1, 45)))).corrected, 1);
   assert.deepEqual(
     (await liveRecords(db)).map((sleep) => Boolean(sleep.ended_at)),
     [true, true],

@@ -1,11 +1,8 @@
-import { applyEdit, DAY_MS, toInstant } from '@baby-log/core';
+import { DAY_MS, RESTORABLE_DAYS, toInstant } from '@baby-log/core';
 import { editRecord } from './edits.js';
 import { selectEntries } from './entries.js';
-import { readServerTime } from './phone.js';
-import { CURRENT_LOG, findRecords, selectRecords, storeRecords } from './rows.js';
+import { CURRENT_LOG, selectRecords } from './rows.js';
 import { editEntry } from './taps.js';
-
-export const RESTORABLE_DAYS = 30;
 
 /**
  * The last `count` records that a parent deleted and can still bring back, as `{ kind, record }`, the
@@ -31,14 +28,3 @@ export const restore = (sql, kind, id, now) =>
   kind === 'entries'
     ? editEntry(sql, id, { deleted: false }, now)
     : editRecord(sql, kind, id, { deleted: false }, now);
-
-/**
- * Deletes what a merge or an import brought, without listing it as deleted. An entry that was
- * combined with one of these stays, on its own.
- */
-export async function takeBack(sql, kind, ids, now) {
-  const at = await readServerTime(sql, now);
-  const live = (await findRecords(sql, kind, ids)).filter((row) => !row.deleted);
-  const undone = live.map((row) => applyEdit(kind, row, { deleted: true, undone: true }, at));
-  await storeRecords(sql, kind, undone, 'pending');
-}

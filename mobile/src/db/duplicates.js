@@ -37,6 +37,11 @@ async function pairsAround(sql, { from, to }) {
          FROM ${LIVE_ENTRIES} AND ${OF_TYPES} AND started_at BETWEEN ? AND ?
          WINDOW ofType AS (PARTITION BY type ORDER BY started_at)
        ) WHERE gap <= ${WINDOW_SECONDS}
+       UNION SELECT pair.rowid FROM entries AS moved INDEXED BY entries_moved
+         CROSS JOIN entries AS pair
+           ON pair.log_id = moved.log_id AND pair.id IN (moved.id, moved.moved_from)
+         WHERE moved.log_id = ${CURRENT_LOG} AND moved.moved_from IS NOT NULL
+           AND moved.deleted = 0 AND pair.deleted = 0
      ) ORDER BY started_at DESC, id`,
     [
       JSON.stringify(ENTRY_TYPES),
@@ -115,6 +120,14 @@ export async function keepBoth(sql, pairsOfIds, now) {
   const entries = (await readPairs(sql, pairsOfIds)).flat().filter((entry) => !entry.kept_both);
   for (const entry of entries) await editRow(sql, 'entries', entry, { kept_both: true }, now);
   return { ids: idsOf(entries), undo: { kept_both: false } };
+}
+
+/** Of a moved pair, deletes the entry that is not `keptId`. */
+export async function keepOne(sql, ids, keptId, now) {
+  const [pair = []] = await readPairs(sql, [ids]);
+  const others = pair.filter(({ id }) => id !== keptId);
+  for (const entry of others) await editRow(sql, 'entries', entry, { deleted: true }, now);
+  return { ids: idsOf(others), undo: { deleted: false } };
 }
 
 const UNLINKED = { combined_with: null, yields: null };

@@ -1,189 +1,186 @@
-import { applyEdit, DAY_MS, effectOfCopy, mergeRecords, RECORD_KINDS } from '@baby-log/core';
-import { RESTORABLE_DAYS, takeBack } from './deleted.js';
-import { RuleError } from './edits.js';
-import { addNotice, dropNotice } from './notices.js';
+import { DAY_MS, RECORD_KINDS, RESTORABLE_DAYS, toInstant } from '@baby-log/core';
+import { inBatches } from '../domain/import/steps.js';
+import { bringCopy, bringMeasurement } from '../domain/steps/copies.js';
+import { noteClashes } from './clashes.js';
+import { readBaby } from './logs.js';
+import { readMeasured } from './matching.js';
 import { readServerTime } from './phone.js';
-import { tellPartner } from './profile.js';
-import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords, storeRecords } from './rows.js';
+import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords } from './rows.js';
 import { dropLog, PLAN, planLog } from './setAside.js';
+import { finishStep, listSteps, newStepId, storeBringings } from './steps.js';
+import { undoStep } from './undo.js';
 
-// A merge only adds: no tombstone is brought, so nothing deleted elsewhere is deleted in this log.
-// All of this compares with the current log, which must therefore be whole.
+// A merge only adds: nothing deleted elsewhere is deleted in this log. All of this compares with the
+// current log, which must therefore be whole.
 
-/**
- * What a merge or an import brings to a log.
- *
- * @typedef {object} Brought
- * @property {number} entries Those that are new to the log.
- * @property {number} measurements
- * @property {number} [changed] Records of the log that take an edit.
- * @property {?string} [from] When the first new entry started.
- * @property {?string} [to] When the last one started.
- */
-
-export const bringsAnything = ({ entries, measurements, changed }) =>
-  entries + measurements + changed > 0;
+export { bringsAnything } from './steps.js';
 
 const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
 const inCurrentLog = (kind) =>
   `SELECT 1 FROM ${kind} AS stored WHERE (stored.log_id, stored.id) = (${CURRENT_LOG}, copy.id)`;
-const idsOf = (pairs) => pairs.map(({ copy }) => copy.id);
 
-/**
- * Sorts the live records of a set-aside log. `absent` has the ids of those that the current log has
- * never had. Each of `revived` and `changed` is `{ copy, stored }`, and the rest bring nothing.
- */
-async function sortCopies(sql, kind, logId) {
-  const copies = `${kind} AS copy WHERE log_id = ? AND deleted = 0`;
-  const { ids } = await sql.first(
-    `SELECT json_group_array(id) AS ids FROM ${copies} AND NOT EXISTS (${inCurrentLog(kind)})`,
-    [logId],
-  );
-  // An old copy of a long log is mostly the same as it, and only the rest is read.
-  const contentOf = (row) =>
-    [...RECORD_KINDS[kind].fields, 'field_at', 'extra'].map((column) => `${row}.${column}`);
-  const differing = await selectRecords(
-    sql,
-    `SELECT * FROM ${copies}
-       AND EXISTS (${inCurrentLog(kind)} AND (${contentOf('copy')}) IS NOT (${contentOf('stored')}))`,
-    [logId],
-  );
-  const copyOf = new Map(differing.map((copy) => [copy.id, copy]));
-  const sorted = { absent: JSON.parse(ids), revived: [], changed: [] };
-  for (const stored of await findRecords(sql, kind, [...copyOf.keys()])) {
-    const copy = copyOf.get(stored.id);
-    const effect = effectOfCopy(copy, stored);
-    if (effect) sorted[effect === 'added' ? 'revived' : 'changed'].push({ copy, stored });
-  }
-  return { ...sorted, added: [...sorted.absent, ...idsOf(sorted.revived)] };
+// A deletion is brought for Recently deleted's sake alone, while it is listed there.
+const LISTED = '(deleted = 0 OR (undone IS NOT 1 AND updated_at >= ?))';
+const listedSince = (now) => toInstant(now - RESTORABLE_DAYS * DAY_MS);
+
+async function idsWhere(sql, from, params) {
+  const { ids } = await sql.first(`SELECT json_group_array(id) AS ids FROM ${from}`, params);
+  return JSON.parse(ids);
 }
 
-async function sortLog(sql, logId) {
-  const entries = await sortCopies(sql, 'entries', logId);
-  const measurements = await sortCopies(sql, 'measurements', logId);
-  const span = await sql.first(
-    `SELECT min(started_at) AS "from", max(started_at) AS "to" FROM entries
-     WHERE log_id = ? AND ${AMONG_IDS}`,
-    [logId, JSON.stringify(entries.added)],
+export const findCopies = (sql, kind, logId, ids) =>
+  selectRecords(sql, `SELECT * FROM ${kind} WHERE log_id = ? AND ${AMONG_IDS}`, [
+    logId,
+    JSON.stringify(ids),
+  ]);
+
+/**
+ * Calls `bring(bringings)`, a batch at a time, with what the copies do to the records of their ids
+ * that meet the SQL `condition`. An old copy of a long log is mostly the same as it, and only the
+ * rest is read.
+ */
+async function compareCopies(sql, kind, logId, now, bring, condition = 'TRUE') {
+  const nowMs = await readServerTime(sql, now);
+  const contentOf = (row) =>
+    [...RECORD_KINDS[kind].fields, 'field_at', 'extra'].map((column) => `${row}.${column}`);
+  const differing = await idsWhere(
+    sql,
+    `${kind} AS copy WHERE log_id = ? AND ${LISTED} AND EXISTS (${inCurrentLog(kind)}
+       AND ${condition} AND (${contentOf('copy')}) IS NOT (${contentOf('stored')}))`,
+    [logId, listedSince(now)],
   );
-  const brought = {
-    entries: entries.added.length,
-    measurements: measurements.added.length,
-    changed: entries.changed.length + measurements.changed.length,
-    ...span,
-  };
-  return { entries, measurements, brought };
+  async function compare(ids) {
+    const copies = new Map(
+      (await findCopies(sql, kind, logId, ids)).map((copy) => [copy.id, copy]),
+    );
+    const stored = await findRecords(sql, kind, ids);
+    await bring(stored.flatMap((row) => bringCopy(kind, copies.get(row.id), row, nowMs) ?? []));
+  }
+  await inBatches(differing, () => {}, compare);
+}
+
+/** Brings those of the `absent` measurements that the log has under another id, and gives the rest. */
+async function matchMeasurements(sql, logId, absent, now, bring) {
+  if (absent.length === 0) return absent;
+  const nowMs = await readServerTime(sql, now);
+  const met = new Set(await idsWhere(sql, 'measurements WHERE log_id = ?', [logId]));
+  const { ofDay, sameAs } = await readMeasured(sql, (id) => met.has(id));
+  const [rest, bringings] = [[], []];
+  for (const copy of await findCopies(sql, 'measurements', logId, absent)) {
+    const stored = !copy.deleted && sameAs(copy);
+    if (!stored || stored.deleted) rest.push(copy.id);
+    else if (met.add(stored.id))
+      bringings.push(bringMeasurement(copy, stored, ofDay(stored), nowMs));
+  }
+  await bring(bringings.filter(Boolean));
+  return rest;
+}
+
+/**
+ * Holds a set-aside log against the current one. What it does to the log's records goes to
+ * `bring(kind, bringings)`. Gives what is `brought`, and by kind the ids that are `absent` here.
+ */
+async function compareLog(sql, logId, now, bring) {
+  const brought = { changed: 0 };
+  const absent = {};
+  for (const kind of LOGGED_KINDS) {
+    const revived = [];
+    function count(bringings) {
+      for (const { effect, before } of bringings) {
+        if (effect === 'added') revived.push(before.id);
+        if (effect === 'changed') brought.changed += 1;
+      }
+      return bring(kind, bringings);
+    }
+    await compareCopies(sql, kind, logId, now, count);
+    const ids = await idsWhere(
+      sql,
+      `${kind} AS copy WHERE log_id = ? AND ${LISTED} AND NOT EXISTS (${inCurrentLog(kind)})`,
+      [logId, listedSince(now)],
+    );
+    absent[kind] = kind === 'entries' ? ids : await matchMeasurements(sql, logId, ids, now, count);
+    const span = kind === 'entries' ? ', min(started_at) AS "from", max(started_at) AS "to"' : '';
+    const added = await sql.first(
+      `SELECT count(*) AS ${kind} ${span} FROM ${kind}
+       WHERE log_id = ? AND +deleted = 0 AND ${AMONG_IDS}`,
+      [logId, JSON.stringify([...absent[kind], ...revived])],
+    );
+    Object.assign(brought, added);
+  }
+  return { brought, absent };
 }
 
 /**
  * What merging a set-aside log would bring to the current one.
  *
- * @returns {Promise<Brought>}
+ * @returns {Promise<import('./steps.js').Brought>}
  */
-export const previewMerge = async (sql, logId) => (await sortLog(sql, logId)).brought;
+export const previewMerge = async (sql, logId, now = Date.now()) =>
+  (await compareLog(sql, logId, now, () => {})).brought;
 
-/** Takes out of a set-aside log the records that the current one holds just as well. */
-export async function dropCopies(sql, logId) {
+/**
+ * Takes out of a set-aside log the records that the current one holds just as well. One that an Undo
+ * could still take from the log stays.
+ */
+export async function dropCopies(sql, logId, now = Date.now()) {
   for (const kind of LOGGED_KINDS) {
-    const { changed } = await sortCopies(sql, kind, logId);
+    const needed = [];
+    const keep = (bringings) => needed.push(...bringings.map(({ before }) => before.id));
+    await compareCopies(sql, kind, logId, now, keep, 'stored.deleted = 0');
     await sql.run(
       `DELETE FROM ${kind} AS copy
        WHERE log_id = ? AND NOT ${AMONG_IDS} AND EXISTS (${inCurrentLog(kind)} AND deleted = 0)`,
-      [logId, JSON.stringify(idsOf(changed))],
+      [logId, JSON.stringify(needed)],
     );
   }
 }
 
-/** The fields in which `after` differs from `before`, with the values of each. */
-function differenceOf(kind, before, after) {
-  const fields = RECORD_KINDS[kind].fields.filter((field) => before[field] !== after[field]);
-  const valuesIn = (record) => Object.fromEntries(fields.map((field) => [field, record[field]]));
-  return { id: before.id, before: valuesIn(before), after: valuesIn(after) };
-}
-
-/** Brings in one kind of record, and gives what Undo needs. */
-async function bringIn(sql, kind, logId, { absent, revived, changed, added }, at) {
-  await sql.run(
-    `UPDATE ${kind} SET sync_state = 'pending', sync_error = NULL,
-       (log_id, baby_id) = (SELECT id, baby_id FROM logs WHERE id = ${CURRENT_LOG})
-     WHERE log_id = ? AND ${AMONG_IDS}`,
-    [logId, JSON.stringify(absent)],
+/** Makes former members of the current log of those whom only the set-aside one can name. */
+const bringAuthors = (sql, logId) =>
+  sql.run(
+    `INSERT INTO members (log_id, user_id, account_id, display_name, colour, role, joined_at, left_at)
+     SELECT ${CURRENT_LOG}, user_id, account_id, display_name, colour, 'member', joined_at, joined_at
+     FROM members AS author
+     WHERE log_id = ? AND user_id NOT IN (SELECT user_id FROM members WHERE log_id = ${CURRENT_LOG})
+       AND (EXISTS (SELECT 1 FROM entries WHERE log_id = author.log_id
+                    AND author.user_id IN (recorded_by, ended_by))
+         OR EXISTS (SELECT 1 FROM measurements WHERE log_id = author.log_id
+                    AND recorded_by = author.user_id))`,
+    [logId],
   );
-  const fold = ({ copy, stored }) => mergeRecords(kind, copy, stored).record;
-  const revive = (pair) => applyEdit(kind, fold(pair), { deleted: false, undone: null }, at);
-  await storeRecords(sql, kind, [...revived.map(revive), ...changed.map(fold)], 'pending');
-  await sql.run(`DELETE FROM ${kind} WHERE log_id = ?`, [logId]);
-  return { added, changed: changed.map((pair) => differenceOf(kind, pair.stored, fold(pair))) };
-}
-
-/** Makes the last merge final. Its emptied log was kept only for Undo. */
-export async function forgetMerge(sql) {
-  const merge = await sql.first('SELECT log_id FROM last_merge');
-  if (!merge) return;
-  await sql.run('DELETE FROM last_merge');
-  await dropLog(sql, merge.log_id);
-}
 
 /** Moves a set-aside log's records into the current log, with their ids, stamps and authors. */
 export async function mergeLog(sql, logId, now) {
-  const { brought, ...sorted } = await sortLog(sql, logId);
-  if (!bringsAnything(brought)) return dropLog(sql, logId);
+  const step = await newStepId(sql, now);
+  await bringAuthors(sql, logId);
+  await dropCopies(sql, logId, now);
+  let written = 0;
+  const { brought, absent } = await compareLog(sql, logId, now, async (kind, bringings) => {
+    written += bringings.length;
+    await storeBringings(sql, step, kind, bringings);
+    const clashes = bringings.flatMap((bringing) => bringing.clashes ?? []);
+    await noteClashes(sql, kind, clashes);
+  });
+  for (const kind of LOGGED_KINDS) {
+    // As `holdRecord` would mark them. No step of the other log holds anything in this one.
+    const { changes } = await sql.run(
+      `UPDATE ${kind} SET sync_state = 'pending', sync_error = NULL, goes_first = NULL,
+         steps = ? || ' @' || updated_at,
+         (log_id, baby_id) = (SELECT id, baby_id FROM logs WHERE id = ${CURRENT_LOG})
+       WHERE log_id = ? AND ${AMONG_IDS}`,
+      [step, logId, JSON.stringify(absent[kind])],
+    );
+    written += changes;
+  }
+  if (written === 0) return dropLog(sql, logId);
 
-  const at = await readServerTime(sql, now);
-  const undo = {};
-  for (const kind of LOGGED_KINDS) undo[kind] = await bringIn(sql, kind, logId, sorted[kind], at);
-  await forgetMerge(sql);
   await planLog(sql, logId, PLAN.merged);
-  await sql.run('INSERT INTO last_merge VALUES (?, ?, ?, ?)', [
-    logId,
-    now,
-    JSON.stringify(brought),
-    JSON.stringify(undo),
-  ]);
-  await addNotice(sql, 'merged', brought);
-  return tellPartner(sql, 'merged', brought, now);
+  const { name } = await readBaby(sql, logId);
+  return finishStep(sql, { id: step, how: 'merged', brought, name, from_log: logId }, now);
 }
 
-/**
- * What the last merge brought, while it can be undone, or `null`.
- *
- * @returns {Promise<?Brought>}
- */
-export async function readLastMerge(sql, now) {
-  const merge = await sql.first('SELECT brought FROM last_merge WHERE merged_at > ?', [
-    now - RESTORABLE_DAYS * DAY_MS,
-  ]);
-  return merge && JSON.parse(merge.brought);
-}
+export const readLastMerge = async (sql, now) =>
+  (await listSteps(sql, now)).find(({ how }) => how === 'merged') ?? null;
 
-/** Puts back the values that a merge changed, unless a parent has changed them again since. */
-async function revertChanges(sql, kind, logId, changes, at) {
-  const changeOf = new Map(changes.map((change) => [change.id, change]));
-  for (const record of await findRecords(sql, kind, [...changeOf.keys()])) {
-    const { before, after } = changeOf.get(record.id);
-    const isAsMerged = Object.keys(after).every((field) => record[field] === after[field]);
-    const reverted = applyEdit(kind, record, before, at);
-    if (record.deleted || !isAsMerged || RECORD_KINDS[kind].together(reverted)) continue;
-    await storeRecords(sql, kind, [reverted], 'pending');
-    // Stamped later still, so that merging once more brings the edit once more.
-    await storeRecords(sql, kind, [applyEdit(kind, reverted, after, at)], 'pending', logId);
-  }
-}
-
-/** Takes what the last merge brought out of the current log, and sets it aside again. */
-export async function undoMerge(sql, now) {
-  const merge = await sql.first('SELECT * FROM last_merge');
-  if (!merge) throw new RuleError({ error: 'record_gone' });
-  const at = await readServerTime(sql, now);
-  for (const [kind, { added, changed }] of Object.entries(JSON.parse(merge.undo))) {
-    const live = (await findRecords(sql, kind, added)).filter((record) => !record.deleted);
-    await storeRecords(sql, kind, live, 'pending', merge.log_id);
-    await takeBack(sql, kind, added, now);
-    await revertChanges(sql, kind, merge.log_id, changed, at);
-  }
-  await sql.run('DELETE FROM last_merge');
-  await planLog(sql, merge.log_id, null);
-  await dropNotice(sql, 'merged');
-  await addNotice(sql, 'set_aside');
-  await tellPartner(sql, 'undone', JSON.parse(merge.brought), now);
-}
+export const undoMerge = async (sql, now) =>
+  undoStep(sql, (await readLastMerge(sql, now))?.id, now);

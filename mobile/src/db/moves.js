@@ -3,12 +3,12 @@ import { isOnServer, PHASE } from '../domain/standing.js';
 import { newId } from './edits.js';
 import { addLog, updateLog } from './logs.js';
 import { storeMembers, updateOwnMember } from './members.js';
-import { forgetMerge } from './merges.js';
 import { addNotice, dropLogNotices } from './notices.js';
 import { updatePhone } from './phone.js';
 import { CURRENT_LOG, storeRecords } from './rows.js';
 import { dropLog, PLAN, planLog, summariseLog } from './setAside.js';
 import { readStanding } from './standing.js';
+import { forgetSteps } from './steps.js';
 
 /** Forgets all that the server is known to have: everything is pulled, and pushed, again. */
 export async function restartSync(sql, phase) {
@@ -31,7 +31,7 @@ export async function detachLog(sql, phase = PHASE.deviceOnly) {
      WHERE log_id = ${CURRENT_LOG}`,
   );
   await updateOwnMember(sql, { role: 'owner', left_at: null, brought: null });
-  await forgetMerge(sql);
+  await forgetSteps(sql);
   await dropLogNotices(sql);
 }
 
@@ -61,7 +61,7 @@ export async function enterLog(sql, { household_id, baby, members }, plan, now) 
   // The server keeps a solo log that its owner moves out of, and the phone remembers that it does.
   const staysOnServer = before.role === 'owner' && isOnServer(before.phase);
   if (before.log_id && !staysOnServer) await updateLog(sql, { phase: PHASE.deviceOnly });
-  await forgetMerge(sql);
+  await forgetSteps(sql);
   await dropLogNotices(sql);
   // A merge that is still waiting was agreed to for another log.
   await sql.run('UPDATE logs SET plan = ? WHERE plan = ?', [PLAN.moved, PLAN.merge]);

@@ -47,14 +47,15 @@ export const summariseCurrent = async (sql) =>
 
 /**
  * The logs that this phone keeps apart, oldest first. One that is `onServer` is the parent's own
- * earlier log, which the server still holds.
+ * earlier log, which the server still holds. One that `wasMerged` has left hidden copies in a log.
  *
- * @returns {Promise<(LogSummary & { onServer: boolean })[]>}
+ * @returns {Promise<(LogSummary & { onServer: boolean, wasMerged?: true })[]>}
  */
 export async function listSetAside(sql) {
   const summaries = [];
-  for (const { id, phase } of await sql.all(`SELECT id, phase FROM ${SET_ASIDE} ORDER BY id`)) {
-    summaries.push({ ...(await summariseLog(sql, id)), onServer: isOnServer(phase) });
+  for (const { id, phase, was_merged } of await sql.all(`SELECT * FROM ${SET_ASIDE} ORDER BY id`)) {
+    const facts = { onServer: isOnServer(phase), ...(was_merged && { wasMerged: true }) };
+    summaries.push({ ...(await summariseLog(sql, id)), ...facts });
   }
   return summaries;
 }

@@ -1,21 +1,30 @@
-// An imported record's author has no account here, so the id spells the name. It then travels as
-// any author does, to every version of phone and server, and is the same on whichever phone imports.
-const PREFIX = 'name-';
+import { AUTHOR_CHARACTERS, normalise } from '@baby-log/core';
 
-// What the 64 characters of an id have room for, at two bytes each in base 64.
-const LONGEST_NAME = 22;
+/** The `recorded_by` or `ended_by` of someone whom a file names, and who has no account here. */
+const FROM_FILE = 'import';
 
+const shortened = (name) =>
+  [...normalise(name, 'NFC').replace(/[\0\ud800-\udfff]/gu, '')]
+    .slice(0, AUTHOR_CHARACTERS)
+    .join('');
+
+/** The fields that name a file's `author` of a record, and its `ender` if it has one. */
+export const namesFromFile = (author, ender) => ({
+  recorded_by: FROM_FILE,
+  author_name: shortened(author),
+  ...(ender && { ended_by: FROM_FILE, ender_name: shortened(ender) }),
+});
+
+/** How version 1.1 spelled a name as an id. The rows of one minute are still ordered by it. */
 export function authorIdOf(name) {
-  const kept = name.slice(0, LONGEST_NAME).replace(/[\ud800-\udbff]$/, '');
-  const bytes = kept
-    .split('')
-    .flatMap((unit) => [unit.charCodeAt(0) >> 8, unit.charCodeAt(0) & 255]);
+  const units = name.slice(0, 22).split('');
+  const bytes = units.flatMap((unit) => [unit.charCodeAt(0) >> 8, unit.charCodeAt(0) & 255]);
   const base64 = btoa(String.fromCharCode(...bytes));
-  return PREFIX + base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+  return `name-${base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '')}`;
 }
 
 // Whole groups of three units, then one or two more: any other id is nobody's name.
-const SPELLING = new RegExp(`^${PREFIX}((?:[\\w-]{8})*(?:[\\w-]{3}){0,2})$`);
+const SPELLING = /^name-((?:[\w-]{8})*(?:[\w-]{3}){0,2})$/;
 
 /** The name that an id spells, or `undefined` for a parent's own id. */
 export function nameInId(userId) {
@@ -26,9 +35,6 @@ export function nameInId(userId) {
     String.fromCharCode((pair.charCodeAt(0) << 8) | pair.charCodeAt(1)),
   );
 }
-
-/** The `recorded_by` or `ended_by` of someone whom a file names, and who has no account here. */
-export const FROM_FILE = 'import';
 
 const nameOf = (userId, name) => (userId === FROM_FILE ? name : nameInId(userId));
 

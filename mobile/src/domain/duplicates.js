@@ -5,7 +5,7 @@ import {
   DUPLICATE_WINDOW_MS,
   endIsLength,
 } from '@baby-log/core';
-import { isImported } from './authors.js';
+import { authorNameOf } from './authors.js';
 import { personOf } from './members.js';
 
 /**
@@ -28,25 +28,38 @@ function detailsFit(a, b) {
   return isKnown && fits(a) && fits(b);
 }
 
+/** Whether one of two imported entries may be the other, at the time that a later export gives. */
+export const isMovedPair = ([a, b]) => a.moved_from === b.id || b.moved_from === a.id;
+
+const couldCombine = (a, b) =>
+  areAlike(a, b) && (endIsLength(a) || sleptTogether(a, b)) && detailsFit(a, b);
+
 /** Whether two entries, as they are shown, could be one event that no parent has answered for. */
 export const isOpenPair = (a, b) =>
-  areAlike(a, b) &&
   !(a.deleted || b.deleted || a.twin || b.twin) &&
   !(a.kept_both && b.kept_both) &&
-  (endIsLength(a) || sleptTogether(a, b)) &&
-  detailsFit(a, b);
+  (isMovedPair([a, b]) || couldCombine(a, b));
 
 /** Who logged an entry. An import is a source of its own, even where it bears a parent's name. */
 const sourceOf = (entry, members) =>
-  isImported(entry) ? entry.recorded_by : personOf(members, entry.recorded_by);
+  authorNameOf(entry) ? `file ${authorNameOf(entry)}` : personOf(members, entry.recorded_by);
 
 /**
- * The open pairs `[newer, older]` that two parents logged. `entries` are newest first, and each
+ * The open pairs `[newer, older]` that two parents logged, or that an export moved. `entries` are newest first, and each
  * stands in one pair at most.
  */
 export function pairDuplicates(entries, members = []) {
   const pairs = [];
   const paired = new Set();
+  const moved = entries.filter((entry) => entry.moved_from);
+  const placeOf = new Map(moved.length > 0 ? entries.map(({ id }, at) => [id, at]) : []);
+  for (const { id, moved_from } of moved.filter((entry) => placeOf.has(entry.moved_from))) {
+    const places = [placeOf.get(id), placeOf.get(moved_from)].sort((a, b) => a - b);
+    const pair = places.map((at) => entries[at]);
+    if (pair.some((entry) => paired.has(entry)) || !isOpenPair(...pair)) continue;
+    pairs.push(pair);
+    paired.add(pair[0]).add(pair[1]);
+  }
   entries.forEach((newer, index) => {
     const earliest = Date.parse(newer.started_at) - DUPLICATE_WINDOW_MS;
     for (let next = index + 1; next < entries.length && !paired.has(newer); next += 1) {

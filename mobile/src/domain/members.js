@@ -6,11 +6,13 @@ export const currentMembers = (members) => members.filter((member) => !member.le
 
 export const isShared = (members) => currentMembers(members).length > 1;
 
-// How a file names a parent who had given no name.
+// How our own export names a parent who had given no name, or whose name is gone.
+const FORMER = ':former';
 const UNNAMED = { ':owner': 'owner', ':member': 'member' };
 
 /** The member who has a name that a file gave, or else just that name. */
 function memberNamed(members, name) {
+  if (name === FORMER) return undefined;
   const role = Object.hasOwn(UNNAMED, name) ? UNNAMED[name] : undefined;
   const named = role ? { display_name: '', role } : { display_name: name };
   const isThem = (member) => Object.keys(named).every((key) => member[key] === named[key]);

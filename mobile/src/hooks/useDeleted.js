@@ -1,6 +1,7 @@
+import { RESTORABLE_DAYS } from '@baby-log/core';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readDeleted, RESTORABLE_DAYS, restore } from '../db/deleted';
+import { readDeleted, restore } from '../db/deleted';
 import { showToast } from '../stores/toast';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';

@@ -5,6 +5,7 @@ import {
   duplicatesOf,
   idsOf,
   keepBoth,
+  keepOne,
   listMergePairs,
   readPairs,
   undoAnswer,
@@ -54,6 +55,8 @@ export default function useReview({ id, notice }) {
     total: review?.all.length,
     combine: (pair, choices) =>
       answer((sql, now) => combine(sql, idsOf(pair), choices, now), t('review.combined')),
+    keepOne: (pair, keptId) =>
+      answer((sql, now) => keepOne(sql, idsOf(pair), keptId, now), t('review.moved.kept')),
     keepBoth: (pair) => keep([idsOf(pair)], t('review.keptBoth')),
     keepAll: () => keep(review.all, t('review.keptAll')),
   };

@@ -7,3 +7,16 @@ export function describeBrought({ entries = 0, measurements = 0, changed = 0 }, 
     )
     .join(', ');
 }
+
+/** The sentences that say what an `Undoing` does, for a step that was taken `how`. */
+export function describeUndo(how, { going, staying, reverted }, t, format) {
+  const counted = (what, n) =>
+    n > 0 && t(`steps.${what}.${n === 1 ? 'one' : 'other'}`, { n: format.number(n) });
+  const isAny = going + reverted > 0;
+  return [
+    counted('going', going),
+    counted('reverted', reverted),
+    counted('staying', staying),
+    t(isAny ? `steps.afterwards.${how}` : 'steps.nothingGoes'),
+  ].filter(Boolean);
+}

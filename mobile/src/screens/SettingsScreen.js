@@ -11,6 +11,7 @@ import PreferenceChoice from '../components/settings/PreferenceChoice';
 import Section from '../components/Section';
 import Segments from '../components/Segments';
 import SyncRow from '../components/status/SyncRow';
+import StepsSection from '../components/steps/StepsSection';
 import ThemedText from '../components/ThemedText';
 import UnitsSection from '../components/settings/UnitsSection';
 import useFormat from '../hooks/useFormat';
@@ -68,6 +69,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('Import')}
         />
       </Section>
+      <StepsSection />
       <Section title={t('settings.export')}>
         <ExportRow kind="entries" />
         <ExportRow kind="measurements" />

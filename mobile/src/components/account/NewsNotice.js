@@ -9,9 +9,8 @@ import useLog from '../../hooks/useLog';
 import usePhone from '../../hooks/usePhone';
 import { describeBrought } from '../../i18n/describeBrought';
 import Chip from '../Chip';
-import UndoImportChip from '../import/UndoImportChip';
 import Notice from '../Notice';
-import UndoMergeChip from './UndoMergeChip';
+import UndoStepChip from '../steps/UndoStepChip';
 
 const OUT_OF_LOG = { icon: 'phone-portrait-outline', tone: 'warning', screen: 'Sharing' };
 const TOPICS = {
@@ -31,8 +30,8 @@ const TOPICS = {
   joined: { icon: 'people-outline', tone: 'success' },
   join_failed: { tone: 'warning', screen: 'Join' },
   merge_waiting: { icon: 'hourglass-outline', tone: 'quiet' },
-  merged: { icon: 'git-merge-outline', tone: 'success', Undo: UndoMergeChip },
-  imported: { icon: 'download-outline', tone: 'success', Undo: UndoImportChip },
+  merged: { icon: 'git-merge-outline', tone: 'success' },
+  imported: { icon: 'download-outline', tone: 'success' },
   set_aside: { icon: 'archive-outline', tone: 'quiet', screen: 'Settings' },
 };
 const LABELS = {
@@ -45,12 +44,12 @@ const LABELS = {
 };
 
 /** `sentences` may have gaps. `screen`, with its `params`, is where the parent can act on them. */
-function News({ topic, sentences, screen = TOPICS[topic].screen, params }) {
+function News({ topic, sentences, screen = TOPICS[topic].screen, params, step }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = usePhone();
   const dismiss = useStep(() => account.dismissNotice(topic));
-  const { icon, tone, Undo } = TOPICS[topic];
+  const { icon, tone } = TOPICS[topic];
 
   return (
     <Notice
@@ -66,7 +65,7 @@ function News({ topic, sentences, screen = TOPICS[topic].screen, params }) {
           onPress={() => navigation.navigate(screen, params)}
         />
       )}
-      {Undo && <Undo />}
+      {step && <UndoStepChip id={step} />}
       <Chip label={t('common.ok')} testID={`dismiss-${topic}`} onPress={() => dismiss.run()} />
     </Notice>
   );
@@ -76,17 +75,30 @@ function News({ topic, sentences, screen = TOPICS[topic].screen, params }) {
 function OwnBrought({ notice }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { topic, records = 0 } = notice;
+  const { topic, step } = notice;
+  const records = notice.entries + notice.measurements;
+  const isImport = topic === 'imported';
   const pairs = useDuplicateCount(topic);
-  const counts = describeBrought(notice, t, format);
+  // An import's own sentence counts what is new.
+  const counts = describeBrought(isImport ? { changed: notice.changed } : notice, t, format);
   const sentences = [
-    t(`account.notices.${topic}`, { records: format.count('records', records) }),
+    isImport && records === 0
+      ? t('account.notices.corrected')
+      : t(`account.notices.${topic}`, { records: format.count('records', records) }),
     counts && t('account.counts', { counts }),
     pairs > 0 &&
       t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, { n: format.number(pairs) }),
   ];
   const screen = pairs > 0 ? 'Review' : undefined;
-  return <News topic={topic} sentences={sentences} screen={screen} params={{ notice: topic }} />;
+  return (
+    <News
+      topic={topic}
+      sentences={sentences}
+      screen={screen}
+      params={{ notice: topic }}
+      step={step}
+    />
+  );
 }
 
 function PartnerBrought({ notice }) {
@@ -107,7 +119,7 @@ export default function NewsNotice({ notice }) {
   const format = useFormat();
   const { email } = useStanding();
   const { topic, member, code } = notice;
-  if (TOPICS[topic].Undo) return <OwnBrought notice={notice} />;
+  if (notice.step) return <OwnBrought notice={notice} />;
   if (topic === 'partner_brought') return <PartnerBrought notice={notice} />;
 
   const suggestsEmail = topic === 'joined' && !email;

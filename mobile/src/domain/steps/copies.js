@@ -1,0 +1,38 @@
+import { effectOfCopy, isAhead, isTakenBack, mergeRecords, rewrite, stampOf } from '@baby-log/core';
+import { toLiveRecord } from './bringing.js';
+import { differenceOf, withChanges } from './changes.js';
+import { valuesLacking } from './measurements.js';
+
+/**
+ * What a set-aside log's `copy` does to the `stored` record of its id. Nothing that was deleted in a
+ * copy is deleted in the log. The `clashes` are those of `mergeRecords`.
+ *
+ * @returns {?(import('./bringing.js').Bringing & { clashes?: object[] })}
+ */
+export function bringCopy(kind, copy, stored, nowMs) {
+  if (copy.deleted) {
+    if (!isTakenBack(stored)) return null;
+    return { effect: 'held', before: stored, after: rewrite(stored, { undone: null }) };
+  }
+  const effect = effectOfCopy(copy, stored);
+  // A copy that lists the same steps is no second source of the record.
+  const isSecondSource = !stored.deleted && copy.steps !== stored.steps;
+  if (!effect) return isSecondSource ? toLiveRecord(stored, stored, nowMs) : null;
+
+  const isNewer = isAhead(copy, stored) || stampOf(copy, 'rest') > stampOf(stored, 'rest');
+  if (isTakenBack(stored) && !isNewer) return { effect, before: stored, after: stored };
+  const { record: after, clashes } = mergeRecords(kind, copy, stored);
+  const bringing = { effect, before: stored, after, clashes };
+  if (effect === 'added' || Object.keys(differenceOf(kind, stored, after).after).length > 0)
+    return bringing;
+  return toLiveRecord(stored, stored, nowMs) && { ...bringing, effect: 'held' };
+}
+
+/** As `bringCopy`, for a measurement that the log has under another id, among those `ofDay`. */
+export function bringMeasurement(copy, stored, ofDay, nowMs) {
+  const lacking = valuesLacking(copy, stored, ofDay);
+  const after =
+    Object.keys(lacking).length > 0 ? withChanges('measurements', stored, lacking) : stored;
+  const bringing = toLiveRecord(stored, after, nowMs);
+  return bringing && { ...bringing, isAlias: true };
+}
