@@ -32,7 +32,8 @@ test('acceptance 12: a second tap on Sleep ends it and shows its duration', asyn
   await sees(page, 'Asleep for 38 m');
   await tap(page, 'log-sleep');
   await sees(page, 'Sleep ended, 38 m');
-  await sees(homeRows(page), /^38 m · until 3:5\d AM$/);
+  await sees(homeRows(page), /^Sleep 38 m$/);
+  await sees(homeRows(page), /^until 3:5\d AM$/);
   await seesNo(page, 'Asleep for');
 });
 
@@ -132,14 +133,14 @@ test('the toast adds a detail in one tap, remembers the bottle and undoes', asyn
   await tap(page, 'log-feed');
   await sees(byId(page, 'toast'), 'Bottle 120 ml');
   await tap(page, 'toast-bottle');
-  await sees(homeRows(page), 'Bottle · 120 ml');
+  await sees(homeRows(page), 'Bottle 120 ml');
   await tap(page, 'toast-breast_left');
-  await sees(homeRows(page), /^Left breast · nursing now$/);
-  await sees(page, 'Last side: left');
+  await sees(homeRows(page), /^Nursing now$/);
+  await sees(byId(page, 'nursing-timer'), 'Left');
 
   await tap(page, 'toast-undo');
   await waitForCount(homeRows(page), 1);
-  await seesNo(page, 'Last side: left');
+  await seesNo(page, 'Nursing now');
 });
 
 test('a write that fails is never shown as logged', async (t) => {
@@ -198,7 +199,7 @@ for (const viewport of [
     await tap(page, 'log-sleep');
     await tap(page, 'log-feed');
     await tap(page, 'toast-breast_right');
-    await sees(page, 'Last side: right');
+    await byId(page, 'nursing-timer').waitFor();
     await page.context().setOffline(true);
     await sees(page, 'offline — saved on this phone');
     await tap(page, 'log-feed');

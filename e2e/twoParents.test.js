@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { BOUNCE_MS } from '@baby-log/core';
 import { byId, sees, seesNo, stopClock, tap } from './support/app.js';
 import { shareLog } from './support/sharing.js';
-import { homeRows, openEntry } from './support/timeline.js';
+import { homeRows, openEntry, waitForCount } from './support/timeline.js';
 
 test('a tap just after the partner ended the sleep starts none, and a further tap does', async (t) => {
   const { mum, dad } = await shareLog(t, { mum: { time: Date.now() }, dad: { time: Date.now() } });
@@ -21,6 +21,32 @@ test('a tap just after the partner ended the sleep starts none, and a further ta
   await dad.clock.runFor(BOUNCE_MS);
   await tap(dad, 'log-sleep');
   await sees(mum, 'Asleep for');
+});
+
+test('when both tap Sleep to start it, the second tap does not end it, and a further tap does', async (t) => {
+  const { mum, dad } = await shareLog(t, { mum: { time: Date.now() }, dad: { time: Date.now() } });
+  await stopClock(dad);
+  await tap(mum, 'log-sleep');
+  await sees(dad, 'Asleep for');
+  await byId(dad, 'log-sleep').dispatchEvent('click');
+  await dad.clock.resume();
+  await sees(dad, 'Mum just started this sleep');
+  await sees(dad, 'Asleep for');
+  await dad.clock.runFor(BOUNCE_MS);
+  await tap(dad, 'log-sleep');
+  await seesNo(mum, 'Asleep for');
+});
+
+test("Feed and a side carry on the partner's running feed, and say so", async (t) => {
+  const { mum, dad } = await shareLog(t);
+  await tap(mum, 'log-feed');
+  await tap(mum, 'toast-breast_left');
+  await byId(dad, 'nursing-timer').waitFor();
+  await tap(dad, 'log-feed');
+  await tap(dad, 'toast-breast_right');
+  await sees(byId(dad, 'toast'), 'feed carries on');
+  await sees(byId(mum, 'nursing-timer'), /^Right$/);
+  await waitForCount(homeRows(mum), 1);
 });
 
 test("a partner's edit that lands in the middle of a Hangul syllable disturbs nothing", async (t) => {
@@ -51,7 +77,7 @@ test("a partner's edit that lands in the middle of a Hangul syllable disturbs no
     4,
   ]);
   await tap(mum, 'back');
-  await sees(homeRows(dad), '90 ml · 잘 먹어요');
+  await sees(homeRows(dad).filter({ hasText: '90 ml' }), '잘 먹어요');
 });
 
 test('a Korean and an English phone read one log, each in its own words', async (t) => {

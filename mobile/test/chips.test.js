@@ -64,7 +64,7 @@ test("the first of Other's chips fills the entry, each further one makes its own
   assert.deepEqual(await made(...OF_OTHER), ['bath', 'medicine Tylenol 2.5 ml', 'temperature']);
   assert.equal(await db.read((sql) => isChangedSince(sql, tap)), false);
   await undo();
-  assert.deepEqual([await made(), await deleted()], [[], []]);
+  assert.deepEqual([await made(), (await deleted()).length], [[], 3]);
 });
 
 test("a second tap takes one of Other's chips back, and leaves no blank entry beside another", async () => {
@@ -147,7 +147,7 @@ test('Feed and a side carry on a running feed, also on a phone that times none',
       (await since(0)).map((entry) =>
         Object.values(secondsAt(entry, NOW + 5 * MINUTE_MS)).map((seconds) => seconds / 60),
       );
-    assert.ok((await press('bottle', side)).isCarriedOn);
+    assert.ok((await press(side)).isCarriedOn);
     assert.deepEqual([await minutesLater(), await deleted()], [[minutes], []]);
     await undo();
     assert.deepEqual(await minutesLater(), [[17, 0]]);

@@ -8,6 +8,9 @@ import { editEntry, logEntry, startSleep, tapSleep, undoTap } from '../src/db/ta
 import { dayOf } from '../src/domain/calendar.js';
 import { absenceSince, handoverOf } from '../src/domain/handover.js';
 import { buildHome } from '../src/domain/home.js';
+import { describeButton, describeStrip } from '../src/i18n/describeHome.js';
+import { createFormat } from '../src/i18n/format.js';
+import i18n from '../src/i18n/index.js';
 import { addEntry, openLog } from './support/log.js';
 import { readsOfEntries } from './support/plans.js';
 
@@ -35,7 +38,7 @@ test('a feed and a sleep from a clock that was a day ahead are listed, and chang
   await db.write((sql) => startSleep(sql, NOW));
   const home = await homeOf(db);
   assert.equal(home.items.filter((item) => item.entry).length, 4);
-  assert.deepEqual([home.lastFeed.started_at, home.lastDiaper], [hoursAgo(100), null]);
+  assert.deepEqual([home.lastFeed.started_at, home.lastDiaper], [hoursAgo(100), undefined]);
   assert.deepEqual([home.runningSleep.started_at, home.staleSleep], [hoursAgo(0), undefined]);
 });
 
@@ -117,31 +120,82 @@ test("Home holds each medicine's last dose for 24 hours", async () => {
   assert.deepEqual(await shown(NOW + 22.5 * HOUR_MS), [[null, 0]]);
 });
 
-test('the handover sums up what the partner logged and ended since the parent left', () => {
-  const by = (recorded_by) => (entry) => ({
-    ended_at: null,
-    amount_ml: null,
-    recorded_by,
-    ...entry,
-  });
+const by = (recorded_by) => (entry) => ({ ended_at: null, amount_ml: null, recorded_by, ...entry });
+const handoverSince = (seenHoursAgo, entries, now = NOW) =>
+  handoverOf(entries, absenceSince(NOW - seenHoursAgo * HOUR_MS, NOW), (id) => id === 'dad', now);
+
+test('the handover sums up what the partner logged and ended since the parent left, but for doses', () => {
   const bottle = (hours) => feed(hours, { feed_kind: 'bottle', amount_ml: 40 });
   const entries = [
-    ...[bottle(-24), bottle(1), diaper(2), dose(3, 'Tylenol'), bottle(4), bottle(7)].map(by('dad')),
+    ...[
+      other(0.5, 'bath'),
+      other(0.7, null, { note: 'Vomited twice' }),
+      feed(0.8, { feed_kind: 'solids' }),
+      ...[bottle(-24), bottle(1), diaper(2), dose(3, 'Tylenol'), bottle(4), bottle(7)],
+    ].map(by('dad')),
     ...[diaper(1), { ...sleep(8, 4.5), ended_by: 'dad' }].map(by('mum')),
   ];
-  const handover = (seenHoursAgo, now = NOW) =>
-    handoverOf(entries, absenceSince(NOW - seenHoursAgo * HOUR_MS, NOW), (id) => id === 'dad', now);
-  assert.deepEqual(handover(6), {
+  assert.deepEqual(handoverSince(6, entries), {
     since: NOW - 6 * HOUR_MS,
     feeds: 2,
     areBottles: true,
     volumeMl: 80,
+    solids: 1,
     diapers: 1,
     sleepMs: 1.5 * HOUR_MS,
-    others: [entries[3]],
+    others: [entries[0]],
+    notes: ['Vomited twice'],
   });
-  assert.equal(handover(100).since, NOW - DAY_MS);
-  assert.equal(handover(6, NOW + 12 * HOUR_MS), null);
+  assert.equal(handoverSince(100, entries).since, NOW - DAY_MS);
+  assert.equal(handoverSince(6, entries, NOW + 12 * HOUR_MS), null);
+  assert.equal(handoverSince(6, [by('dad')(dose(3, 'Tylenol'))]), null);
+});
+
+test('the handover counts a sleep that spans the absence', () => {
+  assert.equal(handoverSince(6, [by('dad')(sleep(7))]).sleepMs, 6 * HOUR_MS);
+  assert.equal(handoverSince(6, [by('dad')(diaper(2)), by('mum')(sleep(7))]).sleepMs, 6 * HOUR_MS);
+  assert.equal(handoverSince(6, [by('mum')(sleep(7))]), null);
+});
+
+test('a glance in the night does not replace an unread handover', () => {
+  const [bedtime, glance] = [9, 5.5].map((hours) => NOW - hours * HOUR_MS);
+  const unread = absenceSince(bedtime, glance);
+  assert.equal(absenceSince(glance, glance + MINUTE_MS, unread), unread);
+  assert.deepEqual(absenceSince(glance, NOW, unread), { from: bedtime, to: NOW });
+  assert.equal(absenceSince(NOW, NOW + 8 * HOUR_MS, unread).from, NOW);
+});
+
+async function wordsOf(language, ...entries) {
+  const t = i18n.getFixedT(language);
+  const format = createFormat({ t, language, units: { volume_unit: 'ml', temperature_unit: 'c' } });
+  const home = await homeOf(await logOf(...entries));
+  const hint = (type) => describeButton(type, home, t, format);
+  return { ...describeStrip(home, t, format), feed: hint('feed'), other: hint('other') };
+}
+
+test('after solids the strip also has the last milk, and Korean counts and times the two apart', async () => {
+  const feeds = [feed(1, { feed_kind: 'solids' }), feed(3), feed(6)];
+  const { headline, details } = await wordsOf('en', ...feeds);
+  assert.deepEqual([headline, details], ['Last feed 1 h 0 m ago', ['Last milk 3 h 0 m ago']]);
+  const ko = await wordsOf('ko', ...feeds);
+  assert.deepEqual(
+    [ko.headline, ko.details, ko.feed],
+    ['마지막 이유식 1시간 전', ['마지막 수유 3시간 전'], '2회, 이유식 1회'],
+  );
+});
+
+test('the Other button shows a fever, or else the last pumping of the day', async () => {
+  const hint = async (...entries) => (await wordsOf('en', ...entries)).other;
+  const reading = (hours, temperature_c) => other(hours, 'temperature', { temperature_c });
+  assert.equal(await hint(other(1, 'pump'), reading(3.5, 38.9)), '38.9 °C, 3 h ago');
+  assert.equal(await hint(other(0.5, 'pump'), reading(3, 37)), 'Pumped 30 m ago');
+  assert.equal(await hint(other(25, 'pump'), reading(25, 39)), 'Bath, note…');
+});
+
+test("Home knows a course's rhythm from the whole week", async () => {
+  const db = await logOf(...[1, 23, 70, 94, 118].map((hours) => dose(hours, 'Vitamin D')));
+  const { repeats, treatment } = await homeOf(db);
+  assert.deepEqual([repeats, treatment.length], [[], 5]);
 });
 
 test('there is no handover after a short absence, or one in which the partner logged nothing', () => {
@@ -152,7 +206,7 @@ test('there is no handover after a short absence, or one in which the partner lo
   assert.equal(handoverOf([afterwards], absence, Boolean, NOW + HOUR_MS), null);
 });
 
-test('once a newer nursing has ended a forgotten timer, no row says that it runs', async () => {
+test('once there is a newer nursing, a timer that was left on is asked about, and no row says that it runs', async () => {
   const timer = { timer: 'running', timer_at: hoursAgo(0.5) };
   const db = await logOf(feed(0.5, { feed_kind: 'breast_left', ...timer }));
   const timed = async () => {
@@ -162,6 +216,7 @@ test('once a newer nursing has ended a forgotten timer, no row says that it runs
   assert.deepEqual(await timed(), [true, true]);
   await addEntry(db, feed(0.1, { feed_kind: 'breast_right' }));
   assert.deepEqual(await timed(), [false, false]);
+  assert.equal((await homeOf(db)).forgottenNursing.feed_kind, 'breast_left');
 });
 
 test('Home and its chips read entries only along an index', async () => {
@@ -169,7 +224,10 @@ test('Home and its chips read entries only along an index', async () => {
     await readHome(sql, dayOf(NOW));
     for (const type of ['feed', 'other']) await readHabits(sql, type);
   });
-  assert.ok(reads.length > 2);
+  assert.ok(reads.length > 5);
   for (const read of reads)
-    assert.match(read, /^SEARCH .* entries_(by_type \(log_id=\? AND type=\?|open_sleeps)/);
+    assert.match(
+      read,
+      /^SEARCH .* (entries_by_type \(log_id=\? AND type=\?|entries_open_sleeps|\(rowid=\?)/,
+    );
 });

@@ -49,6 +49,8 @@ test('doses that were given apart are a repeat once they are in one log', () => 
   assert.deepEqual(repeatsOfDay([mums], at(3)), []);
   assert.deepEqual(repeatsOfDay([dads, dose(2.5, 'Iron'), mums], at(3)), [[dads, mums]]);
   assert.deepEqual(repeatsOfDay([dads, mums], at(27)), []);
+  assert.deepEqual(repeatsOfDay([dose(9, 'Tylenol'), dads, mums], at(10))[0], [dads, mums]);
+  assert.deepEqual(repeatsOfDay(course('Amoxicillin', [8, 14, 20, 32]), at(33)), []);
 });
 
 test('a dose may repeat one whose name contains its own, or has none, within 24 hours', () => {

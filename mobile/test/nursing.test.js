@@ -94,7 +94,7 @@ test("moving a running timer's start adds or takes the minutes", async () => {
   ]) {
     const { step, read } = await nursing();
     if (switchAt) await step('switch', switchAt);
-    const { tappedAt, ...feed } = await read();
+    const feed = await read();
     const moved = { ...feed, ...moveStart(feed, toInstant(minute(start)), minute(10)) };
     assert.deepEqual(minutesOf(secondsAt(moved, minute(10))), minutes);
   }

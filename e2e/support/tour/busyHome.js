@@ -36,12 +36,17 @@ export async function* busyHome({ page, server, typed }) {
   await page.clock.fastForward('14:00');
   await page.context().setOffline(true);
   await tap(page, 'nursing-switch');
-  await sees(byId(page, 'nursing-timer'), / 0:\d\d$/);
+  await sees(byId(page, 'nursing-timer'), /\D 14/);
   await page.clock.fastForward('12:00');
   yield 'home-everything';
 
   await tap(page, 'log-other');
   await tap(page, 'toast-medicine-0');
-  await byId(page, 'toast-medicine-0').waitFor({ state: 'detached' });
+  await byId(page, 'toast-caution').waitFor();
   yield 'toast-second-dose';
+
+  await page.clock.fastForward('01:00:00');
+  await byId(page, 'still-nursing').waitFor({ state: 'attached' });
+  yield 'home-still-nursing';
+  yield* visit(page, 'summary', 'summary-card', 'dismiss-handover');
 }

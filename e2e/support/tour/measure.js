@@ -52,6 +52,8 @@ export function measure(typed) {
     const element = node.parentElement;
     const { textOverflow } = getComputedStyle(element);
     if (textOverflow === 'ellipsis' && isTyped(node.data)) continue;
+    // A tap opens the whole of it.
+    if (element.closest('[data-testid=handover]')) continue;
     for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}]+/gu)) {
       const rects = rectsOf(node, index, index + word.length);
       if (rects.some((rect) => AXES.some((axis) => spills(element, rect, axis))))

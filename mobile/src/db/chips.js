@@ -24,9 +24,9 @@ async function edit(sql, tap, id, changes, now) {
   return { edited, tap: { ...tap, entries } };
 }
 
-/** Removes a bare entry of the tap that is no longer needed, unless someone has added to it. */
+/** Removes one of the tap's entries and gives the tap without it, unless someone has added to it. */
 async function withoutEntry(sql, tap, entry, now) {
-  if (await isChangedSince(sql, tapOf(entry))) return tap;
+  if (await isChangedSince(sql, tapOf(entry))) return undefined;
   await undoTap(sql, tapOf(entry), now);
   return { ...tap, entries: tap.entries.filter(({ id }) => id !== entry.id) };
 }
@@ -37,10 +37,10 @@ const bareEntryOf = ({ entries, picks }) =>
 /** Gives the tap without a pick, or `undefined` if someone has built on that since. */
 async function takeBack(sql, tap, pick, now) {
   if (!hasSameDetails(await findEntry(sql, pick.id), pick.entry)) return undefined;
-  const { tap: cleared } = await edit(sql, tap, pick.id, pick.undo, now);
-  const rest = { ...cleared, picks: tap.picks.filter((each) => each !== pick) };
-  const bare = rest.entries.find(({ id }) => id === pick.id);
-  return rest.entries.length > 1 ? withoutEntry(sql, rest, bare, now) : rest;
+  const rest = { ...tap, picks: tap.picks.filter((each) => each !== pick) };
+  const entry = tap.entries.find(({ id }) => id === pick.id);
+  const fewer = tap.entries.length > 1 && (await withoutEntry(sql, rest, entry, now));
+  return fewer || (await edit(sql, rest, pick.id, pick.undo, now)).tap;
 }
 
 /** Gives a chip to the tap's bare entry, or to one of its own where it does not fit that. */

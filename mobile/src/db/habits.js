@@ -49,6 +49,3 @@ export async function readHabits(sql, type, now = Date.now()) {
     foods: foodsOf(feeds),
   };
 }
-
-export const usualBottle = async (sql) => (await readHabits(sql, 'feed')).bottle;
-export const usualTopUp = async (sql) => (await readHabits(sql, 'feed')).topUp?.amount_ml ?? null;

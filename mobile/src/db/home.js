@@ -1,25 +1,49 @@
-import { DAY_MS } from '@baby-log/core';
-import { END_OF_TIME, entriesAround, latestEntry, selectEntries } from './entries.js';
+import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
+import { RHYTHM_MS } from '../domain/medicine.js';
+import { LIVE_ENTRIES, OF_TYPES, selectEntries } from './entries.js';
 import { CURRENT_LOG } from './rows.js';
 
-/**
- * All that Home needs on `day`. `entries` reach two days back, as the sleep rules need, and
- * `earlier` has the last feed or diaper before today where they do not hold it.
- */
-export async function readHome(sql, day) {
-  const entries = await entriesAround(sql, day - DAY_MS, END_OF_TIME);
-  const openSleeps = await selectEntries(
-    sql,
-    `SELECT * FROM entries INDEXED BY entries_open_sleeps
+const lastBefore = (type, from) => [
+  `${LIVE_ENTRIES} AND type = ? AND started_at < ? ORDER BY started_at DESC LIMIT 1`,
+  type,
+  from,
+];
+
+/** What to read from, each with its parameters. */
+const partsOf = (from, dosesFrom) => [
+  [`${LIVE_ENTRIES} AND ${OF_TYPES} AND started_at >= ?`, JSON.stringify(ENTRY_TYPES), from],
+  [
+    `${LIVE_ENTRIES} AND type = 'other' AND started_at >= ?
+     AND other_kind IN ('medicine', 'temperature')`,
+    dosesFrom,
+  ],
+  [
+    `entries INDEXED BY entries_open_sleeps
      WHERE log_id = ${CURRENT_LOG} AND deleted = 0 AND type = 'sleep' AND ended_at IS NULL
      ORDER BY started_at DESC LIMIT 10`,
+  ],
+  lastBefore('feed', from),
+  lastBefore('diaper', from),
+];
+
+/**
+ * All that Home needs on `day`, newest first. `entries` reach two days back, as the sleep rules need.
+ * `earlier` has the week's doses and temperatures before that, any open sleeps, and the last feed
+ * and diaper.
+ */
+export async function readHome(sql, day) {
+  const from = toInstant(day - 2 * DAY_MS);
+  const parts = partsOf(from, toInstant(day - DAY_MS - RHYTHM_MS));
+  const rowids = parts.map(([source]) => `SELECT * FROM (SELECT rowid FROM ${source})`);
+  // One statement, since every tap and every launch waits for it.
+  const all = await selectEntries(
+    sql,
+    `SELECT * FROM entries WHERE rowid IN (${rowids.join(' UNION ALL ')})
+     ORDER BY started_at DESC, id`,
+    parts.flatMap(([, ...params]) => params),
   );
-  const earlier = {};
-  for (const type of ['feed', 'diaper']) {
-    const isHeld = entries.some(
-      (entry) => entry.type === type && Date.parse(entry.started_at) < day,
-    );
-    if (!isHeld) earlier[type] = await latestEntry(sql, type, day);
-  }
-  return { entries, openSleeps, earlier };
+  return {
+    entries: all.filter((entry) => entry.started_at >= from),
+    earlier: all.filter((entry) => entry.started_at < from),
+  };
 }

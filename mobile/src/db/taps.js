@@ -1,4 +1,4 @@
-import { DAY_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
+import { DAY_MS, STATED_FIELDS, toInstant } from '@baby-log/core';
 import { isFuture } from '../domain/calendar.js';
 import {
   hasJustBegun,
@@ -9,7 +9,7 @@ import {
 } from '../domain/sleep.js';
 import { createRecord, editAlone, editRecord, RuleError } from './edits.js';
 import { END_OF_TIME, entriesAround, findEntries, findEntry, selectEntries } from './entries.js';
-import { CURRENT_LOG } from './rows.js';
+import { CURRENT_LOG, findRecord } from './rows.js';
 
 // A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back. One of the four
 // buttons also gives the `bare` entry that it made, for its chips to fill (see chips.js).
@@ -26,8 +26,8 @@ function refuseSecondSleep(sleeps, now) {
   if (runningSleeps(sleeps, now).length > 0) throw secondSleep();
 }
 
-/** The tap that made `entry`. Taking it back leaves nothing in Recently deleted. */
-export const tapOf = (entry) => ({ entries: [entry], undo: { deleted: true, undone: true } });
+/** The tap that made `entry`.  */
+export const tapOf = (entry) => ({ entries: [entry], undo: { deleted: true } });
 
 export async function logEntry(sql, type, now, startedAt = now) {
   const entry = await createRecord(sql, 'entries', { type, started_at: toInstant(startedAt) }, now);
@@ -121,18 +121,27 @@ export async function isChangedSince(sql, { entries }) {
     entries.map((entry) => entry.id),
   );
   const isAsWritten = (entry) =>
-    stored.some((now) => RECORD_KINDS.entries.fields.every((field) => now[field] === entry[field]));
+    stored.some(
+      (now) =>
+        now.deleted === entry.deleted &&
+        STATED_FIELDS.entries.every((field) => now[field] === entry[field]),
+    );
   return !entries.every(isAsWritten);
 }
 
-/** Takes a tap back. An entry that has been changed since goes to Recently deleted, as any other would. */
+/** Whether an entry has never said more than its type and its time. */
+const isBare = (entry) =>
+  !entry.field_at &&
+  STATED_FIELDS.entries.every((field) => !entry[field] || ['type', 'started_at'].includes(field));
+
+/** Takes a tap back. An entry that it made goes to Recently deleted, unless it was bare. */
 export async function undoTap(sql, { entries, undo }, now) {
   const reopensSleep = entries[0].type === 'sleep' && undo.ended_at === null;
   if (reopensSleep) refuseSecondSleep(await recentSleeps(sql, now), now);
   // A tap made one row. The partner's, should the two have been combined since, is not its to take.
-  const edit = undo.undone ? editAlone : editRecord;
-  for (const entry of entries) {
-    const isBuiltOn = undo.undone && (await isChangedSince(sql, { entries: [entry] }));
-    await edit(sql, 'entries', entry.id, isBuiltOn ? { deleted: true } : undo, now);
+  const edit = undo.deleted ? editAlone : editRecord;
+  for (const { id } of entries) {
+    const undone = undo.deleted && isBare(await findRecord(sql, 'entries', id));
+    await edit(sql, 'entries', id, { ...undo, ...(undone && { undone }) }, now);
   }
 }

@@ -1,37 +1,50 @@
+import { DAY_MS } from '@baby-log/core';
 import { dayOf, isFuture } from './calendar.js';
-import { currentMedicines } from './medicine.js';
-import { isTiming, lastNursingOf } from './nursing.js';
+import { currentMedicines, feverOf, isDose, repeatsOfDay } from './medicine.js';
+import { forgottenNursingOf, lastNursingOf, timedNursingOf } from './nursing.js';
 import { awakeFor, interrupts, isStaleSleep, runningSleeps } from './sleep.js';
 import { buildTimeline, homeBegins } from './timeline.js';
 
+export const isSolids = (entry) => entry.feed_kind === 'solids';
+
 /**
  * What Home shows at `now`, from what `readHome` gave. Until the log `isWhole`, an entry from before
- * the last two days may not be the latest: a server of 1.0 sends the oldest first.
+ * the last two days may not be the latest.
  */
-export function buildHome({ entries, openSleeps, earlier }, { now, members, isWhole = true }) {
-  const happened = entries.filter((entry) => !isFuture(entry.started_at, now));
-  const latest = (type) =>
-    happened.find((entry) => entry.type === type) ?? (isWhole ? earlier[type] : undefined);
-  const items = buildTimeline(entries, { from: homeBegins(now), now, members, isOnce: true });
+export function buildHome({ entries, earlier }, { now, members, isWhole = true }) {
+  const all = [...entries, ...earlier];
+  const happened = (isWhole ? all : entries).filter((entry) => !isFuture(entry.started_at, now));
+  const feeds = happened.filter((entry) => entry.type === 'feed');
+  const feedsToday = feeds.filter((feed) => dayOf(feed.started_at) === dayOf(now));
+  const isOfLastDay = (entry) => now - Date.parse(entry.started_at) < DAY_MS;
   const [runningSleep] = runningSleeps(entries, now);
-  const lastNursing = lastNursingOf(entries, now);
+  const treatment = all.filter((entry) => isDose(entry) || entry.temperature_c);
 
   return {
+    now,
     isWhole,
     entries,
-    items,
+    items: buildTimeline(entries, { from: homeBegins(now), now, members, isOnce: true }),
     newestId: happened[0]?.id,
-    lastFeed: latest('feed'),
-    lastDiaper: latest('diaper'),
-    feedsToday: items.find((item) => item.day === dayOf(now))?.totals.feeds ?? 0,
-    lastNursing,
-    timedNursing: lastNursing && isTiming(lastNursing, now) ? lastNursing : undefined,
+    lastFeed: feeds[0],
+    lastMilk: feeds.find((feed) => !isSolids(feed) && entries.includes(feed)),
+    lastDiaper: happened.find((entry) => entry.type === 'diaper'),
+    lastPumping: happened.find((entry) => entry.other_kind === 'pump' && isOfLastDay(entry)),
+    milkToday: feedsToday.filter((feed) => !isSolids(feed)).length,
+    solidsToday: feedsToday.filter(isSolids).length,
+    lastNursing: lastNursingOf(entries, now),
+    timedNursing: timedNursingOf(entries, now),
+    forgottenNursing: forgottenNursingOf(entries, now),
     runningSleep,
     interruptions: runningSleep
       ? entries.filter((entry) => interrupts(entry, runningSleep, now))
       : [],
-    staleSleep: openSleeps.find((sleep) => isStaleSleep(sleep, entries, now)),
+    staleSleep: all.find((entry) => isStaleSleep(entry, entries, now)),
     awakeMs: awakeFor(entries, now),
-    medicines: currentMedicines(entries, now),
+    // The week's doses and temperatures.
+    treatment,
+    medicines: currentMedicines(treatment, now),
+    repeats: repeatsOfDay(treatment, now),
+    fever: feverOf(treatment, now),
   };
 }

@@ -20,6 +20,8 @@ export const medicineOf = (dose) => spelling(dose.medicine_name ?? '');
 
 const timeOf = (entry) => Date.parse(entry.started_at);
 
+const gapBetween = (a, b) => Math.abs(timeOf(a) - timeOf(b));
+
 const dosesSince = (entries, from) =>
   entries.filter((entry) => isDose(entry) && timeOf(entry) > from);
 
@@ -88,17 +90,22 @@ function fitsRhythm(dose, gap, entries) {
 /** The dose that this one repeats out of the family's rhythm, which is worth a warning. */
 export function repeatedDose(dose, entries) {
   const other = previousDose(dose, entries);
-  return other && !fitsRhythm(dose, Math.abs(timeOf(dose) - timeOf(other)), entries)
-    ? other
-    : undefined;
+  return other && !fitsRhythm(dose, gapBetween(dose, other), entries) ? other : undefined;
 }
 
-/** Each dose of the last 24 hours that repeats an earlier one, as `[dose, earlier]`. */
+/**
+ * Each dose of the last 24 hours that repeats an earlier one, as `[dose, earlier]`, the closest first.
+ * One that was hours from the other is old news once the next has been given.
+ */
 export function repeatsOfDay(entries, now) {
   const [doses] = givenThenAhead(entries.filter(isDose), now);
+  const isLast = (dose) => doses.find((other) => medicineOf(other) === medicineOf(dose)) === dose;
   return dosesSince(doses, now - DAY_MS)
     .map((dose, at) => [dose, repeatedDose(dose, doses.slice(at + 1))])
-    .filter(([, earlier]) => earlier);
+    .filter(
+      ([dose, earlier]) => earlier && (isLast(dose) || gapBetween(dose, earlier) <= LEAST_GAP_MS),
+    )
+    .sort((a, b) => gapBetween(...a) - gapBetween(...b));
 }
 
 /** The temperatures of the last 24 hours, if one of them was a fever. */

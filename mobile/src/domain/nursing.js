@@ -127,6 +127,7 @@ export function moveStart(entry, startedAt, now) {
   const ofRunningTurn = Math.min(-gain, runningSeconds(entry, now));
   if (ofRunningTurn > 0) {
     changes.timer_at = toInstant(Date.parse(entry.timer_at) + 1000 * ofRunningTurn);
+    if (entry.tappedAt) changes.tappedAt = entry.tappedAt + 1000 * ofRunningTurn;
   }
   return changes;
 }

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { isFuture } from '../domain/calendar';
 import { timeBetween } from '../domain/lengths';
-import { findMember } from '../domain/members';
-import { isDose, repeatedDose } from '../domain/medicine';
-import { nameOfDetails } from '../i18n/describeTap';
+import { authorOf } from '../domain/members';
+import { isDose, previousDose, repeatedDose } from '../domain/medicine';
+import { describeEntry } from '../i18n/describeEntry';
 import useMembers from './account/useMembers';
 import useStanding from './account/useStanding';
 import useFormat from './useFormat';
@@ -16,9 +16,9 @@ import useSyncStatus from './useSyncStatus';
 const LATELY_MS = 3 * MINUTE_MS;
 
 /**
- * What a parent is told about doses. `lineOf(dose)` says what, how long ago and by whom. `doubt` is
- * set while the partner's doses may not have arrived. `cautionFor(entry, others)` is both, for a dose
- * that has just been logged, and empty if there is nothing to say.
+ * What a parent is told about doses. `whenAndWho(dose)` gives how long ago and by whom. `doubt` is set
+ * while the partner's doses may not have arrived. For a dose that is being logged,
+ * `remarksOn(entry, others)` gives any `caution` of a repeat, and a quiet `note`, as a toast takes them.
  */
 export default function useDoseWords() {
   const { t } = useTranslation();
@@ -34,22 +34,33 @@ export default function useDoseWords() {
   const doubt =
     partner && isBehind ? t('home.medicine.doubt', { name: format.memberName(partner) }) : null;
 
-  function lineOf(dose) {
+  function whenAndWho(dose) {
     const when = isFuture(dose.started_at, now)
       ? format.dayAndTime(dose.started_at, now)
       : format.ago(timeBetween(dose.started_at, now));
-    const member = findMember(members, dose.recorded_by);
+    const member = authorOf(members, dose);
     // A parent with no name is "Partner" elsewhere, which here would mean the other one.
     const who = member === me && !me?.display_name ? t('profile.you') : format.memberName(member);
-    return [nameOfDetails(dose, t, format), when, who].join(' · ');
+    return [when, who];
   }
 
-  function cautionFor(entry, others) {
-    if (!isDose(entry)) return '';
-    const earlier = repeatedDose(entry, others);
-    const repeat = earlier && t('home.medicine.repeated', { dose: lineOf(earlier) });
-    return [repeat, doubt].filter(Boolean).join('\n');
+  const lineOf = (entry) =>
+    [describeEntry({ entry }, t, format).title, ...whenAndWho(entry)].join(' · ');
+
+  function remarksOn(entry, others) {
+    if (!isDose(entry)) return {};
+    const previous = previousDose(entry, others);
+    // Until its medicine is chosen, a dose is no repeat of a named one.
+    const isUnchosen = previous?.medicine_name && !entry.medicine_name;
+    const isRepeat = !isUnchosen && repeatedDose(entry, others);
+    const last = previous && !isRepeat && t('home.medicine.last', { dose: lineOf(previous) });
+    return {
+      caution: isRepeat && t('home.medicine.repeated', { dose: lineOf(previous) }),
+      note: [last, doubt].filter(Boolean).join('\n'),
+    };
   }
 
-  return { lineOf, doubt, cautionFor };
+  const cautionFor = (entry, others) => remarksOn(entry, others).caution || '';
+
+  return { whenAndWho, doubt, remarksOn, cautionFor };
 }

@@ -9,7 +9,7 @@ import useLogQuery from './useLogQuery';
 import useNow from './useNow';
 
 // A log that cannot be read may still take a tap, so Home keeps its buttons.
-const UNREAD = { entries: [], openSleeps: [], earlier: {} };
+const UNREAD = { entries: [], earlier: [] };
 
 /** What Home shows, or `undefined` until the log has been read. If that failed, it `isUnread`. */
 export default function useHome() {

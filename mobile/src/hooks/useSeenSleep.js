@@ -1,27 +1,33 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { hasJustBegun } from '../domain/sleep';
 
 // A parent who is about to tap has not read the button again for this long.
 const STALE_BUTTON_MS = 5000;
 
 /**
- * Gives a function that returns the id of the sleep that the parent takes to be running: the one on
- * screen or, once, the one that the partner has only just taken off it.
+ * Gives a function that returns the id of the sleep that the parent takes to be running. That is the
+ * one in Home's `store` or, once, what was there before the partner only just began or ended one.
  */
-export default function useSeenSleep({ runningSleep, entries }, userId) {
-  const shownId = useRef();
-  const gone = useRef();
+export default function useSeenSleep(store, userId) {
+  const stale = useRef();
 
-  useLayoutEffect(() => {
-    const sleep = entries.find(({ id }) => id === shownId.current);
-    if (sleep?.ended_at && sleep.ended_by !== userId) {
-      gone.current = { id: sleep.id, at: performance.now() };
-    }
-    shownId.current = runningSleep?.id;
-  }, [runningSleep, entries, userId]);
+  useEffect(
+    () =>
+      store.subscribe(({ runningSleep, entries }, before) => {
+        const seenId = before.runningSleep?.id;
+        if (runningSleep?.id === seenId) return;
+        const seen = entries.find(({ id }) => id === seenId);
+        const isPartners = seenId
+          ? seen?.ended_at && seen.ended_by !== userId
+          : runningSleep.recorded_by !== userId && hasJustBegun(runningSleep, Date.now());
+        stale.current = isPartners ? { seenId, at: performance.now() } : undefined;
+      }),
+    [store, userId],
+  );
 
   return function takeSeenId() {
-    const { id, at } = gone.current ?? {};
-    gone.current = undefined;
-    return shownId.current ?? (performance.now() - at < STALE_BUTTON_MS ? id : undefined);
+    const { seenId, at } = stale.current ?? {};
+    stale.current = undefined;
+    return performance.now() - at < STALE_BUTTON_MS ? seenId : store.getState().runningSleep?.id;
   };
 }

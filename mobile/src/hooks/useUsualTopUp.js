@@ -1,7 +1,9 @@
-import { usualTopUp } from '../db/habits';
+import { readHabits } from '../db/habits';
 import useLogQuery from './useLogQuery';
 
-/** The last top-up after nursing, in millilitres, if there was one. */
+const readTopUp = async (sql) => (await readHabits(sql, 'feed')).topUp;
+
+/** The `amount_ml` and `milk` of the last top-up after nursing, if there was one. */
 export default function useUsualTopUp() {
-  return useLogQuery(usualTopUp);
+  return useLogQuery(readTopUp);
 }

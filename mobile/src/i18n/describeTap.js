@@ -1,23 +1,21 @@
 import { descriptionOf } from '@baby-log/core';
 import { shownLength } from '../domain/lengths.js';
 
-const QUANTITIES = ['amount_ml', 'temperature_c'];
-
-/** An entry's details in a few words: "Formula 120 ml", "Tylenol 2.5 ml", "Bath". */
-export function nameOfDetails(entry, t, format) {
-  const { kind, titleKey } = descriptionOf(entry);
-  const milk = entry.milk && t(`kinds.${entry.milk}`);
-  const name = entry.medicine_name || milk || t(kind ? `chips.${kind}` : titleKey);
-  const quantities = QUANTITIES.map(
-    (field) => entry[field] && format.quantity(field, entry[field]),
-  );
-  return [name, entry.dose, ...quantities].filter(Boolean).join(' ');
+/** A chip's words: "Formula 120 ml", "Tylenol 2.5 ml", "Bath". */
+export function describeChip({ kind, food, values }, t, format) {
+  const { medicine_name, dose, milk, amount_ml } = values;
+  const name = food ?? medicine_name ?? t(milk ? `kinds.${milk}` : `chips.${kind}`);
+  return [name, dose, amount_ml && format.quantity('amount_ml', amount_ml)]
+    .filter(Boolean)
+    .join(' ');
 }
 
-/** What a toast says of the entry that a tap has just stored or ended. */
-export function describeTap(entry, t, format) {
+/** What a toast says of the `entry` that a tap has just stored, ended or carried on. */
+export function describeTap({ isCarriedOn, isKept }, entry, t, format) {
   const { isTitle, titleKey } = descriptionOf(entry);
-  if (entry.ended_at) {
+  if (isKept) return t('home.chipKept');
+  if (isCarriedOn) return t('home.carriedOn', { time: format.time(entry.started_at) });
+  if (entry.ended_at && (entry.type === 'sleep' || descriptionOf(entry).isNursing)) {
     const duration = format.duration(shownLength(entry));
     return t(entry.type === 'sleep' ? 'home.sleepEnded' : 'home.nursingEnded', { duration });
   }

@@ -14,6 +14,7 @@ import OnboardingScreen from '../screens/OnboardingScreen';
 import ProfileScreen from '../screens/ProfileScreen';
 import ReviewScreen from '../screens/ReviewScreen';
 import SharingScreen from '../screens/SharingScreen';
+import SummaryScreen from '../screens/SummaryScreen';
 import SyncScreen from '../screens/SyncScreen';
 import Tabs from './Tabs';
 
@@ -38,6 +39,7 @@ const PATHS = {
   Entry: 'entry/:id?',
   Measurement: 'measurement/:id?',
   Review: 'review/:id?',
+  Summary: 'summary',
   Deleted: 'deleted',
   Profile: 'profile',
   Sharing: 'sharing',
@@ -69,6 +71,7 @@ export default function Navigation() {
             <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
             <Stack.Screen name="Measurement" getComponent={() => MeasurementScreen} />
             <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+            <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
             <Stack.Screen name="Deleted" getComponent={() => DeletedScreen} />
             <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
             <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />

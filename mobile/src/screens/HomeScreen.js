@@ -6,23 +6,23 @@ import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import HomeCards from '../components/home/HomeCards';
 import HomeHeader from '../components/home/HomeHeader';
+import HomeProvider from '../components/home/HomeProvider';
 import LogButtons from '../components/home/LogButtons';
 import StatusStrip from '../components/home/StatusStrip';
 import Page from '../components/Page';
 import StopNotice from '../components/status/StopNotice';
 import Timeline from '../components/timeline/Timeline';
-import useHome from '../hooks/useHome';
-import usePresence from '../hooks/usePresence';
+import useHomePart, { useHomeItems } from '../hooks/useHomePart';
 import useTabBarSpace from '../hooks/useTabBarSpace';
-import useTaps from '../hooks/useTaps';
 import { fontScale, space } from '../theme';
 
 // Heights, at the usual text size, under which the buttons shrink and then scroll with the list.
 const ROOMY = 760;
 const PINNED = 620;
 
-function NoEntries({ home: { isUnread, isWhole }, onRetry }) {
+function NoEntries({ onRetry }) {
   const { t } = useTranslation();
+  const [isUnread, isWhole] = useHomePart((home) => [home.isUnread, home.isWhole]);
   if (!isWhole && !isUnread) return null;
   return isUnread ? (
     <Button variant="link" label={t('common.retry')} testID="read-again" onPress={onRetry} />
@@ -35,9 +35,21 @@ function NoEntries({ home: { isUnread, isWhole }, onRetry }) {
   );
 }
 
-function Home({ home, onRetry }) {
-  // Not in the buttons, which mount afresh when a change of height moves them.
-  const taps = useTaps(home);
+function Entries(props) {
+  return (
+    <Timeline
+      items={useHomeItems()}
+      startsOver={useHomePart((home) => home.newestId)}
+      testPrefix="entry"
+      // A reused view would have to move to the top, and React would move all the others.
+      maxItemsInRecyclePool={0}
+      {...props}
+    />
+  );
+}
+
+/** The layout alone: each part reads what it shows for itself. */
+function Home({ onRetry }) {
   const { clearance } = useTabBarSpace();
   const room = useWindowDimensions().height / Math.min(fontScale(), 1.3);
 
@@ -46,8 +58,8 @@ function Home({ home, onRetry }) {
   const controls = (
     <View style={[styles.controls, isCompact && styles.compact]}>
       <HomeHeader />
-      <StatusStrip home={home} isCompact={isCompact} />
-      <LogButtons home={home} isCompact={isCompact} onTap={taps.log} />
+      <StatusStrip isCompact={isCompact} />
+      <LogButtons isCompact={isCompact} />
     </View>
   );
 
@@ -55,19 +67,14 @@ function Home({ home, onRetry }) {
     <Page scrolls={false} header={isPinned && controls}>
       <View style={[styles.body, { marginBottom: clearance }]}>
         {isPinned && <StopNotice style={styles.stop} />}
-        <Timeline
-          items={home.items}
-          startsOver={home.newestId}
-          testPrefix="entry"
-          // A reused view would have to move to the top, and React would move all the others.
-          maxItemsInRecyclePool={0}
+        <Entries
           ListHeaderComponent={
             <>
               {!isPinned && controls}
-              <HomeCards home={home} taps={taps} />
+              <HomeCards />
             </>
           }
-          ListEmptyComponent={<NoEntries home={home} onRetry={onRetry} />}
+          ListEmptyComponent={<NoEntries onRetry={onRetry} />}
         />
         {/* Above the list it would push the buttons down, where they scroll with it. */}
         {!isPinned && <StopNotice style={styles.stop} />}
@@ -77,15 +84,13 @@ function Home({ home, onRetry }) {
   );
 }
 
-function ReadHome({ onRetry }) {
-  const home = useHome();
-  usePresence();
-  return home ? <Home home={home} onRetry={onRetry} /> : <Page />;
-}
-
 export default function HomeScreen() {
   const [attempt, setAttempt] = useState(0);
-  return <ReadHome key={attempt} onRetry={() => setAttempt(attempt + 1)} />;
+  return (
+    <HomeProvider key={attempt} whileReading={<Page />}>
+      <Home onRetry={() => setAttempt(attempt + 1)} />
+    </HomeProvider>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -3,12 +3,12 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { absenceSince } from '../domain/handover';
 
-const NO_TIMES = { seenAt: null, absence: null, sleptThrough: null };
+const NO_TIMES = { seenAt: null, absence: null, sleptThrough: null, readRepeats: [] };
 
 /**
  * What Home remembers on this device: whether nursing `isTimed`, when the parent last had the app in
- * view (`seenAt`), the long `absence` whose handover they have yet to dismiss, and the time of the
- * last entry that they said the baby `sleptThrough`.
+ * view (`seenAt`), the long `absence` whose handover they have yet to dismiss, the time of the
+ * last entry that they said the baby `sleptThrough`, and the ids of the doses in `readRepeats`.
  */
 export const useHomeMemory = create(
   persist(() => ({ isTimed: true, ...NO_TIMES }), {
@@ -24,7 +24,7 @@ export async function notePresence(now) {
   await isLoaded;
   useHomeMemory.setState(({ seenAt, absence }) => ({
     seenAt: now,
-    absence: absenceSince(seenAt, now) ?? absence,
+    absence: absenceSince(seenAt, now, absence),
   }));
 }
 

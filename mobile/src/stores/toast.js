@@ -13,16 +13,22 @@ export const useToastFloor = create(() => ({ height: 0 }));
 
 /**
  * Shows one toast for 5 s. `tone` is 'success', 'warning' or 'danger'. `onEdit` and `onUndo` add
- * their buttons, and so does an `offer` of `{ id, label, onPress }`. Below them goes either a row of
- * such `chips`, each `selected` or not, or a `caution`, for which the toast stays twice as long.
+ * their buttons, and so does an `offer` of `{ id, label, onPress }`. Below them go a `note`, a
+ * `caution`, for which the toast stays twice as long, and such `chips`, each of which `isChosen` or not.
  */
 export function showToast(toast) {
   AccessibilityInfo.announceForAccessibility(
-    [toast.message, toast.caution].filter(Boolean).join('. '),
+    [toast.message, toast.caution, toast.note].filter(Boolean).join('. '),
   );
   showing = toast;
-  const visibilityTime = toast.caution ? 2 * VISIBLE_MS : VISIBLE_MS;
-  Toast.show({ type: 'card', props: toast, visibilityTime, onHide: () => (showing = null) });
+  keepToast();
+}
+
+/** Gives the toast its time anew, for a parent who is still looking through its chips. */
+export function keepToast() {
+  if (!showing) return;
+  const visibilityTime = showing.caution ? 2 * VISIBLE_MS : VISIBLE_MS;
+  Toast.show({ type: 'card', props: showing, visibilityTime, onHide: () => (showing = null) });
 }
 
 export const isShowing = (toast) => showing === toast;

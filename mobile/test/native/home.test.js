@@ -20,7 +20,7 @@ test('a nursing timer goes on while the app is closed', async () => {
   await closeApp();
   jest.setSystemTime(START + 14 * MINUTE_MS);
   await openApp();
-  expect(screen.getByText('Left 14:00')).toBeOnTheScreen();
+  expect(screen.getByText('14 m 00 s')).toBeOnTheScreen();
   await tap('nursing-done');
   expect(await readEntries()).toMatchObject([{ left_seconds: 840, timer: null }]);
 });

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
 import { currentMembers } from '../../domain/members';
+import useStanding from '../../hooks/account/useStanding';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
-import { space } from '../../theme';
+import useSyncStatus from '../../hooks/useSyncStatus';
 import IconTile from '../IconTile';
 import MemberBadge from '../MemberBadge';
 import Row from '../Row';
+import SyncLine from '../status/SyncLine';
 import ThemedText from '../ThemedText';
 import Touchable from '../Touchable';
 
@@ -20,10 +22,13 @@ function HomeHeader() {
   const { baby, members } = useLog();
   const format = useFormat();
   const age = format.age(baby.birth_date, useNow(dayOf));
+  const isOffline = useSyncStatus(({ offline }) => offline);
+  const { isWhole } = useStanding();
+  const showsSync = isOffline || !isWhole;
   const parents = currentMembers(members);
 
   return (
-    <Row>
+    <Row style={styles.header}>
       <Touchable
         label={`${baby.name}, ${age}, ${t('profile.title')}`}
         testID="open-profile"
@@ -33,8 +38,8 @@ function HomeHeader() {
         <ThemedText variant="heading" maxScale={1.3} numberOfLines={1}>
           {baby.name}
         </ThemedText>
-        <ThemedText variant="caption" tone="quiet" maxScale={1.3}>
-          {age}
+        <ThemedText variant="caption" tone="quiet" maxScale={1.3} numberOfLines={1}>
+          {showsSync ? '\u00a0' : age}
         </ThemedText>
       </Touchable>
       <Touchable
@@ -46,6 +51,7 @@ function HomeHeader() {
           .join(', ')}
         testID="home-sharing"
         onPress={() => navigation.navigate('Sharing')}
+        style={styles.parents}
       >
         <Row gap={6}>
           {parents.map((member) => (
@@ -54,6 +60,10 @@ function HomeHeader() {
           {parents.length === 1 && <IconTile name="person-add" size={32} round />}
         </Row>
       </Touchable>
+      {/* It takes the age's place, and may run on under the badges. */}
+      <View style={styles.sync}>
+        <SyncLine />
+      </View>
     </Row>
   );
 }
@@ -61,5 +71,8 @@ function HomeHeader() {
 export default memo(HomeHeader);
 
 const styles = StyleSheet.create({
-  baby: { flex: 1, paddingTop: space.xs },
+  header: { alignItems: 'stretch' },
+  baby: { flex: 1, paddingTop: 4 },
+  parents: { justifyContent: 'flex-start' },
+  sync: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -3,13 +3,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import { timeBetween } from '../../domain/lengths';
-import { otherSide } from '../../domain/nursing';
 import useFormat from '../../hooks/useFormat';
+import useHomePart, { useHomeTaps } from '../../hooks/useHomePart';
 import useLongPress from '../../hooks/useLongPress';
-import useNow from '../../hooks/useNow';
 import usePalette from '../../hooks/usePalette';
+import { describeButton } from '../../i18n/describeHome';
 import { DIAGONAL, radii, space } from '../../theme';
 import Icon, { TYPE_ICONS } from '../Icon';
 import ThemedText from '../ThemedText';
@@ -21,7 +19,26 @@ const LAYOUT = [
 ];
 const MAX_SCALE = 1.3;
 
-function Face({ type, title, hint, isCompact }) {
+const scaleOf = (isCompact) => (isCompact ? 1 : MAX_SCALE);
+
+/** The line under a button's title. It never wraps, so that no button changes its size. */
+function useHint(type) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return useHomePart((home) => describeButton(type, home, t, format));
+}
+
+function Hint({ type, isCompact }) {
+  return (
+    <ThemedText variant="caption" tone="onFill" maxScale={scaleOf(isCompact)} numberOfLines={1}>
+      {useHint(type)}
+    </ThemedText>
+  );
+}
+
+// A tap changes one hint, and should not draw the rest again before its row shows.
+const Face = memo(function Face({ type, isCompact }) {
+  const { t } = useTranslation();
   const { typeGradients, glow } = usePalette();
   return (
     <LinearGradient
@@ -31,94 +48,44 @@ function Face({ type, title, hint, isCompact }) {
     >
       <View style={isCompact ? styles.besideIcon : styles.underIcon}>
         <Icon name={TYPE_ICONS[type]} tone="onFill" size={isCompact ? 24 : 28} />
-        <ThemedText variant="heading" tone="onFill" maxScale={isCompact ? 1 : MAX_SCALE}>
-          {title}
+        <ThemedText variant="heading" tone="onFill" maxScale={scaleOf(isCompact)}>
+          {t(`types.${type}`)}
         </ThemedText>
       </View>
-      <ThemedText
-        variant="caption"
-        tone="onFill"
-        maxScale={isCompact ? 1 : MAX_SCALE}
-        numberOfLines={1}
-      >
-        {hint}
-      </ThemedText>
+      <Hint type={type} isCompact={isCompact} />
     </LinearGradient>
-  );
-}
-
-// A tap changes one hint, and should not redraw the other three buttons before its row shows.
-const LogButton = memo(function LogButton({ onTap, ...face }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const longPress = useLongPress(t('home.addEarlier'), () =>
-    navigation.navigate('Entry', { type: face.type }),
-  );
-  return (
-    <Touchable
-      label={`${face.title}, ${face.hint}`}
-      testID={`log-${face.type}`}
-      onPress={() => onTap(face.type)}
-      {...longPress}
-      style={styles.button}
-    >
-      <Face {...face} />
-    </Touchable>
   );
 });
 
-/** The line under each button's title. It never wraps, so that no button changes its size. */
-function useHints({ feedsToday, lastNursing, timedNursing, lastDiaper, runningSleep, awakeMs }) {
+function LogButton({ type, isCompact }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const now = useNow();
-
-  function feed() {
-    if (lastNursing && !timedNursing) return t(`home.nextBreast.${otherSide(lastNursing)}`);
-    return feedsToday ? t('home.feedsToday', { n: feedsToday }) : t('home.tapToLog');
-  }
-
-  function sleep() {
-    if (runningSleep) {
-      const slept = timeBetween(runningSleep.started_at, now);
-      return slept > 0
-        ? t('home.asleep', { duration: format.duration(slept) })
-        : t('home.tapToEnd');
-    }
-    if (awakeMs === null) return t('home.tapToStart');
-    return awakeMs > 0
-      ? t('home.awake', { duration: format.duration(awakeMs) })
-      : t('home.justAwake');
-  }
-
-  return {
-    feed: feed(),
-    diaper: lastDiaper ? format.ago(timeBetween(lastDiaper.started_at, now)) : t('home.tapToLog'),
-    sleep: sleep(),
-    other: t('home.otherHint'),
-  };
+  const navigation = useNavigation();
+  const { log } = useHomeTaps();
+  const longPress = useLongPress(t('home.addEarlier'), () =>
+    navigation.navigate('Entry', { type }),
+  );
+  return (
+    <Touchable
+      label={`${t(`types.${type}`)}, ${useHint(type)}`}
+      testID={`log-${type}`}
+      onPress={() => log(type)}
+      {...longPress}
+      style={styles.button}
+    >
+      <Face type={type} isCompact={isCompact} />
+    </Touchable>
+  );
 }
 
 /**
  * The four buttons. One tap stores an entry; nothing asks, and nothing waits for the network.
  * A long press opens the editor on a new entry, for what was forgotten.
  */
-export default function LogButtons({ home, isCompact, onTap }) {
-  const { t } = useTranslation();
-  const hints = useHints(home);
-  const tap = useLatestCallback(onTap);
-
+export default function LogButtons({ isCompact }) {
   return LAYOUT.map((types) => (
-    <View key={types[0]} style={styles.pair}>
+    <View key={types[0]} style={[styles.pair, isCompact && styles.compactPair]}>
       {types.map((type) => (
-        <LogButton
-          key={type}
-          type={type}
-          title={t(`types.${type}`)}
-          hint={hints[type]}
-          isCompact={isCompact}
-          onTap={tap}
-        />
+        <LogButton key={type} type={type} isCompact={isCompact} />
       ))}
     </View>
   ));
@@ -126,10 +93,11 @@ export default function LogButtons({ home, isCompact, onTap }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.md },
+  compactPair: { gap: space.sm },
   button: { flex: 1 },
   face: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: space.md, borderRadius: radii.xl },
   compactFace: {
-    minHeight: 72,
+    minHeight: 64,
     paddingHorizontal: 10,
     paddingVertical: space.sm,
     justifyContent: 'center',

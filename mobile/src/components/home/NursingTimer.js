@@ -1,41 +1,52 @@
-import { descriptionOf } from '@baby-log/core';
-import { useNavigation } from '@react-navigation/native';
+import { HOUR_MS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { otherSide, secondsAt } from '../../domain/nursing';
+import { otherSide, secondsAt, sidesOf } from '../../domain/nursing';
 import useFormat from '../../hooks/useFormat';
+import useHomePart, { useHomeTaps } from '../../hooks/useHomePart';
 import usePalette from '../../hooks/usePalette';
 import useSecond from '../../hooks/useSecond';
 import useUsualTopUp from '../../hooks/useUsualTopUp';
-import { fontScale, radii, space } from '../../theme';
-import Card from '../Card';
+import { radii, space } from '../../theme';
+import DottedList from '../DottedList';
 import Icon from '../Icon';
-import Row from '../Row';
 import ThemedText from '../ThemedText';
 import Touchable from '../Touchable';
 
-const MAX_SCALE = 1.3;
+// All of it has to fit in the strip, on the narrowest phone.
+const MAX_SCALE = 1;
 
-const asClock = (seconds) =>
-  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
-
-/** The side that is being timed, over the other if that has had a turn. */
+/** How long this side has had, over its name and the other's time if that has had a turn. */
 function Sides({ entry }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const seconds = secondsAt(entry, useSecond());
-  const secondsOf = (feed_kind) => seconds[descriptionOf({ ...entry, feed_kind }).side];
-  const words = (kind) => `${t(`chips.${kind}`)} ${asClock(secondsOf(kind) ?? 0)}`;
-  const other = otherSide(entry);
-  const state = t(`home.timer.${entry.timer}`);
+  const [side, other] = sidesOf(entry).map((field) => seconds[field] ?? 0);
+  const s = String(side % 60).padStart(2, '0');
+  const length =
+    side * 1000 < HOUR_MS
+      ? t('home.timer.minutes', { m: Math.floor(side / 60), s })
+      : format.duration((side - (side % 60)) * 1000);
+  const beside = t(`home.timer.beside.${otherSide(entry)}`, {
+    duration: format.duration(other * 1000),
+  });
 
   return (
-    <View role="timer" aria-label={`${state}, ${words(entry.feed_kind)}`} style={styles.sides}>
-      <ThemedText variant="strong" maxScale={MAX_SCALE} style={styles.figures}>
-        {words(entry.feed_kind)}
+    <View role="timer" style={styles.sides}>
+      <ThemedText
+        variant="strong"
+        tone={entry.timer === 'running' ? 'text' : 'quiet'}
+        maxScale={MAX_SCALE}
+        style={styles.figures}
+      >
+        {length}
       </ThemedText>
-      <ThemedText variant="caption" tone="quiet" maxScale={MAX_SCALE}>
-        {secondsOf(other) ? words(other) : state}
-      </ThemedText>
+      <DottedList
+        variant="caption"
+        tone="quiet"
+        maxScale={MAX_SCALE}
+        parts={[t(`chips.${entry.feed_kind}`), other > 0 && beside].filter(Boolean)}
+      />
     </View>
   );
 }
@@ -52,76 +63,68 @@ function Step({ id, word, icon, figure, isFilled, ...props }) {
       {...props}
     >
       {figure ? (
-        <ThemedText variant="label" tone={tone} maxScale={MAX_SCALE}>
+        <ThemedText variant="tab" tone={tone} style={styles.figure}>
           {figure}
         </ThemedText>
       ) : (
         <Icon name={icon} tone={tone} size={19} />
       )}
-      <ThemedText variant="tab" tone={tone} maxScale={MAX_SCALE}>
+      <ThemedText variant="tab" tone={tone}>
         {word}
       </ThemedText>
     </Touchable>
   );
 }
 
-/** The nursing under way, on either parent's phone. `onStep` is `time` of `useTaps`. */
-export default function NursingTimer({ entry, onStep }) {
+/** The nursing under way, on either parent's phone. */
+export default function NursingTimer() {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
-  const usualMl = useUsualTopUp();
-  const topUpMl = entry.amount_ml ?? usualMl;
+  const { time, addTopUp } = useHomeTaps();
+  const entry = useHomePart((home) => home.timedNursing);
+  const usual = useUsualTopUp();
+  if (!entry) return null;
+  const topUpMl = entry.amount_ml ?? usual?.amount_ml;
   const isRunning = entry.timer === 'running';
 
-  // A bottle is no time at the breast, so a top-up pauses. Only the usual one needs no editor.
-  async function topUp() {
-    await onStep('pause', { amount_ml: topUpMl ?? null });
-    if (entry.amount_ml !== null || !usualMl) {
-      navigation.navigate('Entry', { id: entry.id, focus: 'amount_ml' });
-    }
-  }
-
   return (
-    <Card surface="tinted" testID="nursing-timer" style={styles.card}>
+    <View testID="nursing-timer" style={styles.timer}>
       <Sides entry={entry} />
-      <Row gap={0} style={styles.steps}>
-        <Step
-          id="switch"
-          word={t('home.timer.switch')}
-          icon="swap-horizontal"
-          onPress={() => onStep('switch')}
-        />
-        <Step
-          id="pause"
-          word={t(isRunning ? 'home.timer.pause' : 'home.timer.resume')}
-          icon={isRunning ? 'pause' : 'play'}
-          onPress={() => onStep(isRunning ? 'pause' : 'resume')}
-        />
-        <Step
-          id="top-up"
-          word={t(entry.amount_ml ? 'home.timer.toppedUp' : 'home.timer.topUp')}
-          icon="add"
-          figure={topUpMl ? format.quantity('amount_ml', topUpMl) : null}
-          onPress={topUp}
-        />
-        <Step
-          id="done"
-          word={t('common.done')}
-          icon="checkmark"
-          isFilled
-          onPress={() => onStep('done')}
-        />
-      </Row>
-    </Card>
+      <Step
+        id="switch"
+        word={t('home.timer.switch')}
+        icon="swap-horizontal"
+        onPress={() => time(entry.id, 'switch')}
+      />
+      <Step
+        id="pause"
+        word={t(isRunning ? 'home.timer.pause' : 'home.timer.resume')}
+        icon={isRunning ? 'pause' : 'play'}
+        onPress={() => time(entry.id, isRunning ? 'pause' : 'resume')}
+      />
+      <Step
+        id="top-up"
+        word={t(entry.amount_ml ? 'home.timer.toppedUp' : 'home.timer.topUp')}
+        icon="add"
+        figure={topUpMl ? format.quantity('amount_ml', topUpMl) : null}
+        onPress={() => addTopUp(entry.id, usual)}
+      />
+      <Step
+        id="done"
+        word={t('common.done')}
+        icon="checkmark"
+        isFilled
+        onPress={() => time(entry.id, 'done')}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: space.xs, gap: 0 },
+  timer: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10, paddingRight: space.xs },
   // Its width does not follow its figures, so the buttons stay where they are.
-  sides: { flexGrow: 1, flexBasis: 96 * Math.min(fontScale(), MAX_SCALE), paddingLeft: space.sm },
+  sides: { flex: 1 },
+  step: { alignItems: 'center', borderRadius: radii.md },
   figures: { fontVariant: ['tabular-nums'] },
-  steps: { flexGrow: 4, flexBasis: 208 * Math.min(fontScale(), MAX_SCALE) },
-  step: { flex: 1, alignItems: 'center', borderRadius: radii.md },
+  figure: { lineHeight: 19 },
 });

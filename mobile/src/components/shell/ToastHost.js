@@ -1,85 +1,72 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import usePalette from '../../hooks/usePalette';
 import useTabBarSpace from '../../hooks/useTabBarSpace';
 import { useToastFloor } from '../../stores/toast';
-import { column, space, TARGET } from '../../theme';
-import Card from '../Card';
-import Chip from '../Chip';
+import { column, radii, space, TARGET } from '../../theme';
 import Icon from '../Icon';
-import Row from '../Row';
 import ThemedText from '../ThemedText';
 import Touchable from '../Touchable';
+import ToastChips from './ToastChips';
 
 // The toast must stay under the four buttons, so its text grows only so far.
 const MAX_SCALE = 1.3;
 const QUICK = { enter: { type: 'timing', duration: 120 } };
 
-function Action({ id, label, onPress }) {
-  return (
-    <Touchable label={label} testID={`toast-${id}`} onPress={onPress}>
-      <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE} centred>
-        {label}
-      </ThemedText>
-    </Touchable>
-  );
-}
-
-function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, chips, caution }) {
+function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, chips, caution, note }) {
   const { t } = useTranslation();
-  const { lift } = usePalette();
-  const words = (
-    <ThemedText role="alert" variant="label" maxScale={MAX_SCALE}>
-      {onEdit ? `${message} – ` : message}
-      {onEdit && (
-        <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE}>
-          {t('common.edit')}
-        </ThemedText>
-      )}
-    </ThemedText>
-  );
+  const { raised, hairline, lift, tones } = usePalette();
+  const actions = [offer, onUndo && { id: 'undo', label: t('common.undo'), onPress: onUndo }];
+  const Words = onEdit ? Touchable : View;
+  const edits = onEdit && {
+    label: `${message} – ${t('common.edit')}`,
+    testID: 'toast-edit',
+    onPress: onEdit,
+  };
+  const surface = { backgroundColor: raised, borderColor: hairline, boxShadow: lift };
 
   return (
-    <Card surface="raised" testID="toast" style={[styles.card, { boxShadow: lift }]}>
-      <Row style={styles.line}>
+    <View testID="toast" style={[styles.card, surface]}>
+      <View style={styles.line}>
         <Icon
           name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
           tone={tone}
           size={20}
         />
-        {onEdit ? (
-          <Touchable
-            label={`${message} – ${t('common.edit')}`}
-            testID="toast-edit"
-            onPress={onEdit}
-            style={styles.words}
-          >
-            {words}
+        <Words style={styles.words} {...edits}>
+          <ThemedText role="alert" variant="label" maxScale={MAX_SCALE}>
+            {onEdit ? `${message} – ` : message}
+            {onEdit && <Text style={{ color: tones.accent }}>{t('common.edit')}</Text>}
+          </ThemedText>
+        </Words>
+        {actions.filter(Boolean).map(({ id, label, onPress }) => (
+          <Touchable key={id} label={label} testID={`toast-${id}`} onPress={onPress}>
+            <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE} centred>
+              {label}
+            </ThemedText>
           </Touchable>
-        ) : (
-          <View style={styles.words}>{words}</View>
-        )}
-        {offer && <Action {...offer} />}
-        {onUndo && <Action id="undo" label={t('common.undo')} onPress={onUndo} />}
-      </Row>
+        ))}
+      </View>
       {Boolean(caution) && (
-        <ThemedText role="alert" variant="caption" maxScale={MAX_SCALE} style={styles.caution}>
+        <ThemedText
+          role="alert"
+          testID="toast-caution"
+          tone="warning"
+          variant="caption"
+          maxScale={MAX_SCALE}
+          style={styles.remark}
+        >
           {caution}
         </ThemedText>
       )}
-      {!caution && chips?.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          {chips.map(({ id, ...chip }) => (
-            <Chip key={id} testID={`toast-${id}`} maxScale={MAX_SCALE} {...chip} />
-          ))}
-        </ScrollView>
+      {Boolean(note) && (
+        <ThemedText variant="caption" maxScale={MAX_SCALE} style={styles.remark}>
+          {note}
+        </ThemedText>
       )}
-    </Card>
+      {chips?.length > 0 && <ToastChips key={chips[0].id} chips={chips} maxScale={MAX_SCALE} />}
+    </View>
   );
 }
 
@@ -119,9 +106,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   frame: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
-  card: { padding: 0, gap: 0 },
-  line: { minHeight: TARGET, paddingHorizontal: space.md },
+  card: { borderRadius: radii.lg, borderWidth: 1 },
+  line: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
   words: { flex: 1, paddingVertical: space.xs },
-  chips: { gap: 6, paddingHorizontal: space.md, paddingBottom: space.xs },
-  caution: { paddingHorizontal: space.md, paddingBottom: space.md },
+  remark: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });
