@@ -25,6 +25,7 @@ export async function* adding({ page, typed, shows }) {
   yield* visit(page, 'add-another', 'another-solids', 'saved');
   await byId(page, 'food').fill(typed.baby);
   yield* dialog(page, 'second-entry', 'kind-bottle');
+  yield* dialog(page, 'discard-entry', 'delete-entry');
   await tap(page, 'another-solids');
   await byId(page, 'recent-food-0').waitFor();
   yield 'add-solids-again';
