@@ -1,9 +1,43 @@
-import { byId, onboard, tap } from '../app.js';
+import { toInstant } from '@baby-log/core';
+import { entry } from '../../../backend/test/support/parents.js';
+import { byId, tap } from '../app.js';
+import { ownerOverHttp, signInAs } from '../sharing.js';
 import { historyRows } from '../timeline.js';
+import { START } from './family.js';
 import { dialog, dropToast, visit } from './moves.js';
 
+/** A nursing on both sides, moved across midnight while another phone changes it. */
+async function* editingTogether({ page, server, typed, shows }) {
+  const owner = await ownerOverHttp(server, { name: typed.baby });
+  const started_at = toInstant('2027-01-04T23:50:00+09:00');
+  const sides = { feed_kind: 'breast_right', left_seconds: 840, right_seconds: 720 };
+  const feed = entry({ ...sides, started_at, updated_at: started_at });
+  const change = (values, ms) =>
+    owner.pushEntries([{ ...feed, ...values, updated_at: toInstant(START + ms) }]);
+  await owner.pushEntries([feed]);
+  await signInAs(page, server, owner.email);
+  await byId(page, 'log-feed').waitFor();
+  await tap(page, 'tab-history');
+  await tap(page, `history-entry-${feed.id}`);
+  await byId(page, 'start-time').fill('00:10');
+  await byId(page, 'amount').fill('40');
+  await change({ amount_ml: 60 }, 1);
+  await shows('entry.useTheirs');
+  yield 'edit-meanwhile';
+  await tap(page, 'use-theirs');
+  await byId(page, 'meanwhile').waitFor({ state: 'detached' });
+  await byId(page, 'left-seconds').fill('10');
+  await change({ feed_kind: 'solids', left_seconds: null, right_seconds: null }, 2);
+  await byId(page, 'meanwhile').waitFor();
+  yield 'edit-second';
+  await tap(page, 'done');
+  await byId(page, 'toast').waitFor();
+  await dropToast(page);
+}
+
 /** Adding what was forgotten: each kind's inputs, and all that the editor can say in place. */
-export async function* adding({ page, typed, shows }) {
+export async function* adding(phone) {
+  const { page, typed, shows } = phone;
   async function add(type) {
     await tap(page, 'add-entry');
     await tap(page, `add-${type}`);
@@ -14,8 +48,7 @@ export async function* adding({ page, typed, shows }) {
     await dropToast(page);
   }
 
-  await onboard(page, { name: typed.baby });
-  await tap(page, 'tab-history');
+  yield* editingTogether(phone);
   yield* dialog(page, 'add-entry', 'add-entry');
 
   await add('feed');

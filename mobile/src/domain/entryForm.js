@@ -75,8 +75,7 @@ export function touch(form, touched, name, value) {
   const seen = { ...touched.seen };
   seen[name] ??= form.entry;
   // A detail is typed for the kind that is on screen, and a kind is chosen over all that is.
-  if (name === 'kind') seen.kind = form.entry;
-  else if (!TIMES_AND_NOTE.includes(name)) seen.kind ??= form.entry;
+  if (!TIMES_AND_NOTE.includes(name)) seen.kind = form.entry;
   return { ...values, seen };
 }
 

@@ -3,6 +3,7 @@ import { inputsOf, shownBy } from './entryInputs.js';
 
 // The partner can change an entry while it is open here. `touched.seen` holds, for each input, the
 // entry as it stood when the parent first touched that input, so that what came later is known.
+// That of the `kind` is renewed by a touch of any detail.
 
 const TIMES = ['started_at', 'ended_at'];
 

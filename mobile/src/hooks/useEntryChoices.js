@@ -26,7 +26,7 @@ export default function useEntryChoices(form) {
           ],
         })
       : 'replace';
-    if (answer === 'confirm') await latest.current.addAnother(form.entry.type, chosen);
+    if (answer === 'confirm') await latest.current.addAnother({ type: form.entry.type, chosen });
     if (answer !== 'replace') return;
     for (const [input, value] of Object.entries(chosen)) form.set(input, value);
   }

@@ -56,15 +56,14 @@ export default function useEntrySaving({ readNow, isDirty, others, refusalOf, on
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  /** Saves, and goes on to a new entry of a `type` at the same time, with what is `chosen` for it. */
-  async function addAnother(type, chosen) {
+  /** Saves, and goes on to the `opening` of a new entry at the same time. */
+  async function addAnother(opening) {
     const { form, stored, reason } = await store();
     if (reason && !(await confirmLeaving(t, reason))) return;
     const entry = stored || form.entry;
     const isSaved = Boolean(stored) || !form.isNew;
     onNext({
-      type,
-      chosen,
+      ...opening,
       start: entry.started_at,
       saved: isSaved && { entry, wasNew: form.isNew, tap: form.isNew && tapOf(entry) },
     });

@@ -16,17 +16,21 @@ const USUAL = [
 // The footer must leave room for the form.
 const MAX_SCALE = 1.3;
 
-/** One tap saves this entry and begins the next, with `onAdd(type, chosen?)`. */
+/** One tap saves this entry and begins the next, with `onAdd({ type, chosen?, isTimeFirst })`. */
 export default function AddAnother({ onAdd }) {
   const { t } = useTranslation();
   const title = t('entry.addAnother');
+
+  // On a sheet, the time is what differs from one line to the next.
+  const add = (type, kind) => onAdd({ type, chosen: kind && { kind }, isTimeFirst: true });
 
   const chip = (id, label, onPress) => (
     <Chip
       key={id}
       fill
       isAnswer
-      label={label}
+      // Or it would pass for a kind of this entry.
+      label={`+ ${label}`}
       spokenLabel={`${title}: ${label}`}
       maxScale={MAX_SCALE}
       testID={`another-${id}`}
@@ -36,7 +40,7 @@ export default function AddAnother({ onAdd }) {
 
   async function addOfAnyType() {
     const type = await askForType(t, t('entry.addMessage'));
-    if (type) onAdd(type);
+    if (type) add(type);
   }
   const more = chip('more', t('entry.more'), addOfAnyType);
 
@@ -51,9 +55,7 @@ export default function AddAnother({ onAdd }) {
         contentContainerStyle={styles.chips}
       >
         {USUAL.map(([type, kind]) =>
-          chip(kind ?? type, t(kind ? `chips.${kind}` : `types.${type}`), () =>
-            onAdd(type, kind && { kind }),
-          ),
+          chip(kind ?? type, t(kind ? `chips.${kind}` : `types.${type}`), () => add(type, kind)),
         )}
         {more}
       </ScrollView>

@@ -47,6 +47,9 @@ export default function EntryEditor({ found, opening, onNext }) {
   const remove = async () => (await deleteEntry(entry, form.changes)) && form.leave();
   // A parent with no name is "Partner" elsewhere, which here would mean the other one.
   const isUnnamedSelf = member === me && !me?.display_name;
+  const details = (
+    <DetailFields form={form} focus={opening.focus} habits={habits} choose={choose} />
+  );
 
   return (
     <Page
@@ -78,11 +81,12 @@ export default function EntryEditor({ found, opening, onNext }) {
       {form.hasTimer && (
         <Notice tone="accent" icon="stopwatch-outline" message={t('entry.timerOn')} />
       )}
-      <DetailFields form={form} focus={opening.focus} habits={habits} choose={choose} />
+      {!opening.isTimeFirst && details}
       <Card>
         <InstantField name="start" {...start} />
         {hasOwnEnd && <SleepEndField form={form} />}
       </Card>
+      {opening.isTimeFirst && details}
       <Card>
         <TextField testID="note" multiline style={styles.note} {...note} />
       </Card>

@@ -9,7 +9,7 @@ export default {
       },
       lastSide: '{{side}} was the last side.',
       sideUnknown: 'Nursing, side not known.',
-      otherDay: 'No, {{when}}',
+      otherDay: 'Make it {{when}}',
       recordedByYou: 'Recorded by you',
       recentFoods: 'Eaten lately',
       addToDay: 'Day: {{day}}. You set its time next.',
@@ -19,13 +19,13 @@ export default {
       discard: 'Discard',
       discardTitle: 'Discard this entry?',
       secondTitle: 'Add {{name}} as a second entry?',
-      secondMessage: 'This entry is “{{what}}”. A second entry leaves it as it is.',
+      secondMessage:
+        'This entry is “{{what}}”. A second entry leaves it as it is. Changing it clears what does not fit.',
       addSecond: 'Add a second entry',
       replace: 'Change this entry',
-      changedMeanwhile: 'Set on another phone just now: {{values}}. Done keeps yours.',
+      changedMeanwhile: 'From another phone: {{values}}. Done keeps yours.',
       useTheirs: 'Use theirs',
-      becameAnother:
-        'Another phone has just made this entry “{{what}}”. Yours is saved as a second entry.',
+      becameAnother: 'Another phone has made this entry “{{what}}”. Yours will be a second entry.',
       goneMeanwhile: 'This entry is no longer in the log. Done adds it as a new one.',
     },
     errors: {
@@ -38,7 +38,7 @@ export default {
       fields: { food: '음식', left_ml: '왼쪽', right_ml: '오른쪽', top_up_milk: '보충 내용물' },
       lastSide: '마지막으로 먹인 쪽: {{side}}',
       sideUnknown: '어느 쪽인지 모르는 모유 수유예요.',
-      otherDay: '아니요, {{when}}',
+      otherDay: '바꾸기: {{when}}',
       recordedByYou: '내가 기록했어요',
       recentFoods: '최근에 먹은 음식',
       addToDay: '날짜: {{day}}. 시각은 다음 화면에서 정해요.',
@@ -48,14 +48,15 @@ export default {
       discard: '작성 취소',
       discardTitle: '작성을 취소할까요?',
       secondTitle: '{{name}} 기록을 따로 추가할까요?',
-      secondMessage: '따로 추가하면 지금의 ‘{{what}}’ 기록은 그대로 남아요.',
+      secondMessage:
+        '따로 추가하면 지금의 ‘{{what}}’ 기록은 그대로 남아요. 바꾸면 맞지 않는 내용은 지워져요.',
       addSecond: '따로 추가',
       replace: '이 기록 바꾸기',
       changedMeanwhile:
-        '방금 다른 휴대폰에서 입력했어요: {{values}}. 완료하면 내가 입력한 내용으로 저장돼요.',
+        '다른 휴대폰에서 입력했어요: {{values}}. 완료하면 내가 입력한 내용으로 저장돼요.',
       useTheirs: '그 내용 쓰기',
       becameAnother:
-        '방금 다른 휴대폰에서 ‘{{what}}’ 기록으로 바꿨어요. 내가 입력한 내용은 따로 저장돼요.',
+        '다른 휴대폰에서 ‘{{what}}’ 기록으로 바꿨어요. 내가 입력한 내용은 따로 저장돼요.',
       goneMeanwhile: '더 이상 없는 기록이에요. 완료하면 새 기록으로 추가돼요.',
     },
     errors: {
