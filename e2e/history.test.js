@@ -7,6 +7,7 @@ import { authorIdOf } from '../mobile/src/domain/authors.js';
 import { until } from '../mobile/test/support/until.js';
 import { byId, newParent, sees, setTextSize, tap } from './support/app.js';
 import { joinFilledLog } from './support/seeded.js';
+import { tapsOf } from './support/taps.js';
 import { historyRows, homeRows, waitForCount } from './support/timeline.js';
 
 test('History keeps its place behind the editor, and draws no more rows there', async (t) => {
@@ -127,4 +128,117 @@ test('History has totals, the time awake and who ended a sleep, and finds old wo
   await page.clock.fastForward(BOUNCE_MS);
   await tap(page, 'end-search');
   await waitForCount(historyRows(page), entries.length);
+});
+
+const NOON = Date.parse('2027-01-06T12:00+09:00');
+const hoursBack = (hours) => toInstant(NOON - hours * HOUR_MS);
+
+/** Twenty days of feeds and diapers, an hour and a half apart, and two baths. */
+async function openLongHistory(t, options) {
+  const entries = Array.from({ length: 320 }, (_, at) =>
+    entry({ type: at % 2 ? 'feed' : 'diaper', started_at: hoursBack(1.5 * at) }),
+  );
+  const baths = [65, 161].map((hours) =>
+    entry({ type: 'other', other_kind: 'bath', started_at: hoursBack(hours) }),
+  );
+  const log = { entries: [...entries, ...baths], time: NOON, now: () => NOON, ...options };
+  return (await joinFilledLog(t, log)).page;
+}
+
+/** Waits until the heading of a day is the first thing in the list. */
+async function startsWith(page, heading) {
+  const links = await byId(page, 'history-latest').boundingBox();
+  await until(async () => {
+    const { y } = await page.getByRole('heading', { name: heading }).boundingBox();
+    return Math.abs(y - 16 - links.y - links.height) < 2;
+  });
+}
+
+const dateIs = (page, date) =>
+  until(async () => (await byId(page, 'history-date').inputValue()) === date);
+
+test('"When was her last bath?" takes 3 taps, on the smallest phone too', async (t) => {
+  const page = await openLongHistory(t, { viewport: { width: 360, height: 640 } });
+  const taps = await tapsOf(page, async () => {
+    for (const id of ['tab-history', 'filter-other']) await tap(page, id);
+    const { x, width } = await byId(page, 'filter-bath').boundingBox();
+    assert.ok(x + width <= 360, 'the chip is in view without a scroll');
+    await tap(page, 'filter-bath');
+  });
+  assert.equal(taps, 3);
+  await waitForCount(historyRows(page), 2);
+  assert.match(await historyRows(page).first().getAttribute('aria-label'), /^Bath, 7:00 PM/);
+  await sees(page, 'Sun 3 Jan');
+  assert.ok((await byId(page, 'history-date').boundingBox()).y >= 12);
+});
+
+test('after a jump the later days are above, a filter keeps the day, and "+" adds to it', async (t) => {
+  const page = await openLongHistory(t);
+  await tap(page, 'tab-history');
+  await byId(page, 'history-date').fill('2026-12-21');
+  await page.getByRole('heading', { name: 'Mon 21 Dec' }).waitFor();
+  // The end of the next day is drawn, out of sight.
+  await until(async () => (await historyRows(page).first().boundingBox()).y < 100);
+  await startsWith(page, 'Mon 21 Dec');
+  await dateIs(page, '2026-12-21');
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -300);
+  await dateIs(page, '2026-12-22');
+  await tap(page, 'filter-feed');
+  await historyRows(page).filter({ hasText: 'Diaper' }).first().waitFor({ state: 'detached' });
+  await startsWith(page, 'Tue 22 Dec');
+
+  await tap(page, 'add-entry');
+  await tap(page, 'add-feed');
+  assert.equal(await byId(page, 'start-date').inputValue(), '2026-12-22');
+});
+
+test('a filter keeps the day that was scrolled to, and a link opens History on a day', async (t) => {
+  const page = await openLongHistory(t);
+  await tap(page, 'tab-history');
+  await historyRows(page).first().hover();
+  await page.mouse.wheel(0, 900);
+  await dateIs(page, '2027-01-05');
+  await tap(page, 'filter-diaper');
+  await startsWith(page, 'Yesterday');
+
+  await page.goto(`/history?day=${Date.parse(hoursBack(19 * 24))}`);
+  await startsWith(page, 'Fri 18 Dec');
+  await page.mouse.move(200, 400);
+  await until(async () => {
+    await page.mouse.wheel(0, -1500);
+    return (await byId(page, 'history-date').inputValue()) === '2027-01-06';
+  });
+});
+
+test('a swiped row stays open through a further drag, and a tap or another swipe closes it', async (t) => {
+  const { page } = await joinFilledLog(t, { entries: makeEntries(5) });
+  await tap(page, 'tab-history');
+  const input = await page.context().newCDPSession(page);
+  const [first, second] = [0, 1].map((at) => historyRows(page).nth(at));
+  const restsAt = (row, x) => until(async () => Math.round((await row.boundingBox()).x) === x);
+  async function drag(row, distance) {
+    const y = (await row.boundingBox()).y + 20;
+    const touch = (type, x) =>
+      input.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y }] : [] });
+    await touch('touchStart', 200);
+    for (let step = 1; step <= 10; step += 1)
+      await touch('touchMove', 200 + (step * distance) / 10);
+    await touch('touchEnd');
+  }
+
+  await drag(first, -150);
+  await restsAt(first, -128);
+  await drag(first, -30);
+  await restsAt(first, -128);
+  await drag(second, -150);
+  await restsAt(second, -128);
+  await restsAt(first, 16);
+  assert.equal(await byId(page, 'swipe-delete').count(), 1);
+
+  await second.click({ position: { x: 250, y: 20 } });
+  await byId(page, 'swipe-delete').waitFor({ state: 'detached' });
+  await first.click();
+  await byId(page, 'note').waitFor();
 });

@@ -4,6 +4,8 @@ const OWN_CODE = ['App.js', 'src'].map((name) => join(__dirname, name));
 
 module.exports = {
   presets: ['babel-preset-expo'],
+  // Jest cannot run import(), so there it is a require.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   overrides: [
     {
       // What the app imports runs when it is first used, so a launch pays only for Home. Metro's

@@ -37,15 +37,15 @@ const DRAWN = {
   },
 };
 
-/** A decorative icon, by its Ionicons name. The words beside it carry the meaning. */
-export default function Icon({ name, size = 22, tone = 'text' }) {
-  const color = toneColour(usePalette(), tone);
+/** An `Icon` in a given `color`, for a list's row, which pays for each component. */
+export function drawIcon(name, color, size = 22, { style, ...props } = {}) {
   if (!DRAWN[name])
     return (
       <Text
         aria-hidden
         allowFontScaling={false}
-        style={[styles.glyph, { color, fontSize: size, lineHeight: size }]}
+        style={[styles.glyph, { color, fontSize: size, lineHeight: size }, style]}
+        {...props}
       >
         {String.fromCodePoint(GLYPHS[name])}
       </Text>
@@ -62,6 +62,11 @@ export default function Icon({ name, size = 22, tone = 'text' }) {
       />
     </Svg>
   );
+}
+
+/** A decorative icon, by its Ionicons name. The words beside it carry the meaning. */
+export default function Icon({ name, size, tone = 'text' }) {
+  return drawIcon(name, toneColour(usePalette(), tone), size);
 }
 
 const styles = StyleSheet.create({

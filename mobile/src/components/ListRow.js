@@ -6,7 +6,9 @@ import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 // Text that is any larger needs the icon's room to keep its words whole.
-const LARGEST_WITH_ICON = 1.6;
+export const LARGEST_WITH_ICON = 1.6;
+// Text that is any larger leaves no room for two columns.
+export const LARGEST_IN_COLUMNS = 1.3;
 
 /**
  * An icon tile (or `leading`), then a title and a value over their detail. A row that can be pressed
@@ -27,8 +29,7 @@ export default function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
-  // Large text leaves no room for two columns.
-  const isStacked = fontScale() > 1.3;
+  const isStacked = fontScale() > LARGEST_IN_COLUMNS;
   return (
     <Container style={styles.row} {...(onPress && { onPress, label })} {...props}>
       {leading}

@@ -1,40 +1,40 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import useFormat from '../hooks/useFormat';
 import usePalette from '../hooks/usePalette';
 import { radii, space } from '../theme';
-import Icon from './Icon';
-import ThemedText from './ThemedText';
+import { drawIcon } from './Icon';
+import { drawText } from './ThemedText';
+
+const SIZE = 32;
+
+/** A badge as one plain text, for a list's row. With no `text` it shows a figure. */
+export function drawBadge({ text, name, colour }, { members, onFill }) {
+  const props = {
+    role: 'img',
+    'aria-label': name,
+    'aria-hidden': false,
+    style: [styles.badge, { backgroundColor: members[colour] ?? members.slate }],
+  };
+  return text
+    ? drawText(text, onFill, { variant: 'label', maxScale: 1.3, ...props })
+    : drawIcon('person', onFill, 15, props);
+}
 
 /** A parent's initial on their colour. An author whom the log does not know has no `member`. */
 export default function MemberBadge({ member }) {
   const format = useFormat();
-  const text = format.badge(member);
-  const { members } = usePalette();
-  const backgroundColor = members[member?.colour] ?? members.slate;
-  return (
-    <View
-      role="img"
-      aria-label={format.memberName(member)}
-      style={[styles.badge, { backgroundColor }]}
-    >
-      {text ? (
-        <ThemedText variant="label" tone="onFill" maxScale={1.3}>
-          {text}
-        </ThemedText>
-      ) : (
-        <Icon name="person" tone="onFill" size={15} />
-      )}
-    </View>
-  );
+  const badge = { text: format.badge(member), name: format.memberName(member) };
+  return drawBadge({ ...badge, colour: member?.colour }, usePalette());
 }
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 32,
-    height: 32,
+    minWidth: SIZE,
+    flexShrink: 0,
+    lineHeight: SIZE,
     paddingHorizontal: space.sm,
     borderRadius: radii.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'hidden',
+    textAlign: 'center',
   },
 });

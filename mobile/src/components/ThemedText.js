@@ -23,17 +23,10 @@ function lookOf(variant, maxScale, color) {
   return looks.get(key);
 }
 
-/** All text in the app. `tone` is one of the palette's tones, or 'onFill'. */
-export default function ThemedText({
-  variant = 'body',
-  tone = 'text',
-  maxScale = TEXT_VARIANTS[variant].maxScale,
-  centred = false,
-  style,
-  children,
-  ...props
-}) {
-  const color = toneColour(usePalette(), tone);
+/** A `ThemedText` in a given `color` as a plain text, for a list's row, which pays for each component. */
+export function drawText(children, color, options) {
+  const { variant = 'body', maxScale = TEXT_VARIANTS[variant].maxScale, ...rest } = options;
+  const { centred, style, ...props } = rest;
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -44,6 +37,11 @@ export default function ThemedText({
       {typeof children === 'string' ? keepWordsWhole(keepTogether(children)) : children}
     </Text>
   );
+}
+
+/** All text in the app, in a `variant`, perhaps `centred`. `tone` is one of the palette's, or 'onFill'. */
+export default function ThemedText({ tone = 'text', children, ...options }) {
+  return drawText(children, toneColour(usePalette(), tone), options);
 }
 
 const styles = StyleSheet.create({

@@ -51,17 +51,3 @@ export async function latestEntry(sql, type, until = END_OF_TIME) {
   );
   return entry ?? null;
 }
-
-/** Where reading `count` entries back from `to` would end, or `null` if there are fewer. */
-export async function startOfLastEntries(sql, count, to, types) {
-  // Each type is read backwards along the index, so the cost does not depend on the log's length.
-  const ofEachType = types.map(
-    () => `SELECT * FROM (SELECT started_at FROM ${LIVE_ENTRIES} AND type = ? AND started_at < ?
-           ORDER BY started_at DESC LIMIT ${count})`,
-  );
-  const row = await sql.first(
-    `${ofEachType.join(' UNION ALL ')} ORDER BY started_at DESC LIMIT 1 OFFSET ${count - 1}`,
-    types.flatMap((type) => [type, toInstant(to)]),
-  );
-  return row && Date.parse(row.started_at);
-}

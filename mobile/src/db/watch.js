@@ -7,8 +7,8 @@ import { mentionsAny, withTriggered } from './tables.js';
  */
 export function concerns(statements, source, tables, showsWaiting) {
   if (source !== 'sent') return mentionsAny(statements, withTriggered(tables));
-  const others = tables.filter((table) => showsWaiting || !KINDS.includes(table));
-  return mentionsAny(statements, [...others, 'sync_state']);
+  const shown = showsWaiting ? tables.filter((table) => KINDS.includes(table)) : [];
+  return mentionsAny(statements, [...shown, 'sync_state']);
 }
 
 function asSent(row) {

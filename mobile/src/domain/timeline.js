@@ -2,6 +2,7 @@ import { set } from 'date-fns/set';
 import { dayOf, MORNING_HOUR, shiftDay } from './calendar.js';
 import { isDosePair, pairDuplicates } from './duplicates.js';
 import { isTiming, lastNursingOf } from './nursing.js';
+import { excerptOf } from './search.js';
 import { isStaleSleep, runningSleeps, spanOf } from './sleep.js';
 import { awakeBefore, totalsOfDay } from './totals.js';
 
@@ -14,11 +15,19 @@ export function homeBegins(now) {
   return set(shiftDay(today, -1), { hours: EVENING_HOUR }).getTime();
 }
 
-function groupByDay(rows, isOnce) {
+/** The days that an item stands on, from the `first` and the `last` that it reaches, latest first. */
+const STANDS_ON = {
+  everyDay: (first, last) => [last, first],
+  lastDay: (first, last) => [last, last],
+  firstDay: (first) => [first, first],
+};
+
+function groupByDay(rows, standsOn) {
   const days = new Map();
   for (const { span, ...row } of rows) {
     const [first, last] = [dayOf(span.start), dayOf(Math.max(span.start, span.end - 1))];
-    for (let day = last; day >= (isOnce ? last : first); day = shiftDay(day, -1)) {
+    const [latest, earliest] = standsOn(first, last);
+    for (let day = latest; day >= earliest; day = shiftDay(day, -1)) {
       const nights = { isOvernight: first < last, beganEarlier: day > first };
       if (!days.has(day)) days.set(day, []);
       days.get(day).push({ ...row, ...nights, key: `${day} ${row.entry.id}`, onDay: day });
@@ -31,7 +40,7 @@ function groupByDay(rows, isOnce) {
  * Turns entries, newest first, into a list's items: a `{ day, totals }` heading, then that day's
  * `{ entry, ... }` rows. Every item has the day that it stands on, as `onDay`.
  *
- * - A sleep over midnight stands on both days, unless `isOnce`.
+ * - A sleep over midnight stands on both days, unless `isOnce`. One that is `only` listed stands on its first.
  * - `withGaps` puts an `{ awakeMs }` under each sleep, for the time since the one before.
  * - `only` has the ids to list, when the other entries are there just to tell which sleeps run.
  * - `members` tell which recorders are one parent.
@@ -62,11 +71,20 @@ export function buildTimeline(entries, options) {
   };
 
   const inRange = rows.filter(({ span }) => span.start >= from || span.end > from);
-  return groupByDay(inRange, isOnce)
+  return groupByDay(inRange, STANDS_ON[only ? 'firstDay' : isOnce ? 'lastDay' : 'everyDay'])
     .filter(([day]) => day >= dayOf(from) && day < to)
     .flatMap(([day, rowsOfDay]) => {
       const counted = rowsOfDay.filter((row) => !row.isStale).map((row) => row.entry);
       const totals = only ? null : totalsOfDay(counted, day, now, options.volumeUnit);
       return [{ key: String(day), day, onDay: day, totals }, ...rowsOfDay.flatMap(withItsGap)];
     });
+}
+
+/** The items of one of History's pages. Of a note in which a search found `words`, it gives an `excerpt`. */
+export function itemsOfPage({ entries, from, to, only }, { words, ...options }) {
+  const items = buildTimeline(entries, { from, to, only, withGaps: !only, ...options });
+  if (!words) return items;
+  return items.map((item) =>
+    item.entry?.note ? { ...item, excerpt: excerptOf(item.entry.note, words) } : item,
+  );
 }

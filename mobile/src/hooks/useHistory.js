@@ -1,58 +1,78 @@
-import { ENTRY_TYPES } from '@baby-log/core';
+import { DAY_MS } from '@baby-log/core';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { readDeleted } from '../db/deleted';
-import { readHistory, searchHistory } from '../db/history';
-import { fromDateText, shiftDay } from '../domain/calendar';
+import { createPages } from '../db/historyPages';
+import { shiftDay } from '../domain/calendar';
 import { searchWords } from '../domain/search';
-import { buildTimeline } from '../domain/timeline';
+import { itemsOfPage } from '../domain/timeline';
+import { sortsOfEntry } from '../i18n/sortsOfEntry';
+import { showFailure } from '../stores/toast';
 import useFormat from './useFormat';
+import useIsStalled from './useIsStalled';
 import useLog from './useLog';
 import useLogQuery from './useLogQuery';
 import useNow from './useNow';
+import usePhone from './usePhone';
 
-// About three screens. More are read as the list nears its end.
-const PAGE = 30;
+function filterOf({ type, kind, day, search }) {
+  const words = search ? searchWords(search, sortsOfEntry()) : [];
+  if (words.length > 0) return { words };
+  return { type, kind, to: day === null ? undefined : shiftDay(day, 1) };
+}
 
-async function readPage(sql, view) {
-  const { type, date, search, count } = view;
-  const words = searchWords(search ?? '');
-  if (words.length > 0)
-    return { view, ...(await searchHistory(sql, { count, words }, Date.now())) };
+const readHasDeleted = async (sql) => (await readDeleted(sql, 1, Date.now())).length > 0;
 
-  const to = date ? shiftDay(fromDateText(date), 1) : undefined;
-  const page = await readHistory(sql, { count, to, types: type ? [type] : ENTRY_TYPES });
-  return { view, ...page, hasDeleted: (await readDeleted(sql, 1, Date.now())).length > 0 };
+/** Gives `itemsOf(page, words, now)`, which builds a page again only if the time can change it. */
+function itemsBuiltOnce(options) {
+  const built = new WeakMap();
+  return (page, words, now) => {
+    // Only a sleep or a timer that runs changes by itself, and none runs for over a day.
+    const asOf = Math.min(now, page.to + DAY_MS);
+    if (built.get(page)?.asOf !== asOf) {
+      built.set(page, { asOf, items: itemsOfPage(page, { ...options, now, words }) });
+    }
+    return built.get(page).items;
+  };
 }
 
 /**
- * History's `items`, newest first, a page at a time. `view` has the `type` to show, the `date` to go
- * back from and the text to `search` for, each `null` for none. `shown` is the view that the items
- * belong to; its `turn` differs after every change of view.
+ * History's `items` for a `view`, newest first, and its `pages` (see db/historyPages.js) to ask for
+ * more. A view has the `type` and `kind` to show, the `day` to open on and the text to `search` for,
+ * each `null` for none. `shown` is the view that the items belong to, until a new one has been read.
  */
-export default function useHistory() {
+export default function useHistory(view) {
+  const { db } = usePhone();
   const now = useNow();
+  const showsWaiting = useIsStalled();
   const members = useLog()?.members;
   const volumeUnit = useFormat().units.volume_unit;
-  const [view, setView] = useState({ type: null, date: null, search: null, count: PAGE, turn: 0 });
-  const page = useLogQuery(useCallback((sql) => readPage(sql, view), [view]));
-  const items = useMemo(() => {
-    if (!page) return undefined;
-    const { entries, from, to, only } = page;
-    const layout = only ? { only, isOnce: true } : { withGaps: true };
-    return buildTimeline(entries, { from, to, now, members, volumeUnit, ...layout });
-  }, [page, now, members, volumeUnit]);
+  const itemsOf = useMemo(() => itemsBuiltOnce({ members, volumeUnit }), [members, volumeUnit]);
+  const filter = useMemo(() => filterOf(view), [view]);
+  const pages = useMemo(() => createPages(db, filter), [db, filter]);
+  const [read, setRead] = useState(null);
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        pages.watch(
+          (list) =>
+            setRead((last) => (last?.list === list ? last : { list, view, words: filter.words })),
+          (error) => showFailure(error, 'not_read'),
+          showsWaiting,
+        ),
+      [pages, view, filter, showsWaiting],
+    ),
+  );
 
   return {
-    items,
-    view,
-    shown: page?.view,
-    isFound: Boolean(page?.only),
-    hasDeleted: page?.hasDeleted,
-    changeView: (changes) => setView({ ...view, ...changes, count: PAGE, turn: view.turn + 1 }),
-    loadMore() {
-      // Growing by half keeps a long scroll from reading the same rows over and over.
-      const count = view.count + Math.max(2 * PAGE, Math.floor(view.count / 2));
-      if (page?.hasMore && page.view.count === view.count) setView({ ...view, count });
-    },
+    pages,
+    items: useMemo(
+      () => read?.list.flatMap((page) => itemsOf(page, read.words, now)),
+      [read, itemsOf, now],
+    ),
+    shown: read?.view,
+    isFound: Boolean(read?.words),
+    hasDeleted: useLogQuery(readHasDeleted),
   };
 }

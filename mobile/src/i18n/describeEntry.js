@@ -117,7 +117,7 @@ export function describeEntry(row, t, format) {
         !isKnown && (entry[kindField] ?? entry.type).replaceAll('_', ' '),
         ...lines,
         (!isKnown || hasUnknownDetail('entries', entry)) && t('row.updateForMore'),
-        !isNoteTheTitle && note,
+        !isNoteTheTitle && (row.excerpt ?? note),
       ],
       '\n',
     ),

@@ -1,26 +1,23 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { createStore } from 'zustand';
 import Chip from '../components/Chip';
 import EmptyState from '../components/EmptyState';
-import AddEntryButton from '../components/entry/AddEntryButton';
 import Header from '../components/Header';
 import HistoryDate from '../components/history/HistoryDate';
 import HistoryFilters from '../components/history/HistoryFilters';
+import HistoryList from '../components/history/HistoryList';
 import Page from '../components/Page';
 import Row from '../components/Row';
 import PartialLogNotice from '../components/status/PartialLogNotice';
-import Timeline from '../components/timeline/Timeline';
 import useStanding from '../hooks/account/useStanding';
 import useHistory from '../hooks/useHistory';
-import useTabBarSpace from '../hooks/useTabBarSpace';
+import useHistoryView from '../hooks/useHistoryView';
 import { space } from '../theme';
 
 function NoEntries({ view, isFound }) {
   const { t } = useTranslation();
   if (!useStanding().isWhole) return null;
-  const advice = view.type || view.date ? 'history.emptyFiltered' : 'history.emptyMessage';
+  const advice = view.type ? 'history.emptyFiltered' : 'history.emptyMessage';
   return (
     <EmptyState
       icon={isFound ? 'search' : 'time-outline'}
@@ -30,15 +27,25 @@ function NoEntries({ view, isFound }) {
   );
 }
 
-export default function HistoryScreen({ navigation }) {
-  const { t } = useTranslation();
-  const { clearance } = useTabBarSpace();
-  const { items, view, shown, isFound, hasDeleted, changeView, loadMore } = useHistory();
-  const [topDay] = useState(() => createStore(() => null));
+function Links({ children }) {
+  return (
+    <Row wrap style={styles.links}>
+      <PartialLogNotice style={styles.partial} />
+      {children}
+    </Row>
+  );
+}
 
-  function show(changes) {
-    topDay.setState(null);
-    changeView(changes);
+export default function HistoryScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { view, topDay, show } = useHistoryView(route.params);
+  const { items, shown, pages, isFound, hasDeleted } = useHistory(view);
+  const isOnADay = Boolean(shown?.day);
+
+  function followTopDay(day, isFirst) {
+    // Until the first heading has scrolled away, the latest entries are in view, whatever their day.
+    topDay.setState({ turn: shown.turn, day: isFirst && !isOnADay ? null : day });
+    pages.see(day);
   }
 
   return (
@@ -47,47 +54,47 @@ export default function HistoryScreen({ navigation }) {
       header={
         <Header title={t('tabs.history')}>
           <HistoryDate
-            date={view.date}
+            view={view}
             topDay={topDay}
-            onChange={(date) => show({ date, search: null })}
+            onChange={(day) => show({ day, search: null })}
           />
-          <AddEntryButton style={styles.add} />
         </Header>
       }
     >
       <HistoryFilters view={view} onChange={show} />
+      {isOnADay && (
+        <Links>
+          <Chip
+            icon="arrow-up"
+            label={t('history.latest')}
+            testID="history-latest"
+            onPress={() => show({ day: null })}
+          />
+        </Links>
+      )}
       {items && (
-        <Timeline
+        <HistoryList
+          // A list that keeps its place would keep it from one view to the next.
+          key={isOnADay && shown.turn}
           items={items}
           startsOver={shown.turn}
-          showsTotals
-          testPrefix="history-entry"
-          onTopDay={topDay.setState}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: clearance }}
+          keepsPlace={isOnADay}
+          onTopDay={followTopDay}
+          onStartReached={isOnADay ? pages.loadLater : undefined}
+          onEndReached={pages.loadEarlier}
           ListHeaderComponent={
-            <Row wrap style={styles.links}>
-              <PartialLogNotice style={styles.partial} />
-              {shown.date && (
-                <Chip
-                  icon="arrow-up"
-                  label={t('history.latest')}
-                  testID="history-latest"
-                  onPress={() => show({ date: null })}
-                />
-              )}
-              {hasDeleted && (
-                <Chip
-                  icon="trash-outline"
-                  label={t('deleted.title')}
-                  testID="open-deleted"
-                  onPress={() => navigation.navigate('Deleted')}
-                />
-              )}
-            </Row>
+            isOnADay ? null : (
+              <Links>
+                {hasDeleted && (
+                  <Chip
+                    icon="trash-outline"
+                    label={t('deleted.title')}
+                    testID="open-deleted"
+                    onPress={() => navigation.navigate('Deleted')}
+                  />
+                )}
+              </Links>
+            )
           }
           ListEmptyComponent={<NoEntries view={shown} isFound={isFound} />}
         />
@@ -97,8 +104,6 @@ export default function HistoryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  // In line with the search button below it.
-  add: { marginRight: -space.md },
   partial: { width: '100%', marginTop: space.sm },
   links: { paddingHorizontal: space.lg },
 });

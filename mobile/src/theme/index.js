@@ -25,5 +25,7 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: REGULAR, size: 14, maxScale: 2 },
   table: { fontFamily: REGULAR, size: 13, maxScale: 1.5 },
   tableStrong: { fontFamily: BOLD, size: 13, maxScale: 1.5 },
+  small: { fontFamily: REGULAR, size: 13, maxScale: 2 },
+  smallLabel: { fontFamily: BOLD, size: 13, maxScale: 2 },
   tab: { fontFamily: REGULAR, size: 11, maxScale: 1 },
 };

@@ -1,51 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import usePalette from '../../hooks/usePalette';
+import { useStore } from 'zustand';
 import { space } from '../../theme';
 import Chip from '../Chip';
-import EntryRow from './EntryRow';
-import SwipeActions from './SwipeActions';
+import Touchable from '../Touchable';
+import { rowLayout, rowParts } from './rowParts';
+import SwipeButtons from './SwipeButtons';
 
-function TwiceMark({ twice, onPress }) {
+function TwiceMark({ twice, style, onPress }) {
   const { t } = useTranslation();
   return (
-    <Chip
-      icon={twice === 'given' ? 'alert-circle-outline' : 'copy-outline'}
-      label={t(`review.marks.${twice}`)}
-      testID="review-mark"
-      onPress={onPress}
-      style={styles.mark}
-    />
-  );
-}
-
-function TimelineRow({ row, testPrefix, onDelete }) {
-  const navigation = useNavigation();
-  const { id } = row.entry;
-
-  return (
-    <View style={[styles.row, { borderColor: usePalette().hairline }]}>
-      <SwipeActions
-        id={id}
-        onEdit={() => navigation.navigate('Entry', { id })}
-        onDelete={() => onDelete(row.entry)}
-      >
-        {(props) => <EntryRow row={row} testID={`${testPrefix}-${id}`} {...props} />}
-      </SwipeActions>
-      {row.twice && (
-        <TwiceMark twice={row.twice} onPress={() => navigation.navigate('Review', { id })} />
-      )}
+    <View style={style}>
+      <Chip
+        icon={twice === 'given' ? 'alert-circle-outline' : 'copy-outline'}
+        label={t(`review.marks.${twice}`)}
+        testID="review-mark"
+        onPress={onPress}
+        style={styles.mark}
+      />
     </View>
   );
 }
 
-// Each read of the log makes new objects, and a tap should redraw only its own row.
-export default memo(TimelineRow, (before, after) => replaceEqualDeep(before, after) === before);
+/** An entry in a `list` of `useTimeline`. A press opens it, and a swipe shows Edit and Delete. */
+function TimelineRow({ row, list }) {
+  const { palette, swipe, actions, act } = list;
+  const offset = useStore(swipe.store, (slid) => (slid.key === row.key ? slid.offset : null));
+  const words = list.wordsOf(row);
+  const slide = offset !== null && { transform: [{ translateX: offset }] };
+  const rule = [styles.rule, { borderColor: palette.hairline }];
+
+  return (
+    <>
+      <Touchable
+        label={words.label}
+        testID={`${list.testPrefix}-${row.entry.id}`}
+        style={[rowLayout, styles.inset, styles.swiped, !row.twice && rule, slide]}
+        delayPressIn={0}
+        onPressIn={() => swipe.touch(row.key)}
+        onPress={() => swipe.press(row.key) && act('edit', row.entry)}
+        accessibilityActions={list.spokenActions}
+        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName, row.entry)}
+      >
+        {rowParts(words, palette)}
+      </Touchable>
+      {row.twice && (
+        <TwiceMark
+          twice={row.twice}
+          style={[styles.inset, rule, slide]}
+          onPress={() => act('review', row.entry)}
+        />
+      )}
+      {slide && (
+        <SwipeButtons
+          actions={actions}
+          style={slide}
+          onPress={(name) => {
+            swipe.close();
+            act(name, row.entry);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+// Each read of the log makes new objects, and a tap should draw only its own row.
+export default memo(
+  TimelineRow,
+  (before, after) =>
+    before.list === after.list && replaceEqualDeep(before.row, after.row) === before.row,
+);
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.lg, borderBottomWidth: 1 },
+  inset: { marginHorizontal: space.lg },
+  rule: { borderBottomWidth: 1 },
+  // A browser would otherwise take a sideways drag for itself.
+  swiped: { touchAction: 'pan-y' },
   mark: { alignSelf: 'flex-start', marginLeft: 56, marginTop: -space.xs, marginBottom: space.xs },
 });

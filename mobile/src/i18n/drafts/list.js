@@ -20,6 +20,11 @@ export default {
       solidsTotal: null,
       diapers: { wet: '{{n}} wet', dirty: '{{n}} dirty', both: '{{n}} wet and dirty' },
       highestTemperature: 'highest {{amount}}',
+      search: 'Search the log',
+      searchHint: 'Bath, a note…',
+      notFoundMessage:
+        'Try fewer words. You can search for a kind, a medicine, a dose, a food or a note.',
+      emptyFiltered: 'Try another type or kind.',
     },
   },
   ko: {
@@ -42,6 +47,10 @@ export default {
       solidsTotal: null,
       diapers: { wet: '소변 {{n}}회', dirty: '대변 {{n}}회', both: '소변 + 대변 {{n}}회' },
       highestTemperature: '최고 체온 {{amount}}',
+      search: '기록 검색',
+      searchHint: '목욕, 약, 메모…',
+      notFoundMessage: '더 짧게 입력해 보세요. 종류, 약 이름, 용량, 음식, 메모를 찾을 수 있어요.',
+      emptyFiltered: '다른 종류를 골라 보세요.',
     },
   },
   us: {},
