@@ -167,7 +167,7 @@ test(
     }
     await editProfile(() => byId(page, 'due-date').fill('2026-10-20'));
     await sees(byId(page, 'corrected-percentile-weight'), '26th percentile');
-    await sees(byId(page, 'growth-weight'), /Corrected age, 78\sdays/);
+    await sees(byId(page, 'growth-weight'), /Corrected age:\s78\sdays/);
     await sees(byId(page, 'percentile-weight'), '3rd percentile');
 
     await editProfile(() => tap(page, 'clear-due-date'));

@@ -1,17 +1,14 @@
 import { MEASURES } from '../domain/growth.js';
 import { partsInUnit } from '../domain/units.js';
 
-const NO_BREAK_SPACE = '\u00A0';
-
-/** A measurement's values, then any `marks`. A line may break between two, and never inside a value. */
+/** A measurement's values, then any `marks`. */
 export const describeMeasurement = (measurement, t, format, marks = []) =>
   MEASURES.filter(({ field }) => measurement[field] !== null)
     .map(({ name, field }) =>
       t(`growth.values.${name}`, { value: format.quantity(field, measurement[field]) }),
     )
-    .map((value) => value.replaceAll(' ', NO_BREAK_SPACE))
     .concat(marks)
-    .join(`${NO_BREAK_SPACE}· `);
+    .join(', ');
 
 const signed = (size, text) => `${['−', '±', '+'][Math.sign(size) + 1]}${text}`;
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
@@ -68,6 +69,23 @@ function Drawing({ days, width }) {
   );
 }
 
+/** Wording every time of two weeks takes longer than drawing them, so it waits until they are drawn. */
+function Rows({ days }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isDrawn = useDeferredValue(true, false);
+  return days.map((day) => (
+    <DayTarget
+      key={day.day}
+      day={day.day}
+      role="img"
+      tabIndex={-1}
+      label={isDrawn ? describeHours(day, t, format) : undefined}
+      style={styles.row}
+    />
+  ));
+}
+
 function Key({ name }) {
   const { t } = useTranslation();
   const backgroundColor = usePalette().tones[TONES[name]];
@@ -91,16 +109,7 @@ export default function PatternChart({ pattern: { days, columns, usualAwakeMs },
     <>
       <View testID="pattern-chart" style={styles.rows}>
         <Drawing days={days} width={width} />
-        {days.map((day) => (
-          <DayTarget
-            key={day.day}
-            day={day.day}
-            role="img"
-            tabIndex={-1}
-            label={describeHours(day, t, format)}
-            style={styles.row}
-          />
-        ))}
+        <Rows days={days} />
       </View>
       <Row wrap gap={space.md}>
         <Key name="sleep" />
