@@ -38,10 +38,10 @@ export const inOrder = ([a, b]) => (a.id < b.id ? [a, b] : [b, a]);
 const wasOnSideOf = (nursing, other) =>
   Boolean(descriptionOf(nursing).side) && nursing[descriptionOf(other).side] > 0;
 
-/** Whether two entries are of one type, minutes apart, and name no two different things. */
+/** Whether two entries are of one child and type, minutes apart, and name no two different things. */
 export function areAlike(a, b) {
   const apart = Math.abs(Date.parse(a.started_at) - Date.parse(b.started_at));
-  if (a.type !== b.type || apart > DUPLICATE_WINDOW_MS) return false;
+  if (a.type !== b.type || a.baby_id !== b.baby_id || apart > DUPLICATE_WINDOW_MS) return false;
   // Wet and dirty are one diaper, seen by two parents.
   const kindsFit = a.type === 'diaper' || wasOnSideOf(a, b) || wasOnSideOf(b, a);
   const kind = kindsFit ? [] : [descriptionOf(a).kindField];

@@ -170,6 +170,9 @@ export const RECORD_KINDS = {
       birth_date: dateRule,
       sex: z.enum(SEXES, 'sex_required'),
       due_date: optional(dateRule),
+      // A child who has outgrown the log has no chip on Home.
+      put_away: optional(z.boolean()),
+      deleted: optional(z.boolean()),
     },
   }),
 };

@@ -228,6 +228,6 @@ test('Home and its chips read entries only along an index', async () => {
   for (const read of reads)
     assert.match(
       read,
-      /^SEARCH .* (entries_by_type \(log_id=\? AND type=\?|entries_open_sleeps|\(rowid=\?)/,
+      /^SEARCH .* (entries_by_type \(log_id=\? AND baby_id=\? AND type=\?|entries_open_sleeps|\(rowid=\?)/,
     );
 });

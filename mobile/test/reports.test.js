@@ -174,5 +174,6 @@ test('a report reaches the entries only through their index', async () => {
     readReportSource(sql, fromDateText('2027-01-05'), 7),
   );
   assert.equal(reads.length, 2);
-  for (const read of reads) assert.match(read, /INDEX entries_by_type \(log_id=\? AND type=\?/);
+  for (const read of reads)
+    assert.match(read, /INDEX entries_by_type \(log_id=\? AND baby_id=\? AND type=\?/);
 });

@@ -82,7 +82,7 @@ export const CLASH_ANSWERS = {
 
   async keepBoth(sql, clash, now) {
     const id = idBeside(clash);
-    const values = pick(clash.restored, ['type', 'started_at', ...WHAT_FIELDS]);
+    const values = pick(clash.restored, ['baby_id', 'type', 'started_at', ...WHAT_FIELDS]);
     if (!(await findRecord(sql, 'entries', id)))
       await createRecord(sql, 'entries', { ...values, id }, now);
     await markTold(sql, clash);

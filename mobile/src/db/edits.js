@@ -9,7 +9,7 @@ import {
   toInstant,
 } from '@baby-log/core';
 import { v4 } from 'react-native-uuid/dist/v4.js';
-import { findRecord, storeRecords } from './rows.js';
+import { findRecord, SHOWN_CHILD, storeRecords } from './rows.js';
 
 /** A write that the record rules refuse. `code` is the key of its message under `errors`. */
 export class RuleError extends Error {
@@ -23,18 +23,19 @@ export class RuleError extends Error {
 export const newId = () => v4();
 
 const readAuthor = (sql) =>
-  sql.first(
-    'SELECT user_id, baby_id, server_offset_ms FROM phone JOIN logs ON logs.id = phone.log_id',
-  );
+  sql.first(`SELECT user_id, ${SHOWN_CHILD} AS baby_id, server_offset_ms FROM phone`);
 
-/** Adds a record by this parent to the current log. `now` is the device's time, in milliseconds. */
+/**
+ * Adds a record by this parent to the current log, for the child on screen unless `values` name
+ * another. `now` is the device's time, in milliseconds.
+ */
 export async function createRecord(sql, kind, values, now) {
   const { user_id, baby_id, server_offset_ms } = await readAuthor(sql);
   const { record, ...refusal } = checkRecord(kind, {
     id: timeOrderedId(newId(), now),
     updated_at: toInstant(now + server_offset_ms),
     ...values,
-    baby_id,
+    baby_id: values.baby_id ?? baby_id,
     recorded_by: user_id,
   });
   if (!record) throw new RuleError(refusal);

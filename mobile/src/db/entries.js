@@ -1,7 +1,7 @@
 import { DAY_MS, ENTRY_TYPES, toInstant, withPairsCombined } from '@baby-log/core';
-import { CURRENT_LOG, findRecords, selectRecords } from './rows.js';
+import { findRecords, OF_CHILD, selectRecords } from './rows.js';
 
-export const LIVE_ENTRIES = `entries WHERE log_id = ${CURRENT_LOG} AND deleted = 0`;
+export const LIVE_ENTRIES = `entries WHERE ${OF_CHILD} AND deleted = 0`;
 
 /** An upper bound that also takes in what a partner's fast clock has put in the future. */
 export const END_OF_TIME = Date.UTC(9999, 0, 1);

@@ -1,7 +1,7 @@
 import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
 import { RHYTHM_MS } from '../domain/medicine.js';
 import { LIVE_ENTRIES, OF_TYPES, selectEntries } from './entries.js';
-import { CURRENT_LOG } from './rows.js';
+import { OF_CHILD } from './rows.js';
 
 const lastBefore = (type, from) => [
   `${LIVE_ENTRIES} AND type = ? AND started_at < ? ORDER BY started_at DESC LIMIT 1`,
@@ -19,7 +19,7 @@ const partsOf = (from, dosesFrom) => [
   ],
   [
     `entries INDEXED BY entries_open_sleeps
-     WHERE log_id = ${CURRENT_LOG} AND deleted = 0 AND type = 'sleep' AND ended_at IS NULL
+     WHERE ${OF_CHILD} AND deleted = 0 AND type = 'sleep' AND ended_at IS NULL
      ORDER BY started_at DESC LIMIT 10`,
   ],
   lastBefore('feed', from),

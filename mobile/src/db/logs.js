@@ -1,5 +1,6 @@
 import { MEMBER_COLOURS, NAME_PRESETS, toInstant } from '@baby-log/core';
 import { isOnServer, PHASE } from '../domain/standing.js';
+import { readChildren } from './children.js';
 import { createRecord, newId } from './edits.js';
 import { readMembers } from './members.js';
 import { CURRENT_LOG, selectRecords, updateRows } from './rows.js';
@@ -39,6 +40,7 @@ export async function startLog(sql, { baby, displayName = '' }, now) {
   await createRecord(sql, 'babies', { ...baby, id: babyId }, now);
 }
 
+/** A log's first child. */
 export async function readBaby(sql, logId) {
   const [baby] = await selectRecords(
     sql,
@@ -48,17 +50,23 @@ export async function readBaby(sql, logId) {
   return baby;
 }
 
-/** Whose log the phone shows, or `null` before onboarding. `members` includes former ones. */
+/**
+ * Whose log the phone shows, or `null` before onboarding. `baby` is the one of its `children` who is
+ * on screen. `members` includes former ones.
+ */
 export async function readLog(sql) {
   const log = await sql.first(
-    'SELECT user_id, log_id, household_id, phase FROM phone JOIN logs ON logs.id = phone.log_id',
+    `SELECT user_id, shown_baby_id, household_id, phase
+     FROM phone JOIN logs ON logs.id = phone.log_id`,
   );
   if (!log) return null;
+  const children = await readChildren(sql);
   return {
     userId: log.user_id,
     householdId: log.household_id,
     onServer: isOnServer(log.phase),
-    baby: await readBaby(sql, log.log_id),
+    baby: children.find(({ id }) => id === log.shown_baby_id),
+    children,
     members: await readMembers(sql),
   };
 }

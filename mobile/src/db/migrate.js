@@ -10,6 +10,7 @@ import access from './migrations/009-access.js';
 import sending from './migrations/010-sending.js';
 import finding from './migrations/011-finding.js';
 import habits from './migrations/012-habits.js';
+import children from './migrations/013-children.js';
 
 const MIGRATIONS = [
   firstRelease,
@@ -24,6 +25,7 @@ const MIGRATIONS = [
   sending,
   finding,
   habits,
+  children,
 ];
 
 // In a browser each page read or written is a slow call to the file system, so pages are large, and

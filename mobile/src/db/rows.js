@@ -1,7 +1,22 @@
-import { ENTRY_TYPES, LIMITS, RECORD_KINDS, unknownFields } from '@baby-log/core';
+import { ENTRY_TYPES, idRule, LIMITS, RECORD_KINDS, unknownFields } from '@baby-log/core';
 
 /** The log that the phone shows, looked up inside the statement so that a join cannot outrun it. */
 export const CURRENT_LOG = '(SELECT log_id FROM phone)';
+
+/** The child on screen. Every query for what is one child's goes by this. */
+export const SHOWN_CHILD = '(SELECT shown_baby_id FROM phone)';
+
+export const OF_CHILD = `log_id = ${CURRENT_LOG} AND baby_id = ${SHOWN_CHILD}`;
+
+/** A job's `sql`, with which any query or tap is for this child in place of the one on screen. */
+export function forChild(sql, babyId) {
+  const { ofAnyChild = sql } = sql;
+  const id = `'${idRule.parse(babyId)}'`;
+  const asChild = (run) => (statement, params) =>
+    run(statement.replaceAll(SHOWN_CHILD, id), params);
+  const { all, first, run } = ofAnyChild;
+  return { ofAnyChild, all: asChild(all), first: asChild(first), run: asChild(run) };
+}
 
 /** The kinds that move from log to log. A baby belongs to its own. */
 export const LOGGED_KINDS = ['entries', 'measurements'];

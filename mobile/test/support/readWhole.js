@@ -5,8 +5,9 @@ import { listSetAside } from '../../src/db/setAside.js';
 export async function readWhole(phone) {
   const { lastSyncedAt, clockSkewMs } = phone.status();
   const { email, state, isWhole, notices } = await phone.standing();
+  const { children, ...log } = await phone.log();
   const whole = {
-    log: await phone.log(),
+    log: children.length > 1 ? { ...log, children } : log,
     account: {
       email,
       joining: state === 'joining',

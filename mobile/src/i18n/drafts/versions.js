@@ -8,6 +8,12 @@ export default {
       born: 'born {{date}}',
       due: 'due {{date}}',
     },
+    errors: {
+      child_has_records: 'Only a child with no records can be deleted.',
+      first_child: 'The log’s first child can be put away, but not deleted.',
+      last_child: 'One child has to stay on Home.',
+      children_full: 'A log can hold six children.',
+    },
     clash: {
       changed: '{{record}} was changed on two phones.\nKept: {{kept}}\nThe other: {{other}}',
       deleted: '{{record}} was deleted on one phone, and changed on another to: {{other}}',
@@ -22,6 +28,12 @@ export default {
       restored: '복원했어요',
       born: '{{date}} 출생',
       due: '출산 예정일 {{date}}',
+    },
+    errors: {
+      child_has_records: '기록이 없는 아이만 삭제할 수 있어요.',
+      first_child: '처음 등록한 아이는 삭제할 수 없어요. 대신 숨길 수 있어요.',
+      last_child: '홈에는 아이가 한 명 이상 있어야 해요.',
+      children_full: '아이는 6명까지 추가할 수 있어요.',
     },
     clash: {
       changed:
