@@ -203,13 +203,10 @@ test('if the first read fails the buttons still log, and the log can be read aga
   await exposeDatabase(page);
   await page.reload();
   await byId(page, 'log-feed').waitFor();
-  // Home's read names this index, and no write needs it. It cannot be dropped during a read.
-  const drop = () => runSql(page, 'DROP INDEX entries_open_sleeps');
-  await until(() =>
-    drop().then(
-      () => true,
-      () => false,
-    ),
+  // Home's read names this index, and no write needs it. DROP would wait for the app's open reads.
+  await runSql(
+    page,
+    "PRAGMA writable_schema = ON; DELETE FROM sqlite_schema WHERE name = 'entries_open_sleeps'",
   );
   await page.reload();
   await sees(byId(page, 'status-strip'), 'The log could not be read');
