@@ -24,5 +24,6 @@ test("after a stranger's guesses at her email, a parent signs in with a longer c
   await byId(mum, 'email-code').pressSequentially(code.slice(0, 9));
   assert.equal(await byId(mum, 'email-code').inputValue(), code.slice(0, 9));
   await byId(mum, 'email-code').press(code[9]);
+  await tap(mum, 'who-holder');
   await homeEntries(mum, 1);
 });

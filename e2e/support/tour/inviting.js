@@ -80,6 +80,10 @@ export async function* inviting({ page, server, typed, shows }) {
 
   await server.app.context.db.deleteFrom('tokens').execute();
   await page.goto('/');
+  await byId(page, 'notice-signed_out').waitFor();
+  await tap(page, 'tab-settings');
+  yield* dialog(page, 'sign-out-unchecked', 'sign-out');
+  await tap(page, 'tab-home');
   yield* visit(page, 'email-again', 'follow-signed_out', 'email-send');
   yield* signIn(page, 'question-other-account', server, 'other@example.com', 'question-cancel');
 }
