@@ -1,4 +1,8 @@
 import { sql } from 'kysely';
+import { isSound } from './soundness.js';
+
+// So that a damaged row can be passed over.
+const A_FEW = 5;
 
 // A widget's token is kept on the row of its phone's token, and goes when that goes.
 
@@ -14,8 +18,9 @@ export const findWidgetCaller = (db, hash) =>
 /** The stored entry of a type that is not deleted and began last, at `until` or before. */
 export async function findLatestEntry(db, householdId, type, until) {
   const { rows } = await sql`
-    select body from records
+    select kind, body, checksum from records
     where household_id = ${householdId} and lane = ${type} and happened_at <= ${until}
-    order by happened_at desc limit 1`.execute(db);
-  return rows[0] && JSON.parse(rows[0].body);
+    order by happened_at desc limit ${A_FEW}`.execute(db);
+  const row = rows.find(isSound);
+  return row && JSON.parse(row.body);
 }

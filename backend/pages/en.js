@@ -51,7 +51,7 @@ export default {
       'What stays': [
         'If you joined someone else’s log, your entries stay in it, without your name. So do the caregivers’ names in a file that was imported.',
         'Your partner’s phone and your other phones keep their copies.',
-        'The server keeps random ids, and for a year hashes of your sign-ins, so that those phones can be told.',
+        'The server keeps random ids and hashes of past sign-ins, so that those phones can be told, and kept out.',
         'The operator’s backups hold your data for as long as the operator keeps them.',
       ],
     },

@@ -13,11 +13,11 @@ import {
   nothing,
   omittable,
   OPEN,
+  shutOut,
   typedCode,
 } from './schemas.js';
 
 const secret = omittable(deviceSecret);
-const shutOut = z.object({ body: z.string(), seal: z.string(), at: instant });
 
 export function authRoutes(app, context) {
   app.addHook('onReady', () => repeatFiled(context));

@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { appendFile, mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { z } from 'zod';
 
 const fileOf = (config) => path.join(config.dataDir, 'shut-outs.jsonl');
 
@@ -19,16 +20,29 @@ export async function fileShutOut({ config, log }, { body }) {
   }
 }
 
-function isJson(line) {
+const endOfPhones = z.object({
+  user_id: z.string(),
+  earlier_ids: z.array(z.string()),
+  until: z.int(),
+  spared: z.string(),
+  at: z.int(),
+});
+const endOfSeat = z.object({
+  household_id: z.string(),
+  reason: z.enum(['left', 'removed']),
+  at: z.int(),
+});
+
+function isShutOut(line) {
   try {
-    return Boolean(JSON.parse(line));
+    return endOfPhones.or(endOfSeat).safeParse(JSON.parse(line)).success;
   } catch {
     return false;
   }
 }
 
-/** The body of each shut-out in the file, oldest first. */
+/** The body of each shut-out in the file, oldest first. A damaged line is passed over. */
 export async function readShutOutFile(config) {
   if (!existsSync(fileOf(config))) return [];
-  return (await readFile(fileOf(config), 'utf8')).split('\n').filter(isJson);
+  return (await readFile(fileOf(config), 'utf8')).split('\n').filter(isShutOut);
 }

@@ -47,7 +47,7 @@ test('a server that starts on a backup shuts them out again before any phone com
   const owner = await otherPhone(lost, running);
   const backup = await running.snapshot();
   await signOutOthers(owner);
-  appendFileSync(fileOf(options.dataDir), '\n{"user_id":"cut sh');
+  appendFileSync(fileOf(options.dataDir), '\n{"user_id":"damaged"}\n{"user_id":"cut sh');
   await ok(owner.remove(partner));
 
   await running.restore(backup);

@@ -76,6 +76,15 @@ test('a time in the past reads nothing but the latest', async () => {
     assert.deepEqual((await ok(sync([], { now }))).latest, { feed: NOW - HOUR_MS });
 });
 
+test('a damaged row is passed over for the one before it', async () => {
+  const owner = await soloOwner(server);
+  const [earlier, damaged] = [entry({ started_at: later(AT, -HOUR_MS) }), entry()];
+  await ok(owner.push({ entries: [earlier, damaged] }));
+  const { db } = server.app.context;
+  await db.updateTable('records').set({ body: '{"id' }).where('id', '=', damaged.id).execute();
+  assert.deepEqual((await ok((await widgetOf(owner)).sync([]))).latest, { feed: NOW - HOUR_MS });
+});
+
 test('a tap with a stored id changes no entry, and brings back none', async () => {
   const owner = await soloOwner(server);
   const medicine = entry({ type: 'other', other_kind: 'medicine' });

@@ -36,7 +36,17 @@ test('a new phone is offered the log that was set aside, and can add it', async 
   assert.equal((await mum.ids()).length, 4);
 });
 
-test('it is offered too when the account is in no log, once the parent starts one', async (t) => {
+test('signing out loses no log that the server has, until another phone erases it there', async (t) => {
+  const { dad, tablet } = await joined(t, { merge: false });
+  await settle(dad, tablet);
+  assert.equal((await tablet.account.prepareSignOut()).total, 0);
+  await dad.account.deleteSetAside((await dad.db.read(listSetAside))[0].id);
+  await tablet.account.countPhones();
+  assert.deepEqual(await setAsideOn(tablet), [[3, false]]);
+  assert.equal((await tablet.account.prepareSignOut()).total, 3);
+});
+
+test('a set-aside log is offered too when the account is in no log, once the parent starts one', async (t) => {
   const { world, dad } = await joined(t, { merge: false });
   await dad.account.leave();
   const phone = await world.phone();

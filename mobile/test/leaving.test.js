@@ -171,8 +171,9 @@ test('sign-out pushes first, kills the token and clears the phone', async (t) =>
 
 test('sign-out counts what exists only on this phone, and discards it only if told', async (t) => {
   const world = await openWorld(t);
-  const dad = await world.linked('Dad', DAD, 4);
+  const dad = await world.solo('Dad', 4);
   await invite(await world.linked('Mum', MUM), dad, { merge: false });
+  await dad.signIn(DAD);
   await dad.addInvalid();
   await settle(dad);
   await dad.addMany(2);

@@ -1,5 +1,6 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
+import { isAllOnServer } from '../../db/earlierLogs.js';
 import { newId } from '../../db/edits.js';
 import { loseLog } from '../../db/moves.js';
 import { adoptAccount, clearPhone, hasShared, purgeErased, saveIntent } from '../../db/phone.js';
@@ -10,7 +11,7 @@ import { partnerOf } from '../../domain/members.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
 import { effectsOfDeletion } from '../../domain/transitions.js';
 import { HEALTHY, storedStatus, updateStatus } from '../status.js';
-import { ignoreRefusal, ignoreServerFailure } from './failures.js';
+import { ignoreRefusal, ignoreServerFailure, refuseIfBulkWaits } from './failures.js';
 import { finishSignOut, retireToken } from './phones.js';
 
 /**
@@ -18,7 +19,7 @@ import { finishSignOut, retireToken } from './phones.js';
  *
  * @typedef {object} AtRisk
  * @property {number} records Of the current log: pending, parked, or all if it is not on the server.
- * @property {import('../../db/setAside.js').LogSummary[]} setAside
+ * @property {import('../../db/setAside.js').LogSummary[]} setAside Those that signing in does not bring back.
  * @property {number} total The two together.
  * @property {boolean} isUnchecked The server has refused this phone, so it cannot be asked whether it
  *   still has the rest. A restore may have lost both the token and the log.
@@ -30,7 +31,9 @@ async function readAtRisk(sql, token) {
   const records = isOnServer(phase)
     ? (await countWaiting(sql)) + (await listParked(sql)).length
     : (await summariseLog(sql, log_id)).records;
-  const setAside = await listSetAside(sql);
+  const setAside = [];
+  for (const log of await listSetAside(sql))
+    if (!token || !(await isAllOnServer(sql, log.id))) setAside.push(log);
   const total = setAside.reduce((sum, log) => sum + log.records, records);
   return { records, setAside, total, isUnchecked: isOnServer(phase) && !token };
 }
@@ -137,7 +140,7 @@ export function clearingSteps(context) {
         if (standing.state !== STATE.deleting) {
           if (!(await isKnownToServer(standing))) return startAfresh(context);
           // The other parent keeps the log, so it should have all of this one's entries.
-          if (isOnServer(standing.phase)) await syncFully().catch(ignoreRefusal);
+          if (isOnServer(standing.phase)) refuseIfBulkWaits(await syncFully().catch(ignoreRefusal));
           // Only a phone that reaches the server now may go on to delete later, unwatched.
           await call(standing, routes.account());
           await db.write((sql) => saveIntent(sql, { type: 'delete_account' }), 'sync');

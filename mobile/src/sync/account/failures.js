@@ -9,3 +9,8 @@ export function ignoreServerFailure(error) {
 export function ignoreRefusal(error) {
   if (!isRefusal(error)) throw error;
 }
+
+/** For a step that must not go on while a sync has left records behind that will soon be taken. */
+export function refuseIfBulkWaits(standing) {
+  if (standing?.bulkProblem === 'bulk_waits') throw new ApiError('bulk_waits');
+}

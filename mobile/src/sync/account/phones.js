@@ -1,4 +1,5 @@
 import { routes } from '../../api/routes.js';
+import { keepOnlyHere } from '../../db/earlierLogs.js';
 import { updatePhone } from '../../db/phone.js';
 import { keepShutOuts } from '../../db/shutOuts.js';
 import { readStanding } from '../../db/standing.js';
@@ -19,8 +20,26 @@ export async function finishSignOut({ db, session }) {
 /** The steps for a parent who has lost a phone, or given one away. */
 export function phonesSteps({ db, call, exclusive, syncFully }) {
   return {
-    /** How many phones are signed in to the account, this one included. */
-    countPhones: async () => (await call(await db.read(readStanding), routes.account())).phones,
+    /**
+     * How many phones are signed in to the account, this one included. Settings asks, and so also
+     * learns of a set-aside log that another of them has erased from the server.
+     */
+    async countPhones() {
+      const standing = await db.read(readStanding);
+      const {
+        phones,
+        household_id,
+        earlier_household_ids: earlier,
+      } = await call(standing, routes.account());
+      // A reply that a join has overtaken has the log that was just set aside as the account's own.
+      const held = earlier && [...earlier, household_id].filter(Boolean);
+      if (held)
+        await db.write(
+          (sql) => keepOnlyHere(sql, held),
+          (hasChanged) => hasChanged && 'sync',
+        );
+      return phones;
+    },
 
     /** Signs out every other phone of the account, and ends an unused invite, which they may show. */
     signOutOthers: () =>

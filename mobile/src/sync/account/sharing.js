@@ -5,7 +5,7 @@ import { detachLog } from '../../db/moves.js';
 import { dropNotice } from '../../db/notices.js';
 import { readStanding } from '../../db/standing.js';
 import { isOnServer, PHASE } from '../../domain/standing.js';
-import { ignoreServerFailure } from './failures.js';
+import { ignoreServerFailure, refuseIfBulkWaits } from './failures.js';
 
 /** The steps behind Sharing: they change who is in the log. */
 export function sharingSteps({ db, call, exclusive, syncFully }) {
@@ -65,7 +65,7 @@ export function sharingSteps({ db, call, exclusive, syncFully }) {
         // With the seat or the secret lost, there is no one to tell.
         const lost = email ? ['unknown_household'] : ['unknown_household', 'signed_out'];
         // What a full log will not take stays in this phone's copy.
-        await syncFully().catch(allowing('log_full', ...lost));
+        refuseIfBulkWaits(await syncFully().catch(allowing('log_full', ...lost)));
         const standing = await db.read(readStanding);
         if (standing.intent) throw new ApiError('log_changed');
         if (isOnServer(standing.phase)) {
