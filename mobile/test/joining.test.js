@@ -19,7 +19,7 @@ async function twoHistories(t, serverOptions) {
   return { world, mum, dad, code };
 }
 
-test('a merge keeps ids, stamps, authors and measurements, and brings nothing that was deleted', async (t) => {
+test('a merge keeps ids, stamps, authors and measurements, and what was recently deleted stays so', async (t) => {
   const { mum, dad, code } = await twoHistories(t);
   const first = await dad.add({ started_at: '2026-10-09T03:00:00.000Z' });
   await dad.add({ measured_on: '2026-11-08', weight_kg: 4.2 }, 'measurements');
@@ -36,9 +36,18 @@ test('a merge keeps ids, stamps, authors and measurements, and brings nothing th
   await settle(dad, mum);
   await assertInStep(mum, dad);
   for (const row of before) {
-    assert.deepEqual(await mum.find(row.id), { ...row, baby_id: baby.id, sync_state: 'synced' });
+    const merged = await mum.find(row.id);
+    assert.deepEqual(merged, {
+      ...row,
+      baby_id: baby.id,
+      sync_state: 'synced',
+      steps: merged.steps,
+    });
   }
-  assert.equal((await mum.rows()).length, 6);
+  assert.deepEqual((await mum.rows()).map((row) => row.deleted).sort(), [
+    ...Array(6).fill(false),
+    true,
+  ]);
   assert.equal((await mum.rows('measurements')).length, 1);
   assert.deepEqual(await dad.db.read(listSetAside), []);
 });

@@ -3,7 +3,7 @@ import { PHASE } from '../domain/standing.js';
 import { ensurePhone } from './logs.js';
 import { CURRENT_LOG, LOGGED_KINDS, updateRows } from './rows.js';
 
-const TABLES = [...KINDS, 'members', 'logs', 'last_merge', 'notices', 'shut_outs', 'phone'];
+const TABLES = [...KINDS, 'members', 'logs', 'notices', 'shut_outs', 'phone'];
 
 export const updatePhone = (sql, values) => updateRows(sql, 'phone', values);
 

@@ -18,7 +18,7 @@ const BYTES_A_RECORD = 100;
  * @property {object[]} members That log's members, former ones included.
  * @property {?import('./setAside.js').LogSummary} own The records in question, and their own baby.
  *   `null` when there is nothing to ask.
- * @property {?import('./merges.js').Brought} brings What merging them would add and change.
+ * @property {?import('./steps.js').Brought} brings What merging them would add and change.
  * @property {boolean} isRejoin `own` is an earlier copy of that very log: merging doubles nothing.
  * @property {boolean} suggestMerge False when the birth dates differ: offer "without" first.
  *
@@ -72,13 +72,13 @@ export async function listStamps(sql, kind) {
  * - `moved`: the phone has followed its account out of the log that it showed.
  * - `previous_log`: the account took this phone's seat, and had a solo log before.
  */
-export async function readQuestion(sql) {
+export async function readQuestion(sql, now = Date.now()) {
   const standing = await readStanding(sql);
   if (standing.state !== STATE.asking) return null;
   const { reason, account, setAsideId } = standing.intent;
   const choice = await describeMerge(sql, account, setAsideId ?? standing.log_id);
   const question = { reason, email: account.email, ...choice };
-  if (setAsideId) return { ...question, brings: await previewMerge(sql, setAsideId) };
+  if (setAsideId) return { ...question, brings: await previewMerge(sql, setAsideId, now) };
 
   const holder = findMember(account.members, account.user_id);
   if (mayBeSomeoneElse(standing, holder)) question.holder = holder;

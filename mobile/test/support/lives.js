@@ -1,12 +1,12 @@
 // Two parents with two phones each do what the screens would let them, and a ledger keeps the truth.
 import assert from 'node:assert/strict';
-import { readLastMerge } from '../../src/db/merges.js';
 import { readQuestion } from '../../src/db/question.js';
 import { listSetAside } from '../../src/db/setAside.js';
 import { currentMembers } from '../../src/domain/members.js';
 import { DAD, MUM } from './family.js';
 import { liveOn, openLedger } from './ledger.js';
 import { loseReply, offline } from './network.js';
+import { stepsOn, undo } from './steps.js';
 
 const PARENTS = [
   { name: 'Mum', email: MUM, partnersEmail: DAD },
@@ -113,9 +113,9 @@ export async function startLives(world) {
       await clearing(phone, () => phone.account.deleteSetAside(log.id));
     },
     async undoMerge(phone) {
-      if (!(await phone.db.read((sql) => readLastMerge(sql, phone.now())))) return;
+      if ((await stepsOn(phone)).length === 0) return;
       const before = await liveOn(phone);
-      await phone.account.undoMerge();
+      await undo(phone);
       const left = new Set((await liveOn(phone)).map(({ id }) => id));
       await ledger.noteDeletions(
         phone,
@@ -126,7 +126,8 @@ export async function startLives(world) {
     async signOut(phone) {
       const { email, state } = await phone.standing();
       if (!email || state === 'deleting') return;
-      const discard = (await phone.account.prepareSignOut()).total > 0;
+      const { total, isUnchecked } = await phone.account.prepareSignOut();
+      const discard = total > 0 || isUnchecked;
       const signOut = () => phone.account.signOut({ discard });
       await (discard ? clearing(phone, signOut) : signOut());
       phone.hasTriedEmail = false;

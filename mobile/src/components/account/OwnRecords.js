@@ -19,7 +19,7 @@ function Figure({ value, caption }) {
   );
 }
 
-/** What a merge or an import would bring (`Brought`, in db/merges.js): the counts, and the days that they span. */
+/** What a merge or an import would bring (`Brought`, in db/steps.js): the counts, and the days that they span. */
 export default function OwnRecords({ summary }) {
   const { entries, measurements, changed, from, to } = summary;
   const { t } = useTranslation();

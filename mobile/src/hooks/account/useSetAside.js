@@ -14,6 +14,11 @@ import usePhone from '../usePhone';
 import useStanding from './useStanding';
 import useStep from './useStep';
 
+function deleteMessageOf({ wasMerged, onServer }) {
+  if (wasMerged) return 'steps.stillInLog';
+  return onServer ? 'setAside.deleteMessageOnServer' : 'setAside.deleteMessage';
+}
+
 /** The `logs` that this phone keeps apart, and `open(log)`, which asks what to do with one. */
 export default function useSetAside() {
   const { t } = useTranslation();
@@ -50,10 +55,7 @@ export default function useSetAside() {
       const isSure = await confirm({
         icon: 'trash-outline',
         title: t('setAside.deleteTitle'),
-        message: t(
-          log.onServer ? 'setAside.deleteMessageOnServer' : 'setAside.deleteMessage',
-          wordsFor(log),
-        ),
+        message: t(deleteMessageOf(log), wordsFor(log)),
         action: t('common.delete'),
       });
       if (!isSure) return;
@@ -66,7 +68,8 @@ export default function useSetAside() {
   async function open(log) {
     const isSameBaby = log.baby.birth_date === current.baby.birth_date;
     const counts =
-      isWhole && describeBrought(await db.read((sql) => previewMerge(sql, log.id)), t, format);
+      isWhole &&
+      describeBrought(await db.read((sql) => previewMerge(sql, log.id, Date.now())), t, format);
     const action = await ask({
       icon: 'archive-outline',
       title: titleOf(log),

@@ -3,20 +3,21 @@ import { routes } from '../../api/routes.js';
 import { isAllOnServer } from '../../db/earlierLogs.js';
 import { readLog } from '../../db/logs.js';
 import { hasBroughtElsewhere } from '../../db/members.js';
-import { bringsAnything, dropCopies, mergeLog, previewMerge, undoMerge } from '../../db/merges.js';
+import { dropCopies, mergeLog, previewMerge } from '../../db/merges.js';
 import { setAside } from '../../db/moves.js';
 import { purgeErased, saveIntent, updatePhone } from '../../db/phone.js';
 import { dropLog, findPlanned, findSetAside, PLAN, planLog } from '../../db/setAside.js';
+import { bringsAnything } from '../../db/steps.js';
 import { isOnServer, isWhole, STATE } from '../../domain/standing.js';
 import { saveQuestion } from './question.js';
 
 async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
   if (plan === PLAN.merge) return mergeLog(sql, id, now);
-  await dropCopies(sql, id);
+  await dropCopies(sql, id, now);
   if (plan === PLAN.keep) return setAside(sql, id, null);
   // A phone that is out of the log again has nothing to ask about it.
   if (state !== STATE.live) return setAside(sql, id, PLAN.keep);
-  if (!bringsAnything(await previewMerge(sql, id))) return dropLog(sql, id);
+  if (!bringsAnything(await previewMerge(sql, id, now))) return dropLog(sql, id);
   if (plan === PLAN.moved && (await isAllOnServer(sql, id))) return setAside(sql, id, PLAN.keep);
   await planLog(sql, id, null);
   const { baby, members } = await readLog(sql);
@@ -74,8 +75,5 @@ export function setAsideSteps({ db, call, exclusive, now }) {
         });
         await purgeErased(db);
       }),
-
-    /** Sets aside again what the last merge brought. It works offline. */
-    undoMerge: () => exclusive(() => db.write((sql) => undoMerge(sql, now()), 'sync')),
   };
 }
