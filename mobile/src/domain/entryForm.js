@@ -23,7 +23,7 @@ export function draftEntry(id, type, start) {
 /** A draft that says all that `entry` does. */
 export const copyAsDraft = (id, entry) => ({
   ...draftEntry(id, 'other', entry.started_at),
-  ...pick(entry, ['type', ...STATED_FIELDS.entries]),
+  ...pick(entry, ['type', 'baby_id', ...STATED_FIELDS.entries]),
 });
 
 function readOver(entry, touched, context) {

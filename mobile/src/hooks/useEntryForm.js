@@ -18,16 +18,14 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
  * what its `opening` has `chosen`. `onNext(opening)` puts another form in its place.
  */
 export default function useEntryForm(found, opening, onNext) {
-  const { entry: live, habits, ...known } = found;
+  const { entry: live, habits, hasMoved, chooseChild, ...known } = found;
   const { units } = useFormat();
   const { userId } = useLog();
   const { control, setValue, getValues } = useForm({ defaultValues: opening.chosen });
   const touched = useWatch({ control });
   const [wasRefused, setRefused] = useState(false);
-  // A bottle that the partner logs meanwhile must not change the amount on offer.
-  const [usualBottle] = useState(habits.bottle);
 
-  const contextAt = (now) => ({ ...known, units, usualBottle, userId, now });
+  const contextAt = (now) => ({ ...known, units, userId, now });
   const form = readEntryForm(live, touched, contextAt(useNow()));
   const words = useEntryWords(form);
   const startPick = () => getValues('started_at') ?? { isDated: Boolean(opening.isDated) };
@@ -73,6 +71,8 @@ export default function useEntryForm(found, opening, onNext) {
   return {
     ...form,
     ...saving,
+    hasMoved,
+    giveTo: known.isNew ? chooseChild : saving.move,
     set,
     forget,
     labelOf: words.labelOf,

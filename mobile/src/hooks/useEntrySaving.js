@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { moveEntry } from '../db/moveEntry';
 import { saveEntry } from '../db/saveEntry';
 import { tapOf } from '../db/taps';
 import { confirm } from '../stores/dialog';
@@ -56,7 +57,7 @@ export default function useEntrySaving({ readNow, isDirty, others, refusalOf, on
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  /** Saves, and goes on to the `opening` of a new entry at the same time. */
+  /** Saves, and goes on to the `opening` of a new entry for the same child and time. */
   async function addAnother(opening) {
     const { form, stored, reason } = await store();
     if (reason && !(await confirmLeaving(t, reason))) return;
@@ -64,9 +65,17 @@ export default function useEntrySaving({ readNow, isDirty, others, refusalOf, on
     const isSaved = Boolean(stored) || !form.isNew;
     onNext({
       ...opening,
+      babyId: entry.baby_id,
       start: entry.started_at,
       saved: isSaved && { entry, wasNew: form.isNew, tap: form.isNew && tapOf(entry) },
     });
+  }
+
+  /** Gives a stored entry to another child, with what has been typed. */
+  async function move(babyId) {
+    const { id } = readNow().entry;
+    await storeTyped();
+    await write((sql, now) => moveEntry(sql, id, babyId, now));
   }
 
   /** Leaves a new entry out of the log. */
@@ -81,5 +90,5 @@ export default function useEntrySaving({ readNow, isDirty, others, refusalOf, on
     if (!isDirty || (await confirm(question))) leave();
   }
 
-  return { done, leave, addAnother, discard, storeTyped };
+  return { done, leave, addAnother, discard, move, storeTyped };
 }

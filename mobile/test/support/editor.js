@@ -67,10 +67,10 @@ export function openEditor(opened, time, options) {
   return editor;
 }
 
-/** The editor on a device's entry with an `id`, or on a new one of a `type` at a `start`. */
-export async function editorOn(device, { id, type, start = device.now() }) {
+/** The editor on a device's entry with an `id`, or on a new one of a `type` at a `start`, for a child. */
+export async function editorOn(device, { id, type, start = device.now(), babyId = null }) {
   const wanted = { id: id ?? crypto.randomUUID(), spareId: crypto.randomUUID() };
-  const draft = type && draftEntry(wanted.id, type, start);
+  const draft = type && { ...draftEntry(wanted.id, type, start), baby_id: babyId };
   const read = () => device.db.read((sql) => openEntry(sql, { ...wanted, draft }, device.now()));
   const { entry, habits, ...known } = await read();
   const { userId } = await device.log();
@@ -99,7 +99,11 @@ export async function editorOn(device, { id, type, start = device.now() }) {
       if (kind === description.kind) return editor.asks(null) ? editor : editor.set('kind', null);
       if (!editor.asks(kind) || answer === 'replace') return editor.set('kind', kind);
       await editor.save();
-      const next = await editorOn(device, { type: edited.type, start: edited.started_at });
+      const next = await editorOn(device, {
+        type: edited.type,
+        start: edited.started_at,
+        babyId: edited.baby_id,
+      });
       return next.set('kind', kind);
     },
   });

@@ -22,6 +22,7 @@ import TextField from '../TextField';
 import ThemedText from '../ThemedText';
 import EarlierVersions from '../versions/EarlierVersions';
 import AddAnother from './AddAnother';
+import ChildChoice from './ChildChoice';
 import DetailFields from './DetailFields';
 import DoseCaution from './DoseCaution';
 import InstantField from './InstantField';
@@ -76,6 +77,7 @@ export default function EntryEditor({ found, opening, onNext }) {
       }
     >
       {opening.saved && <SavedNotice {...opening.saved} />}
+      <ChildChoice form={form} />
       {entry.sync_error && <Notice message={format.rejection(entry.sync_error)} />}
       {isFromNewer && <Notice tone="accent" message={t('entry.fromNewerVersion')} />}
       {form.hasTimer && (

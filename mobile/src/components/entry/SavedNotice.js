@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useFormat from '../../hooks/useFormat';
+import useSavedWords from '../../hooks/useSavedWords';
 import useUndoTap from '../../hooks/useUndoTap';
-import { describeSaved } from '../../i18n/describeSaved';
 import Chip from '../Chip';
 import Notice from '../Notice';
 
 /** Says what the form before this one stored. A toast would cover the way to the next. */
 export default function SavedNotice(saved) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const wordSaved = useSavedWords();
   const undo = useUndoTap();
   const [isUndone, setUndone] = useState(false);
   if (isUndone) return null;
@@ -20,7 +19,7 @@ export default function SavedNotice(saved) {
       icon="checkmark-circle"
       isBrief
       testID="saved"
-      message={describeSaved(saved, t, format)}
+      message={wordSaved(saved)}
     >
       {saved.tap && (
         <Chip

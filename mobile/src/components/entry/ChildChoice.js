@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { childrenOnHome, childToName } from '../../domain/children';
+import useLog from '../../hooks/useLog';
+import Chip from '../Chip';
+import Field from '../Field';
+import Row from '../Row';
+
+/** In a log of several children, whose the entry is. One tap gives it to another. */
+export default function ChildChoice({ form }) {
+  const { t } = useTranslation();
+  const log = useLog();
+  const own = childToName(log, form.entry);
+  if (!own) return null;
+  const onHome = childrenOnHome(log);
+
+  return (
+    <Field label={t('entry.whose')} hint={form.hasMoved && t('entry.moved', { name: own.name })}>
+      <Row wrap gap={6}>
+        {log.children.map(
+          (child, at) =>
+            (child === own || onHome.includes(child)) && (
+              <Chip
+                key={child.id}
+                label={child.name}
+                testID={`for-child-${at}`}
+                selected={child === own}
+                style={styles.chip}
+                onPress={() => child !== own && form.giveTo(child.id)}
+              />
+            ),
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+});
