@@ -221,7 +221,10 @@ test('Dad, and a parent with no name, are who they were, from a phone in either 
       await addFeeds(db, 1);
       const text = (await buildCsv(db, 'entries', { format: theirs })).join('');
       const { entries } = await imported({ 'a.csv': text });
-      assert.deepEqual(entries.map((entry) => entry.recorded_by).sort(), [expected, 'Baby Log']);
+      assert.deepEqual(
+        entries.map((entry) => entry.recorded_by).sort(),
+        [expected, ':former'].sort(),
+      );
     }
   }
 });

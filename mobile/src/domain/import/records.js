@@ -10,7 +10,6 @@ import {
   toInstant,
 } from '@baby-log/core';
 import { readQuantity, unitOf } from '../units.js';
-import { isOfChild } from './children.js';
 import { eventOf } from './ids.js';
 import { storedName } from './names.js';
 import { readLength, withUnit } from './quantities.js';
@@ -161,18 +160,6 @@ export function itemsOf(draft, context) {
     item.event = eventIn(item.kind);
     if (item.kind === 'measurements' && read.items.length === 1)
       item.strayEntry = eventIn('entries');
-  }
-  return read;
-}
-
-/** As `itemsOf`, with whole records. */
-export function readDraft(draft, context) {
-  const read = itemsOf(draft, { ...context, isWanted: isOfChild(context.child) });
-  for (const item of read.items ?? []) {
-    const recorded_by = context.authorOf(item.author);
-    const ended = item.ender && { ended_by: context.authorOf(item.ender) };
-    const { blanks } = RECORD_KINDS[item.kind];
-    item.record = { ...blanks, ...item.record, ...ended, recorded_by, field_at: null };
   }
   return read;
 }

@@ -55,16 +55,15 @@ export async function readSource(unpacked, encoding, pause) {
   const { question, files: opened } = openFiles(unpacked, encoding);
   if (!opened) return { files: [], unread: [], children: [], questions: [question] };
   const unread = opened.filter((file) => file instanceof ImportRefusal);
-  const files = opened.filter(({ app }) => app).map((file) => ({ ...file, dates: {}, drafts: [] }));
+  const files = opened.filter(({ app }) => app).map((file) => ({ ...file, dates: {} }));
   const found = { children: new Map(), units: {} };
   let [rows, emptyRows] = [0, 0];
 
   for (const [at, file] of files.entries()) {
-    function onRow(drafts, row) {
+    function onRow(drafts) {
       if (drafts.length === 0) refusePast('emptyRows', (emptyRows += 1));
       else refusePast('rows', (rows += 1));
       for (const draft of drafts) survey(draft, file.dates, found);
-      for (const draft of drafts) file.drafts.push(Object.assign(draft, { row }));
     }
     await file.forEachRow(onRow, partOf(pause, at / files.length, (at + 1) / files.length));
   }

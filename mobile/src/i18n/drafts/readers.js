@@ -10,7 +10,7 @@ export default {
       moved:
         '{{records}} may be here already, at another time or as another kind. Home will offer a review.',
       effect:
-        'What was imported before is not added again, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo the import afterwards.',
+        'What was imported before is not added again, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo the import in Settings for 30 days.',
       refusals: {
         unknown_format:
           '{{name}} is not an export that this app knows. If it is one that you edited, choose the original.',
@@ -36,7 +36,7 @@ export default {
       moved:
         '{{records}}는 시각이나 종류만 다르게 이미 있을 수 있어요. 가져온 뒤 홈에서 확인할 수 있어요.',
       effect:
-        '전에 가져온 기록은 다시 추가하지 않고, 직접 수정한 내용도 그대로 둬요. 시간대가 없는 시각은 이 휴대폰의 시간대로 읽어요. 가져온 뒤에 되돌릴 수 있어요.',
+        '전에 가져온 기록은 다시 추가하지 않고, 직접 수정한 내용도 그대로 둬요. 시간대가 없는 시각은 이 휴대폰의 시간대로 읽어요. 30일 동안 설정에서 되돌릴 수 있어요.',
       refusals: {
         unknown_format:
           '{{name}} 파일은 이 앱에서 읽을 수 있는 형식이 아니에요. 내보낸 파일을 고쳤다면 원본을 선택해 주세요.',

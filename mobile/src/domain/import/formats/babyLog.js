@@ -18,8 +18,8 @@ const UNNAMED = {
   관리자: ':owner',
   partner: ':member',
   공동양육자: ':member',
-  formermember: '',
-  이전양육자: '',
+  formermember: ':former',
+  이전양육자: ':former',
 };
 
 function nameUnder(row, field) {
