@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { column, space } from '../../theme';
 import Card from '../Card';
+import AfterPaint from './AfterPaint';
 import PatternChart from './PatternChart';
 import PatternTable from './PatternTable';
 
@@ -18,9 +19,11 @@ export default function Pattern({ pattern }) {
         <PatternChart pattern={pattern} width={width} />
       </Card>
       {pattern.columns.length > 0 && (
-        <Card style={card}>
-          <PatternTable pattern={pattern} width={width} />
-        </Card>
+        <AfterPaint>
+          <Card style={card}>
+            <PatternTable pattern={pattern} width={width} />
+          </Card>
+        </AfterPaint>
       )}
     </>
   );

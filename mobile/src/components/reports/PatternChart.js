@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
@@ -9,6 +8,7 @@ import { describeHours } from '../../i18n/describePattern';
 import { space, TEXT_VARIANTS } from '../../theme';
 import Row from '../Row';
 import ThemedText from '../ThemedText';
+import AfterPaint from './AfterPaint';
 import DayTarget from './DayTarget';
 
 const ROW = 20;
@@ -19,6 +19,8 @@ const [TOP, LEFT] = [18, 54];
 const HOURS = [0, 6, 12, 18];
 const TONES = { sleep: 'sleep', feed: 'other', solids: 'diaper' };
 const { fontFamily, size: fontSize } = TEXT_VARIANTS.tab;
+
+const heightOf = (days) => TOP + days.length * ROW;
 
 /** Each sort of mark is one path, so the drawing costs the same however much was logged. */
 function Drawing({ days, width }) {
@@ -42,7 +44,7 @@ function Drawing({ days, width }) {
   const round = { strokeLinecap: 'round', strokeWidth: DOT };
 
   return (
-    <Svg aria-hidden width={width} height={TOP + days.length * ROW} style={styles.drawing}>
+    <Svg aria-hidden width={width} height={heightOf(days)} style={styles.drawing}>
       {HOURS.map((hour) => (
         <Text key={hour} x={toX(hour / 24)} y={fontSize} textAnchor="middle" {...label}>
           {format.hourMark(hour)}
@@ -69,18 +71,16 @@ function Drawing({ days, width }) {
   );
 }
 
-/** Wording every time of two weeks takes longer than drawing them, so it waits until they are drawn. */
 function Rows({ days }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isDrawn = useDeferredValue(true, false);
   return days.map((day) => (
     <DayTarget
       key={day.day}
       day={day.day}
       role="img"
       tabIndex={-1}
-      label={isDrawn ? describeHours(day, t, format) : undefined}
+      label={describeHours(day, t, format)}
       style={styles.row}
     />
   ));
@@ -107,9 +107,11 @@ export default function PatternChart({ pattern: { days, columns, usualAwakeMs },
 
   return (
     <>
-      <View testID="pattern-chart" style={styles.rows}>
+      <View testID="pattern-chart" style={[styles.rows, { height: heightOf(days) }]}>
         <Drawing days={days} width={width} />
-        <Rows days={days} />
+        <AfterPaint>
+          <Rows days={days} />
+        </AfterPaint>
       </View>
       <Row wrap gap={space.md}>
         <Key name="sleep" />
