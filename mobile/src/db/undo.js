@@ -1,11 +1,4 @@
-import {
-  holdersOf,
-  isParents,
-  isTakenBack,
-  RECORD_KINDS,
-  releaseRecord,
-  revertRecord,
-} from '@baby-log/core';
+import { holdersOf, revertRecord } from '@baby-log/core';
 import { inBatches } from '../domain/import/steps.js';
 import { revertedValues, withChanges, withOwnValues } from '../domain/steps/changes.js';
 import { RuleError } from './edits.js';
@@ -13,9 +6,9 @@ import { dropCopies, findCopies } from './merges.js';
 import { setAside } from './moves.js';
 import { addNotice } from './notices.js';
 import { tellPartner } from './profile.js';
+import { releaseAll } from './release.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, storeRecords } from './rows.js';
 import { findSetAside } from './setAside.js';
-import { findStandIns } from './standIns.js';
 import { listSteps } from './steps.js';
 
 // Undo of a merge or an import. It works the same out for its question and for its write.
@@ -92,77 +85,15 @@ async function revertChanges(sql, undoing, kind, isWriting) {
   return { changed, reverted };
 }
 
-/**
- * The next records that list a step, with only what says whether they stay. They come as one JSON
- * text, which crosses to JavaScript many times faster than its rows would.
- */
-async function readHeld(sql, step, kind, after) {
-  const { records } = await sql.first(
-    `SELECT json_group_array(json_object('position', position, 'id', id, 'steps', steps,
-       'updated_at', updated_at, 'field_at', json(field_at), 'deleted', deleted, 'undone', undone))
-       AS records
-     FROM (SELECT rowid AS position, id, steps, updated_at, field_at, deleted, undone FROM ${kind}
-           WHERE rowid > ? AND +log_id = ${CURRENT_LOG} AND instr(steps, ?)
-           ORDER BY rowid LIMIT ${BATCH})`,
-    [after, step.id],
-  );
-  return JSON.parse(records);
-}
-
-const RELEASED = ['steps', 'updated_at', 'field_at', 'deleted', 'undone'];
-
-function storeReleased(sql, kind, records) {
-  const rows = records.map((record) => [record.position, ...RELEASED.map((name) => record[name])]);
-  return sql.run(
-    `WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-     UPDATE ${kind} SET sync_state = 'pending', sync_error = NULL, goes_first = NULL,
-       ${RELEASED.map((name, at) => `${name} = cells ->> '$[${at + 1}]'`)}
-     FROM given WHERE ${kind}.rowid = cells ->> '$[0]'`,
-    [JSON.stringify(rows)],
-  );
-}
-
-/** Gives a merged log those of its `records` back that it has no copy of. */
-function copyBack(sql, logId, kind, records) {
-  const columns = [...RECORD_KINDS[kind].columns, 'extra'].filter(
-    (column) => column !== 'steps' && column !== 'baby_id',
-  );
-  return sql.run(
-    `INSERT INTO ${kind} (log_id, baby_id, sync_state, ${columns})
-     SELECT aside.id, aside.baby_id, 'pending', ${columns.map((column) => `held.${column}`)}
-     FROM logs AS aside CROSS JOIN json_each(?) AS position
-       CROSS JOIN ${kind} AS held ON held.rowid = position.value
-     WHERE aside.id = ? AND NOT EXISTS (SELECT 1 FROM ${kind} WHERE (log_id, id) = (aside.id, held.id))`,
-    [JSON.stringify(records.map(({ position }) => position)), logId],
-  );
-}
-
 /** @returns {Promise<Undoing>} */
 async function takeBack(sql, step, isWriting) {
   const counts = { going: 0, staying: 0, reverted: 0 };
   for (const kind of LOGGED_KINDS) {
     const { changed, reverted } = await revertChanges(sql, step, kind, isWriting);
-    const standIns = await findStandIns(sql, kind, step.id);
-    let held = await readHeld(sql, step, kind, 0);
-    while (held.length > 0) {
-      const released = held.map((record) =>
-        releaseRecord(step.id, record, standIns.has(record.id)),
-      );
-      released.forEach(({ id, deleted }, at) => {
-        if (deleted && !held[at].deleted) {
-          counts.going += 1;
-          reverted.delete(id);
-        } else if (!deleted && !changed.has(id)) counts.staying += 1;
-      });
-      // What only another step holds now could still go with that one's Undo.
-      const isReturned = ({ id }, at) =>
-        !changed.has(id) &&
-        (released[at].deleted ? isTakenBack(released[at]) : !isParents(released[at]));
-      if (isWriting && step.from_log)
-        await copyBack(sql, step.from_log, kind, held.filter(isReturned));
-      if (isWriting) await storeReleased(sql, kind, released);
-      held = await readHeld(sql, step, kind, held.at(-1).position);
-    }
+    const { going, staying, changedGoing } = await releaseAll(sql, step, kind, changed, isWriting);
+    for (const id of changedGoing) reverted.delete(id);
+    counts.going += going;
+    counts.staying += staying;
     counts.reverted += reverted.size;
   }
   return counts;
