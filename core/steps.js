@@ -147,6 +147,9 @@ export function holdRecord(id, before, after = before) {
 export const revertRecord = (before, after) =>
   withMarks(after, [...marksOf(before), boundAt(lastValueAt(after))], isParents(before));
 
+/** A record that a parent relies on, so that no Undo takes it. */
+export const keepRecord = (record) => withMarks(record, marksOf(record), true);
+
 /** A record once the step `id` is undone. It stays if it is a parent's, or `isNeeded` by one. */
 export const releaseRecord = (id, record, isNeeded) =>
   withMarks(record, [...marksOf(record), `-${id}`], isNeeded || isParents(record));

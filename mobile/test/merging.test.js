@@ -157,7 +157,10 @@ test('Undo sets aside what the merge brought, and it can be merged again', async
   assert.deepEqual(await stepsOn(dad), []);
 
   const [{ id }] = await dad.db.read(listSetAside);
-  assert.deepEqual(countsOf(await dad.db.read((sql) => previewMerge(sql, id))), [2, 1, 1]);
+  assert.deepEqual(
+    countsOf(await dad.db.read((sql) => previewMerge(sql, id, dad.now()))),
+    [2, 1, 1],
+  );
   await dad.account.mergeSetAside(id);
   await settle(dad, mum);
   assert.deepEqual(await valuesOn(mum), merged);

@@ -48,7 +48,8 @@ async function assertBothHave(expected, ...phones) {
 
 const BOTH_BRING = {
   "Mum imports Dad's export": async (mum, dad) => {
-    for (const ml of [100, 110, 120]) await dad.add({ amount_ml: ml, started_at: toInstant(ml) });
+    for (const ml of [100, 110, 120])
+      await dad.add({ amount_ml: ml, started_at: toInstant(NOW - DAY_MS + ml * 1000) });
     await bring(mum, await exportOf(dad));
   },
   'both import one file': async (mum, dad) => {

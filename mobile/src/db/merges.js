@@ -7,13 +7,10 @@ import { readMeasured } from './matching.js';
 import { readServerTime } from './phone.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords } from './rows.js';
 import { dropLog, PLAN, planLog } from './setAside.js';
-import { finishStep, listSteps, newStepId, storeBringings } from './steps.js';
-import { undoStep } from './undo.js';
+import { finishStep, newStepId, storeBringings } from './steps.js';
 
 // A merge only adds: nothing deleted elsewhere is deleted in this log. All of this compares with the
 // current log, which must therefore be whole.
-
-export { bringsAnything } from './steps.js';
 
 const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
 const inCurrentLog = (kind) =>
@@ -115,14 +112,14 @@ async function compareLog(sql, logId, now, bring) {
  *
  * @returns {Promise<import('./steps.js').Brought>}
  */
-export const previewMerge = async (sql, logId, now = Date.now()) =>
+export const previewMerge = async (sql, logId, now) =>
   (await compareLog(sql, logId, now, () => {})).brought;
 
 /**
  * Takes out of a set-aside log the records that the current one holds just as well. One that an Undo
  * could still take from the log stays.
  */
-export async function dropCopies(sql, logId, now = Date.now()) {
+export async function dropCopies(sql, logId, now) {
   for (const kind of LOGGED_KINDS) {
     const needed = [];
     const keep = (bringings) => needed.push(...bringings.map(({ before }) => before.id));
@@ -178,9 +175,3 @@ export async function mergeLog(sql, logId, now) {
   const { name } = await readBaby(sql, logId);
   return finishStep(sql, { id: step, how: 'merged', brought, name, from_log: logId }, now);
 }
-
-export const readLastMerge = async (sql, now) =>
-  (await listSteps(sql, now)).find(({ how }) => how === 'merged') ?? null;
-
-export const undoMerge = async (sql, now) =>
-  undoStep(sql, (await readLastMerge(sql, now))?.id, now);

@@ -51,7 +51,7 @@ export async function setAside(sql, logId, plan) {
 }
 
 /** Makes the server's `log` the one that the phone shows, and sets the one it had aside for `plan`. */
-export async function enterLog(sql, { household_id, baby, members }, plan, now) {
+export async function enterLog(sql, { household_id, baby, babies = [baby], members }, plan, now) {
   const before = await readStanding(sql);
   if (before.household_id === household_id) {
     await restartSync(sql, PHASE.catchingUp);
@@ -68,7 +68,7 @@ export async function enterLog(sql, { household_id, baby, members }, plan, now) 
 
   const log = { householdId: household_id, babyId: baby.id, phase: PHASE.catchingUp };
   await updatePhone(sql, { log_id: await addLog(sql, log, now) });
-  await storeRecords(sql, 'babies', [baby], 'synced');
+  await storeRecords(sql, 'babies', babies, 'synced');
   await storeMembers(sql, members);
   if (before.log_id) await setAside(sql, before.log_id, plan);
 }

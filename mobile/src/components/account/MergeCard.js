@@ -13,7 +13,7 @@ import OwnRecords from './OwnRecords';
  */
 export default function MergeCard({ choice, heading, effect, labels, step, onAnswer, children }) {
   const { t } = useTranslation();
-  const { own, brings, baby, isRejoin, suggestMerge } = choice;
+  const { own, brings, baby, isRejoin, suggestMerge, isOneToOne = true } = choice;
   const answers = own ? [suggestMerge, !suggestMerge] : [true];
 
   return (
@@ -24,7 +24,7 @@ export default function MergeCard({ choice, heading, effect, labels, step, onAns
             {heading ?? t(isRejoin ? 'merge.hasCopy' : 'merge.hasRecords')}
           </ThemedText>
           {brings && <OwnRecords summary={brings} />}
-          {baby && <BabyDifference own={own.baby} shared={baby} />}
+          {baby && isOneToOne && <BabyDifference own={own.baby} shared={baby} />}
           {baby && (
             <ThemedText variant="caption" tone="quiet">
               {effect ?? t(isRejoin ? 'merge.rejoinEffect' : 'merge.effect')}

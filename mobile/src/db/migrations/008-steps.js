@@ -91,4 +91,4 @@ export default `
     SELECT 1 FROM entries AS copy CROSS JOIN entries AS stored
     WHERE copy.log_id = logs.id AND (stored.log_id, stored.id) = (${CURRENT_LOG}, copy.id)
       AND stored.undone);
-  DELETE FROM last_merge`;
+  DROP TABLE last_merge`;
