@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, DETAIL_FIELDS, MINUTE_MS, TYPES } from '@baby-log/core';
 import fc from 'fast-check';
+import { addChild, showChild } from '../src/db/children.js';
 import { CLASH_ANSWERS } from '../src/db/clashes.js';
 import { TIMER_STEPS } from '../src/domain/nursing.js';
 import { assertInStep, openWorld, settle } from './support/family.js';
+import { BABY } from './support/log.js';
 import { loseReply, only } from './support/network.js';
+import { CHILD_MOVES } from './support/stated/childMoves.js';
 import { EDITOR_MOVES, leaveEditor } from './support/stated/editorMoves.js';
 import { HOME_MOVES } from './support/stated/homeMoves.js';
 import { createLedger } from './support/stated/ledger.js';
@@ -32,7 +35,11 @@ const outOfEditor = ([weight, make]) => [
   weight,
   async (move) => (await leaveEditor(move), make(move)),
 ];
-const MOVES = [...[...HOME_MOVES, ...REVIEW_MOVES].map(outOfEditor), ...EDITOR_MOVES, [4, sync]];
+const MOVES = [
+  ...[...HOME_MOVES, ...REVIEW_MOVES, ...CHILD_MOVES].map(outOfEditor),
+  ...EDITOR_MOVES,
+  [4, sync],
+];
 
 const KINDS = Object.values(TYPES).flatMap(({ kinds = {} }) => Object.keys(kinds));
 
@@ -43,6 +50,7 @@ const CONTROLS = [
   ...[...Object.keys(TIMER_STEPS), 'topUp'].map((step) => `timer ${step}`),
   ...Object.keys(CLASH_ANSWERS).map((answer) => `clash ${answer}`),
   'combine',
+  'move',
 ];
 
 const step = fc.record({
@@ -65,21 +73,28 @@ test('nothing that a parent typed, chose or timed is lost, together or apart', a
   const start = Date.now();
   const { server, couple } = await openWorld(t, { now: () => start });
   const parents = await Promise.all(Object.values(await couple()).map(asParent));
-
+  for (const name of ['Seo-u', 'Ha-eun'])
+    await parents[0].write((sql, now) => addChild(sql, { ...BABY, name }, now));
+  await settle(...parents);
+  const { children } = await parents[0].log();
   const used = new Set();
 
-  async function story(steps) {
+  async function story(steps, childCount) {
     server.advanceClock(3 * DAY_MS);
     const ledger = createLedger(server.now() - DAY_MS, used);
     const moveOf = (who, pick, serial) => ({
       parent: parents[who],
       partner: parents[1 - who],
+      children: children.slice(0, childCount),
       ledger,
       pick,
       serial,
     });
     const first = (list) => list[0];
-    for (const parent of parents) Object.assign(parent, { toast: null, editing: null });
+    for (const parent of parents) {
+      Object.assign(parent, { toast: null, editing: null });
+      await parent.write((sql) => showChild(sql, children[0].id));
+    }
 
     try {
       for (const [at, { move, who, picks, waitMs, isTogether }] of steps.entries()) {
@@ -96,18 +111,13 @@ test('nothing that a parent typed, chose or timed is lost, together or apart', a
       for (const who of [0, 1]) while (await answerClash(moveOf(who, first)));
     }
     await assertInStep(
-      ...parents.map((parent) => ({ ...parent, rows: () => ledger.shownOn(parent) })),
+      ...parents.map((parent) => ({ ...parent, rows: () => ledger.allOn(parent) })),
     );
     await ledger.check(parents);
   }
 
-  await fc.assert(
-    fc.asyncProperty(fc.noBias(fc.array(step, { maxLength: 50, size: 'max' })), story),
-    {
-      seed,
-      numRuns,
-    },
-  );
+  const steps = fc.noBias(fc.array(step, { maxLength: 50, size: 'max' }));
+  await fc.assert(fc.asyncProperty(steps, fc.constantFrom(1, 1, 2, 3), story), { seed, numRuns });
   assert.deepEqual(
     CONTROLS.filter((control) => !used.has(control)),
     [],

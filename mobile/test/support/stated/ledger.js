@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { asEdited, descriptionOf, lengthOf } from '@baby-log/core';
+import { readChildren } from '../../../src/db/children.js';
 import { readClash } from '../../../src/db/clashes.js';
 import { readDeleted } from '../../../src/db/deleted.js';
 import { END_OF_TIME, entriesBetween } from '../../../src/db/entries.js';
-import { findRecords } from '../../../src/db/rows.js';
+import { findRecords, forChild } from '../../../src/db/rows.js';
 import { readVersions } from '../../../src/db/versions.js';
 
 // A statement is `{ id, field, value }`: what a parent typed, chose or timed for an entry. Its field
@@ -36,10 +37,22 @@ const says = (entry, { field, value }) => TESTS[field]?.(entry, value) ?? entry[
 const holds = (entry, statement) =>
   idsOf(entry).some((id) => statement.ids.includes(id)) && says(entry, statement);
 
-/** All that two parents state in one story, which begins at `from`, and what becomes of it. Moves add the controls that they have `used` to that set. */
+/**
+ * All that two parents state in one story, which begins at `from`, and what becomes of it. Moves add
+ * the controls that they have `used` to that set.
+ */
 export function createLedger(from, used) {
   const statements = [];
   const shownOn = (phone) => phone.db.read((sql) => entriesBetween(sql, from, END_OF_TIME));
+  // For each entry, the child that it was logged for, or else those that parents have moved it to.
+  const childrenOf = new Map();
+  async function ofAllChildren(sql) {
+    const entries = [];
+    for (const { id } of await readChildren(sql))
+      entries.push(...(await entriesBetween(forChild(sql, id), from, END_OF_TIME)));
+    return entries;
+  }
+  const allOn = (phone) => phone.db.read(ofAllChildren);
   const heldIn = (entries) =>
     statements.filter((statement) => entries.some((entry) => holds(entry, statement)));
 
@@ -47,7 +60,7 @@ export function createLedger(from, used) {
   const withinReach = (phone) =>
     phone.db.read(async (sql) => {
       const deleted = (await readDeleted(sql, 200, phone.now())).map(({ record }) => record);
-      const entries = [...(await entriesBetween(sql, from, END_OF_TIME)), ...deleted].filter(
+      const entries = [...(await ofAllChildren(sql)), ...deleted].filter(
         ({ started_at }) => Date.parse(started_at) >= from,
       );
       const found = [...deleted, ...(await findRecords(sql, 'entries', entries.flatMap(idsOf)))];
@@ -60,6 +73,7 @@ export function createLedger(from, used) {
 
   return {
     shownOn,
+    allOn,
     used,
 
     /** The statements that a phone has on screen. */
@@ -74,9 +88,12 @@ export function createLedger(from, used) {
 
     /** Runs a parent's `action`, which may take away only the statements that it `mayReplace`. */
     async act(phone, action, mayReplace = () => false) {
-      const before = heldIn(await shownOn(phone));
+      const before = heldIn(await allOn(phone));
       const result = await action();
-      const after = heldIn(await shownOn(phone));
+      const entries = await allOn(phone);
+      const after = heldIn(entries);
+      for (const { id, baby_id } of entries.filter((entry) => !childrenOf.has(entry.id)))
+        childrenOf.set(id, { loggedFor: baby_id, movedTo: [] });
       for (const statement of before.filter((each) => !after.includes(each))) {
         assert.ok(
           statement.isAnswered || mayReplace(statement),
@@ -85,6 +102,10 @@ export function createLedger(from, used) {
         statement.isAnswered = true;
       }
       return result;
+    },
+
+    moved(entry, babyId) {
+      for (const id of idsOf(entry)) childrenOf.get(id).movedTo.push(babyId);
     },
 
     /** The next clash on a phone's Home. Whichever of its two values goes, the parent has seen both. */
@@ -96,7 +117,15 @@ export function createLedger(from, used) {
 
     /** With the phones in step, and their clashes read. */
     async check(phones) {
-      const inLog = heldIn(await shownOn(phones[0]));
+      const entries = await allOn(phones[0]);
+      for (const { id, baby_id } of entries.filter((entry) => childrenOf.has(entry.id))) {
+        const { loggedFor, movedTo } = childrenOf.get(id);
+        assert.ok(
+          movedTo.length > 0 ? movedTo.includes(baby_id) : baby_id === loggedFor,
+          'it changed child',
+        );
+      }
+      const inLog = heldIn(entries);
       const gone = statements.filter((statement) => !inLog.includes(statement));
       assert.deepEqual(
         gone.filter(({ isAnswered }) => !isAnswered),
