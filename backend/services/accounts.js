@@ -67,7 +67,7 @@ export async function describeAccount(db, { user_id, email }) {
   const memberships = await listMembershipsOf(db, user_id);
   const log = current
     ? await describeLog(db, current.household_id)
-    : { household_id: null, baby: null, members: [] };
+    : { household_id: null, baby: null, babies: [], members: [] };
   const partner = log.members.find((member) => !member.left_at && member.user_id !== user_id);
   const countPhones = async (id) => (await listTokensOf(db, id)).length;
   return {

@@ -3,7 +3,7 @@ import { toInstant } from '#core';
 import { addHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findMembership, findSeat } from '../models/members.js';
-import { findRecords, saveRecords } from '../models/records.js';
+import { listChildren, saveRecords } from '../models/records.js';
 import { issueStamps } from '../models/stamps.js';
 import { Refusal } from '../refusal.js';
 import { lockAccount, requireSeat } from './access.js';
@@ -11,10 +11,10 @@ import { addAuthors, describeMembers, takeSeat } from './members.js';
 
 /** Whose log it is, for a parent who is about to enter it. */
 export async function describeLog(db, household_id) {
-  const { baby_id } = await findSeat(db, household_id, null);
-  const babies = await findRecords(db, household_id, 'babies', [baby_id]);
-  const members = await describeMembers(db, household_id);
-  return { household_id, baby: babies.get(baby_id) ?? null, members };
+  const seat = await findSeat(db, household_id, null);
+  const babies = seat.baby_id ? await listChildren(db, seat) : [];
+  const baby = babies.find(({ id }) => id === seat.baby_id) ?? null;
+  return { household_id, baby, babies, members: await describeMembers(db, household_id) };
 }
 
 async function requireOwnLog(trx, userId, householdId) {

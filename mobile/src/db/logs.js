@@ -2,7 +2,7 @@ import { MEMBER_COLOURS, NAME_PRESETS, toInstant } from '@baby-log/core';
 import { isOnServer, PHASE } from '../domain/standing.js';
 import { readChildren } from './children.js';
 import { createRecord, newId } from './edits.js';
-import { readMembers } from './members.js';
+import { MEMBERS_AS_JSON } from './members.js';
 import { CURRENT_LOG, selectRecords, updateRows } from './rows.js';
 
 /** Mints this phone's user on first launch. Says whether it did. */
@@ -50,16 +50,21 @@ export async function readBaby(sql, logId) {
   return baby;
 }
 
+/** The phone's row with its log's, or `null`. It is one statement, since a launch waits for it. */
+export const readPhoneAndLog = (sql) =>
+  sql.first(
+    `SELECT phone.*, household_id, phase, part_of, was_cut_short, synced_at,
+       ${MEMBERS_AS_JSON} AS members, EXISTS (SELECT 1 FROM notices) AS has_notices
+     FROM phone LEFT JOIN logs ON logs.id = phone.log_id`,
+  );
+
 /**
  * Whose log the phone shows, or `null` before onboarding. `baby` is the one of its `children` who is
- * on screen. `members` includes former ones.
+ * on screen. `members` includes former ones. `row` is that of `readPhoneAndLog`, if it is at hand.
  */
-export async function readLog(sql) {
-  const log = await sql.first(
-    `SELECT user_id, shown_baby_id, household_id, phase
-     FROM phone JOIN logs ON logs.id = phone.log_id`,
-  );
-  if (!log) return null;
+export async function readLog(sql, row) {
+  const log = row ?? (await readPhoneAndLog(sql));
+  if (!log?.phase) return null;
   const children = await readChildren(sql);
   return {
     userId: log.user_id,
@@ -67,6 +72,6 @@ export async function readLog(sql) {
     onServer: isOnServer(log.phase),
     baby: children.find(({ id }) => id === log.shown_baby_id),
     children,
-    members: await readMembers(sql),
+    members: JSON.parse(log.members),
   };
 }

@@ -11,6 +11,11 @@ const OWN = '(log_id, user_id) = (SELECT log_id, user_id FROM phone)';
 export const readMembers = (sql) =>
   sql.all(`SELECT ${SHOWN} FROM members WHERE log_id = ${CURRENT_LOG} ORDER BY joined_at`);
 
+/** The same as JSON text, for a statement that reads more. */
+export const MEMBERS_AS_JSON = `(
+  SELECT json_group_array(json_object(${SHOWN.map((name) => `'${name}', ${name}`)}) ORDER BY joined_at)
+  FROM members WHERE log_id = ${CURRENT_LOG})`;
+
 /** As `readMembers`, with what only sync needs. */
 export async function readMemberRows(sql, condition = `log_id = ${CURRENT_LOG}`) {
   const rows = await sql.all(`SELECT ${COLUMNS} FROM members WHERE ${condition}`);

@@ -1,13 +1,14 @@
-import { isCutShort, isWhole } from '../domain/standing.js';
-import { readLog } from './logs.js';
+import { isCutShort, isWhole, stateOf } from '../domain/standing.js';
+import { readLog, readPhoneAndLog } from './logs.js';
 import { readNotices } from './notices.js';
-import { readStanding } from './standing.js';
 
 /**
- * What every screen may need, as of one moment. It is read after each write, so it counts no records.
+ * What every screen may need, as of one moment, or `null` before a first launch has made the phone's
+ * row. It reads no entries, so a tap does not wake its watcher.
  *
  * `standing` leaves out what changes with every sync, so that an idle screen is not drawn again.
  * `isWhole` is false while the log is still coming down, and `isCutShort` says that it stopped.
+ * `contact` is what the sync status starts from.
  *
  * @returns {Promise<{
  *   log: ?object,
@@ -15,8 +16,11 @@ import { readStanding } from './standing.js';
  * }>}
  */
 export async function readOverview(sql) {
-  const { state, email, ...log } = await readStanding(sql);
-  const notices = await readNotices(sql, log.phase);
-  const standing = { state, email, isWhole: isWhole(log), isCutShort: isCutShort(log), notices };
-  return { log: await readLog(sql), standing };
+  const row = await readPhoneAndLog(sql);
+  if (!row) return null;
+  const { email, phase, synced_at, server_offset_ms } = row;
+  const state = stateOf({ intent: JSON.parse(row.intent), phase });
+  const notices = row.has_notices ? await readNotices(sql, phase) : [];
+  const standing = { state, email, isWhole: isWhole(row), isCutShort: isCutShort(row), notices };
+  return { log: await readLog(sql, row), standing, contact: { synced_at, server_offset_ms } };
 }

@@ -1,7 +1,9 @@
 import { LIMITS } from '@baby-log/core';
 import { findMember } from '../domain/members.js';
+import { childrenIn, mixesBirthDates, pairChildren } from '../domain/pairing.js';
 import { STATE } from '../domain/standing.js';
 import { mayBeSomeoneElse } from '../domain/transitions.js';
+import { readChildren } from './children.js';
 import { previewMerge } from './merges.js';
 import { CURRENT_LOG } from './rows.js';
 import { summariseLog } from './setAside.js';
@@ -14,26 +16,33 @@ const BYTES_A_RECORD = 100;
  * What a parent needs to see to answer "merge?", for a join and for a sign-in alike.
  *
  * @typedef {object} MergeChoice
- * @property {?object} baby The baby of the log being entered, who wins.
+ * @property {?object} baby The first child of the log being entered.
+ * @property {object[]} children All of its children. Their profiles stand.
+ * @property {object[]} ownChildren Those of `own`, to be paired with them: see domain/pairing.js.
  * @property {object[]} members That log's members, former ones included.
- * @property {?import('./setAside.js').LogSummary} own The records in question, and their own baby.
+ * @property {?import('./setAside.js').LogSummary} own The records in question.
  *   `null` when there is nothing to ask.
  * @property {?import('./steps.js').Brought} brings What merging them would add and change.
  * @property {boolean} isRejoin `own` is an earlier copy of that very log: merging doubles nothing.
- * @property {boolean} suggestMerge False when the birth dates differ: offer "without" first.
+ * @property {boolean} suggestMerge False when two only children differ in birth date: offer "without" first.
  *
  * @returns {Promise<MergeChoice>} With every record taken as new. For a copy, the caller compares.
  */
-export async function describeMerge(sql, { baby, members }, ownLogId) {
+export async function describeMerge(sql, log, ownLogId) {
+  const { baby, members } = log;
   const summary = ownLogId && (await summariseLog(sql, ownLogId));
   const own = summary?.records ? summary : null;
+  const [children, ownChildren] = [childrenIn(log), own ? await readChildren(sql, own.id) : []];
+  const { pairing } = pairChildren(ownChildren, children);
   return {
     baby,
+    children,
+    ownChildren,
     members,
     own,
     brings: own,
     isRejoin: Boolean(own && baby?.id === own.baby.id),
-    suggestMerge: !own || !baby || baby.birth_date === own.baby.birth_date,
+    suggestMerge: !mixesBirthDates(ownChildren, children, pairing),
   };
 }
 
@@ -83,5 +92,5 @@ export async function readQuestion(sql, now = Date.now()) {
   const holder = findMember(account.members, account.user_id);
   if (mayBeSomeoneElse(standing, holder)) question.holder = holder;
   // What a copy adds is known once the log itself has come down, and is asked about then.
-  return choice.isRejoin ? { ...question, own: null, brings: null } : question;
+  return choice.isRejoin ? { ...question, own: null, ownChildren: [], brings: null } : question;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { currentMembers } from '../../domain/members';
 import useMembers from '../../hooks/account/useMembers';
 import useFormat from '../../hooks/useFormat';
+import { namesOf } from '../../i18n/describeChildren';
 import HeroPage from '../HeroPage';
 import ThemedText from '../ThemedText';
 import WhoField from '../profile/WhoField';
@@ -12,23 +13,27 @@ export default function JoinPreview({ choice, join, nameForm }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { me } = useMembers();
-  const { baby, members, own } = choice;
+  const { baby, children, members, own } = choice;
   const owner = currentMembers(members).find(({ role }) => role === 'owner');
   // With nothing typed, the join keeps the name that is in use.
-  const answer = (merge) =>
+  const answer = (merge, pairing) =>
     nameForm.handleSubmit(({ displayName }) =>
-      join.run({ merge, displayName: displayName || undefined }),
+      join.run({ merge, pairing, displayName: displayName || undefined }),
     )();
+
+  function describeLog() {
+    const words = { date: format.date(baby.birth_date), name: format.memberName(owner) };
+    const isOneDate = children.every(({ birth_date }) => birth_date === baby.birth_date);
+    if (!owner?.display_name) return isOneDate ? t('join.born', words) : undefined;
+    return t(isOneDate ? 'join.bornSharedBy' : 'join.sharedBy', words);
+  }
 
   return (
     <HeroPage
       back
       icon={own ? 'git-merge-outline' : 'people'}
-      title={t('join.previewTitle', { baby: baby.name })}
-      message={t(owner?.display_name ? 'join.bornSharedBy' : 'join.born', {
-        date: format.date(baby.birth_date),
-        name: format.memberName(owner),
-      })}
+      title={t('join.previewTitle', { baby: namesOf(children, t) })}
+      message={describeLog()}
     >
       <MergeCard
         choice={choice}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useQuestion from '../../hooks/account/useQuestion';
+import { namesOf } from '../../i18n/describeChildren';
 import Button from '../Button';
 import HeroPage from '../HeroPage';
 import Page from '../Page';
@@ -43,13 +44,14 @@ export default function MergeQuestion() {
   }
 
   const words = baby ? reason : 'other_account_empty';
+  const names = namesOf(question.children, t);
   const mergeLabel = baby ? t('merge.add') : t('merge.upload');
   return (
     <HeroPage
       back
       icon="git-merge-outline"
-      title={t(`merge.reasons.${words}.title`, { baby: baby?.name })}
-      message={t(`merge.reasons.${words}.message`, { email, baby: baby?.name })}
+      title={t(`merge.reasons.${words}.title`, { baby: names })}
+      message={t(`merge.reasons.${words}.message`, { email, baby: names })}
     >
       <MergeCard
         choice={question}
@@ -57,7 +59,7 @@ export default function MergeQuestion() {
         effect={isSigningIn ? t('merge.effectAsAccount') : undefined}
         labels={{ merge: own ? mergeLabel : t('merge.proceed'), without: t('merge.without') }}
         step={answer}
-        onAnswer={(merge) => answer.run({ merge })}
+        onAnswer={(merge, pairing) => answer.run({ merge, pairing })}
       />
       {cancelButton}
     </HeroPage>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
+import { namesOf } from '../../i18n/describeChildren';
 import Button from '../Button';
 import Card from '../Card';
 import HeroPage from '../HeroPage';
@@ -19,7 +20,7 @@ function Answer({ effect, ...button }) {
 /** Couples share addresses, so before an email takes over this phone: is its parent the `holder`? */
 export default function WhoQuestion({ question, isBusy, onHolder, onSomeoneElse, children }) {
   const { t } = useTranslation();
-  const { email, baby, holder } = question;
+  const { email, holder } = question;
   const name = useFormat().memberName(holder);
   const words = holder.display_name ? 'named' : 'unnamed';
 
@@ -28,7 +29,11 @@ export default function WhoQuestion({ question, isBusy, onHolder, onSomeoneElse,
       back
       icon="people"
       title={t('merge.who.title')}
-      message={t(`merge.who.${words}.message`, { email, name, baby: baby.name })}
+      message={t(`merge.who.${words}.message`, {
+        email,
+        name,
+        baby: namesOf(question.children, t),
+      })}
     >
       <Answer
         label={t(`merge.who.${words}.holder`, { name })}

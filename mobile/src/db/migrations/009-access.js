@@ -7,6 +7,9 @@ export default `
   -- The account's earlier logs that only the server has, as a JSON list of household ids.
   ALTER TABLE phone ADD COLUMN to_fetch TEXT NOT NULL DEFAULT '[]';
 
+  -- Which child of the current log a parent has said each child of a set-aside one is, as JSON.
+  ALTER TABLE logs ADD COLUMN pairing TEXT NOT NULL DEFAULT '{}';
+
   -- The household whose records are still coming down. If the log has left it, they never will, and
   -- was_cut_short remembers that once the log syncs with another.
   ALTER TABLE logs ADD COLUMN part_of TEXT;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { listSetAside, summariseCurrent } from '../../db/setAside';
 import { STATE } from '../../domain/standing';
+import { namesOf } from '../../i18n/describeChildren';
 import { ask } from '../../stores/dialog';
 import { showToast } from '../../stores/toast';
 import useExport from '../useExport';
@@ -22,8 +23,8 @@ export default function useDeleteAccount() {
   const { exportLogs } = useExport();
 
   async function agrees(deletion) {
-    const { effects, baby, partner } = deletion;
-    const words = { name: format.memberName(partner), baby: (baby ?? log.baby).name };
+    const { effects, children = log.children, partner } = deletion;
+    const words = { name: format.memberName(partner), baby: namesOf(children, t) };
     const logs = await db.read(summariseAll);
     const exportChoice = { id: 'export', label: t('deleteAccount.export'), variant: 'outline' };
     const answer = await ask({

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { childrenOnHome } from '../../domain/children';
+import { namesOf } from '../../i18n/describeChildren';
 import { copyText, sendText } from '../../stores/share';
 import useLog from '../useLog';
 import useStep from './useStep';
@@ -9,7 +11,7 @@ const TICK_MS = 2000;
 /** `copy()` takes the bare code, and `send()` a message with the code and its link. */
 export default function useInviteSending({ code, link }) {
   const { t } = useTranslation();
-  const { baby } = useLog();
+  const names = namesOf(childrenOnHome(useLog()), t);
   const [isCopied, setCopied] = useState(false);
 
   useEffect(() => {
@@ -22,7 +24,7 @@ export default function useInviteSending({ code, link }) {
     setCopied(true);
   });
   const send = useStep(() =>
-    sendText(t('invite.message', { baby: baby.name, code, link }), t('invite.messageCopied')),
+    sendText(t('invite.message', { baby: names, code, link }), t('invite.messageCopied')),
   );
 
   return { isCopied, copy: () => copy.run(), send: () => send.run() };

@@ -12,8 +12,8 @@ export default function useQuestion() {
   const { account } = usePhone();
   const goHome = useGoHome();
 
-  const answer = useStep(async ({ merge }) => {
-    await account.answerQuestion({ merge });
+  const answer = useStep(async (given) => {
+    await account.answerQuestion(given);
     if (navigation.isFocused()) goHome();
   });
   const cancel = useStep(async ({ next } = {}) => {

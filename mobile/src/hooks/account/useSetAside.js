@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
+import { readChildren } from '../../db/children';
 import { previewMerge } from '../../db/merges';
 import { listSetAside } from '../../db/setAside';
+import { mixesBirthDates, pairChildren } from '../../domain/pairing';
 import { describeBrought } from '../../i18n/describeBrought';
+import { namesOf } from '../../i18n/describeChildren';
 import { ask, confirm } from '../../stores/dialog';
 import { showToast } from '../../stores/toast';
 import useExport from '../useExport';
@@ -11,8 +14,15 @@ import useFormat from '../useFormat';
 import useLog from '../useLog';
 import useLogQuery from '../useLogQuery';
 import usePhone from '../usePhone';
+import usePairingDialogs from './usePairingDialogs';
 import useStanding from './useStanding';
 import useStep from './useStep';
+
+async function listWithChildren(sql) {
+  const logs = await listSetAside(sql);
+  for (const log of logs) log.children = await readChildren(sql, log.id);
+  return logs;
+}
 
 function deleteMessageOf({ wasMerged, onServer }) {
   if (wasMerged) return 'steps.stillInLog';
@@ -27,30 +37,38 @@ export default function useSetAside() {
   const { db, account } = usePhone();
   const current = useLog();
   const { exportLogs } = useExport();
+  const askForPairing = usePairingDialogs();
   const { isWhole } = useStanding();
-  const logs = useLogQuery(listSetAside) ?? [];
+  const logs = useLogQuery(listWithChildren) ?? [];
 
-  const wordsFor = ({ baby, records }) => ({
-    baby: baby.name,
+  const wordsFor = ({ baby, children, records }) => ({
+    baby: namesOf(children, t),
     born: format.date(baby.birth_date),
     records: format.count('records', records),
-    current: current.baby.name,
+    current: namesOf(current.children, t),
   });
 
   /** Two logs of one baby are told apart by the days that they span. */
-  function titleOf({ baby, from, to }) {
-    if (!from) return t('setAside.name', { baby: baby.name });
+  function titleOf(log) {
+    const { from, to } = log;
+    if (!from) return t('setAside.name', wordsFor(log));
     const [first, last] = [from, to].map(format.monthAndDay);
     const days = isSameDay(from, to) ? first : t('merge.span', { from: first, to: last });
-    return t('setAside.nameWithDays', { baby: baby.name, days });
+    return t('setAside.nameWithDays', { ...wordsFor(log), days });
+  }
+
+  async function add(log, pairing) {
+    await account.mergeSetAside(log.id, { pairing });
+    navigation.navigate('Home');
   }
 
   const actions = {
     export: (log) => exportLogs([log]),
     async merge(log) {
-      await account.mergeSetAside(log.id);
-      navigation.navigate('Home');
+      const pairing = await askForPairing(log.children);
+      if (pairing) await add(log, pairing);
     },
+    another: (log) => add(log, { [log.baby.id]: null }),
     async delete(log) {
       const isSure = await confirm({
         icon: 'trash-outline',
@@ -66,7 +84,9 @@ export default function useSetAside() {
   const step = useStep(({ action, log }) => actions[action](log));
 
   async function open(log) {
-    const isSameBaby = log.baby.birth_date === current.baby.birth_date;
+    const { pairing, unsure, isOneToOne } = pairChildren(log.children, current.children);
+    const isSameBaby = !mixesBirthDates(log.children, current.children, pairing);
+    const asAnother = { id: 'another', label: t('merge.children.asAnother'), variant: 'outline' };
     const counts =
       isWhole &&
       describeBrought(await db.read((sql) => previewMerge(sql, log.id, Date.now())), t, format);
@@ -81,6 +101,7 @@ export default function useSetAside() {
         .join(' '),
       choices: [
         { id: 'merge', label: t('setAside.merge'), variant: isSameBaby ? 'main' : 'outline' },
+        ...(isOneToOne && unsure.length > 0 ? [asAnother] : []),
         { id: 'export', label: t('account.export'), variant: 'outline' },
         { id: 'delete', label: t('common.delete'), variant: 'outline' },
       ],

@@ -1,6 +1,17 @@
 export default {
   en: {
-    merge: { undo: { section: null, row: null } },
+    merge: {
+      undo: { section: null, row: null },
+      children: {
+        names: '{{others}} and {{last}}',
+        which: 'Which child is {{baby}}, born {{born}}?',
+        born: '{{baby}}, born {{born}}',
+        another: 'Another child',
+        asAnother: 'Add as another child',
+        added: '{{baby}} is added to the log as another child.',
+      },
+    },
+    join: { sharedBy: 'Shared by {{name}}' },
     email: {
       earlierLog:
         'An earlier log of yours is on the server. Settings offers it once you start or join a log.',
@@ -31,7 +42,18 @@ export default {
     },
   },
   ko: {
-    merge: { undo: { section: null, row: null } },
+    merge: {
+      undo: { section: null, row: null },
+      children: {
+        names: '{{others}}, {{last}}',
+        which: '{{born}}생 {{baby}}, 어느 아이인가요?',
+        born: '{{born}}생 {{baby}}',
+        another: '다른 아이',
+        asAnother: '다른 아이로 추가',
+        added: '{{baby}}의 기록은 다른 아이로 따로 추가해요.',
+      },
+    },
+    join: { sharedBy: '{{name, 의}} 초대' },
     email: {
       earlierLog: '예전 기록은 서버에 있어요. 기록을 시작하거나 참여하면 설정에서 합칠 수 있어요.',
     },

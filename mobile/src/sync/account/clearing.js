@@ -8,6 +8,7 @@ import { listSetAside, summariseLog } from '../../db/setAside.js';
 import { readStanding } from '../../db/standing.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
 import { partnerOf } from '../../domain/members.js';
+import { childrenIn } from '../../domain/pairing.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
 import { effectsOfDeletion } from '../../domain/transitions.js';
 import { HEALTHY, storedStatus, updateStatus } from '../status.js';
@@ -117,15 +118,15 @@ export function clearingSteps(context) {
     /**
      * Says what deleting the account would do now, which only the server knows for sure.
      *
-     * @returns {Promise<{ effects: string[], baby?: object, partner?: object }>} See
-     *   `effectsOfDeletion`. `baby` and `partner` are those of the account's log on the server.
+     * @returns {Promise<{ effects: string[], children?: object[], partner?: object }>} See
+     *   `effectsOfDeletion`. `children` and `partner` are those of the account's log on the server.
      */
     prepareDeletion: () =>
       exclusive(async (standing) => {
         if (!(await isKnownToServer(standing))) return { effects: effectsOfDeletion(null) };
         const account = await call(standing, routes.account());
         const partner = partnerOf(account.members, account.user_id);
-        return { effects: effectsOfDeletion(account), baby: account.baby, partner };
+        return { effects: effectsOfDeletion(account), children: childrenIn(account), partner };
       }),
 
     /**

@@ -24,7 +24,7 @@ async function fetchPages(call, standing, household_id) {
 }
 
 async function storePages(sql, householdId, pages, plan, now) {
-  const [{ id: babyId }] = pages.flatMap((page) => page.babies);
+  const babyId = pages[0].head.first_child ?? pages.flatMap((page) => page.babies)[0].id;
   const log = { householdId, babyId, phase: PHASE.live };
   const logId = await addLog(sql, log, now);
   for (const page of pages) {

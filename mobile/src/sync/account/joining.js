@@ -5,6 +5,7 @@ import { describeMerge, listStamps } from '../../db/question.js';
 import { newId } from '../../db/edits.js';
 import { detachLog, enterLog, loseLog } from '../../db/moves.js';
 import { addNotice } from '../../db/notices.js';
+import { savePairing } from '../../db/pairing.js';
 import { adoptAccount, saveIntent } from '../../db/phone.js';
 import { LOGGED_KINDS } from '../../db/rows.js';
 import { PLAN } from '../../db/setAside.js';
@@ -15,9 +16,10 @@ import { cancelQuestion } from './question.js';
 
 /** Redeems the saved code, which can be repeated, and then moves in with one transaction. */
 async function finishJoin({ db, call, now }, standing) {
-  const { code, key, display_name, merge } = standing.intent;
+  const { code, key, display_name, merge, pairing } = standing.intent;
   const log = await call(standing, routes.redeem({ code, key, display_name }));
   await db.write(async (sql) => {
+    await savePairing(sql, standing.log_id, pairing);
     await enterLog(sql, log, merge ? PLAN.merge : PLAN.keep, now());
     await saveIntent(sql, null);
     await addNotice(sql, 'joined');
@@ -100,17 +102,18 @@ export function joiningSteps(context) {
       }),
 
     /**
-     * Joins, after a preview. Without `merge`, this phone's records are set aside. `displayName`
-     * defaults to the one in use. Once this resolves the phone shows the shared log. Its own records
+     * Joins, after a preview. Without `merge`, this phone's records are set aside. `pairing` says
+     * whose they are, and `displayName` defaults to the one in use.
+     * Once this resolves the phone shows the shared log. Its own records
      * are merged in the background, when that log has come down.
      *
      * Fails as the preview does, or with `join_waiting`: the server's answer did not arrive. The
      * join is then saved and finishes by itself; the state is `joining` until then.
      */
-    join: (code, { key, merge = true, displayName } = {}) =>
+    join: (code, { key, merge = true, pairing, displayName } = {}) =>
       exclusive(async (standing) => {
         const display_name = checkDisplayName(displayName ?? standing.display_name ?? '');
-        const intent = { type: 'join', code, key, merge, display_name };
+        const intent = { type: 'join', code, key, merge, pairing, display_name };
         await db.write((sql) => saveIntent(sql, intent), 'sync');
         try {
           await finishJoin(context, { ...standing, intent });

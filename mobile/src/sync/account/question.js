@@ -1,6 +1,7 @@
 import { mergeLog } from '../../db/merges.js';
 import { detachLog, enterLog, setAside } from '../../db/moves.js';
 import { addNotice, dropNotice } from '../../db/notices.js';
+import { savePairing } from '../../db/pairing.js';
 import { adoptAccount, hasShared, saveIntent, updatePhone } from '../../db/phone.js';
 import { readQuestion } from '../../db/question.js';
 import { PLAN } from '../../db/setAside.js';
@@ -35,7 +36,8 @@ export async function followAccount(sql, account, plan, now) {
   await saveIntent(sql, null);
 }
 
-async function answer(sql, { account, setAsideId }, merge, now) {
+async function answer(sql, { intent: { account, setAsideId }, log_id }, { merge, pairing }, now) {
+  await savePairing(sql, setAsideId ?? log_id, pairing);
   if (setAsideId) {
     await (merge ? mergeLog(sql, setAsideId, now) : addNotice(sql, 'set_aside'));
     return saveIntent(sql, null);
@@ -59,15 +61,15 @@ export async function cancelQuestion(context, { intent: { account }, user_id }) 
 export function questionSteps(context) {
   const { db, exclusive, now } = context;
   const withQuestion = (step) =>
-    exclusive((standing) => standing.state === STATE.asking && step(standing.intent, standing));
+    exclusive((standing) => standing.state === STATE.asking && step(standing));
 
   return {
-    /** Answers the merge question. Without `merge`, the records are set aside, never deleted. */
-    answerQuestion: ({ merge }) =>
-      withQuestion((intent) => db.write((sql) => answer(sql, intent, merge, now()), 'sync')),
+    /** Takes `{ merge, pairing }`. Without `merge`, the records are set aside, never deleted. */
+    answerQuestion: (given) =>
+      withQuestion((standing) => db.write((sql) => answer(sql, standing, given, now()), 'sync')),
 
     /** Gives up the sign-in that raised the merge question. The phone is as it was before. */
-    cancelQuestion: () => withQuestion((_intent, standing) => cancelQuestion(context, standing)),
+    cancelQuestion: () => withQuestion((standing) => cancelQuestion(context, standing)),
 
     dismissNotice: (topic) => db.write((sql) => dropNotice(sql, topic), 'sync'),
   };

@@ -5,6 +5,7 @@ import { readLog } from '../../db/logs.js';
 import { hasBroughtElsewhere } from '../../db/members.js';
 import { dropCopies, mergeLog, previewMerge } from '../../db/merges.js';
 import { setAside } from '../../db/moves.js';
+import { savePairing } from '../../db/pairing.js';
 import { purgeErased, saveIntent, updatePhone } from '../../db/phone.js';
 import { dropLog, findPlanned, findSetAside, PLAN, planLog } from '../../db/setAside.js';
 import { bringsAnything } from '../../db/steps.js';
@@ -20,8 +21,8 @@ async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
   if (!bringsAnything(await previewMerge(sql, id, now))) return dropLog(sql, id);
   if (plan === PLAN.moved && (await isAllOnServer(sql, id))) return setAside(sql, id, PLAN.keep);
   await planLog(sql, id, null);
-  const { baby, members } = await readLog(sql);
-  return saveQuestion(sql, plan, { user_id, email, baby, members }, id);
+  const { children: babies, members } = await readLog(sql);
+  return saveQuestion(sql, plan, { user_id, email, baby: babies[0], babies, members }, id);
 }
 
 /** Does what was planned for a set-aside log, now that it can be compared with the current one. */
@@ -56,11 +57,12 @@ export function setAsideSteps({ db, call, exclusive, now }) {
 
   return {
     /** Works offline. While the current log is still coming down, the merge waits for it. */
-    mergeSetAside: (id) =>
+    mergeSetAside: (id, { pairing } = {}) =>
       withSetAside(id, (_log, standing) =>
-        settle(id, standing, (sql) =>
-          isWhole(standing) ? mergeLog(sql, id, now()) : setAside(sql, id, PLAN.merge),
-        ),
+        settle(id, standing, async (sql) => {
+          await savePairing(sql, id, pairing);
+          await (isWhole(standing) ? mergeLog(sql, id, now()) : setAside(sql, id, PLAN.merge));
+        }),
       ),
 
     /** Erases the log for good. One that is also on the server needs the network. */

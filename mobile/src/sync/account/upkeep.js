@@ -39,9 +39,13 @@ export const UPKEEP = {
   },
 
   async createHousehold({ db, call }, standing) {
-    const { baby, members: before } = await db.read(readLog);
+    const { children, members: before } = await db.read(readLog);
     const authors = authorsAmong(before);
-    const { members } = await call(standing, routes.createHousehold(standing, baby, authors));
+    // The other children follow as records.
+    const { members } = await call(
+      standing,
+      routes.createHousehold(standing, children[0], authors),
+    );
     await db.write(async (sql) => {
       await followMembers(sql, standing, members);
       await updateLog(sql, { phase: PHASE.catchingUp });
