@@ -50,7 +50,7 @@ const PATHS = {
 };
 
 // With `getComponent`, a screen's code runs when it is first opened, and not at launch.
-export default function Navigation() {
+export default function Navigation({ onReady }) {
   const { t } = useTranslation();
   const { scheme, page } = usePalette();
   const hasLog = useLog() !== null;
@@ -60,6 +60,7 @@ export default function Navigation() {
 
   return (
     <NavigationContainer
+      onReady={onReady}
       theme={{ ...base, colors: { ...base.colors, background: page[0] } }}
       linking={{ prefixes: LINKS, config }}
       documentTitle={{ formatter: () => t('appName') }}

@@ -41,8 +41,6 @@ function Entries(props) {
       items={useHomeItems()}
       startsOver={useHomePart((home) => home.newestId)}
       testPrefix="entry"
-      // A reused view would have to move to the top, and React would move all the others.
-      maxItemsInRecyclePool={0}
       {...props}
     />
   );
