@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { ENTRY_TYPES } from '#core';
+import { ENTRY_TYPES, isWritten, RECORD_KINDS } from '#core';
 import { checksumOf, isSound } from './soundness.js';
 
 // Records are also filed by what they are, whose they are and when they happened, so that the latest
@@ -22,6 +22,19 @@ function filingOf(kind, record, firstChild) {
     baby_id === firstChild ? firstChildsView : 'hidden',
   ];
 }
+
+/** A record as it is stored. Half of its text would be the later fields that were never set. */
+function bodyOf(record) {
+  const set = {};
+  for (const field in record) {
+    if (record[field] !== null || field === 'field_at' || isWritten(record, field))
+      set[field] = record[field];
+  }
+  return JSON.stringify(set);
+}
+
+/** A stored record, with every field. */
+export const recordOf = ({ kind, body }) => ({ ...RECORD_KINDS[kind].blanks, ...JSON.parse(body) });
 
 const ROW = sql`kind, id, changed_at, one_child_view, checksum, body`;
 
@@ -49,7 +62,7 @@ export async function findRecords(db, householdId, kind, ids) {
   for (const { id, found } of rows.filter((row) => row.found)) {
     const space = found.indexOf(' ');
     const [checksum, body] = [space ? Number(found.slice(0, space)) : null, found.slice(space + 1)];
-    if (isSound({ kind, body, checksum })) records.set(id, JSON.parse(body));
+    if (isSound({ kind, body, checksum })) records.set(id, recordOf({ kind, body }));
   }
   return records;
 }
@@ -57,7 +70,7 @@ export async function findRecords(db, householdId, kind, ids) {
 /** Stores the records under consecutive stamps. With no `firstChild`, they are that child itself. */
 export function saveRecords(trx, householdId, kind, records, firstStamp, firstChild) {
   const pairs = records.map((record, at) => {
-    const body = JSON.stringify(record);
+    const body = bodyOf(record);
     const filing = filingOf(kind, record, firstChild ?? record.id);
     return [record.id, JSON.stringify([firstStamp + at, ...filing, checksumOf(body), body])];
   });
@@ -81,7 +94,7 @@ export async function listChildren(db, { household_id, baby_id }) {
   const { rows } = await sql`
     select ${ROW} from records where household_id = ${household_id} and kind = 'babies'
     order by id = ${baby_id} desc, id`.execute(db);
-  return rows.filter(isSound).map(({ body }) => JSON.parse(body));
+  return rows.filter(isSound).map(recordOf);
 }
 
 /** Notes how many children the log has had, and resolves to that. */

@@ -1,5 +1,11 @@
 import { KINDS, LIMITS, toInstant } from '#core';
-import { countChanges, listChanges, listChildren, listLatest } from '../models/records.js';
+import {
+  countChanges,
+  listChanges,
+  listChildren,
+  listLatest,
+  recordOf,
+} from '../models/records.js';
 import { isSound } from '../models/soundness.js';
 import { asFirstChilds } from './children.js';
 import { describeHead } from './head.js';
@@ -12,6 +18,7 @@ const LATEST = { aLane: 100, bytes: 250_000 };
 export const readerOf = (seat, { user_id }, { children }) => ({
   ...seat,
   user_id,
+  knowsChildren: Boolean(children),
   firstChildOnly: !children && seat.children > 1,
 });
 
@@ -21,15 +28,23 @@ function within(rows, bytes) {
   return rows.filter((row, at) => (left -= Buffer.byteLength(row.body)) >= 0 || at === 0);
 }
 
-/** The lists of a page as JSON. Records go out as they are stored, without being parsed. */
+/** Whoever asks for every child gets a record as it is stored, without its being parsed. */
+function jsonOf(row, { knowsChildren, baby_id }) {
+  if (knowsChildren) return row.body;
+  if (row.one_child_view === 'hidden') return undefined;
+  return JSON.stringify(asFirstChilds(recordOf(row), baby_id));
+}
+
+/** The lists of a page as JSON. */
 function listsOf({ health }, reader, rows) {
   const bodies = Object.fromEntries(KINDS.map((kind) => [kind, []]));
   for (const row of rows) {
-    const view = reader.firstChildOnly && row.one_child_view;
-    if (!(row.kind in bodies && isSound(row))) health.noteDamage(reader.household_id, row);
-    else if (!view) bodies[row.kind].push(row.body);
-    else if (view === 'moved')
-      bodies[row.kind].push(JSON.stringify(asFirstChilds(JSON.parse(row.body), reader.baby_id)));
+    if (!(row.kind in bodies && isSound(row))) {
+      health.noteDamage(reader.household_id, row);
+      continue;
+    }
+    const json = jsonOf(row, reader);
+    if (json) bodies[row.kind].push(json);
   }
   return KINDS.map((kind) => `"${kind}":[${bodies[kind].join(',')}]`).join(',');
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   addUnknownFields,
   checkRecord,
@@ -141,6 +142,8 @@ async function write(context, caller, body) {
 export async function push(context, caller, body) {
   const { reply, writer } = await write(context, caller, body);
   if (body.since === undefined) return reply;
+  // The partner's long poll is answered first.
+  await setImmediate();
   const page = await readPage(context, writer, body, 2 * LIMITS.fewRecords);
   return { ...reply, page: JSON.parse(page) };
 }

@@ -99,7 +99,10 @@ test('a record that moves away is gone for a client of one child, and back when 
   ]) {
     await ok(partner.push({ entries: [{ ...sent, updated_at: later(AT, ms) }] }));
     const [stored, shown] = [await find(feed), await seen()];
-    assert.deepEqual([...stateOf(stored), stored.note], [second, false, null, undefined, 'kept']);
+    assert.deepEqual(
+      [...stateOf(stored), stored.note],
+      [second, false, undefined, undefined, 'kept'],
+    );
     assert.ok(shown.deleted && shown.field_at.deleted > later(AT, ms));
   }
 

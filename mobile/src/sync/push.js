@@ -10,7 +10,7 @@ import { afterPage, storePage } from './page.js';
 const byId = (list) => new Map(list.map((item) => [item.id, item]));
 
 const areEqual = (a, b) =>
-  a === b ||
+  (a ?? null) === (b ?? null) ||
   (a instanceof Object &&
     b instanceof Object &&
     Object.keys({ ...a, ...b }).every((name) => areEqual(a[name], b[name])));
