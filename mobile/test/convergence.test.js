@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, isBlank, LIMITS, MINUTE_MS, RECORD_KINDS } from '@baby-log/core';
+import { DAY_MS, HOUR_MS, isBlank, LIMITS, MINUTE_MS, movedAt, RECORD_KINDS } from '@baby-log/core';
 import fc from 'fast-check';
 import { listParked } from '../src/db/waiting.js';
 import { invite, MUM, openWorld, settle } from './support/family.js';
@@ -32,7 +32,9 @@ const mishap = fc.constantFrom('lost', 'replyLost', 'late', 'repeated', 'slowReq
 const clockError = fc.constantFrom(0, DAY_MS, -DAY_MS, 10 * MINUTE_MS, -3000);
 
 const anyStep = fc.oneof(
-  step(4, 'create', { isInvalid: rarely(fc.constant(true), false, 8), shape }),
+  step(4, 'create', { isInvalid: rarely(fc.constant(true), false, 8), shape, child: pick }),
+  step(3, 'addChild'),
+  step(6, 'move', { pick, child: pick }),
   step(12, 'edit', {
     pick,
     field: fc.oneof(
@@ -60,7 +62,7 @@ const anyStep = fc.oneof(
 async function readServer(server, phone) {
   const [token] = Object.values(JSON.parse(await phone.secrets.get('tokens')));
   const headers = { authorization: `Bearer ${token}` };
-  const { entries } = (await server.app.inject({ url: '/sync/pull', headers })).json();
+  const { entries } = (await server.app.inject({ url: '/sync/pull?children=1', headers })).json();
   return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
@@ -79,7 +81,7 @@ async function assertAtRest(server, phones) {
     const rows = new Map((await phone.rows()).map((row) => [row.id, row]));
     for (const [id, entry] of stored) {
       const row = rows.get(id);
-      for (const field of versions[0].fields) assert.equal(row[field], entry[field], field);
+      for (const field of versions[0].fields) assert.equal(row[field], entry[field] ?? null, field);
     }
   }
 }
@@ -95,11 +97,13 @@ async function assertEqualToServer(phone, stored, invalid) {
 }
 
 /** An edit may lose only to one of the same field, and never to the value that it replaced. */
-function assertNothingLost({ type, other_kind = null, edits, deletions, clashing }, stored) {
+function assertNothingLost({ type, other_kind = null, edits, deletions, moves, clashing }, stored) {
   assert.ok(stored, 'an entry is missing');
-  assert.deepEqual([stored.type, stored.other_kind], [type, other_kind]);
+  assert.deepEqual([stored.type, stored.other_kind ?? null], [type, other_kind]);
   assert.equal(RECORD_KINDS.entries.together(stored), undefined);
-  const entry = asShown(stored);
+  const lastMove = moves.reduce((a, b) => (a.at && a.at + a.baby_id > b.at + b.baby_id ? a : b));
+  assert.equal(stored.baby_id, lastMove.baby_id, 'an entry changed child unasked');
+  const entry = asShown({ ...RECORD_KINDS.entries.blanks, ...stored });
   for (const { field, replaced } of edits) {
     if (clashing && RECORD_KINDS.entries.linked.includes(field)) continue;
     const rivals = edits.filter((edit) => edit.field === field).map((edit) => edit.value);
@@ -108,7 +112,9 @@ function assertNothingLost({ type, other_kind = null, edits, deletions, clashing
     const isKept = kept.every((value) => rivals.includes(value)) && entry[field] !== replaced;
     assert.ok(isKept, `${field} was lost`);
   }
-  const sawEveryWinner = (seen) => edits.every(({ field }) => seen[field] === entry[field]);
+  const sawEveryWinner = (seen) =>
+    movedAt(seen) === lastMove.at &&
+    edits.every(({ field }) => (seen[field] ?? null) === entry[field]);
   if (deletions.length === 0) assert.equal(entry.deleted, false);
   else if (!clashing && deletions.some(sawEveryWinner)) assert.equal(entry.deleted, true);
 }
@@ -153,6 +159,7 @@ test('whatever fails, on any versions, every phone ends equal to the server, wit
     const stored = await readServer(world.server, phones[0]);
     const ledger = [...storm.ledger];
     for (const [at, phone] of phones.entries()) {
+      assert.equal((await phone.log()).children.length, storm.countChildren());
       const invalid = ledger.filter(([, { isInvalid, author }]) => isInvalid && author === at);
       await assertEqualToServer(
         phone,

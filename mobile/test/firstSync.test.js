@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, LIMITS, toInstant } from '@baby-log/core';
 import { createClient } from '../src/api/client.js';
 import { syncRoutes } from '../src/api/syncRoutes.js';
+import { addChild } from '../src/db/children.js';
 import { readDownload } from '../src/db/download.js';
 import { assertInStep, MUM, openWorld, settle } from './support/family.js';
 import { answer, offline, only } from './support/network.js';
@@ -47,6 +48,18 @@ test('the first page has the last feed, the running sleep and the measurements, 
   assert.ok((await newPhone.find(feed.id)) && (await newPhone.find(sleep.id)));
   assert.ok(await newPhone.find(weight.id, 'measurements'));
   assert.deepEqual([(await newPhone.ids()).length, await isWhole(newPhone)], [102, false]);
+});
+
+test("the first page has each child's last feed, however much a sibling has logged since", async (t) => {
+  const { mum, newPhone, feed } = await longLog(t);
+  const profile = { name: 'Seo-u', birth_date: '2026-10-08', sex: 'male' };
+  const { id: baby_id } = await mum.db.write((sql) => addChild(sql, profile, mum.now()));
+  await mum.addMany(200, { baby_id, started_at: toInstant(mum.now() - HOUR_MS) });
+  const his = await mum.add({ baby_id });
+  await mum.sync.syncNow();
+  await syncWith(newPhone, { 2: offline });
+  assert.ok((await newPhone.find(feed.id)) && (await newPhone.find(his.id)));
+  assert.deepEqual([(await newPhone.log()).children.length, await isWhole(newPhone)], [2, false]);
 });
 
 test('a first sync resumes where it stopped, and its progress outlives a restart', async (t) => {
@@ -134,7 +147,7 @@ test('a download that is moving outlasts the timeout, and one that stops does no
   const countWaits = () => timers.mock.calls.filter((call) => call.arguments[1] === 15_000).length;
 
   async function trickle(pauses) {
-    const reply = send({ ...syncRoutes.pull({}), needs: undefined }).catch((error) => error.code);
+    const reply = send(syncRoutes.pull({})).catch((error) => error.code);
     const [, response] = await once(server, 'request');
     for (const pause of pauses) {
       const waits = countWaits();
@@ -142,9 +155,9 @@ test('a download that is moving outlasts the timeout, and one that stops does no
       await until(() => countWaits() > waits);
       t.mock.timers.tick(pause);
     }
-    response.end('{"next_since":"now"}');
+    response.end('{"next_since":"now","head":1}');
     return reply;
   }
-  assert.deepEqual(await trickle([10_000, 10_000, 10_000]), { next_since: 'now' });
+  assert.deepEqual(await trickle([10_000, 10_000, 10_000]), { next_since: 'now', head: 1 });
   assert.equal(await trickle([10_000, 15_000]), 'offline');
 });

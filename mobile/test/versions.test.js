@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { hasUnknownDetail, HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core';
 import { temporaryFolder } from '../../backend/test/support/databases.js';
+import { addChild } from '../src/db/children.js';
 import { END_OF_TIME, entriesBetween } from '../src/db/entries.js';
+import { updatePhone } from '../src/db/phone.js';
 import { countHeld, listToFix } from '../src/db/waiting.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
-import { withoutHead } from './support/network.js';
+import { withoutChildren, withoutHead } from './support/network.js';
+import { openConnection } from './support/sqlite.js';
 import { loadNext } from './support/versions.js';
 
 const next = await loadNext();
@@ -163,4 +169,64 @@ test('a client with only the basic fields erases no others', async (t) => {
     assert.deepEqual([note, other_kind, dose], ['basic', 'medicine', '2.5 ml']);
   }
   assert.equal(await pushesOf(mum, () => settle(mum, dad)), 0);
+});
+
+const SEOU = { name: 'Seo-u', birth_date: '2026-10-08', sex: 'male' };
+const addSeou = (phone) => phone.db.write((sql) => addChild(sql, SEOU, phone.now()));
+
+test('a further child and its records wait for a server that can hold them', async (t) => {
+  const { mum, dad } = await (await openWorld(t)).couple();
+  const child = await addSeou(mum);
+  const [hers, his] = [await mum.add(), await mum.add({ baby_id: child.id })];
+  // The phone learns from the reply to the child that the server has gone back to 1.1.
+  mum.network.tamper = withoutChildren;
+  assert.equal(await pushesOf(mum, () => settle(mum, dad)), 2);
+  assert.deepEqual([await dad.ids(), await mum.db.read(countHeld)], [[hers.id], 2]);
+  assert.deepEqual(await mum.db.read(listToFix), []);
+
+  mum.network.tamper = null;
+  await settle(mum, dad);
+  await assertInStep(mum, dad);
+  assert.equal((await dad.find(his.id)).baby_id, child.id);
+});
+
+for (const hasSibling of [true, false]) {
+  test(`a phone that knew of one child fetches the log again only for a sibling: ${hasSibling}`, async (t) => {
+    const { mum, dad } = await (await openWorld(t)).couple();
+    const baby_id = hasSibling ? (await addSeou(mum)).id : undefined;
+    await mum.add({ baby_id });
+    dad.network.tamper = withoutChildren;
+    await settle(mum, dad);
+    assert.equal((await dad.ids()).length, hasSibling ? 0 : 1);
+
+    // As the migration from 1.1 leaves it.
+    await dad.db.write((sql) => updatePhone(sql, { first_child_only: 1 }), null);
+    dad.network.tamper = null;
+    dad.network.requests.length = 0;
+    await settle(dad);
+    await assertInStep(mum, dad);
+    assert.equal(dad.network.requests.length, hasSibling ? 4 : 3);
+  });
+}
+
+test("an update from 1.1 turns the deletion that stood for a move into the other child's entry", async (t) => {
+  const file = path.join(temporaryFolder(), 'phone.db');
+  copyFileSync(path.join(import.meta.dirname, 'fixtures/phone-5.db'), file);
+  const connection = openConnection(file);
+  const { id, updated_at } = await connection.getFirstAsync(
+    'SELECT id, updated_at FROM entries WHERE log_id = (SELECT log_id FROM phone) AND NOT deleted',
+    [],
+  );
+  const [moved_to, rest] = [randomUUID(), toInstant(0)];
+  const stamps = { deleted: updated_at, undone: updated_at, moved_to: updated_at, rest };
+  await connection.runAsync(
+    'UPDATE entries SET deleted = 1, undone = 1, extra = ?, field_at = ? WHERE id = ?',
+    [JSON.stringify({ moved_to }), JSON.stringify(stamps), id],
+  );
+  const phone = await (await openWorld(t)).phone({ connection });
+  const entry = await phone.find(id);
+  assert.deepEqual(
+    [entry.baby_id, entry.deleted, entry.undone, entry.field_at, 'moved_to' in entry],
+    [moved_to, false, null, { rest }, false],
+  );
 });

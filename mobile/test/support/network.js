@@ -55,3 +55,14 @@ export async function withoutHead(request, deliver) {
   const data = reply.data && JSON.stringify({ ...JSON.parse(reply.data), head: undefined });
   return { ...reply, data };
 }
+
+/** Takes a request's wish for every child out of it, as a server of 1.1 does. */
+export function withoutChildren(request, deliver) {
+  request.url = request.url.replace('children=1', '');
+  request.body &&= JSON.stringify({
+    ...JSON.parse(request.body),
+    children: undefined,
+    since: undefined,
+  });
+  return deliver();
+}

@@ -1,7 +1,10 @@
 import { lengthOf, toInstant } from '@baby-log/core';
 import { allowing } from '../../src/api/errors.js';
+import { BABY } from './log.js';
 import { offline } from './network.js';
 import { createPairMoves } from './pairMoves.js';
+
+const MOST_CHILDREN = 3;
 
 const NEWEST_KINDS = [{ type: 'other', other_kind: 'pump' }, { type: 'vaccine' }];
 
@@ -28,6 +31,7 @@ export function createStorm({ server, updateApp }, phones, versions) {
   const stalled = new Map();
   let backup;
   let serial = 0;
+  let childCount = 1;
 
   // Starts and ends come from ranges that do not meet, except on a `clashing` sleep: there two
   // valid edits can make an invalid pair, and only convergence is asked.
@@ -79,20 +83,46 @@ export function createStorm({ server, updateApp }, phones, versions) {
     phones[phones.indexOf(phone)] = Object.assign(updated, { isOffline: phone.isOffline });
   }
 
+  async function pickChild(phone, pick) {
+    const children = await phone.db.read(phone.version.children.readChildren);
+    return children[pick % children.length].id;
+  }
+
+  async function pickEntry(phone, pick) {
+    const known = (await phone.rows()).filter((row) => !row.deleted);
+    const ids = [...ledger.keys()].filter((id) => known.some((row) => row.id === id));
+    return ids[pick % ids.length];
+  }
+
   const STEPS = {
-    async create(phone, { isInvalid, shape }) {
+    async addChild(phone) {
+      if (childCount === MOST_CHILDREN) return;
+      childCount += 1;
+      const profile = { ...BABY, name: `Child ${childCount}` };
+      await phone.db.write((sql) => phone.version.children.addChild(sql, profile, phone.now()));
+    },
+
+    async move(phone, { pick, child }) {
+      const [id, baby_id] = [await pickEntry(phone, pick), await pickChild(phone, child)];
+      if (!id || (await phone.find(id)).baby_id === baby_id) return;
+      const { moveRecords } = phone.version.children;
+      await phone.db.write((sql) => moveRecords(sql, 'entries', [id], baby_id, phone.now()));
+      ledger.get(id).moves.push({ baby_id, at: (await phone.find(id)).field_at.baby_id });
+    },
+
+    async create(phone, { isInvalid, shape, child }) {
       const kind = shape.isNewest ? NEWEST_KINDS[versions.indexOf(phone.version)] : shape;
       const values = { type: kind.type, other_kind: kind.other_kind, started_at: toInstant(NOON) };
-      const entry = await phone[isInvalid ? 'addInvalid' : 'add'](values);
+      const baby_id = await pickChild(phone, child);
+      const entry = await phone[isInvalid ? 'addInvalid' : 'add']({ ...values, baby_id });
       const author = phones.indexOf(phone);
-      ledger.set(entry.id, { ...shape, ...kind, author, isInvalid, edits: [], deletions: [] });
+      const history = { edits: [], deletions: [], moves: [{ baby_id, at: '' }] };
+      ledger.set(entry.id, { ...shape, ...kind, author, isInvalid, ...history });
     },
 
     async edit(phone, { pick, field, killAfter }) {
-      const known = (await phone.rows()).filter((row) => !row.deleted);
-      const ids = [...ledger.keys()].filter((id) => known.some((row) => row.id === id));
-      if (ids.length === 0 || !phone.version.fields.includes(field)) return;
-      const id = ids[pick % ids.length];
+      const id = await pickEntry(phone, pick);
+      if (!id || !phone.version.fields.includes(field)) return;
       const record = ledger.get(id);
       const before = asShown(await phone.find(id));
       serial += 1;
@@ -139,6 +169,7 @@ export function createStorm({ server, updateApp }, phones, versions) {
   return {
     ledger,
     pairs,
+    countChildren: () => childCount,
 
     async play(steps) {
       await pairs.begin();

@@ -13,7 +13,8 @@ async function load(folder) {
   const { openDevice, KILLED } = await from(`${SUPPORT}/device.js`);
   const { startServer } = await from('backend/test/support/server.js');
   const { LIMITS, RECORD_KINDS } = await from('core/index.js');
-  return { openDevice, startServer, KILLED, LIMITS, fields: RECORD_KINDS.entries.fields };
+  const children = await from('mobile/src/db/children.js');
+  return { openDevice, startServer, KILLED, LIMITS, children, fields: RECORD_KINDS.entries.fields };
 }
 
 export const loadCurrent = () => load(ROOT);
