@@ -10,6 +10,7 @@ import {
 } from '@baby-log/core';
 import { v4 } from 'react-native-uuid/dist/v4.js';
 import { findRecord, SHOWN_CHILD, storeRecords } from './rows.js';
+import { keepStandIns } from './standIns.js';
 
 /** A write that the record rules refuse. `code` is the key of its message under `errors`. */
 export class RuleError extends Error {
@@ -55,6 +56,7 @@ export async function editRow(sql, kind, stored, input, now) {
   const fields = { ...(stored.undone && !input.undone && { undone: null }), ...changes };
   const record = applyEdit(kind, before, fields, now + server_offset_ms);
   await storeRecords(sql, kind, [record], 'pending');
+  if (changes.deleted && !record.undone && kind !== 'babies') await keepStandIns(sql, kind, record);
   return record;
 }
 
