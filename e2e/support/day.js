@@ -1,5 +1,6 @@
-import { HOUR_MS, toInstant } from '@baby-log/core';
-import { entry } from '../../backend/test/support/parents.js';
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, timeOrderedId, toInstant } from '@baby-log/core';
+import { baby, entry, ok } from '../../backend/test/support/parents.js';
 import { joinFilledLog } from './seeded.js';
 
 /** By day, so that Home has its ad. */
@@ -27,4 +28,12 @@ export async function joinDay(t, entries, options) {
     await joined.page.clock.fastForward(hours * HOUR_MS);
   }
   return { ...joined, passHours };
+}
+
+/** Adds a child to the `owner`'s log, and gives a function that logs entries for that child. */
+export async function addSibling(owner, name) {
+  const child = baby({ name, id: timeOrderedId(randomUUID(), Date.now()) });
+  const push = (records) => ok(owner.push({ ...records, children: true }));
+  await push({ babies: [child] });
+  return (...entries) => push({ entries: entries.map((each) => ({ ...each, baby_id: child.id })) });
 }

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core';
 import { readDeleted, restore } from '../src/db/deleted.js';
 import { readHabits } from '../src/db/habits.js';
 import { readHome } from '../src/db/home.js';
+import { readLog } from '../src/db/logs.js';
 import { editEntry, logEntry, startSleep, tapSleep, undoTap } from '../src/db/taps.js';
 import { dayOf } from '../src/domain/calendar.js';
 import { absenceSince, handoverOf } from '../src/domain/handover.js';
@@ -30,8 +31,10 @@ async function logOf(...entries) {
   return db;
 }
 
-const homeOf = async (db, now = NOW) =>
-  buildHome(await db.read((sql) => readHome(sql, dayOf(now))), { now, members: [] });
+const homeOf = (db, now = NOW) =>
+  db.read(async (sql) =>
+    buildHome(await readHome(sql, dayOf(now)), { now, log: await readLog(sql) }),
+  );
 
 test('a feed and a sleep from a clock that was a day ahead are listed, and change nothing else', async () => {
   const db = await logOf(feed(100), feed(-24), diaper(-24), sleep(-23, -24));
@@ -136,7 +139,6 @@ test('the handover sums up what the partner logged and ended since the parent le
     ...[diaper(1), { ...sleep(8, 4.5), ended_by: 'dad' }].map(by('mum')),
   ];
   assert.deepEqual(handoverSince(6, entries), {
-    since: NOW - 6 * HOUR_MS,
     feeds: 2,
     areBottles: true,
     volumeMl: 80,
@@ -146,7 +148,7 @@ test('the handover sums up what the partner logged and ended since the parent le
     others: [entries[0]],
     notes: ['Vomited twice'],
   });
-  assert.equal(handoverSince(100, entries).since, NOW - DAY_MS);
+  assert.equal(absenceSince(NOW - 100 * HOUR_MS, NOW).from, NOW - DAY_MS);
   assert.equal(handoverSince(6, entries, NOW + 12 * HOUR_MS), null);
   assert.equal(handoverSince(6, [by('dad')(dose(3, 'Tylenol'))]), null);
 });

@@ -1,9 +1,17 @@
 import { DAY_MS } from '@baby-log/core';
-import { changesOfChip, chipsFor, hasSameDetails, takesSeveral } from '../domain/chips.js';
+import {
+  canShare,
+  changesOfChip,
+  chipsFor,
+  hasSameDetails,
+  isSameChip,
+  takesSeveral,
+} from '../domain/chips.js';
 import { isNursing, timedNursingOf } from '../domain/nursing.js';
 import { editRecord } from './edits.js';
 import { END_OF_TIME, entriesBetween, findEntry } from './entries.js';
 import { stepTimer } from './nursing.js';
+import { forChild } from './rows.js';
 import { isChangedSince, logEntry, tapOf, undoTap } from './taps.js';
 import { withTimerOnServerClock } from './timerClock.js';
 
@@ -12,9 +20,10 @@ import { withTimerOnServerClock } from './timerClock.js';
 // and the changes that take the chip back.
 
 /** The chips to offer with a tap. Only one that made a bare entry has any. */
-export function chipsOf({ bare, picks = [] }, habits) {
+export function chipsOf({ bare, picks = [], also = {} }, habits) {
   const chosen = picks.map((pick) => pick.chip);
-  return bare ? chipsFor(bare, habits, chosen) : [];
+  const chips = bare ? chipsFor(bare, habits, chosen) : [];
+  return Object.keys(also).length > 0 ? chips.filter(canShare) : chips;
 }
 
 /** Edits one of a tap's entries, and keeps the changes on the tap, so that Undo knows them for its own. */
@@ -47,7 +56,8 @@ async function takeBack(sql, tap, pick, now) {
 async function add(sql, tap, chip, now) {
   const bare = bareEntryOf(tap);
   const stored = bare && (await findEntry(sql, bare.id));
-  const made = stored && !stored.deleted && changesOfChip(stored, chip);
+  const made =
+    stored?.baby_id === tap.bare.baby_id && !stored.deleted && changesOfChip(stored, chip);
   if (!made) {
     const { type, started_at } = tap.bare;
     const { entries } = await logEntry(sql, type, now, Date.parse(started_at));
@@ -79,10 +89,11 @@ async function carryOn(sql, tap, chip, now) {
  *   one back. If its entry has been changed meanwhile that stays, and the tap says `isKept`.
  * - If the tap `isCarriedOn`, it has become a step of the running timer.
  */
-export async function pressChip(sql, { picks = [], isKept, ...rest }, chip, now) {
+export async function pressChip(ofAnyChild, { picks = [], isKept, ...rest }, chip, now) {
+  const sql = forChild(ofAnyChild, rest.bare.baby_id);
   let tap = { ...rest, picks };
   if (takesSeveral(tap.bare)) {
-    const pick = picks.find((each) => each.chip.id === chip.id);
+    const pick = picks.find((each) => isSameChip(each.chip, chip));
     if (pick) return (await takeBack(sql, tap, pick, now)) ?? { ...tap, isKept: true };
   } else if (picks.length > 0) {
     if (chip.isChosen && !chip.food) return tap;

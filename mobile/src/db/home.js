@@ -1,7 +1,7 @@
 import { DAY_MS, ENTRY_TYPES, toInstant } from '@baby-log/core';
 import { RHYTHM_MS } from '../domain/medicine.js';
 import { LIVE_ENTRIES, OF_TYPES, selectEntries } from './entries.js';
-import { OF_CHILD } from './rows.js';
+import { CURRENT_LOG, OF_CHILD, SHOWN_CHILD } from './rows.js';
 
 const lastBefore = (type, from) => [
   `${LIVE_ENTRIES} AND type = ? AND started_at < ? ORDER BY started_at DESC LIMIT 1`,
@@ -27,7 +27,7 @@ const partsOf = (from, dosesFrom) => [
 ];
 
 /**
- * All that Home needs on `day`, newest first. `entries` reach two days back, as the sleep rules need.
+ * All that Home needs on `day`, of every child, newest first. `entries` reach two days back, as the sleep rules need.
  * `earlier` has the week's doses and temperatures before that, any open sleeps, and the last feed
  * and diaper.
  */
@@ -35,11 +35,12 @@ export async function readHome(sql, day) {
   const from = toInstant(day - 2 * DAY_MS);
   const parts = partsOf(from, toInstant(day - DAY_MS - RHYTHM_MS));
   const rowids = parts.map(([source]) => `SELECT * FROM (SELECT rowid FROM ${source})`);
+  const ofEachChild = rowids.join(' UNION ALL ').replaceAll(SHOWN_CHILD, 'babies.id');
   // One statement, since every tap and every launch waits for it.
   const all = await selectEntries(
     sql,
-    `SELECT * FROM entries WHERE rowid IN (${rowids.join(' UNION ALL ')})
-     ORDER BY started_at DESC, id`,
+    `SELECT entries.* FROM babies CROSS JOIN entries ON entries.rowid IN (${ofEachChild})
+     WHERE babies.log_id = ${CURRENT_LOG} ORDER BY started_at DESC, entries.id`,
     parts.flatMap(([, ...params]) => params),
   );
   return {

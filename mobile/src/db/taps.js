@@ -9,10 +9,11 @@ import {
 } from '../domain/sleep.js';
 import { createRecord, editAlone, editRecord, RuleError } from './edits.js';
 import { END_OF_TIME, entriesAround, findEntries, findEntry, selectEntries } from './entries.js';
-import { CURRENT_LOG, findRecord } from './rows.js';
+import { CURRENT_LOG, findRecord, forChild } from './rows.js';
 
 // A tap gives `{ entries, undo }`: what it wrote, and the changes that take it back. One of the four
-// buttons also gives the `bare` entry that it made, for its chips to fill (see chips.js).
+// buttons also gives the `bare` entry that it made, for its chips to fill (see chips.js). What it
+// did for other children is under `also` (see siblings.js).
 
 const recentSleeps = (sql, now) => entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
 
@@ -26,7 +27,7 @@ function refuseSecondSleep(sleeps, now) {
   if (runningSleeps(sleeps, now).length > 0) throw secondSleep();
 }
 
-/** The tap that made `entry`.  */
+/** The tap that made `entry`. */
 export const tapOf = (entry) => ({ entries: [entry], undo: { deleted: true } });
 
 export async function logEntry(sql, type, now, startedAt = now) {
@@ -70,12 +71,12 @@ export async function tapSleep(sql, seenId, userId, now) {
 }
 
 /** The open sleeps that went in the same write as this deleted one. */
-const deletedWith = (sql, { id, updated_at }) =>
+const deletedWith = (sql, { id, baby_id, updated_at }) =>
   selectEntries(
     sql,
     `SELECT * FROM entries WHERE log_id = ${CURRENT_LOG} AND deleted = 1 AND undone IS NOT 1
-     AND updated_at = ? AND id <> ? AND type = 'sleep' AND ended_at IS NULL`,
-    [updated_at, id],
+     AND updated_at = ? AND id <> ? AND baby_id = ? AND type = 'sleep' AND ended_at IS NULL`,
+    [updated_at, id, baby_id],
   );
 
 /**
@@ -105,7 +106,7 @@ export async function editEntry(sql, id, changes, now) {
   const stored = await findEntry(sql, id);
   if (stored?.type === 'sleep') {
     const edited = { ...stored, ...changes };
-    const others = await otherSleeps(sql, stored.id, now);
+    const others = await otherSleeps(forChild(sql, stored.baby_id), stored.id, now);
     if (opensSecondSleep(stored, edited, others, now)) throw secondSleep();
     for (const [sleep, shared] of await changesAlongside(sql, stored, edited, others, now)) {
       await editRecord(sql, 'entries', sleep.id, shared, now);
@@ -115,7 +116,8 @@ export async function editEntry(sql, id, changes, now) {
 }
 
 /** Whether anything that a tap wrote has been changed since. */
-export async function isChangedSince(sql, { entries }) {
+export async function isChangedSince(sql, tap) {
+  const entries = [tap, ...Object.values(tap.also ?? {})].flatMap((each) => each.entries);
   const stored = await findEntries(
     sql,
     entries.map((entry) => entry.id),
@@ -124,6 +126,7 @@ export async function isChangedSince(sql, { entries }) {
     stored.some(
       (now) =>
         now.deleted === entry.deleted &&
+        now.baby_id === entry.baby_id &&
         STATED_FIELDS.entries.every((field) => now[field] === entry[field]),
     );
   return !entries.every(isAsWritten);
@@ -135,9 +138,13 @@ const isBare = (entry) =>
   STATED_FIELDS.entries.every((field) => !entry[field] || ['type', 'started_at'].includes(field));
 
 /** Takes a tap back. An entry that it made goes to Recently deleted, unless it was bare. */
-export async function undoTap(sql, { entries, undo }, now) {
+export async function undoTap(sql, { entries, undo, also = {} }, now) {
+  for (const theirs of Object.values(also)) await undoTap(sql, theirs, now);
   const reopensSleep = entries[0].type === 'sleep' && undo.ended_at === null;
-  if (reopensSleep) refuseSecondSleep(await recentSleeps(sql, now), now);
+  if (reopensSleep) {
+    const { baby_id } = await findEntry(sql, entries[0].id);
+    refuseSecondSleep(await recentSleeps(forChild(sql, baby_id), now), now);
+  }
   // A tap made one row. The partner's, should the two have been combined since, is not its to take.
   const edit = undo.deleted ? editAlone : editRecord;
   for (const { id } of entries) {

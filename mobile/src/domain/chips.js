@@ -7,7 +7,7 @@ import {
   spelling,
 } from '@baby-log/core';
 import { isDose, recentMedicines } from './medicine.js';
-import { isNursing, startTimer } from './nursing.js';
+import { isNursing, otherSide, startTimer } from './nursing.js';
 
 // A chip is `{ id, kind, values, asksFor? }`: one tap gives an entry that kind and those values.
 
@@ -84,6 +84,19 @@ const foodChips = (foods, meal) =>
 /** Whether several of an entry's chips can hold at once, each as an entry of its own. */
 export const takesSeveral = (entry) => entry.type === 'other';
 
+/** Told by what it says, since a tap that is moved to another child meets that child's medicines. */
+export const isSameChip = (a, b) =>
+  a.kind === b.kind && ['medicine_name', 'dose'].every((name) => a.values[name] === b.values[name]);
+
+/** Whether a chip can hold for two children at once. A dose or a reading is one child's alone. */
+export const canShare = (chip) => chip.kind !== 'medicine' && !chip.asksFor;
+
+/** A chip as it holds for a second child. Twins who nurse together have a side each. */
+export function chipForSibling(chip) {
+  const kind = otherSide({ feed_kind: chip.kind });
+  return kind ? { ...chip, id: kind, kind } : chip;
+}
+
 /**
  * The chips for a tap's new `entry`, each saying whether it `isChosen`. `habits` are those of
  * `readHabits`, and `isTimed`. `chosen` are the chips that have been pressed.
@@ -91,8 +104,7 @@ export const takesSeveral = (entry) => entry.type === 'other';
 export function chipsFor(entry, habits, chosen = []) {
   const plain = () => descriptionOf(entry).choices.map((kind) => ({ id: kind, kind, values: {} }));
   const offer = { feed: feedChips, other: otherChips }[entry.type] ?? plain;
-  const isChosen = (chip) =>
-    chosen.some(({ id, kind }) => (takesSeveral(entry) ? id : kind) === chip.id);
+  const isChosen = (chip) => chosen.some((each) => isSameChip(each, chip));
   const chips = offer(entry, habits).map((chip) => ({ ...chip, isChosen: isChosen(chip) }));
 
   const solids = chips.find((chip) => chip.isChosen && chip.kind === 'solids');
@@ -112,6 +124,6 @@ export function changesOfChip(entry, chip) {
 
 /** Whether two versions of an entry are of one kind, with the same details. */
 export const hasSameDetails = (a, b) =>
-  [descriptionOf(a).kindField, 'timer', 'timer_at', 'deleted', ...DETAIL_FIELDS].every(
+  [descriptionOf(a).kindField, 'timer', 'timer_at', 'deleted', 'baby_id', ...DETAIL_FIELDS].every(
     (field) => a[field] === b[field],
   );

@@ -48,7 +48,6 @@ export function handoverOf(entries, absence, isPartner, now) {
   const ofType = (type) => logged.filter((entry) => entry.type === type);
   const milk = ofType('feed').filter((feed) => !isSolids(feed));
   return {
-    since: absence.from,
     feeds: milk.length,
     areBottles: milk.every((feed) => feed.feed_kind === 'bottle'),
     volumeMl: milk.reduce((sum, feed) => sum + feed.amount_ml, 0),

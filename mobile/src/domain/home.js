@@ -1,5 +1,6 @@
 import { DAY_MS } from '@baby-log/core';
 import { dayOf, isFuture } from './calendar.js';
+import { childrenOnHome } from './children.js';
 import { currentMedicines, feverOf, isDose, repeatsOfDay } from './medicine.js';
 import { forgottenNursingOf, lastNursingOf, timedNursingOf } from './nursing.js';
 import { awakeFor, interrupts, isStaleSleep, runningSleeps } from './sleep.js';
@@ -7,11 +8,11 @@ import { buildTimeline, homeBegins } from './timeline.js';
 
 export const isSolids = (entry) => entry.feed_kind === 'solids';
 
-/**
- * What Home shows at `now`, from what `readHome` gave. Until the log `isWhole`, an entry from before
- * the last two days may not be the latest.
- */
-export function buildHome({ entries, earlier }, { now, members, isWhole = true }) {
+/** How one child is at `now`. */
+function stateOf({ id: childId, name }, read, now, isWhole) {
+  const [entries, earlier] = [read.entries, read.earlier].map((ofAll) =>
+    ofAll.filter((entry) => entry.baby_id === childId),
+  );
   const all = [...entries, ...earlier];
   const happened = (isWhole ? all : entries).filter((entry) => !isFuture(entry.started_at, now));
   const feeds = happened.filter((entry) => entry.type === 'feed');
@@ -21,10 +22,11 @@ export function buildHome({ entries, earlier }, { now, members, isWhole = true }
   const treatment = all.filter((entry) => isDose(entry) || entry.temperature_c);
 
   return {
+    childId,
+    name,
     now,
     isWhole,
     entries,
-    items: buildTimeline(entries, { from: homeBegins(now), now, members, isOnce: true }),
     newestId: happened[0]?.id,
     lastFeed: feeds[0],
     lastMilk: feeds.find((feed) => !isSolids(feed) && entries.includes(feed)),
@@ -47,4 +49,16 @@ export function buildHome({ entries, earlier }, { now, members, isWhole = true }
     repeats: repeatsOfDay(treatment, now),
     fever: feverOf(treatment, now),
   };
+}
+
+/**
+ * What Home shows at `now`, from what `readHome` gave: how the child on screen is, with the list's
+ * `items`, and how all its `children` are. Until the `log` `isWhole`, an entry from before the last
+ * two days may not be the latest.
+ */
+export function buildHome(read, { now, log, isWhole = true }) {
+  const children = childrenOnHome(log).map((child) => stateOf(child, read, now, isWhole));
+  const shown = children.find(({ childId }) => childId === log.baby.id);
+  const listing = { from: homeBegins(now), now, members: log.members, isOnce: true };
+  return { ...shown, children, items: buildTimeline(shown.entries, listing) };
 }

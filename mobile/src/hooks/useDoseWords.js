@@ -60,7 +60,5 @@ export default function useDoseWords() {
     };
   }
 
-  const cautionFor = (entry, others) => remarksOn(entry, others).caution || '';
-
-  return { whenAndWho, doubt, remarksOn, cautionFor };
+  return { whenAndWho, doubt, remarksOn };
 }

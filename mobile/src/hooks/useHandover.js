@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { dayOf } from '../domain/calendar';
 import { handoverOf } from '../domain/handover';
 import { personOf } from '../domain/members';
 import { describeHandover } from '../i18n/describeHome';
@@ -8,8 +9,8 @@ import useFormat from './useFormat';
 import useLog from './useLog';
 
 /**
- * Gives a function of what Home shows: the `heading` and `parts` of what the partner logged while
- * this parent was away, or `null` if there is nothing to tell.
+ * Gives a function of what Home shows: the `heading` of what the partner logged while this parent was
+ * away and the parts `ofEach` child, the one on screen first, or `null` if there is nothing to tell.
  */
 export default function useHandover() {
   const { t } = useTranslation();
@@ -20,9 +21,23 @@ export default function useHandover() {
 
   const isPartner = (userId) =>
     Boolean(userId) && personOf(members, userId) === personOf(members, partner.user_id);
-  return ({ entries, isWhole, now }) => {
-    const handover = partner && absence && isWhole && handoverOf(entries, absence, isPartner, now);
-    const words = handover && describeHandover(handover, partner, now, t, format);
-    return words?.parts?.length > 0 ? words : null;
+  return ({ children, childId, isWhole, now }) => {
+    if (!partner || !absence || !isWhole) return null;
+    const ofEach = [...children]
+      .sort((a, b) => (b.childId === childId) - (a.childId === childId))
+      .map(({ name, entries }) => {
+        const handover = handoverOf(entries, absence, isPartner, now);
+        const [first, ...rest] = handover ? describeHandover(handover, t, format) : [];
+        if (!first) return [];
+        return [
+          children.length > 1 ? t('home.children.of', { name, words: first }) : first,
+          ...rest,
+        ];
+      })
+      .filter((parts) => parts.length > 0);
+    if (ofEach.length === 0) return null;
+    const key = absence.from < dayOf(now) ? 'home.handover.sinceYesterday' : 'home.handover.since';
+    const heading = t(key, { time: format.time(absence.from), name: format.memberName(partner) });
+    return { heading, ofEach };
   };
 }

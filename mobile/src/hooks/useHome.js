@@ -15,13 +15,13 @@ const UNREAD = { entries: [], earlier: [] };
 export default function useHome() {
   const now = useNow();
   const today = dayOf(now);
-  const members = useLog()?.members;
+  const log = useLog();
   const { isWhole } = useStanding();
   const query = useCallback((sql) => readHome(sql, today), [today]);
   const read = useLogQuery(query, { goesFirst: true, ahead: homeAhead(), fallback: UNREAD });
 
   return useMemo(
-    () => read && { ...buildHome(read, { now, members, isWhole }), isUnread: read === UNREAD },
-    [read, now, members, isWhole],
+    () => read && log && { ...buildHome(read, { now, log, isWhole }), isUnread: read === UNREAD },
+    [read, now, log, isWhole],
   );
 }

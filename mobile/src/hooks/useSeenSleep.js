@@ -13,9 +13,10 @@ export default function useSeenSleep(store, userId) {
 
   useEffect(
     () =>
-      store.subscribe(({ runningSleep, entries }, before) => {
+      store.subscribe(({ childId, runningSleep, entries }, before) => {
+        if (childId !== before.childId) stale.current = undefined;
         const seenId = before.runningSleep?.id;
-        if (runningSleep?.id === seenId) return;
+        if (childId !== before.childId || runningSleep?.id === seenId) return;
         const seen = entries.find(({ id }) => id === seenId);
         const isPartners = seenId
           ? seen?.ended_at && seen.ended_by !== userId

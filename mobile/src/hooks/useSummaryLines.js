@@ -12,25 +12,26 @@ const USUAL_LINES = 4;
 const DOUBT = { id: 'doses-doubt', icon: 'cloud-offline-outline', tone: 'warning' };
 const HANDOVER = { id: 'handover', icon: 'swap-horizontal', tone: 'accent' };
 
-/** The lines of Home's card, each `{ id, icon, tone, lead?, words, medicine?, mostLines? }`. Most days, none. */
+/** The lines of Home's card, each `{ id, icon, tone, lead?, words, opens?, mostLines? }`. Most days, none. */
 export default function useSummaryLines() {
   const { t } = useTranslation();
   const format = useFormat();
   const { userId } = useLog();
   const { whenAndWho, doubt } = useDoseWords();
   const handoverIn = useHandover();
-  const readRepeats = useHomeMemory((memory) => memory.readRepeats);
+  const acknowledged = useHomeMemory((memory) => memory.acknowledged);
 
   // A parent who gave both doses was told so with the second.
   const isNews = (pair) =>
-    !readRepeats.includes(pair[0].id) && pair.some((dose) => dose.recorded_by !== userId);
+    !acknowledged.includes(pair[0].id) && pair.some((dose) => dose.recorded_by !== userId);
 
-  const repeatLine = (pair) => ({
+  const repeatLine = (pair, { childId, name }, isNamed) => ({
     id: 'repeated-dose',
     icon: 'alert-circle',
     tone: 'warning',
+    lead: isNamed ? name : undefined,
     words: describeRepeat(pair, t, format),
-    medicine: medicineOf(pair[0]),
+    opens: { childId, medicine: medicineOf(pair[0]) },
   });
 
   const medicineLine = ({ last, today }) => ({
@@ -42,13 +43,19 @@ export default function useSummaryLines() {
       ...whenAndWho(last),
       today > 0 ? t('home.medicine.today', { n: today }) : t('home.medicine.notToday'),
     ].join(' · '),
-    medicine: medicineOf(last),
+    opens: { medicine: medicineOf(last) },
   });
 
   return useHomePart((home) => {
     const mayNeedMedicine = home.fever.length > 0 || home.treatment.some(isDose);
     const lines = [
-      ...home.repeats.filter(isNews).slice(0, 1).map(repeatLine),
+      // A double dose cannot wait until its child is on screen.
+      ...home.children.flatMap((child) =>
+        child.repeats
+          .filter(isNews)
+          .slice(0, 1)
+          .map((pair) => repeatLine(pair, child, home.children.length > 1)),
+      ),
       ...home.medicines.map(medicineLine),
       ...(doubt && mayNeedMedicine ? [{ ...DOUBT, words: doubt }] : []),
     ];
@@ -56,7 +63,7 @@ export default function useSummaryLines() {
     if (!handover) return lines;
     // On a busy card it is cut short, so that the newest entry stays in view.
     const mostLines = Math.max(1, USUAL_LINES - lines.length);
-    const words = handover.parts.join(' · ');
+    const words = handover.ofEach.flat().join(' · ');
     return [...lines, { ...HANDOVER, lead: handover.heading, words, mostLines }];
   });
 }

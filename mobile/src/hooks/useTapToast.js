@@ -2,11 +2,14 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import { chipsOf, pressChip } from '../db/chips';
+import { chipsOf } from '../db/chips';
 import { readHabits } from '../db/habits';
 import { createQueue } from '../db/queue';
+import { forChild } from '../db/rows';
+import { moveTap, pressChipForAll, toggleAlso } from '../db/siblings';
 import { isDose } from '../domain/medicine';
-import { describeChip, describeTap } from '../i18n/describeTap';
+import { childOfTap, siblingChoicesFor } from '../domain/siblings';
+import { describeChip, describeTap, namingChildren } from '../i18n/describeTap';
 import { useHomeMemory } from '../stores/home';
 import { hideToast, isShowing, showToast } from '../stores/toast';
 import useDoseWords from './useDoseWords';
@@ -15,9 +18,11 @@ import useLogWrite from './useLogWrite';
 import usePhone from './usePhone';
 import useUndoTap from './useUndoTap';
 
+const latestEntryOf = (tap) => tap.picks?.[0]?.entry ?? tap.entries[0];
+
 /**
- * Gives `announce(tap, offer?)`: the toast after a stored tap, with Edit and Undo, and the chips of a
- * new entry. `store` has what Home shows.
+ * Gives `announce(tap, offer?)`: the toast after a stored tap, with Edit and Undo, the chips of a new
+ * entry, and what can be done for the other children. `store` has what Home shows.
  */
 export default function useTapToast(store) {
   const { t } = useTranslation();
@@ -30,53 +35,78 @@ export default function useTapToast(store) {
   const latest = useRef();
 
   // A chip is pressed seconds after its toast was made, and the partner's dose may have come since.
-  const remarksOn = useLatestCallback(({ picks = [] }) => {
-    const remarks = picks
+  const remarksOn = useLatestCallback((tap) => {
+    const child = store.getState().children.find(({ childId }) => childId === childOfTap(tap));
+    const remarks = (tap.picks ?? [])
       .filter(({ entry }) => isDose(entry))
-      .map(({ entry }) => doseWords.remarksOn(entry, store.getState().treatment));
+      .map(({ entry }) => doseWords.remarksOn(entry, child?.treatment ?? []));
     return remarks.find(({ caution }) => caution) ?? remarks[0];
   });
 
   // On any other screen it would cover a field or a button.
   useFocusEffect(useCallback(() => () => isShowing(latest.current) && hideToast(), []));
 
+  // This read waits behind Home's own, so that drawing the toast does not hold up the row.
+  async function habitsOf(tap) {
+    const read = (sql) => readHabits(forChild(sql, childOfTap(tap)), tap.bare?.type);
+    const habits = await db.read(read).catch(console.error);
+    return { ...habits, isTimed: useHomeMemory.getState().isTimed };
+  }
+
   return async function announce(first, offer) {
     let tap = first;
+    let habits = await habitsOf(tap);
     let toast;
     // Two quick presses each go on from the tap as the one before left it.
     const inTurn = createQueue();
-    // This read waits behind Home's own, so that drawing the toast does not hold up the row.
-    const read = await db.read((sql) => readHabits(sql, tap.bare?.type)).catch(console.error);
-    const habits = { ...read, isTimed: useHomeMemory.getState().isTimed };
+    const edit = (focus) => navigation.navigate('Entry', { id: latestEntryOf(tap).id, focus });
 
-    const latestEntry = () => tap.picks?.[0]?.entry ?? tap.entries[0];
-    const edit = (focus) => navigation.navigate('Entry', { id: latestEntry().id, focus });
+    /** Takes the tap a step on, and resolves with whether its toast is there to be shown anew. */
+    async function change(job, subject) {
+      const next = await write((sql, now) => job(sql, tap, subject, now));
+      if (next) tap = next;
+      return next && isShowing(toast);
+    }
 
     async function press(id) {
       const chip = chipsOf(tap, habits).find((each) => each.id === id);
-      const next = chip && (await write((sql, now) => pressChip(sql, tap, chip, now)));
-      if (!next) return;
-      tap = next;
-      if (!isShowing(toast)) return;
+      if (!chip || !(await change(pressChipForAll, chip))) return;
       if (chip.asksFor && !chip.isChosen) edit(chip.asksFor);
       else show();
     }
 
+    async function choose({ action, childId }) {
+      if (!(await change(action === 'move' ? moveTap : toggleAlso, childId))) return;
+      if (action === 'move') habits = await habitsOf(tap);
+      show();
+    }
+
+    async function takeBack() {
+      if (await undo(tap)) showToast({ message: t('home.undone') });
+    }
+
     function show() {
+      const { children } = store.getState();
       const remarks = remarksOn(tap);
+      const words = describeTap(tap, latestEntryOf(tap), t, format);
       toast = {
-        message: describeTap(tap, latestEntry(), t, format),
+        message: namingChildren(words, tap, children, t),
         tone: remarks?.caution || tap.isKept ? 'warning' : 'success',
         ...remarks,
-        offer,
+        offer: childOfTap(tap) === childOfTap(first) ? offer : undefined,
         chips: chipsOf(tap, habits).map((chip) => ({
           id: chip.id,
           label: describeChip(chip, t, format),
           isChosen: chip.isChosen,
           onPress: () => inTurn(() => press(chip.id)),
         })),
-        onUndo: () =>
-          inTurn(async () => (await undo(tap)) && showToast({ message: t('home.undone') })),
+        furtherChips: siblingChoicesFor(tap, children).map((choice) => ({
+          id: choice.id,
+          label: t(`home.children.${choice.action}`, { name: choice.name }),
+          isChosen: choice.isChosen,
+          onPress: () => inTurn(() => choose(choice)),
+        })),
+        onUndo: () => inTurn(takeBack),
         onEdit: () => edit(),
       };
       latest.current = toast;

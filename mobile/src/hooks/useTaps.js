@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { answerTimer, stepTimer, topUp } from '../db/nursing';
+import { forChild } from '../db/rows';
 import { endSleep, logEntry, tapSleep } from '../db/taps';
 import { authorOf, enderOf } from '../domain/members';
 import { interrupts } from '../domain/sleep';
@@ -37,9 +38,10 @@ export default function useTaps(store) {
     showToast({ tone: 'warning', message });
   }
 
-  /** Commits a job that gives a tap, and resolves with the tap if it wrote anything. */
+  /** Commits a job that gives a tap for the child on screen, and resolves with the tap if it wrote anything. */
   async function commit(job) {
-    const tap = await write(job);
+    const { childId } = store.getState();
+    const tap = await write((sql, now) => job(forChild(sql, childId), now));
     if (tap.begun || tap.ended) tellOfPartners(tap);
     if (!tap.entries?.length) return undefined;
     impactAsync();

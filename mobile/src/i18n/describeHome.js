@@ -1,5 +1,4 @@
 import { HOUR_MS } from '@baby-log/core';
-import { dayOf } from '../domain/calendar.js';
 import { isSolids } from '../domain/home.js';
 import { timeBetween } from '../domain/lengths.js';
 import { otherSide } from '../domain/nursing.js';
@@ -69,11 +68,22 @@ const HINTS = {
 /** In whole hours once it is one, since a button has little room. */
 function roughlyAgo(ms, t, format) {
   const h = Math.floor(ms / HOUR_MS);
-  return h > 0 ? t('time.ago', { duration: t('row.hours', { h }) }) : format.ago(ms);
+  return h > 0 && h < 48 ? t('time.ago', { duration: t('row.hours', { h }) }) : format.ago(ms);
 }
 
 /** The line under the title of the button for `type`. */
 export const describeButton = (type, home, t, format) => HINTS[type](home, t, format);
+
+/** The line under a child's name: nursing, asleep, or when they were last fed. */
+export function describeChild(child, t, format) {
+  const { timedNursing, runningSleep, lastFeed } = child;
+  if (timedNursing) return t(`row.timer.${timedNursing.timer}`);
+  if (runningSleep)
+    return t('home.asleep', { duration: format.duration(since(runningSleep, child)) });
+  if (!lastFeed) return child.isWhole ? t('home.children.noFeed') : '…';
+  const ago = roughlyAgo(since(lastFeed, child), t, format);
+  return t(isSolids(lastFeed) ? 'home.children.hadSolids' : 'home.children.fed', { ago });
+}
 
 /** "Bath", "Pumping × 2", from a list that names some things more than once. */
 const tally = (names) =>
@@ -82,25 +92,21 @@ const tally = (names) =>
     return length > 1 ? `${name} × ${length}` : name;
   });
 
-/** A handover's `heading`, and its `parts`. Notes come first, since a line may have to be cut short. */
-export function describeHandover(handover, partner, now, t, format) {
+/** A handover in parts. Notes come first, since a line may have to be cut short. */
+export function describeHandover(handover, t, format) {
   const { feeds, areBottles, volumeMl, solids, diapers, sleepMs, others, notes } = handover;
   const fed = [
     feeds && format.count(areBottles ? 'bottles' : 'feeds', feeds),
     volumeMl && format.quantity('amount_ml', volumeMl),
   ];
-  const key = handover.since < dayOf(now) ? 'home.handover.sinceYesterday' : 'home.handover.since';
-  return {
-    heading: t(key, { time: format.time(handover.since), name: format.memberName(partner) }),
-    parts: [
-      ...notes.map((note) => note.replace(/\s+/g, ' ').trim()),
-      fed.filter(Boolean).join(', '),
-      solids && format.count('solids', solids),
-      diapers && format.count('diapers', diapers),
-      sleepMs && t('home.handover.asleep', { duration: format.duration(sleepMs) }),
-      ...tally(others.map((entry) => describeEntry({ entry }, t, format).title)),
-    ].filter(Boolean),
-  };
+  return [
+    ...notes.map((note) => note.replace(/\s+/g, ' ').trim()),
+    fed.filter(Boolean).join(', '),
+    solids && format.count('solids', solids),
+    diapers && format.count('diapers', diapers),
+    sleepMs && t('home.handover.asleep', { duration: format.duration(sleepMs) }),
+    ...tally(others.map((entry) => describeEntry({ entry }, t, format).title)),
+  ].filter(Boolean);
 }
 
 export const nameOfMedicine = (dose, t) => dose.medicine_name ?? t('kinds.medicine');

@@ -1,5 +1,6 @@
 import { descriptionOf } from '@baby-log/core';
 import { shownLength } from '../domain/lengths.js';
+import { childOfTap } from '../domain/siblings.js';
 
 /** A chip's words: "Formula 120 ml", "Tylenol 2.5 ml", "Bath". */
 export function describeChip({ kind, food, values }, t, format) {
@@ -21,4 +22,13 @@ export function describeTap({ isCarriedOn, isKept }, entry, t, format) {
   }
   if (entry.medicine_name) return t('home.loggedMedicine', { name: entry.medicine_name });
   return isTitle ? t('home.loggedKind', { kind: t(titleKey) }) : t(`home.logged.${entry.type}`);
+}
+
+/** A tap's `words`, with whom it was for where Home has several `children`. */
+export function namingChildren(words, tap, children, t) {
+  if (children.length === 1) return words;
+  const names = [childOfTap(tap), ...Object.keys(tap.also ?? {})].map(
+    (id) => children.find(({ childId }) => childId === id)?.name,
+  );
+  return t('home.children.of', { name: names.join(', '), words });
 }

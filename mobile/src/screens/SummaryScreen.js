@@ -11,12 +11,13 @@ import useHandover from '../hooks/useHandover';
 import useHome from '../hooks/useHome';
 import { useHomeMemory } from '../stores/home';
 
-/** The whole of Home's card: the handover, and the doses of `{ medicine? }` among the temperatures. */
+/** The whole of Home's card: the handover, and the doses of `{ childId?, medicine? }` among the temperatures. */
 export default function SummaryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const home = useHome();
   const handoverIn = useHandover();
   const handover = home && handoverIn(home);
+  const child = home?.children.find(({ childId }) => childId === route.params?.childId) ?? home;
 
   function dismiss() {
     useHomeMemory.setState({ absence: null });
@@ -29,20 +30,23 @@ export default function SummaryScreen({ navigation, route }) {
         <Card testID="whole-handover">
           <View>
             <ThemedText variant="strong">{handover.heading}</ThemedText>
-            <DottedList variant="body" parts={handover.parts} />
+            {handover.ofEach.map((parts, at) => (
+              <DottedList key={at} variant="body" parts={parts} />
+            ))}
           </View>
           <Button label={t('home.handover.dismiss')} testID="dismiss-handover" onPress={dismiss} />
         </Card>
       )}
-      {home?.treatment.length > 0 && (
+      {child?.treatment.length > 0 && (
         <Treatment
-          treatment={home.treatment}
-          repeats={home.repeats}
-          now={home.now}
+          treatment={child.treatment}
+          repeats={child.repeats}
+          now={child.now}
+          name={home.children.length > 1 && child.name}
           medicine={route.params?.medicine}
         />
       )}
-      {home?.treatment.length === 0 && !handover && (
+      {child?.treatment.length === 0 && !handover && (
         <ThemedText tone="quiet">{t('summary.nothing')}</ThemedText>
       )}
     </Page>

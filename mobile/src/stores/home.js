@@ -3,12 +3,13 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { absenceSince } from '../domain/handover';
 
-const NO_TIMES = { seenAt: null, absence: null, sleptThrough: null, readRepeats: [] };
+const NO_TIMES = { seenAt: null, absence: null, acknowledged: [] };
+const MOST_ACKNOWLEDGED = 50;
 
 /**
  * What Home remembers on this device: whether nursing `isTimed`, when the parent last had the app in
- * view (`seenAt`), the long `absence` whose handover they have yet to dismiss, the time of the
- * last entry that they said the baby `sleptThrough`, and the ids of the doses in `readRepeats`.
+ * view (`seenAt`), the long `absence` whose handover they have yet to dismiss, and the ids of
+ * the entries whose notice they have `acknowledged`: a repeated dose, or a feed that the baby slept through.
  */
 export const useHomeMemory = create(
   persist(() => ({ isTimed: true, ...NO_TIMES }), {
@@ -27,6 +28,11 @@ export async function notePresence(now) {
     absence: absenceSince(seenAt, now, absence),
   }));
 }
+
+export const acknowledge = (ids) =>
+  useHomeMemory.setState(({ acknowledged }) => ({
+    acknowledged: [...new Set([...ids, ...acknowledged])].slice(0, MOST_ACKNOWLEDGED),
+  }));
 
 /** For a phone that starts afresh. `isTimed` is a setting, and stays with the others. */
 export const forgetHomeTimes = () => useHomeMemory.setState(NO_TIMES);

@@ -14,7 +14,7 @@ export const useToastFloor = create(() => ({ height: 0 }));
 /**
  * Shows one toast for 5 s. `tone` is 'success', 'warning' or 'danger'. `onEdit` and `onUndo` add
  * their buttons, and so does an `offer` of `{ id, label, onPress }`. Below them go a `note`, a
- * `caution`, for which the toast stays twice as long, and such `chips`, each of which `isChosen` or not.
+ * `caution`, for which the toast stays twice as long, and rows of such `chips` and `furtherChips`.
  */
 export function showToast(toast) {
   AccessibilityInfo.announceForAccessibility(

@@ -7,7 +7,7 @@ export default function DoseCaution({ form, others }) {
   const { remarksOn } = useDoseWords();
   const { changes, edited } = form;
   const isNear = (other) => Date.parse(other.started_at) < Date.parse(edited.started_at) + DAY_MS;
-  const isBeingStated = 'other_kind' in changes || 'medicine_name' in changes;
+  const isBeingStated = form.hasMoved || 'other_kind' in changes || 'medicine_name' in changes;
   if (!isBeingStated || !edited.medicine_name) return null;
 
   const { caution, note } = remarksOn(edited, others.filter(isNear));

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import AccountNotices from '../account/AccountNotices';
 import SyncNotices from '../status/SyncNotices';
+import AddedTwiceNotice from './AddedTwiceNotice';
 import StaleSleepNotice from './StaleSleepNotice';
 import StillAsleepNotice from './StillAsleepNotice';
 import StillNursingNotice from './StillNursingNotice';
@@ -13,6 +14,7 @@ export default function HomeCards() {
     <View style={styles.cards}>
       <AccountNotices />
       <SyncNotices />
+      <AddedTwiceNotice />
       <StillNursingNotice />
       <StillAsleepNotice />
       <SummaryCard />

@@ -3,32 +3,28 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
+import { childrenOnHome } from '../../domain/children';
 import { currentMembers } from '../../domain/members';
-import useStanding from '../../hooks/account/useStanding';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
-import useSyncStatus from '../../hooks/useSyncStatus';
+import useShowsSync from '../../hooks/useShowsSync';
 import IconTile from '../IconTile';
 import MemberBadge from '../MemberBadge';
 import Row from '../Row';
 import SyncLine from '../status/SyncLine';
 import ThemedText from '../ThemedText';
 import Touchable from '../Touchable';
+import ChildChips from './ChildChips';
 
-function HomeHeader() {
+/** One child's name over their age, in whose place a line about sync may run on under the badges. */
+function OnlyChild({ baby }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { baby, members } = useLog();
-  const format = useFormat();
-  const age = format.age(baby.birth_date, useNow(dayOf));
-  const isOffline = useSyncStatus(({ offline }) => offline);
-  const { isWhole } = useStanding();
-  const showsSync = isOffline || !isWhole;
-  const parents = currentMembers(members);
-
+  const age = useFormat().age(baby.birth_date, useNow(dayOf));
+  const showsSync = useShowsSync();
   return (
-    <Row style={styles.header}>
+    <>
       <Touchable
         label={`${baby.name}, ${age}, ${t('profile.title')}`}
         testID="open-profile"
@@ -42,6 +38,29 @@ function HomeHeader() {
           {showsSync ? '\u00a0' : age}
         </ThemedText>
       </Touchable>
+      <View style={styles.sync}>
+        <SyncLine />
+      </View>
+    </>
+  );
+}
+
+function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const log = useLog();
+  const format = useFormat();
+  const parents = currentMembers(log.members);
+  const children = childrenOnHome(log);
+  const isOnly = children.length === 1;
+
+  return (
+    <Row style={styles.header}>
+      {isOnly ? (
+        <OnlyChild baby={log.baby} />
+      ) : (
+        <ChildChips choices={children} shownId={log.baby.id} />
+      )}
       <Touchable
         label={[
           ...parents.map(format.badge),
@@ -51,19 +70,15 @@ function HomeHeader() {
           .join(', ')}
         testID="home-sharing"
         onPress={() => navigation.navigate('Sharing')}
-        style={styles.parents}
+        style={isOnly && styles.parents}
       >
-        <Row gap={6}>
+        <Row gap={isOnly ? 6 : 2}>
           {parents.map((member) => (
             <MemberBadge key={member.user_id} member={member} />
           ))}
           {parents.length === 1 && <IconTile name="person-add" size={32} round />}
         </Row>
       </Touchable>
-      {/* It takes the age's place, and may run on under the badges. */}
-      <View style={styles.sync}>
-        <SyncLine />
-      </View>
     </Row>
   );
 }

@@ -42,7 +42,7 @@ function Sides({ entry }) {
         {length}
       </ThemedText>
       <DottedList
-        variant="caption"
+        variant="small"
         tone="quiet"
         maxScale={MAX_SCALE}
         parts={[t(`chips.${entry.feed_kind}`), other > 0 && beside].filter(Boolean)}

@@ -1,30 +1,54 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { dayOf } from '../../domain/calendar';
 import useFormat from '../../hooks/useFormat';
 import useHomePart from '../../hooks/useHomePart';
+import useLog from '../../hooks/useLog';
+import useNow from '../../hooks/useNow';
+import useShowsSync from '../../hooks/useShowsSync';
 import { describeStrip } from '../../i18n/describeHome';
 import { useHomeMemory } from '../../stores/home';
 import { fontScale, space } from '../../theme';
 import Card from '../Card';
+import SyncLine from '../status/SyncLine';
 import ThemedText from '../ThemedText';
 import NursingTimer from './NursingTimer';
 
 const MAX_SCALE = 1.3;
 
+/** With several children their chips fill the header, so its second line stands here. */
+function WhoseLine({ hasDetails }) {
+  const { baby } = useLog();
+  const age = useFormat().age(baby.birth_date, useNow(dayOf));
+  if (useShowsSync()) return <SyncLine />;
+  return (
+    !hasDetails && (
+      <ThemedText variant="small" tone="quiet" maxScale={MAX_SCALE} numberOfLines={1}>
+        {`${baby.name} · ${age}`}
+      </ThemedText>
+    )
+  );
+}
+
 function Status({ isCompact }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { headline, details } = useHomePart((home) => describeStrip(home, t, format));
+  const hasSiblings = useHomePart((home) => home.children.length > 1);
+  // Large text leaves a line room for only one of the details, and a child's chip has the sleep.
+  const lines =
+    fontScale() > 1 ? details.slice(hasSiblings ? -1 : 0).join('\n') : details.join(' · ');
   return (
     <>
       <ThemedText role="heading" variant={isCompact ? 'strong' : 'heading'} maxScale={MAX_SCALE}>
         {headline}
       </ThemedText>
       {details.length > 0 && (
-        <ThemedText variant="caption" tone="quiet" maxScale={MAX_SCALE}>
-          {details.join(fontScale() > 1 ? '\n' : ' · ')}
+        <ThemedText variant="small" tone="quiet" maxScale={MAX_SCALE}>
+          {lines}
         </ThemedText>
       )}
+      {hasSiblings && <WhoseLine hasDetails={details.length > 0} />}
     </>
   );
 }

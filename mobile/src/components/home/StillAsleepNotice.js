@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import useHomePart, { useHomeTaps } from '../../hooks/useHomePart';
-import { useHomeMemory } from '../../stores/home';
+import { acknowledge, useHomeMemory } from '../../stores/home';
 import Chip from '../Chip';
 import { TYPE_ICONS } from '../Icon';
 import Notice from '../Notice';
@@ -13,13 +13,13 @@ const ASKS_AFTER = 2;
 export default function StillAsleepNotice() {
   const { t } = useTranslation();
   const format = useFormat();
-  const sleptThrough = useHomeMemory((memory) => memory.sleptThrough);
+  const acknowledged = useHomeMemory((memory) => memory.acknowledged);
   const { wake } = useHomeTaps();
   const doubtful = useHomePart(({ interruptions }) =>
-    interruptions.map((entry) => entry.started_at).filter((time) => time > (sleptThrough ?? '')),
+    interruptions.filter(({ id }) => !acknowledged.includes(id)),
   );
   if (doubtful.length < ASKS_AFTER) return null;
-  const [newest, first] = [doubtful[0], doubtful.at(-1)];
+  const first = doubtful.at(-1).started_at;
 
   return (
     <Notice icon={TYPE_ICONS.sleep} testID="still-asleep" isBrief message={t('home.stillAsleep')}>
@@ -31,7 +31,7 @@ export default function StillAsleepNotice() {
       <Chip
         label={t('home.isAsleep')}
         testID="slept-through"
-        onPress={() => useHomeMemory.setState({ sleptThrough: newest })}
+        onPress={() => acknowledge(doubtful.map(({ id }) => id))}
       />
     </Notice>
   );

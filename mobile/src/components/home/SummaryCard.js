@@ -16,14 +16,14 @@ function Line({ id, icon, tone, lead, words, mostLines, onTouch }) {
     <View testID={id} style={styles.line} onStartShouldSetResponder={onTouch}>
       <Icon name={icon} tone={tone} size={16} />
       <ThemedText
-        variant="caption"
-        tone={lead ? 'text' : tone}
+        variant="small"
+        tone={tone === 'warning' ? tone : 'text'}
         maxScale={MAX_SCALE}
         numberOfLines={mostLines}
         style={styles.words}
       >
         {lead && (
-          <ThemedText variant="label" maxScale={MAX_SCALE}>
+          <ThemedText variant="smallLabel" maxScale={MAX_SCALE}>
             {`${lead} `}
           </ThemedText>
         )}
@@ -44,12 +44,12 @@ export default function SummaryCard() {
     <Touchable
       label={lines.flatMap(({ lead, words }) => [lead ?? [], words].flat()).join(' ')}
       testID="summary-card"
-      onPress={() => navigation.navigate('Summary', { medicine: touched.current })}
+      onPress={() => navigation.navigate('Summary', touched.current)}
     >
       <Card style={styles.card}>
         <View style={styles.lines}>
-          {lines.map(({ medicine, ...line }, at) => (
-            <Line key={at} {...line} onTouch={() => void (touched.current = medicine)} />
+          {lines.map(({ opens, ...line }, at) => (
+            <Line key={at} {...line} onTouch={() => void (touched.current = opens)} />
           ))}
         </View>
         <Icon name="chevron-forward" tone="quiet" size={16} />

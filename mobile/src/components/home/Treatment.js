@@ -6,7 +6,7 @@ import { byMedicine, isDose, medicineOf } from '../../domain/medicine';
 import useDoseWords from '../../hooks/useDoseWords';
 import useFormat from '../../hooks/useFormat';
 import { describeRepeat, nameOfMedicine } from '../../i18n/describeHome';
-import { useHomeMemory } from '../../stores/home';
+import { acknowledge } from '../../stores/home';
 import Chip from '../Chip';
 import Notice from '../Notice';
 import Row from '../Row';
@@ -14,7 +14,7 @@ import ThemedText from '../ThemedText';
 import EntriesByDay from './EntriesByDay';
 
 /** One medicine's doses of the week, with the temperatures between them. It advises nothing. */
-export default function Treatment({ treatment, repeats, now, medicine }) {
+export default function Treatment({ treatment, repeats, now, medicine, name }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { doubt } = useDoseWords();
@@ -24,11 +24,16 @@ export default function Treatment({ treatment, repeats, now, medicine }) {
   const ofLastDay = doses.filter((dose) => now - Date.parse(dose.started_at) < DAY_MS);
 
   useEffect(() => {
-    useHomeMemory.setState({ readRepeats: repeats.map(([dose]) => dose.id) });
+    acknowledge(repeats.map(([dose]) => dose.id));
   }, [repeats]);
 
   return (
     <>
+      {name && (
+        <ThemedText role="heading" variant="heading">
+          {name}
+        </ThemedText>
+      )}
       {repeats.length > 0 && (
         <Notice message={repeats.map((pair) => describeRepeat(pair, t, format)).join('\n')} />
       )}

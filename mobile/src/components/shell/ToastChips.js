@@ -51,7 +51,7 @@ export default function ToastChips({ chips, maxScale }) {
           <Touchable
             key={id}
             label={label}
-            role="checkbox"
+            role={isChosen === undefined ? 'button' : 'checkbox'}
             aria-checked={isChosen}
             testID={`toast-${id}`}
             onPress={onPress}

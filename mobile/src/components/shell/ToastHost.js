@@ -14,7 +14,7 @@ import ToastChips from './ToastChips';
 const MAX_SCALE = 1.3;
 const QUICK = { enter: { type: 'timing', duration: 120 } };
 
-function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, chips, caution, note }) {
+function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, caution, note, ...rows }) {
   const { t } = useTranslation();
   const { raised, hairline, lift, tones } = usePalette();
   const actions = [offer, onUndo && { id: 'undo', label: t('common.undo'), onPress: onUndo }];
@@ -53,7 +53,7 @@ function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, chips, ca
           role="alert"
           testID="toast-caution"
           tone="warning"
-          variant="caption"
+          variant="small"
           maxScale={MAX_SCALE}
           style={styles.remark}
         >
@@ -61,11 +61,14 @@ function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, chips, ca
         </ThemedText>
       )}
       {Boolean(note) && (
-        <ThemedText variant="caption" maxScale={MAX_SCALE} style={styles.remark}>
+        <ThemedText variant="small" maxScale={MAX_SCALE} style={styles.remark}>
           {note}
         </ThemedText>
       )}
-      {chips?.length > 0 && <ToastChips key={chips[0].id} chips={chips} maxScale={MAX_SCALE} />}
+      {[rows.chips, rows.furtherChips].map(
+        (chips) =>
+          chips?.length > 0 && <ToastChips key={chips[0].id} chips={chips} maxScale={MAX_SCALE} />,
+      )}
     </View>
   );
 }

@@ -31,6 +31,20 @@ export default {
         doubt: '{{name}}’s latest doses may be missing',
       },
       handover: { dismiss: 'Got it' },
+      children: {
+        label: 'Children',
+        of: '{{name}}: {{words}}',
+        fed: 'Fed {{ago}}',
+        hadSolids: 'Solids {{ago}}',
+        noFeed: 'No feed yet',
+        also: '+ {{name}} too',
+        move: 'Move to {{name}}',
+        twice: '{{name}} has two profiles, with the same birth date.',
+        makeOne: 'Make one',
+        makeOneTitle: 'Make one child of the two?',
+        makeOneMessage:
+          '{{name}} will have one profile, with the records of both. This can’t be undone. If they are two children, change one name instead.',
+      },
     },
     summary: {
       title: 'At a glance',
@@ -54,6 +68,7 @@ export default {
       timer: {
         running: null,
         paused: null,
+        pause: '멈춤',
         minutes: '{{m}}분 {{s}}초',
         beside: { breast_left: '왼쪽 {{duration}}', breast_right: '오른쪽 {{duration}}' },
         forgotten: '아직 수유 중인가요? {{time}} 수유의 타이머가 켜져 있어요.',
@@ -70,6 +85,20 @@ export default {
         doubt: '{{name, 의}} 최근 투약이 빠졌을 수 있어요',
       },
       handover: { dismiss: '확인했어요' },
+      children: {
+        label: '아이',
+        of: '{{name}}: {{words}}',
+        fed: '수유 {{ago}}',
+        hadSolids: '이유식 {{ago}}',
+        noFeed: '수유 기록 없음',
+        also: '+ {{name}}도',
+        move: '{{name}}에게 옮기기',
+        twice: '생년월일이 같은 {{name}} 프로필이 두 개 있어요.',
+        makeOne: '하나로 합치기',
+        makeOneTitle: '한 아이로 합칠까요?',
+        makeOneMessage:
+          '두 프로필의 기록이 {{name}} 프로필 하나에 모이고, 되돌릴 수 없어요. 서로 다른 아이라면 한쪽 이름을 바꿔 주세요.',
+      },
     },
     summary: {
       title: '한눈에 보기',
