@@ -159,7 +159,7 @@ test('signing out sends what waits, and leaves nothing of the account on the pho
     [code, owner.email],
   );
   const home = await page.evaluate(() => JSON.parse(localStorage.home).state);
-  assert.deepEqual(home, { isTimed: true, seenAt: null, absence: null, sleptThrough: null });
+  assert.deepEqual(home, { isTimed: true, seenAt: null, absence: null, acknowledged: [] });
 });
 
 test('Settings signs the other phones out, and this one offline, with an export of what is lost', async (t) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { toInstant } from '@baby-log/core';
-import { anonymous, entry, ok } from '../backend/test/support/parents.js';
+import { anonymous, baby, entry, ok } from '../backend/test/support/parents.js';
 import { until } from '../mobile/test/support/until.js';
 import { byId, sees, seesNo, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
@@ -105,6 +105,25 @@ test('with another birth date, “without” comes first, and that log can be de
   await tap(dad, 'tab-home');
   await homeEntries(dad, 1);
   await serverEntries(owner, 1);
+});
+
+test('a joiner is asked which twin their baby is, and the entries go to that one', async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const seou = baby({ name: 'Seo-u', birth_date: '2026-10-08' });
+  await ok(owner.push({ children: true, babies: [seou] }));
+  const dad = await parentWith(t, server, ['diaper'], { baby: { name: 'Peanut' } });
+
+  await previewFromSharing(dad, owner.code);
+  await sees(dad, 'Join Jiwoo and Seo-u’s log');
+  await sees(dad, 'Peanut is added to the log as another child');
+  await tap(dad, 'pair-0-1');
+  await sees(dad, /The names differ[^]*Peanut[^]*Seo-u/);
+  await tap(dad, 'join-confirm');
+  const diaperOf = async () =>
+    (await owner.pullEntries({ children: 1 })).find(({ type }) => type === 'diaper');
+  await until(diaperOf);
+  assert.equal((await diaperOf()).baby_id, seou.id);
 });
 
 test('a merge brings measurements, and a bounced tap in its review answers for one pair', async (t) => {

@@ -15,7 +15,7 @@ export default {
       'Nothing leaves your phone until you ask for an email code or enter an invite code. After that the app talks only to this server. It has no analytics, push service or ad network.',
     sections: {
       'On your phone': [
-        'The baby’s name, birth date and sex, the entries and measurements, the parents’ names and your email. They stay until you sign out or delete your account.',
+        'Each child’s name, birth date and sex, the entries and measurements, the parents’ names and your email. They stay until you sign out or delete your account.',
         'The app adds no encryption to the phone’s own. The phone’s backups hold the log and the settings, if you have them on, and never your sign-in.',
         'A file that you import is read on the phone. The caregivers’ names in it become part of its records.',
         'On Android, while a widget is on the home screen, other apps on the phone can read its picture: the times of the last feed, diaper and sync, and with several children a first name.',
@@ -46,7 +46,7 @@ export default {
       ],
       'What is erased at once': [
         'Your email and display name from the server, and every record from the phone that you delete on.',
-        'If you own the log, all of it from the server: the baby’s details, the entries and the measurements.',
+        'If you own the log, all of it from the server: the children’s details, the entries and the measurements.',
       ],
       'What stays': [
         'If you joined someone else’s log, your entries stay in it, without your name. So do the caregivers’ names in a file that was imported.',

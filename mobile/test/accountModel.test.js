@@ -9,6 +9,7 @@ const seed = Number(process.env.ACCOUNT_SEED ?? 1);
 
 const WEIGHTS = {
   log: 8,
+  addChild: 3,
   edit: 3,
   delete: 5,
   sync: 10,
@@ -57,7 +58,7 @@ const OPENINGS = [
   play(`${SHARED}, link 1, link 3, link 2, sync 3, part 1, delete 1, sync 3`),
 ];
 
-test('however two parents join, part and sign in, the log keeps its records and their authors', async (t) => {
+test('however two parents join, part and sign in, the log keeps its records, their authors and their children', async (t) => {
   const world = await openWorld(t, { listen: false });
   const emptyServer = await world.server.snapshot();
   const story = fc.asyncProperty(

@@ -9,8 +9,9 @@ const storedIdsOn = async (phone) =>
   );
 
 export function openLedger(world, phones) {
-  /** By record: whose it is. By "household record": its first author there, and who may delete it. */
+  /** By record: who logged it, and for which child. By "household record": its first author there, and who may delete it. */
   const loggedBy = new Map();
+  const loggedFor = new Map();
   const authors = new Map();
   const deletedIn = new Set();
   /** The records that a parent chose to do away with, and the logs whose owner did. */
@@ -34,7 +35,10 @@ export function openLedger(world, phones) {
     for (const entry of entries) if (erasable.has(entry.household_id)) givenUp.add(entry.id);
   }
 
-  const noteLogged = (phone, id) => loggedBy.set(id, phone.parent.name);
+  function noteLogged(phone, id, child) {
+    loggedBy.set(id, phone.parent.name);
+    loggedFor.set(id, child.name);
+  }
   const giveUp = (id) => givenUp.add(id);
 
   async function giveUpAllOn(phone) {
@@ -72,8 +76,10 @@ export function openLedger(world, phones) {
       assert.ok(!parent || display_name.startsWith(parent.name), `${display_name} is ${email}`);
     }
     for (const phone of phones) {
-      const members = (await phone.log())?.members;
-      for (const { id, recorded_by } of await liveOn(phone)) {
+      const { members, children } = (await phone.log()) ?? {};
+      for (const { id, recorded_by, baby_id } of await liveOn(phone)) {
+        const child = children.find((each) => each.id === baby_id);
+        assert.equal(child?.name, loggedFor.get(id), `${id} has changed child`);
         // A deleted account leaves no name, but nothing puts an entry under the other parent's.
         const shown = findMember(members, recorded_by)?.display_name;
         assert.ok(

@@ -1,16 +1,23 @@
 // Two parents with two phones each do what the screens would let them, and a ledger keeps the truth.
 import assert from 'node:assert/strict';
+import { addChild, showChild } from '../../src/db/children.js';
 import { readQuestion } from '../../src/db/question.js';
 import { listSetAside } from '../../src/db/setAside.js';
 import { currentMembers } from '../../src/domain/members.js';
 import { DAD, MUM } from './family.js';
 import { liveOn, openLedger } from './ledger.js';
+import { BABY } from './log.js';
 import { loseReply, offline } from './network.js';
 import { stepsOn, undo } from './steps.js';
 
 const PARENTS = [
   { name: 'Mum', email: MUM, partnersEmail: DAD },
   { name: 'Dad', email: DAD, partnersEmail: MUM },
+];
+// A twin and a sibling of the child that every log begins with.
+const FURTHER_CHILDREN = [
+  { ...BABY, name: 'Seo-u' },
+  { ...BABY, name: 'Hana', birth_date: '2024-03-01' },
 ];
 const FAULTS = { request: offline, reply: loseReply };
 
@@ -65,9 +72,17 @@ export async function startLives(world) {
   };
 
   const WITH_LOG = {
-    async log(phone) {
-      const { id } = await phone.add();
-      ledger.noteLogged(phone, id);
+    async addChild(phone, { pick }) {
+      const { children } = await phone.log();
+      const child = among(FURTHER_CHILDREN, pick);
+      if (children.some(({ name }) => name === child.name)) return;
+      const { id } = await phone.db.write((sql) => addChild(sql, child, phone.now()));
+      await phone.db.write((sql) => showChild(sql, id));
+    },
+    async log(phone, { pick }) {
+      const child = among((await phone.log()).children, pick);
+      const { id } = await phone.add({ baby_id: child.id });
+      ledger.noteLogged(phone, id, child);
       // Its notice says that what is logged now goes with the account.
       if ((await phone.state()) === 'deleting') ledger.giveUp(id);
     },
