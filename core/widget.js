@@ -16,6 +16,8 @@ export const tapRule = z.object({
   id: idRule.toLowerCase(),
   type: z.enum(TAP_TYPES),
   tappedAt: millisecondsRule,
+  // The child that the widget showed. A tap with none is the first child's.
+  babyId: idRule.optional(),
 });
 
 /**
@@ -26,13 +28,14 @@ export function entriesOfTaps(taps) {
   const previous = {};
   return [...taps]
     .sort((a, b) => a.tappedAt - b.tappedAt || (a.id < b.id ? -1 : 1))
-    .filter(({ type, tappedAt }) => {
-      const isBounce = tappedAt - previous[type] < BOUNCE_MS;
-      previous[type] = tappedAt;
+    .filter(({ type, tappedAt, babyId }) => {
+      const button = `${type} ${babyId}`;
+      const isBounce = tappedAt - previous[button] < BOUNCE_MS;
+      previous[button] = tappedAt;
       return !isBounce;
     })
-    .map(({ id, type, tappedAt }) => {
+    .map(({ id, type, tappedAt, babyId }) => {
       const at = toInstant(tappedAt);
-      return { id, type, started_at: at, updated_at: at };
+      return { id, type, started_at: at, updated_at: at, ...(babyId && { baby_id: babyId }) };
     });
 }

@@ -15,11 +15,11 @@ export const endWidgetTokensOf = (db, userId) =>
 export const findWidgetCaller = (db, hash) =>
   db.selectFrom('tokens').select('user_id').where('widget_hash', '=', hash).executeTakeFirst();
 
-/** The stored entry of a type that is not deleted and began last, at `until` or before. */
-export async function findLatestEntry(db, householdId, type, until) {
+/** The stored entry of a lane that is not deleted and began last, at `until` or before. */
+export async function findLatestEntry(db, householdId, lane, until) {
   const { rows } = await sql`
     select kind, body, checksum from records
-    where household_id = ${householdId} and lane = ${type} and happened_at <= ${until}
+    where household_id = ${householdId} and lane = ${lane} and happened_at <= ${until}
     order by happened_at desc limit ${A_FEW}`.execute(db);
   const row = rows.find(isSound);
   return row && JSON.parse(row.body);

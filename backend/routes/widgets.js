@@ -21,9 +21,18 @@ export function widgetRoutes(app, context) {
     schema: {
       summary: "Stores a widget's taps, and gives the times of the last feed and diaper",
       security: [{ bearer: [] }],
-      body: z.object({ household_id: idRule, now: millisecondsRule, taps: uncheckedList(tapRule) }),
+      body: z.object({
+        household_id: idRule,
+        now: millisecondsRule,
+        taps: uncheckedList(tapRule),
+        // Apart from `taps`, which a server that knows of one child would store as the first child's.
+        child: z.object({ id: idRule, taps: uncheckedList(tapRule) }).optional(),
+      }),
       response: {
-        200: z.object({ latest: z.partialRecord(z.enum(TAP_TYPES), millisecondsRule) }),
+        200: z.object({
+          latest: z.partialRecord(z.enum(TAP_TYPES), millisecondsRule),
+          baby_id: z.string().optional(),
+        }),
       },
     },
     handler: ({ caller, body }) => syncWidget(context, caller, body),

@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '#core';
-import { AT, entry, family, later, ok, phone, refused, soloOwner } from './support/parents.js';
+import {
+  AT,
+  baby,
+  entry,
+  family,
+  later,
+  ok,
+  phone,
+  refused,
+  soloOwner,
+} from './support/parents.js';
 import { testServer } from './support/setup.js';
 
 const NOW = Date.parse(AT);
@@ -148,4 +158,17 @@ test('a widget hears nothing of a log that its owner has deleted', async () => {
   const widget = await widgetOf(partner);
   await ok(owner.call('DELETE', '/account'));
   await refused(widget.sync([tap('feed')]), '403 household_deleted');
+});
+
+test("a further child's taps and times are that child's, and wait while the server lacks the child", async () => {
+  const owner = await soloOwner(server);
+  const widget = await widgetOf(owner);
+  const second = baby({ name: 'Seo-u' });
+  const [hers, his] = [tap('feed', NOW - 100), { ...tap('feed'), babyId: second.id }];
+  const asSecond = () => ok(widget.sync([], { child: { id: second.id, taps: [his] } }));
+  assert.deepEqual(await asSecond(), { latest: {} });
+
+  await ok(owner.push({ babies: [second], children: true }));
+  assert.deepEqual(await asSecond(), { latest: { feed: NOW }, baby_id: second.id });
+  assert.deepEqual(await ok(widget.sync([hers])), { latest: { feed: hers.tappedAt } });
 });
