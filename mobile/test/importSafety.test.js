@@ -73,9 +73,11 @@ for (const [what, changes] of Object.entries({
 }
 
 test('a row keeps its id in another zone, in a spreadsheet, and in later versions', async () => {
-  const idOf = async (time) =>
-    (await planOf({ 'a.csv': `Time of feeding,Milk type,Amount(ml)\n${time},Formula,90` }))
-      .events[0][0].id;
+  async function idOf(time) {
+    const db = await openLog();
+    await importInto(db, { 'a.csv': `Time of feeding,Milk type,Amount(ml)\n${time},Formula,90` });
+    return (await liveRecords(db))[0].id;
+  }
   const id = await idOf('03/14/2026 6:00:12 PM');
   process.env.TZ = 'Asia/Seoul';
   const elsewhere = await idOf('2026-03-14 18:00');

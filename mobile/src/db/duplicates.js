@@ -7,6 +7,7 @@ import {
   yieldsFor,
 } from '@baby-log/core';
 import { isOpenPair, pairDuplicates } from '../domain/duplicates.js';
+import { readChildren } from './children.js';
 import { editRow } from './edits.js';
 import {
   entriesAround,
@@ -17,13 +18,13 @@ import {
   selectEntries,
 } from './entries.js';
 import { readMembers } from './members.js';
-import { CURRENT_LOG, findRecords } from './rows.js';
+import { CURRENT_LOG, findRecords, forChild, SHOWN_CHILD } from './rows.js';
 
 const WINDOW_SECONDS = DUPLICATE_WINDOW_MS / 1000;
 
 export const idsOf = (pair) => pair.map((entry) => entry.id);
 
-/** The likely duplicates around the entries that start `from` one instant `to` another. */
+/** One child's likely duplicates around the entries that start `from` one instant `to` another. */
 async function pairsAround(sql, { from, to }) {
   // Only an entry with a neighbour of its type within minutes can be one, and few have.
   const candidates = await selectEntries(
@@ -41,7 +42,7 @@ async function pairsAround(sql, { from, to }) {
          CROSS JOIN entries AS pair
            ON pair.log_id = moved.log_id AND pair.id IN (moved.id, moved.moved_from)
          WHERE moved.log_id = ${CURRENT_LOG} AND moved.moved_from IS NOT NULL
-           AND moved.deleted = 0 AND pair.deleted = 0
+           AND moved.baby_id = ${SHOWN_CHILD} AND moved.deleted = 0 AND pair.deleted = 0
      ) ORDER BY started_at DESC, id`,
     [
       JSON.stringify(ENTRY_TYPES),
@@ -61,7 +62,9 @@ export async function findMergePairs(sql, topic = 'merged') {
   const notice = await sql.first(`SELECT detail FROM ${UNSEARCHED}`, [topic]);
   if (!notice) return;
   const span = JSON.parse(notice.detail);
-  const found = span.from ? await pairsAround(sql, span) : [];
+  const found = [];
+  for (const child of span.from ? await readChildren(sql) : [])
+    found.push(...(await pairsAround(forChild(sql, child.id), span)));
   const pairs = found.map(([a, b]) => [a.id, b.id, a.updated_at + b.updated_at]);
   await sql.run('UPDATE notices SET detail = ? WHERE topic = ?', [
     JSON.stringify({ ...span, pairs }),
@@ -108,7 +111,7 @@ export async function duplicatesOf(sql, id) {
   const entry = await findEntry(sql, id);
   if (!entry) return [];
   const start = Date.parse(entry.started_at);
-  const around = await entriesAround(sql, start, start + DAY_MS, [entry.type]);
+  const around = await entriesAround(forChild(sql, entry.baby_id), start, start + DAY_MS, [entry.type]);
   const pairs = pairDuplicates(around, await readMembers(sql));
   return pairs.map(idsOf).filter((ids) => ids.includes(id));
 }

@@ -1,115 +1,150 @@
 import { DAY_MS, isTakenBack } from '@baby-log/core';
+import { itemsOf } from '../domain/import/plan.js';
 import { inBatches, partOf } from '../domain/import/steps.js';
 import { countAdded, exampleOf, startSummary, tally } from '../domain/import/summary.js';
 import { bringRow, judgeOpenSleeps, removeStray } from '../domain/steps/bringing.js';
 import { matchMoved } from '../domain/steps/moved.js';
-import { isKeyed, recordOf } from '../domain/steps/planned.js';
+import { idOfRow, isKeyed, isOwnExport } from '../domain/steps/planned.js';
+import { addChild } from './children.js';
 import { END_OF_TIME, entriesAround } from './entries.js';
-import { findMissing, matchEvents, readMeasured } from './matching.js';
+import { listImported, matchEvents, readMeasured } from './matching.js';
 import { readServerTime } from './phone.js';
-import { CURRENT_LOG, findRecords, LOGGED_KINDS, storeRecords } from './rows.js';
+import { CURRENT_LOG, findRecords, forChild, LOGGED_KINDS, storeRecords } from './rows.js';
 import { finishStep, newStepId, storeBringings } from './steps.js';
+
+// An import holds each row against the log, and tells a `writer` what is to be done: `add(kind, rows)`
+// for those that are new, `bring(kind, bringings)` for the log's own, and `markMoved(movedFrom)`.
+// The preview does the same with a writer that does nothing.
 
 const BATCH = 2500;
 
-/**
- * Holds each row of a plan against the log. What they do to its records goes to `bring(kind,
- * bringings)`, a batch at a time. Gives the `summary`, the `fresh` rows, and the ids that were `met`.
- */
-async function compare(sql, plan, now, pause, bring) {
-  const summary = startSummary(plan);
-  const fresh = [];
-  const met = new Set(plan.strays);
+// Before there is a log, the child has no id and no records.
+const NO_CHILD = '00000000-0000-4000-8000-000000000000';
+
+const kindOf = (event) => itemsOf(event)[0].kind;
+
+/** Gives `sort(row)`, which counts a row of `matchEvents`, and says if it `isNew` or gives its `bringing`. */
+async function openSorter(sql, { child, events, lastWaking }, baby_id, summary, now) {
   const nowMs = await readServerTime(sql, now);
   const sleeps = await entriesAround(sql, now - DAY_MS, END_OF_TIME, ['sleep']);
-  const cannotRun = judgeOpenSleeps(sleeps, plan.lastWaking, now);
-  const measuredIds = new Set();
-  for (const event of plan.events)
-    if (event[0].kind === 'measurements') for (const { id } of event) measuredIds.add(id);
-  const measured = await readMeasured(sql, (id) => measuredIds.has(id));
+  const cannotRun = judgeOpenSleeps(sleeps, lastWaking, now);
+  const idsOf = (event) => itemsOf(event).map((item, place) => idOfRow(item, place, child));
+  const ownIds = new Set(events.filter((event) => kindOf(event) === 'measurements').flatMap(idsOf));
+  // Two rows can tell of one typed measurement, and the first speaks for both.
+  const aliases = new Set();
+  const measured = await readMeasured(sql, (id) => ownIds.has(id));
 
-  function bringingOf(row) {
-    const { item, record, stamp } = row;
-    const leaveOut = (reason) => tally(summary.leftOut, reason, exampleOf(item));
+  return function sort(row) {
+    const { item, record } = row;
+    function leaveOut(reason) {
+      tally(summary.leftOut, reason, exampleOf(item));
+      return {};
+    }
     let { stored } = row;
     if (!stored || isTakenBack(stored)) {
       // A sleep of our own export is the parent's record, and Home asks for its end.
-      if (item.event && cannotRun(record)) return leaveOut('no_end');
-      if (item.kind === 'measurements') stored = measured.sameAs(record) ?? stored;
+      if (!isOwnExport(item) && cannotRun(record)) return leaveOut('no_end');
+      const same = item.kind === 'measurements' && measured.sameAs({ ...record, baby_id });
+      if (same && aliases.has(same.id)) return leaveOut('already_here');
+      if (same) aliases.add(same.id);
+      stored = same || stored;
     }
-    if (!stored) {
-      fresh.push({ item, id: record.id, stamp });
-      return countAdded(summary, item, record);
-    }
-    // Two rows can tell of one typed measurement, and the first speaks for both.
-    const isFirst = !met.has(stored.id) && met.add(stored.id);
-    const bringing = isFirst && bringRow(row, stored, { ofDay: measured.ofDay(stored), nowMs });
-    if (bringing?.effect === 'added') countAdded(summary, item, record);
+    const bringing = stored && bringRow(row, stored, { ofDay: measured.ofDay(stored), nowMs });
+    if (!stored || bringing?.effect === 'added') countAdded(summary, child, item, record);
     else if (bringing?.effect === 'changed') summary.corrected += 1;
     else leaveOut('already_here');
-    return bringing;
-  }
+    return { isNew: !stored, bringing };
+  };
+}
 
-  async function compareBatch(events) {
+/** Holds one child's `part` of a plan against the log, and counts it in `summary`. */
+async function comparePart(sql, part, baby_id, summary, writer, now, pause) {
+  const sort = await openSorter(sql, part, baby_id, summary, now);
+  const missing = new Set(await listImported(sql, part.files));
+  const strays = new Set(part.strays);
+  const mayHaveMoved = [];
+
+  async function compare(events) {
     for (const kind of LOGGED_KINDS) {
-      const ofKind = events.filter(([item]) => item.kind === kind);
+      const ofKind = events.filter((event) => kindOf(event) === kind);
       if (ofKind.length === 0) continue;
-      await bring(kind, (await matchEvents(sql, kind, ofKind)).map(bringingOf).filter(Boolean));
+      const [added, bringings] = [[], []];
+      for (const row of await matchEvents(sql, kind, part.child, ofKind)) {
+        const { isNew, bringing } = sort(row);
+        if (isNew) added.push(row);
+        if (bringing) bringings.push(bringing);
+        if (isNew && missing.size > 0 && !isKeyed(row.item)) mayHaveMoved.push(row);
+        missing.delete(row.record.id);
+        strays.delete(row.record.id);
+      }
+      await writer.add(kind, added, baby_id);
+      await writer.bring(kind, bringings);
     }
   }
-  await inBatches(plan.events, pause, compareBatch, BATCH);
+  await inBatches(part.events, pause, compare, BATCH);
 
-  const strays = (await findRecords(sql, 'entries', plan.strays)).map(removeStray).filter(Boolean);
-  await bring('entries', strays);
-  summary.corrected += strays.length;
+  const removals = (await findRecords(sql, 'entries', [...strays])).flatMap(removeStray);
+  await writer.bring('entries', removals);
+  summary.corrected += removals.length;
 
-  const movedFrom = await findMoved(sql, plan, fresh, met);
-  return { summary: { ...summary, moved: movedFrom.size }, fresh, movedFrom };
+  if (mayHaveMoved.length === 0) return;
+  const gone = await findRecords(sql, 'entries', [...missing].filter((id) => !strays.has(id)));
+  const movedFrom = matchMoved(mayHaveMoved, gone);
+  await writer.markMoved(movedFrom);
+  summary.moved += movedFrom.length;
 }
 
-/** By the id of a `fresh` row, that of the earlier entry which it may stand for. */
-async function findMoved(sql, plan, fresh, met) {
-  const missing = fresh.length > 0 ? await findMissing(sql, plan.files, met) : [];
-  const moved = matchMoved(missing);
-  for (const { item, id } of missing.length > 0 ? fresh : []) {
-    if (item.kind === 'entries' && !isKeyed(item))
-      moved.consider({ ...recordOf(item), id }, item.file);
+async function comparePlan(sql, plan, writer, now, pause) {
+  const summary = startSummary(plan);
+  const log = await sql.first(`SELECT baby_id FROM logs WHERE id = ${CURRENT_LOG}`);
+  for (const [at, part] of plan.parts.entries()) {
+    const baby_id = part.child.id ?? log?.baby_id ?? NO_CHILD;
+    const share = partOf(pause, at / plan.parts.length, (at + 1) / plan.parts.length);
+    await comparePart(forChild(sql, baby_id), part, baby_id, summary, writer, now, share);
   }
-  return moved.settle();
+  return summary;
 }
+
+const NO_WRITER = { add() {}, bring() {}, markMoved() {} };
 
 /** What `importPlan` would do now, as an `ImportSummary`. It works before there is a log too. */
-export const previewPlan = async (sql, plan, now, pause) =>
-  (await compare(sql, plan, now, pause, () => {})).summary;
+export const previewPlan = (sql, plan, now, pause) => comparePlan(sql, plan, NO_WRITER, now, pause);
+
+/** Writes as the step `id`, and adds to `served` the ids of the children that it writes for. */
+const writerFor = (sql, id, served) => ({
+  add(kind, rows, baby_id) {
+    if (rows.length > 0) served.add(baby_id);
+    const records = rows.map(({ record, stamp }) =>
+      Object.assign(record, { baby_id, updated_at: stamp, steps: id }),
+    );
+    return storeRecords(sql, kind, records, 'pending');
+  },
+  bring(kind, bringings) {
+    for (const { before } of bringings) served.add(before.baby_id);
+    return storeBringings(sql, id, kind, bringings);
+  },
+  markMoved: (pairs) =>
+    sql.run(
+      `UPDATE entries SET moved_from = pair.value ->> 1 FROM json_each(?) AS pair
+       WHERE (log_id, entries.id) = (${CURRENT_LOG}, pair.value ->> 0)`,
+      [JSON.stringify(pairs)],
+    ),
+});
 
 /** Brings a plan into the current log, as one step. Gives its `ImportSummary`. */
 export async function importPlan(sql, plan, now, pause) {
-  const step = await newStepId(sql, now);
-  let written = 0;
-  function bring(kind, bringings) {
-    written += bringings.length;
-    return storeBringings(sql, step, kind, bringings);
-  }
-  const { summary, fresh, movedFrom } = await compare(sql, plan, now, partOf(pause, 0, 0.3), bring);
-  if (written + fresh.length === 0) return summary;
+  const id = await newStepId(sql, now);
+  const served = new Set();
+  const summary = await comparePlan(sql, plan, writerFor(sql, id, served), now, pause);
+  if (served.size === 0) return summary;
 
-  const { baby_id } = await sql.first(`SELECT baby_id FROM logs WHERE id = ${CURRENT_LOG}`);
-  const toRecord = ({ item, id, stamp }) =>
-    Object.assign(recordOf(item), {
-      ...{ id, baby_id, updated_at: stamp, steps: step },
-      ...(movedFrom.has(id) && { moved_from: movedFrom.get(id) }),
-    });
-  async function store(batch) {
-    for (const kind of LOGGED_KINDS) {
-      const ofKind = batch.filter(({ item }) => item.kind === kind);
-      await storeRecords(sql, kind, ofKind.map(toRecord), 'pending');
-    }
-  }
-  await inBatches(fresh, partOf(pause, 0.3, 1), store, BATCH);
+  const added = plan.parts.map(({ child }) => child).filter((child) => child.profile && served.has(child.id));
+  for (const child of added) await addChild(sql, { ...child.profile, id: child.id }, now);
 
   const { entries, measurements, corrected: changed, from, to } = summary;
   const brought = { entries, measurements, changed, from, to };
-  const name = [...new Set(plan.files.map(({ app }) => app))].join(', ');
-  await finishStep(sql, { id: step, how: 'imported', brought, name }, now);
+  const name = [...new Set(plan.parts.flatMap(({ files }) => files.map(({ app }) => app)))].join(', ');
+  const children = { added: added.map((child) => child.id) };
+  await finishStep(sql, { id, how: 'imported', brought, name, children }, now);
   return summary;
 }

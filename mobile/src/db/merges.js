@@ -173,5 +173,5 @@ export async function mergeLog(sql, logId, now) {
 
   await planLog(sql, logId, PLAN.merged);
   const { name } = await readBaby(sql, logId);
-  return finishStep(sql, { id: step, how: 'merged', brought, name, from_log: logId }, now);
+  return finishStep(sql, { id: step, how: 'merged', brought, name, from_log: logId, children: { added: [] } }, now);
 }

@@ -26,6 +26,8 @@ import { dropLog, PLAN } from './setAside.js';
  * @property {Brought} brought
  * @property {string} name The app that the files were from, or the baby of the merged log.
  * @property {?number} from_log The log that was merged. It stays out of sight, for Undo to fill again.
+ * @property {{ added: string[], own?: object }} children The ids of those that the step added. `own`
+ *   has, by the id of each child of this log, that of the merged log's child who was paired with it.
  */
 
 export const bringsAnything = ({ entries, measurements, changed }) =>
@@ -47,7 +49,7 @@ export async function listSteps(sql, now) {
      ORDER BY id DESC`,
     [oldestAt(now)],
   );
-  return rows.map((row) => ({ ...row, brought: JSON.parse(row.brought) }));
+  return rows.map((row) => ({ ...row, brought: JSON.parse(row.brought), children: JSON.parse(row.children) }));
 }
 
 /** Makes the steps that were taken `until` then final, and lets go of what their Undo needed. */
@@ -78,14 +80,15 @@ export async function storeBringings(sql, id, kind, bringings) {
 }
 
 /** Lists a step that has been taken, and tells both parents of it. */
-export async function finishStep(sql, { id, how, brought, name, from_log = null }, now) {
-  await sql.run(`INSERT INTO steps VALUES (?, ${CURRENT_LOG}, ?, ?, ?, ?, ?, 0)`, [
+export async function finishStep(sql, { id, how, brought, name, from_log = null, children }, now) {
+  await sql.run(`INSERT INTO steps VALUES (?, ${CURRENT_LOG}, ?, ?, ?, ?, ?, ?, 0)`, [
     id,
     how,
     now,
     JSON.stringify(brought),
     name,
     from_log,
+    JSON.stringify(children),
   ]);
   await forgetSteps(sql, oldestAt(now));
   // A parent who has joined waits for word of their records, even if none was new.

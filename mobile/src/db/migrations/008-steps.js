@@ -3,6 +3,7 @@ const inEach = (statement) => KINDS.map(statement).join(';');
 
 const CURRENT_LOG = '(SELECT log_id FROM phone)';
 const idAt = (ms) => `printf('%011x', ${ms}) || substr(lower(hex(randomblob(3))), 2)`;
+const NO_CHILDREN = `'{"added":[]}'`;
 const stepThat = (how) => `(SELECT id FROM steps WHERE how = '${how}')`;
 
 // Version 1.1 could undo its last merge and its last import. Each becomes a step.
@@ -10,7 +11,7 @@ const MERGED_AT = 'merged_at + (SELECT server_offset_ms FROM phone)';
 const LAST_MERGE = `
   INSERT INTO steps
   SELECT ${idAt(MERGED_AT)}, ${CURRENT_LOG}, 'merged', merged_at, brought,
-    coalesce((SELECT name FROM babies WHERE log_id = last_merge.log_id), ''), log_id, 0
+    coalesce((SELECT name FROM babies WHERE log_id = last_merge.log_id), ''), log_id, ${NO_CHILDREN}, 0
   FROM last_merge;
   ${inEach(
     (kind) => `
@@ -31,7 +32,7 @@ const LAST_IMPORT = `
   INSERT INTO steps
   SELECT ${idAt('unixepoch() * 1000')}, ${CURRENT_LOG}, 'imported', unixepoch() * 1000,
     json_object('entries', detail ->> 'records', 'measurements', 0, 'changed', 0,
-      'from', detail ->> 'from', 'to', detail ->> 'to'), '', NULL, 0
+      'from', detail ->> 'from', 'to', detail ->> 'to'), '', NULL, ${NO_CHILDREN}, 0
   FROM notices WHERE topic = 'imported';
   ${inEach(
     (kind) => `
@@ -55,7 +56,7 @@ export default `
   -- A set-aside log whose merge was undone has left hidden copies in the log that it was in.
   ALTER TABLE logs ADD COLUMN was_merged INTEGER;
 
-  -- This phone's merges and imports. from_log is the log that was merged.
+  -- This phone's merges and imports. from_log is the log that was merged. children is JSON.
   CREATE TABLE steps (
     id TEXT PRIMARY KEY,
     log_id INTEGER NOT NULL,
@@ -64,6 +65,7 @@ export default `
     brought TEXT NOT NULL,
     name TEXT NOT NULL,
     from_log INTEGER,
+    children TEXT NOT NULL,
     is_undone INTEGER NOT NULL
   );
 

@@ -2,8 +2,7 @@ import { later } from '@baby-log/core';
 import { groupBy } from '../steps/crowds.js';
 import { holdsAllOf } from '../steps/measurements.js';
 import { sortOf } from '../steps/moved.js';
-import { contentOf, packItem, recordOf } from '../steps/planned.js';
-import { stableId } from './ids.js';
+import { contentOf, idOfRow, isOwnExport, packItem, recordOf } from '../steps/planned.js';
 import { readItems } from './items.js';
 import { inBatches, partOf } from './steps.js';
 import { exampleOf, tally } from './summary.js';
@@ -55,58 +54,90 @@ function outdoneMeasurements(items) {
   return outdone;
 }
 
+/** Gathers one child's items by their event. Most events have one, which needs no list. */
+function startPart(child) {
+  const spans = new Map();
+  const byEvent = new Map();
+  const ownIds = new Set();
+  const strayEvents = [];
+  let lastWaking = '';
+
+  function add(item) {
+    if (!spans.has(item.file)) spans.set(item.file, newSpan(item.file));
+    widen(spans.get(item.file), item);
+    const planned = packItem(item, spans.get(item.file));
+    const others = byEvent.get(planned.identity);
+    if (Array.isArray(others)) others.push(planned);
+    else byEvent.set(planned.identity, others ? [others, planned] : planned);
+    if (item.id) ownIds.add(item.id);
+    if (item.record.type === 'sleep') lastWaking = later(lastWaking, item.record.ended_at ?? '');
+    if (item.strayEntry) strayEvents.push(item.strayEntry);
+  }
+
+  async function finish(onRepeated, pause) {
+    const all = [...byEvent.values()];
+    const measurements = all.flat().filter(({ kind }) => kind === 'measurements');
+    const outdone = outdoneMeasurements(measurements);
+    // Our own export can hold the very record that another of the files gives.
+    const isRepeat = (item, place) =>
+      isOwnExport(item) ? place > 0 : ownIds.size > 0 && ownIds.has(idOfRow(item, place, child));
+    const events = [];
+    await inBatches(all, pause, (batch) => {
+      for (const sameEvent of batch.map(itemsOf)) {
+        const taken = takeFromOneFile(sameEvent).filter(
+          (item, place) => !outdone.has(item) && !isRepeat(item, place),
+        );
+        const isTaken = new Set(taken);
+        for (const item of sameEvent) if (!isTaken.has(item)) onRepeated(item);
+        if (taken.length > 0) events.push(taken.length > 1 ? taken : taken[0]);
+      }
+    });
+    const strays = [...groupBy(strayEvents, ({ identity }) => identity).values()].flatMap((same) =>
+      same.map((event, place) => idOfRow(event, place, child)),
+    );
+    return { child, events, files: [...spans.values()], strays, lastWaking };
+  }
+  return { add, finish };
+}
+
+/** The items of one of a part's `events`. */
+export const itemsOf = (event) => (Array.isArray(event) ? event : [event]);
+
+const FIRST_CHILD = { isFirst: true };
+
 /**
- * Makes the records of a `Source`, given the parent's `answers` to its questions. Every row ends in
- * one of `events`, each a list of the `Planned` items of one event, or is counted in `leftOut`.
- * `strays` are the ids of entries that an earlier reading may have made of these rows in error.
+ * Plans the import of a `Source`, given the parent's `answers` to its questions. Every row ends in
+ * one of `parts`, which are one child's each, or is counted in `leftOut`.
+ *
+ * @typedef {object} Part
+ * @property {{ id?: string, isFirst: boolean, profile?: object }} child With a `profile`, a new one.
+ * @property {Array} events Each holds the `Planned` items of one event: see `itemsOf`.
+ * @property {import('../steps/planned.js').Span[]} files
+ * @property {string[]} strays The ids of entries that an earlier reading may have made in error.
+ * @property {string} lastWaking When the last of the sleeps ended.
+ *
+ * @returns {Promise<{ parts: Part[], leftOut: object }>}
  */
 export async function planImport(source, answers, options) {
   const { pause } = options;
   const leftOut = {};
-  const spans = new Map();
-  const byEvent = new Map();
-  const strayEvents = [];
-  let lastWaking = '';
+  const started = new Map();
 
   function onItem(item) {
-    if (!spans.has(item.file)) spans.set(item.file, newSpan(item.file));
-    const span = spans.get(item.file);
-    widen(span, item);
-    const identity = item.id ?? item.event.identity;
-    const planned = packItem(item, span);
-    if (!byEvent.get(identity)?.push(planned)) byEvent.set(identity, [planned]);
-    if (item.record.type === 'sleep') lastWaking = later(lastWaking, item.record.ended_at ?? '');
-    if (item.strayEntry) strayEvents.push(item.strayEntry);
+    const { child = FIRST_CHILD } = item;
+    const key = child.isFirst || child.id;
+    if (!started.has(key)) started.set(key, startPart(child));
+    started.get(key).add(item);
   }
   const onLeftOut = (reason, example) => tally(leftOut, reason, example);
   const reading = { ...options, pause: partOf(pause, 0, 0.9) };
   await readItems(source, answers, reading, { onItem, onLeftOut });
 
-  // Our own export can hold the very record that another of the files gives.
-  const ids = new Set();
-  const events = [];
-  const measurements = [];
-  function keep(taken, all) {
-    const kept = new Set(taken);
-    for (const item of all) if (!kept.has(item)) tally(leftOut, 'repeated', exampleOf(item));
-    if (taken.length > 0) events.push([...taken]);
+  const parts = [];
+  const onRepeated = (item) => onLeftOut('repeated', exampleOf(item));
+  for (const { finish } of started.values()) {
+    const share = (at) => 0.9 + (0.1 * at) / started.size;
+    parts.push(await finish(onRepeated, partOf(pause, share(parts.length), share(parts.length + 1))));
   }
-  await inBatches([...byEvent.values()], partOf(pause, 0.9, 1), (batch) => {
-    for (const sameEvent of batch) {
-      const taken = takeFromOneFile(sameEvent).filter((item, place) => {
-        item.id ??= stableId(item.event, place);
-        return !ids.has(item.id) && ids.add(item.id);
-      });
-      if (sameEvent[0].kind === 'entries') keep(taken, sameEvent);
-      else measurements.push([taken, sameEvent]);
-    }
-  });
-  const outdone = outdoneMeasurements(measurements.flatMap(([taken]) => taken));
-  const isFullest = (item) => !outdone.has(item);
-  for (const [taken, all] of measurements) keep(taken.filter(isFullest), all);
-
-  const strays = [...groupBy(strayEvents, ({ identity }) => identity).values()]
-    .flatMap((same) => same.map(stableId))
-    .filter((id) => !ids.has(id));
-  return { events, files: [...spans.values()], strays, lastWaking, leftOut };
+  return { parts, leftOut };
 }

@@ -20,25 +20,29 @@ export const exampleOf = ({ file, row }, value) => ({ file: file.name, row, valu
  * @property {?string} from When the first entry started; `null` with no entries.
  * @property {?string} to When the last one started.
  * @property {Object<string, number>} groups How many there are of each kind.
+ * @property {Object<string, { records: number, from: ?string }>} children By id, or as 'first'.
  * @property {Object<string, Tally>} caveats Rows that are added, but not quite as they were.
  * @property {Object<string, Tally>} leftOut
  *
- * @returns {ImportSummary} With no row of the plan's `events` counted yet.
+ * @returns {ImportSummary} With no row of the plan's `parts` counted yet.
  */
 export const startSummary = (plan) => ({
   ...{ entries: 0, measurements: 0, records: 0, corrected: 0, moved: 0, from: null, to: null },
   groups: {},
+  children: {},
   caveats: {},
   leftOut: JSON.parse(JSON.stringify(plan.leftOut)),
 });
 
-export function countAdded(summary, item, { started_at }) {
+export function countAdded(summary, child, item, { started_at }) {
+  const ofChild = (summary.children[child.id ?? 'first'] ??= { records: 0, from: null });
+  ofChild.records += 1;
   const { kind, group, caveat } = item;
   summary[kind] += 1;
   summary.records += 1;
   summary.groups[group] = (summary.groups[group] ?? 0) + 1;
   if (caveat) tally(summary.caveats, caveat.reason, exampleOf(item, caveat.value));
   if (kind !== 'entries') return;
-  if (!(summary.from <= started_at)) summary.from = started_at;
+  for (const span of [summary, ofChild]) if (!(span.from <= started_at)) span.from = started_at;
   if (!(summary.to >= started_at)) summary.to = started_at;
 }

@@ -2,7 +2,7 @@ import { isFromFile, isLasting, isTakenBack, stampOf } from '@baby-log/core';
 import { isOpenSleep, isStaleSleep, runningSleeps } from '../sleep.js';
 import { correctionsOf, differingValues, withChanges } from './changes.js';
 import { valuesLacking } from './measurements.js';
-import { isKeyed } from './planned.js';
+import { isKeyed, isOwnExport } from './planned.js';
 
 /**
  * What a step does to one record that the log holds.
@@ -39,7 +39,7 @@ export function bringRow({ item, record, stamp }, stored, { ofDay, nowMs }) {
   }
   if (stored.deleted) return null;
   // Our own export gives a combined pair as one entry, which corrects neither.
-  const isOfPair = !item.event && stored.combined_with;
+  const isOfPair = isOwnExport(item) && stored.combined_with;
   if (stored.origin === origin || isOfPair) return toLiveRecord(stored, stored, nowMs);
 
   const changes = {
@@ -51,14 +51,11 @@ export function bringRow({ item, record, stamp }, stored, { ofDay, nowMs }) {
   return toLiveRecord(stored, after, nowMs);
 }
 
-/** @returns {?Bringing} For an entry that an earlier reading of a file made in error. */
+/** @returns {Bringing[]} For an entry that an earlier reading made in error: none if it was edited. */
 export function removeStray(stored) {
-  if (stored.deleted || !isFromFile(stored.updated_at)) return null;
-  return {
-    effect: 'changed',
-    before: stored,
-    after: withChanges('entries', stored, { deleted: true }),
-  };
+  if (stored.deleted || !isFromFile(stored.updated_at)) return [];
+  const after = withChanges('entries', stored, { deleted: true });
+  return [{ effect: 'changed', before: stored, after }];
 }
 
 /**

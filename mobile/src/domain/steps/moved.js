@@ -57,31 +57,24 @@ function unlikeness(added, file, missing) {
 const dayOf = ({ started_at }) => Math.floor(Date.parse(started_at) / DAY_MS);
 
 /**
- * Matches new entries with the imported ones that the files no longer have. `consider` each new one,
- * and `settle()` then gives, by its id, the id of the entry that it may stand for.
+ * Matches the `added` rows, each `{ item, record }`, with the imported entries that are `missing`
+ * from the files. Gives pairs of ids: a new entry's, and that of the one which it may stand for.
  */
-export function matchMoved(missing) {
+export function matchMoved(added, missing) {
   const byDay = groupBy(missing, (entry) => `${entry.type} ${dayOf(entry)}`);
+  const around = (entry) =>
+    [-1, 0, 1].flatMap((by) => byDay.get(`${entry.type} ${dayOf(entry) + by}`) ?? []);
+  const candidates = added.flatMap(({ item, record }) =>
+    around(record)
+      .map((entry) => ({ ids: [record.id, entry.id], far: unlikeness(record, item.file, entry) }))
+      .filter(({ far }) => far < Infinity),
+  );
+  const taken = new Set();
   const pairs = [];
-  return {
-    consider(added, file) {
-      const around = [-1, 0, 1].flatMap(
-        (by) => byDay.get(`${added.type} ${dayOf(added) + by}`) ?? [],
-      );
-      for (const entry of around) {
-        const far = unlikeness(added, file, entry);
-        if (far < Infinity) pairs.push({ id: added.id, from: entry.id, far });
-      }
-    },
-    settle() {
-      const movedFrom = new Map();
-      const taken = new Set();
-      for (const { id, from } of pairs.sort((a, b) => a.far - b.far)) {
-        if (movedFrom.has(id) || taken.has(from)) continue;
-        movedFrom.set(id, from);
-        taken.add(from);
-      }
-      return movedFrom;
-    },
-  };
+  for (const { ids } of candidates.sort((a, b) => a.far - b.far)) {
+    if (ids.some((id) => taken.has(id))) continue;
+    for (const id of ids) taken.add(id);
+    pairs.push(ids);
+  }
+  return pairs;
 }

@@ -1,20 +1,21 @@
 import { hashOf, lengthOf, MINUTE_MS, RECORD_KINDS, toInstant } from '@baby-log/core';
 import { authorIdOf, namesFromFile } from '../authors.js';
+import { stableId } from '../import/ids.js';
 
 /**
  * A file's row that is ready for the log. There can be 200,000, so its values are kept as one text.
  *
  * @typedef {object} Planned
- * @property {string} id
  * @property {'entries' | 'measurements'} kind
  * @property {string} group
  * @property {string} packed Read it with `recordOf`.
- * @property {object} [event] What its id is made of, unless it has one from our own export.
+ * @property {string} identity That of its event, or its id if it is from our own export.
+ * @property {?number} minute That of its event, or `null` if it is from our own export.
  * @property {Span} file
  * @property {number} row
  * @property {{ reason, value }} [caveat]
  *
- * @typedef {object} Span What one file covers.
+ * @typedef {object} Span What one file covers of one child.
  * @property {string} name
  * @property {string} app
  * @property {string} from When its first row started.
@@ -25,18 +26,35 @@ import { authorIdOf, namesFromFile } from '../authors.js';
 
 /** @returns {Planned} Of an item of `readItems`. */
 export const packItem = ({ id, kind, group, record, author, ender, event, row, caveat }, file) => ({
-  id,
   kind,
   group,
   packed: JSON.stringify([record, author, ender]),
-  event: id ? undefined : event,
+  identity: id ?? event.identity,
+  minute: id ? null : event.minute,
   file,
   row,
   caveat,
 });
 
+export const isOwnExport = ({ minute }) => minute === null;
+
 /** Whether a row is known by an id of its own, so that its time is a value like any other. */
-export const isKeyed = ({ event }) => !event?.minute;
+export const isKeyed = ({ minute }) => !minute;
+
+/** The id of the row at a `place` among those of an `event`, for a child that `isFirst` or not. */
+export function idOfRow(event, place, { id, isFirst }) {
+  if (isOwnExport(event)) return event.identity;
+  return isFirst ? stableId(event, place) : withChild(stableId(event, place), id);
+}
+
+/**
+ * Twins are fed in the same minute, so a further child's rows have that child in their ids. Applied
+ * to such an id once more, this gives the first child's again.
+ */
+export function withChild(id, babyId) {
+  const mixed = (parseInt(id.slice(-8), 16) ^ parseInt(hashOf(babyId), 16)) >>> 0;
+  return id.slice(0, -8) + mixed.toString(16).padStart(8, '0');
+}
 
 /** All that a row says but when it started. Rows of one minute take their ids in this order. */
 export function contentOf({ kind, packed }) {
@@ -47,10 +65,10 @@ export function contentOf({ kind, packed }) {
 }
 
 /** An item as a record, with only the fields that its row fills. */
-export function recordOf(item) {
+export function recordOf(item, id) {
   const [record, author, ender] = JSON.parse(item.packed);
   const origin = `${item.file.app} ${hashOf(item.packed)}`;
-  return Object.assign(record, namesFromFile(author, ender), { id: item.id, origin });
+  return Object.assign(record, namesFromFile(author, ender), { id, origin });
 }
 
 /** The app that a stored record was imported from. Version 1.1 did not say. */
