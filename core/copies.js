@@ -2,7 +2,7 @@ import { stampOf } from './stamps.js';
 import { ANSWERS, editsOf, isTakenBack } from './steps.js';
 
 /** Whether a copy has an edit that is later than what the `stored` record holds. */
-export const isAhead = (copy, stored) =>
+const isAhead = (copy, stored) =>
   [...editsOf(copy), ...ANSWERS].some((field) => copy.field_at?.[field] > stampOf(stored, field));
 
 /**

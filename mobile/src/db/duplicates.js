@@ -111,7 +111,9 @@ export async function duplicatesOf(sql, id) {
   const entry = await findEntry(sql, id);
   if (!entry) return [];
   const start = Date.parse(entry.started_at);
-  const around = await entriesAround(forChild(sql, entry.baby_id), start, start + DAY_MS, [entry.type]);
+  const around = await entriesAround(forChild(sql, entry.baby_id), start, start + DAY_MS, [
+    entry.type,
+  ]);
   const pairs = pairDuplicates(around, await readMembers(sql));
   return pairs.map(idsOf).filter((ids) => ids.includes(id));
 }

@@ -88,7 +88,11 @@ async function comparePart(sql, part, baby_id, summary, writer, now, pause) {
   summary.corrected += removals.length;
 
   if (mayHaveMoved.length === 0) return;
-  const gone = await findRecords(sql, 'entries', [...missing].filter((id) => !strays.has(id)));
+  const gone = await findRecords(
+    sql,
+    'entries',
+    [...missing].filter((id) => !strays.has(id)),
+  );
   const movedFrom = matchMoved(mayHaveMoved, gone);
   await writer.markMoved(movedFrom);
   summary.moved += movedFrom.length;
@@ -138,12 +142,16 @@ export async function importPlan(sql, plan, now, pause) {
   const summary = await comparePlan(sql, plan, writerFor(sql, id, served), now, pause);
   if (served.size === 0) return summary;
 
-  const added = plan.parts.map(({ child }) => child).filter((child) => child.profile && served.has(child.id));
+  const added = plan.parts
+    .map(({ child }) => child)
+    .filter((child) => child.profile && served.has(child.id));
   for (const child of added) await addChild(sql, { ...child.profile, id: child.id }, now);
 
   const { entries, measurements, corrected: changed, from, to } = summary;
   const brought = { entries, measurements, changed, from, to };
-  const name = [...new Set(plan.parts.flatMap(({ files }) => files.map(({ app }) => app)))].join(', ');
+  const name = [...new Set(plan.parts.flatMap(({ files }) => files.map(({ app }) => app)))].join(
+    ', ',
+  );
   const children = { added: added.map((child) => child.id) };
   await finishStep(sql, { id, how: 'imported', brought, name, children }, now);
   return summary;

@@ -66,7 +66,7 @@ export async function readMeasured(sql, isBrought) {
 }
 
 /** Whether an import wrote a row, in this version or in 1.1. */
-export const IMPORTED = "(origin IS NOT NULL OR recorded_by LIKE 'name-%')";
+export const IMPORTED = "(recorded_by IS 'import' OR substr(recorded_by, 1, 5) IS 'name-')";
 
 /** The ids of the child's imported entries, in the days that `files` cover. */
 export async function listImported(sql, files) {

@@ -4,6 +4,7 @@ import { bringCopy, bringMeasurement } from '../domain/steps/copies.js';
 import { noteClashes } from './clashes.js';
 import { readBaby } from './logs.js';
 import { readMeasured } from './matching.js';
+import { adoptRowIds, bringChildren, HAS_ROW_ID, readTargets, targetOf } from './mergedChildren.js';
 import { readServerTime } from './phone.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords } from './rows.js';
 import { dropLog, PLAN, planLog } from './setAside.js';
@@ -62,9 +63,10 @@ async function matchMeasurements(sql, logId, absent, now, bring) {
   const nowMs = await readServerTime(sql, now);
   const met = new Set(await idsWhere(sql, 'measurements WHERE log_id = ?', [logId]));
   const { ofDay, sameAs } = await readMeasured(sql, (id) => met.has(id));
+  const targets = await readTargets(sql, logId);
   const [rest, bringings] = [[], []];
   for (const copy of await findCopies(sql, 'measurements', logId, absent)) {
-    const stored = !copy.deleted && sameAs(copy);
+    const stored = !copy.deleted && sameAs({ ...copy, baby_id: targets[copy.baby_id] });
     if (!stored || stored.deleted) rest.push(copy.id);
     else if (met.add(stored.id))
       bringings.push(bringMeasurement(copy, stored, ofDay(stored), nowMs));
@@ -120,13 +122,16 @@ export const previewMerge = async (sql, logId, now) =>
  * could still take from the log stays.
  */
 export async function dropCopies(sql, logId, now) {
+  // An imported row can have the id of a twin's, until a merge gives it another.
+  const target = targetOf(await readTargets(sql, logId), 'copy.baby_id');
+  const isSame = `deleted = 0 AND (baby_id = ${target} OR field_at -> 'baby_id' IS NOT NULL OR NOT ${HAS_ROW_ID})`;
   for (const kind of LOGGED_KINDS) {
     const needed = [];
     const keep = (bringings) => needed.push(...bringings.map(({ before }) => before.id));
     await compareCopies(sql, kind, logId, now, keep, 'stored.deleted = 0');
     await sql.run(
       `DELETE FROM ${kind} AS copy
-       WHERE log_id = ? AND NOT ${AMONG_IDS} AND EXISTS (${inCurrentLog(kind)} AND deleted = 0)`,
+       WHERE log_id = ? AND NOT ${AMONG_IDS} AND EXISTS (${inCurrentLog(kind)} AND ${isSame})`,
       [logId, JSON.stringify(needed)],
     );
   }
@@ -149,12 +154,15 @@ const bringAuthors = (sql, logId) =>
 /** Moves a set-aside log's records into the current log, with their ids, stamps and authors. */
 export async function mergeLog(sql, logId, now) {
   const step = await newStepId(sql, now);
+  const targets = await readTargets(sql, logId);
   await bringAuthors(sql, logId);
+  await adoptRowIds(sql, logId, targets);
   await dropCopies(sql, logId, now);
   let written = 0;
   const { brought, absent } = await compareLog(sql, logId, now, async (kind, bringings) => {
-    written += bringings.length;
-    await storeBringings(sql, step, kind, bringings);
+    const writes = bringings.filter(({ effect }) => effect !== 'overruled');
+    written += writes.length;
+    await storeBringings(sql, step, kind, writes);
     const clashes = bringings.flatMap((bringing) => bringing.clashes ?? []);
     await noteClashes(sql, kind, clashes);
   });
@@ -163,15 +171,22 @@ export async function mergeLog(sql, logId, now) {
     const { changes } = await sql.run(
       `UPDATE ${kind} SET sync_state = 'pending', sync_error = NULL, goes_first = NULL,
          steps = ? || ' @' || updated_at,
-         (log_id, baby_id) = (SELECT id, baby_id FROM logs WHERE id = ${CURRENT_LOG})
-       WHERE log_id = ? AND ${AMONG_IDS}`,
-      [step, logId, JSON.stringify(absent[kind])],
+         log_id = ${CURRENT_LOG}, baby_id = ${targetOf(targets)}
+       WHERE log_id = ? AND ${AMONG_IDS} AND (deleted = 0 OR instr(?, baby_id))`,
+      [step, logId, JSON.stringify(absent[kind]), Object.keys(targets).join()],
     );
     written += changes;
   }
-  if (written === 0) return dropLog(sql, logId);
+  const added = await bringChildren(sql, logId, targets, now);
+  if (written + added.length === 0) return dropLog(sql, logId);
 
   await planLog(sql, logId, PLAN.merged);
   const { name } = await readBaby(sql, logId);
-  return finishStep(sql, { id: step, how: 'merged', brought, name, from_log: logId, children: { added: [] } }, now);
+  const own = Object.fromEntries(Object.entries(targets).map((pair) => pair.reverse()));
+  const children = { added, own };
+  return finishStep(
+    sql,
+    { id: step, how: 'merged', brought, name, from_log: logId, children },
+    now,
+  );
 }

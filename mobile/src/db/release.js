@@ -1,5 +1,6 @@
 import { isParents, isTakenBack, RECORD_KINDS, releaseRecord } from '@baby-log/core';
 import { inBatches } from '../domain/import/steps.js';
+import { targetOf } from './mergedChildren.js';
 import { CURRENT_LOG, findRecords, storeRecords } from './rows.js';
 import { findStandIns } from './standIns.js';
 
@@ -10,15 +11,19 @@ const BATCH = 2500;
 const NOT_AMONG = 'id NOT IN (SELECT value FROM json_each(?))';
 
 /** Gives a merged log the rows that meet the SQL `condition` back, unless it has kept a copy. */
-function copyBack(sql, logId, kind, condition, params) {
+function copyBack(sql, { from_log, children }, kind, condition, params) {
+  // A merge by version 1.1 was of one child.
+  const child = children.own
+    ? targetOf(children.own)
+    : `(SELECT baby_id FROM logs WHERE id = ${from_log})`;
   const columns = [...RECORD_KINDS[kind].columns, 'extra'].filter(
     (column) => column !== 'steps' && column !== 'baby_id',
   );
   return sql.run(
     `INSERT INTO ${kind} (log_id, baby_id, sync_state, ${columns})
-     SELECT ?, (SELECT baby_id FROM logs WHERE id = ?), 'pending', ${columns} FROM ${kind}
+     SELECT ?, ${child}, 'pending', ${columns} FROM ${kind}
      WHERE id NOT IN (SELECT id FROM ${kind} WHERE log_id = ?) AND ${condition}`,
-    [logId, logId, logId, ...params],
+    [from_log, from_log, ...params],
   );
 }
 
@@ -31,7 +36,7 @@ const JUST_AFTER = "strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds')
 async function releaseUntouched(sql, step, kind, params, isWriting) {
   if (!isWriting)
     return (await sql.first(`SELECT count(*) AS n FROM ${kind} WHERE ${UNTOUCHED}`, params)).n;
-  if (step.from_log) await copyBack(sql, step.from_log, kind, UNTOUCHED, params);
+  if (step.from_log) await copyBack(sql, step, kind, UNTOUCHED, params);
   const stamps = ['deleted', 'undone', 'steps'].map((field) => `'$.${field}', ${JUST_AFTER}`);
   const { changes } = await sql.run(
     `UPDATE ${kind} SET sync_state = 'pending', sync_error = NULL, goes_first = NULL,
@@ -74,7 +79,7 @@ export async function releaseAll(sql, step, kind, changed, isWriting) {
     }
     if (!isWriting) return;
     const among = `log_id = ${CURRENT_LOG} AND id IN (SELECT value FROM json_each(?))`;
-    if (step.from_log) await copyBack(sql, step.from_log, kind, among, [JSON.stringify(returned)]);
+    if (step.from_log) await copyBack(sql, step, kind, among, [JSON.stringify(returned)]);
     await storeRecords(sql, kind, released, 'pending');
   }
   await inBatches(JSON.parse(ids), () => {}, release, BATCH);

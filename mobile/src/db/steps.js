@@ -49,7 +49,11 @@ export async function listSteps(sql, now) {
      ORDER BY id DESC`,
     [oldestAt(now)],
   );
-  return rows.map((row) => ({ ...row, brought: JSON.parse(row.brought), children: JSON.parse(row.children) }));
+  return rows.map((row) => ({
+    ...row,
+    brought: JSON.parse(row.brought),
+    children: JSON.parse(row.children),
+  }));
 }
 
 /** Makes the steps that were taken `until` then final, and lets go of what their Undo needed. */

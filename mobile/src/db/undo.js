@@ -2,6 +2,7 @@ import { holdersOf, revertRecord } from '@baby-log/core';
 import { inBatches } from '../domain/import/steps.js';
 import { revertedValues, withChanges, withOwnValues } from '../domain/steps/changes.js';
 import { RuleError } from './edits.js';
+import { takeChildrenBack } from './mergedChildren.js';
 import { dropCopies, findCopies } from './merges.js';
 import { setAside } from './moves.js';
 import { addNotice } from './notices.js';
@@ -114,6 +115,7 @@ export async function undoStep(sql, id, now) {
   const step = await findStep(sql, id, now);
   const counts = await takeBack(sql, step, true);
   await sql.run('UPDATE steps SET is_undone = 1, from_log = NULL WHERE id = ?', [id]);
+  await takeChildrenBack(sql, now);
   await sql.run("DELETE FROM notices WHERE detail ->> 'step' = ?", [id]);
   if (step.from_log) {
     await dropCopies(sql, step.from_log, now);

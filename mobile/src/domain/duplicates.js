@@ -29,7 +29,8 @@ function detailsFit(a, b) {
 }
 
 /** Whether one of two imported entries may be the other, at the time that a later export gives. */
-export const isMovedPair = ([a, b]) => (a.moved_from === b.id || b.moved_from === a.id) && a.baby_id === b.baby_id;
+export const isMovedPair = ([a, b]) =>
+  (a.moved_from === b.id || b.moved_from === a.id) && a.baby_id === b.baby_id;
 
 const couldCombine = (a, b) =>
   areAlike(a, b) && (endIsLength(a) || sleptTogether(a, b)) && detailsFit(a, b);

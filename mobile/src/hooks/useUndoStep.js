@@ -5,6 +5,7 @@ import { confirm } from '../stores/dialog';
 import { showToast } from '../stores/toast';
 import useStep from './account/useStep';
 import useFormat from './useFormat';
+import useLog from './useLog';
 import useLogWrite from './useLogWrite';
 import usePhone from './usePhone';
 
@@ -13,14 +14,20 @@ export default function useUndoStep() {
   const { t } = useTranslation();
   const format = useFormat();
   const { db } = usePhone();
+  const log = useLog();
   const write = useLogWrite();
 
-  return useStep(async ({ id, how }) => {
+  return useStep(async ({ id, how, children }) => {
     const undoing = await db.read((sql) => previewUndo(sql, id, Date.now()));
     const isSure = await confirm({
       icon: 'arrow-undo-outline',
       title: t(`steps.undoTitle.${how}`),
-      points: describeUndo(how, undoing, t, format),
+      points: [
+        ...describeUndo(how, undoing, t, format),
+        ...log.children
+          .filter((child) => children.added.includes(child.id))
+          .map(({ name }) => t('steps.childGoes', { name })),
+      ],
       action: t('common.undo'),
     });
     if (isSure && (await write((sql, now) => undoStep(sql, id, now)))) {

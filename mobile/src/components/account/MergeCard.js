@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import usePairing from '../../hooks/account/usePairing';
 import { space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import ThemedText from '../ThemedText';
-import BabyDifference from './BabyDifference';
+import ChildPairing from './ChildPairing';
 import OwnRecords from './OwnRecords';
 
 /**
  * The merge question, for a join and a sign-in alike. `choice` is a `MergeChoice`, `labels` words
- * the `merge` and `without` buttons, and `step` is the step that `onAnswer(merge)` starts.
+ * the `merge` and `without` buttons, and `step` is the step that `onAnswer(merge, pairing)` starts.
  */
 export default function MergeCard({ choice, heading, effect, labels, step, onAnswer, children }) {
   const { t } = useTranslation();
-  const { own, brings, baby, isRejoin, suggestMerge, isOneToOne = true } = choice;
+  const { own, brings, baby, isRejoin } = choice;
+  const paired = usePairing(choice);
+  const { suggestMerge } = paired;
   const answers = own ? [suggestMerge, !suggestMerge] : [true];
 
   return (
@@ -24,7 +27,7 @@ export default function MergeCard({ choice, heading, effect, labels, step, onAns
             {heading ?? t(isRejoin ? 'merge.hasCopy' : 'merge.hasRecords')}
           </ThemedText>
           {brings && <OwnRecords summary={brings} />}
-          {baby && isOneToOne && <BabyDifference own={own.baby} shared={baby} />}
+          {baby && <ChildPairing {...paired} />}
           {baby && (
             <ThemedText variant="caption" tone="quiet">
               {effect ?? t(isRejoin ? 'merge.rejoinEffect' : 'merge.effect')}
@@ -42,7 +45,7 @@ export default function MergeCard({ choice, heading, effect, labels, step, onAns
             testID={merge ? 'join-confirm' : 'join-without'}
             busy={step.isPending && step.variables.merge === merge}
             disabled={step.isPending}
-            onPress={() => onAnswer(merge)}
+            onPress={() => onAnswer(merge, paired.pairing)}
           />
         ))}
       </View>

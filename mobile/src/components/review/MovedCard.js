@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
+import { childToName } from '../../domain/children';
 import useFormat from '../../hooks/useFormat';
+import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
 import { space } from '../../theme';
 import Button from '../Button';
@@ -16,10 +18,12 @@ export default function MovedCard({ pair, onKeepOne, onKeepBoth }) {
   const format = useFormat();
   const today = useNow(dayOf);
   const [a, b] = pair;
+  const child = childToName(useLog(), a);
   const sources = a.moved_from === b.id ? { earlier: b, later: a } : { earlier: a, later: b };
 
   return (
     <Card testID="review-moved" style={styles.card}>
+      {child && <ThemedText variant="strong">{child.name}</ThemedText>}
       <ThemedText>{t('review.moved.question')}</ThemedText>
       {Object.entries(sources).map(([source, entry]) => (
         <View key={source}>

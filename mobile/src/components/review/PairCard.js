@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
+import { childToName } from '../../domain/children';
 import { isDosePair } from '../../domain/duplicates';
 import useFormat from '../../hooks/useFormat';
+import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
 import { describeDetail } from '../../i18n/describeEntry';
 import { fontScale, space } from '../../theme';
@@ -35,6 +37,7 @@ export default function PairCard({ pair, onCombine, onKeepBoth }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useNow(dayOf);
+  const child = childToName(useLog(), pair[0]);
   const [choices, setChoices] = useState({});
   const [hasTried, setTried] = useState(false);
   const questions = questionsOf(pair, t, format);
@@ -43,7 +46,9 @@ export default function PairCard({ pair, onCombine, onKeepBoth }) {
 
   return (
     <Card testID="review-pair" style={styles.card}>
-      <SectionLabel>{format.day(pair[0].started_at, today)}</SectionLabel>
+      <SectionLabel>
+        {[child?.name, format.day(pair[0].started_at, today)].filter(Boolean).join(' · ')}
+      </SectionLabel>
       <View>
         {pair.map((entry) => (
           <EntryRow key={entry.id} row={{ entry }} isWhole />

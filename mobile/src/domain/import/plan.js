@@ -137,7 +137,9 @@ export async function planImport(source, answers, options) {
   const onRepeated = (item) => onLeftOut('repeated', exampleOf(item));
   for (const { finish } of started.values()) {
     const share = (at) => 0.9 + (0.1 * at) / started.size;
-    parts.push(await finish(onRepeated, partOf(pause, share(parts.length), share(parts.length + 1))));
+    parts.push(
+      await finish(onRepeated, partOf(pause, share(parts.length), share(parts.length + 1))),
+    );
   }
   return { parts, leftOut };
 }

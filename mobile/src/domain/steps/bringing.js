@@ -8,8 +8,8 @@ import { isKeyed, isOwnExport } from './planned.js';
  * What a step does to one record that the log holds.
  *
  * @typedef {object} Bringing
- * @property {'added' | 'changed' | 'held'} effect One that is only `held` is in the log by another
- *   step, and from now on by this one too.
+ * @property {'added' | 'changed' | 'held' | 'overruled'} effect One that is only `held` is in the log
+ *   by another step, and from now on by this one too. An `overruled` copy writes nothing.
  * @property {object} before
  * @property {object} after
  */

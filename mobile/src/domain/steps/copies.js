@@ -1,4 +1,4 @@
-import { effectOfCopy, isAhead, isTakenBack, mergeRecords, rewrite, stampOf } from '@baby-log/core';
+import { editsOf, effectOfCopy, isTakenBack, mergeRecords, rewrite, stampOf } from '@baby-log/core';
 import { toLiveRecord } from './bringing.js';
 import { differenceOf, withChanges } from './changes.js';
 import { valuesLacking } from './measurements.js';
@@ -17,15 +17,23 @@ export function bringCopy(kind, copy, stored, nowMs) {
   const effect = effectOfCopy(copy, stored);
   // A copy that lists the same steps is no second source of the record.
   const isSecondSource = !stored.deleted && copy.steps !== stored.steps;
-  if (!effect) return isSecondSource ? toLiveRecord(stored, stored, nowMs) : null;
+  const unchanged = isSecondSource ? toLiveRecord(stored, stored, nowMs) : null;
+  const isNewer = effect === 'added' && stampOf(copy, 'rest') > stampOf(stored, 'rest');
+  if (editsOf(copy).length === 0 && effect !== 'changed' && !isNewer)
+    return effect ? { effect, before: stored, after: stored } : unchanged;
 
-  const isNewer = isAhead(copy, stored) || stampOf(copy, 'rest') > stampOf(stored, 'rest');
-  if (isTakenBack(stored) && !isNewer) return { effect, before: stored, after: stored };
-  const { record: after, clashes } = mergeRecords(kind, copy, stored);
+  // A record that the log has keeps its child.
+  const { record: after, clashes } = mergeRecords(
+    kind,
+    { ...copy, baby_id: stored.baby_id },
+    stored,
+  );
   const bringing = { effect, before: stored, after, clashes };
-  if (effect === 'added' || Object.keys(differenceOf(kind, stored, after).after).length > 0)
-    return bringing;
-  return toLiveRecord(stored, stored, nowMs) && { ...bringing, effect: 'held' };
+  if (effect === 'added') return bringing;
+  const isChanged = Object.keys(differenceOf(kind, stored, after).after).length > 0;
+  if (isChanged && !stored.deleted) return { ...bringing, effect: 'changed' };
+  if (unchanged) return { ...bringing, effect: 'held' };
+  return clashes.length > 0 ? { ...bringing, effect: 'overruled' } : null;
 }
 
 /** As `bringCopy`, for a measurement that the log has under another id, among those `ofDay`. */
