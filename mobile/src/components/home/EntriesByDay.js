@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '../../domain/calendar';
-import { authorOf } from '../../domain/members';
+import useDoseWords from '../../hooks/useDoseWords';
 import useFormat from '../../hooks/useFormat';
-import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
 import { describeEntry } from '../../i18n/describeEntry';
 import ListRow from '../ListRow';
-import MemberBadge from '../MemberBadge';
 import Section from '../Section';
 
 /** A few `entries` in their order, under their days. Each opens its editor. */
@@ -15,21 +13,21 @@ export default function EntriesByDay({ entries, testPrefix }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { members } = useLog();
+  const { whenAndWho } = useDoseWords();
   const now = useNow();
   const dayOfEntry = (entry) => dayOf(entry.started_at);
 
   function rowOf(entry) {
     const { icon, tone, title, detail } = describeEntry({ entry }, t, format);
+    const [, who] = whenAndWho(entry);
     return (
       <ListRow
         key={entry.id}
         icon={icon}
         tone={tone}
         title={title}
-        detail={[format.time(entry.started_at), detail].filter(Boolean).join('\n')}
+        detail={[`${format.time(entry.started_at)} · ${who}`, detail].filter(Boolean).join('\n')}
         testID={`${testPrefix}-${entry.id}`}
-        trailing={<MemberBadge member={authorOf(members, entry)} />}
         onPress={() => navigation.navigate('Entry', { id: entry.id })}
       />
     );
