@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { byId, declineToLeave, newParent, sees, seesNo, tap } from './support/app.js';
-import { shareLog } from './support/sharing.js';
+import { baby, entry, ok } from '../backend/test/support/parents.js';
+import {
+  byId,
+  declineToLeave,
+  newParent,
+  openApp,
+  sees,
+  seesNo,
+  serve,
+  tap,
+} from './support/app.js';
+import { ownerOverHttp, shareLog, signInAs } from './support/sharing.js';
 import { historyRows, homeRows, openEntry, waitForCount } from './support/timeline.js';
 
 async function editingFeed(t, options) {
@@ -178,6 +188,35 @@ test("Combine leaves the partner's open form as it is", async (t) => {
   await tap(dad, 'done');
   await seesRow(mum, '140 ml', 'burped');
   await waitForCount(homeRows(mum), 1);
+});
+
+test("one tap moves a dose to the twin, with what is typed, and warns of the twin's last", async (t) => {
+  const server = await serve(t);
+  const owner = await ownerOverHttp(server);
+  const twin = baby({ name: 'Seo-u' });
+  const at = new Date().toISOString();
+  const dose = { type: 'other', other_kind: 'medicine', medicine_name: 'Tylenol', started_at: at };
+  const entries = [entry(dose), entry({ ...dose, baby_id: twin.id })];
+  await ok(owner.push({ children: true, babies: [twin], entries }));
+  const page = await openApp(t, server);
+  await signInAs(page, server, owner.email);
+
+  await openEntry(page, 'Tylenol');
+  await byId(page, 'dose').fill('2.5 ml');
+  await tap(page, 'for-child-1');
+  await sees(page, 'Moved to Seo-u.');
+  await sees(byId(page, 'dose-caution'), 'Already given: Tylenol');
+  assert.equal(await byId(page, 'dose').inputValue(), '2.5 ml');
+  await tap(page, 'back');
+  await waitForCount(homeRows(page), 1);
+
+  await byId(page, 'log-diaper').click({ delay: 800 });
+  await tap(page, 'for-child-1');
+  await tap(page, 'another-dirty');
+  await sees(byId(page, 'saved'), 'Seo-u · Diaper');
+  await tap(page, 'done');
+  await sees(byId(page, 'toast'), 'Seo-u · Dirty');
+  assert.equal(await homeRows(page).count(), 1);
 });
 
 test('deleting asks first, and can be undone', async (t) => {

@@ -1,5 +1,5 @@
 import { toInstant } from '@baby-log/core';
-import { entry } from '../../../backend/test/support/parents.js';
+import { baby, entry, ok } from '../../../backend/test/support/parents.js';
 import { byId, tap } from '../app.js';
 import { ownerOverHttp, signInAs } from '../sharing.js';
 import { historyRows } from '../timeline.js';
@@ -7,8 +7,7 @@ import { START } from './family.js';
 import { dialog, dropToast, visit } from './moves.js';
 
 /** A nursing on both sides, moved across midnight while another phone changes it. */
-async function* editingTogether({ page, server, typed, shows }) {
-  const owner = await ownerOverHttp(server, { name: typed.baby });
+async function* editingTogether({ page, server, shows }, owner) {
   const started_at = toInstant('2027-01-04T23:50:00+09:00');
   const sides = { feed_kind: 'breast_right', left_seconds: 840, right_seconds: 720 };
   const feed = entry({ ...sides, started_at, updated_at: started_at });
@@ -37,7 +36,8 @@ async function* editingTogether({ page, server, typed, shows }) {
 
 /** Adding what was forgotten: each kind's inputs, and all that the editor can say in place. */
 export async function* adding(phone) {
-  const { page, typed, shows } = phone;
+  const { page, server, typed, shows } = phone;
+  const owner = await ownerOverHttp(server, { name: typed.baby });
   async function add(type) {
     await tap(page, 'add-entry');
     await tap(page, `add-${type}`);
@@ -48,7 +48,7 @@ export async function* adding(phone) {
     await dropToast(page);
   }
 
-  yield* editingTogether(phone);
+  yield* editingTogether(phone, owner);
   yield* dialog(page, 'add-entry', 'add-entry');
 
   await add('feed');
@@ -96,4 +96,9 @@ export async function* adding(phone) {
   await shows('errors.needs_end_while_asleep');
   yield* dialog(page, 'not-added', 'done');
   yield* visit(page, 'add-sleep-clash', 'end-now', 'sleep-clash');
+
+  await ok(owner.push({ children: true, babies: [baby({ name: typed.longBaby })] }));
+  await tap(page, 'for-child-1');
+  await byId(page, 'sleep-clash').waitFor({ state: 'detached' });
+  yield 'add-for-sibling';
 }
