@@ -6,6 +6,9 @@ import Chip from '../Chip';
 import Field from '../Field';
 import Row from '../Row';
 
+// Any larger, and a long name spills out of its pill.
+const MAX_SCALE = 1.3;
+
 /** In a log of several children, whose the entry is. One tap gives it to another. */
 export default function ChildChoice({ form }) {
   const { t } = useTranslation();
@@ -25,6 +28,7 @@ export default function ChildChoice({ form }) {
                 label={child.name}
                 testID={`for-child-${at}`}
                 selected={child === own}
+                maxScale={MAX_SCALE}
                 style={styles.chip}
                 onPress={() => child !== own && form.giveTo(child.id)}
               />
