@@ -1,6 +1,6 @@
 import { pick } from '@baby-log/core';
 import { createRecord } from './edits.js';
-import { findRecord, forChild } from './rows.js';
+import { findRecord } from './rows.js';
 import { editEntry } from './taps.js';
 
 /** Stores a form's `changes` to its `entry`, adding that first if it `isNew`. Gives what is stored. */
@@ -11,10 +11,9 @@ export async function saveEntry(sql, { entry, changes, edited, timerEnd, isNew }
     const { updated_at, ...draft } = entry;
     return createRecord(sql, 'entries', { ...draft, ...changes }, now);
   }
-  const edit = (fields) => editEntry(forChild(sql, entry.baby_id), entry.id, fields, now);
   // A merge knows a typed side from a timed one by its being the later edit.
-  if (timerEnd) await edit(timerEnd);
+  if (timerEnd) await editEntry(sql, entry.id, timerEnd, now);
   const afterTimer = timerEnd && pick(edited, Object.keys(timerEnd));
   // Editing what the partner has just deleted brings it back: the last writer wins.
-  return edit({ ...afterTimer, ...changes, deleted: false });
+  return editEntry(sql, entry.id, { ...afterTimer, ...changes, deleted: false }, now);
 }

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { forChild } from '../db/rows';
 import { editEntry } from '../db/taps';
 import { describeEntry } from '../i18n/describeEntry';
 import { confirm } from '../stores/dialog';
@@ -19,8 +18,7 @@ export default function useDeleteEntry() {
 
   return useCallback(
     async (entry, changes) => {
-      const edit = (fields) =>
-        write((sql, now) => editEntry(forChild(sql, entry.baby_id), entry.id, fields, now));
+      const edit = (fields) => write((sql, now) => editEntry(sql, entry.id, fields, now));
       const { title } = describeEntry({ entry }, t, format);
       const isWanted = await confirm({
         icon: 'trash-outline',
