@@ -1,8 +1,11 @@
+import { childToName } from './children.js';
 import { isShared } from './members.js';
 
-/** When the newest entry of a type was, in the log or still in the queue; `null` if never. */
+/** When the child's newest entry of a type was, in the log or still in the queue; `null` if never. */
 export function latestTime(type, snapshot, taps) {
-  const queued = taps.filter((tap) => tap.type === type).map((tap) => tap.tappedAt);
+  const queued = taps
+    .filter((tap) => tap.type === type && tap.babyId === snapshot.babyId)
+    .map((tap) => tap.tappedAt);
   const newest = Math.max(snapshot.latest[type] ?? -Infinity, ...queued);
   return Number.isFinite(newest) ? newest : null;
 }
@@ -25,10 +28,13 @@ export function makeSnapshot(
     : t('widget.notSynced');
   return {
     hasLog: log !== null,
+    // As in a tap, the first child goes by no id.
+    babyId: log?.baby.id === log?.children[0].id ? undefined : log.baby.id,
     language,
     uses24HourClock,
     latest: timesOf(latest),
     labels: {
+      child: log ? childToName(log, { baby_id: log.baby.id })?.name : undefined,
       lastFeed: t('widget.lastFeed'),
       noFeed: t('widget.noFeed'),
       ago: t('time.ago', { duration: '%@' }),

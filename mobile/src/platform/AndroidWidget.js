@@ -8,14 +8,15 @@ import { radii, space } from '../theme';
 
 // The library calls these as plain functions to make a picture: no hooks, no fragments, no `null`.
 
-function Line({ text, color, size = 12, bold = false }) {
+function Line({ text, color, size = 12, bold = false, lines = 2 }) {
   const style = { color, fontSize: size, fontWeight: bold ? 'bold' : 'normal' };
-  return <TextWidget text={text} maxLines={2} truncate="END" style={style} />;
+  return <TextWidget text={text} maxLines={lines} truncate="END" style={style} />;
 }
 
 function Summary({ labels, fedAt, now, format, palette: { tones } }) {
   return (
     <FlexWidget style={{ flex: 1, width: 0 }}>
+      {labels.child && <Line text={labels.child} color={tones.text} bold lines={1} />}
       <Line text={labels.lastFeed} color={tones.quiet} />
       <Line
         text={fedAt ? format.ago(now - fedAt) : labels.noFeed}
@@ -31,7 +32,7 @@ function Summary({ labels, fedAt, now, format, palette: { tones } }) {
 }
 
 /** The time under the name is that of the newest entry, so it shows that a tap was taken. */
-function TapButton({ type, name, time, palette }) {
+function TapButton({ type, babyId, name, time, palette }) {
   const [from, to] = palette.typeGradients[type];
   const style = {
     flex: 1,
@@ -43,7 +44,12 @@ function TapButton({ type, name, time, palette }) {
     backgroundGradient: { from, to, orientation: 'TL_BR' },
   };
   return (
-    <FlexWidget clickAction={type} accessibilityLabel={name} style={style}>
+    <FlexWidget
+      clickAction={type}
+      clickActionData={babyId ? { babyId } : {}}
+      accessibilityLabel={name}
+      style={style}
+    >
       <Line text={name} color={palette.onFill} size={16} bold />
       {time && <Line text={time} color={palette.onFill} />}
     </FlexWidget>
@@ -82,6 +88,7 @@ export default function AndroidWidget({ snapshot, taps, now, hasButtons, palette
   const fedAt = latestTime('feed', snapshot, taps);
   // A screen reader cannot read a picture.
   const spoken = [
+    labels.child,
     labels.lastFeed,
     fedAt ? format.dayAndTime(fedAt, now) : labels.noFeed,
     labels.synced,
@@ -103,7 +110,14 @@ export default function AndroidWidget({ snapshot, taps, now, hasButtons, palette
             const latest = latestTime(type, snapshot, taps);
             const time = latest && format.time(latest);
             return (
-              <TapButton key={type} type={type} name={labels[type]} time={time} palette={palette} />
+              <TapButton
+                key={type}
+                type={type}
+                babyId={snapshot.babyId}
+                name={labels[type]}
+                time={time}
+                palette={palette}
+              />
             );
           })}
         </FlexWidget>

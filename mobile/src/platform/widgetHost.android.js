@@ -31,10 +31,10 @@ export const widgetKeychain = null;
 export function listenToWidgets(catchUp) {
   registerWidgetTaskHandler(async ({ widgetInfo, clickAction, clickActionData, renderWidget }) => {
     // The patch to the library stamps these at the click. A task that waited over an update has none.
-    const { clickId = newId(), clickedAt = Date.now() } = clickActionData;
+    const { clickId = newId(), clickedAt = Date.now(), babyId } = clickActionData;
     const isTap = TAP_TYPES.includes(clickAction) && readSnapshot()?.hasLog;
     // The tap is safe, and shows, before the database or the network is asked for anything.
-    if (isTap) queueTap({ id: clickId, tappedAt: clickedAt, type: clickAction });
+    if (isTap) queueTap({ id: clickId, tappedAt: clickedAt, type: clickAction, babyId });
     renderWidget(draw(widgetInfo));
     if (isTap) await redrawWidgets();
     await catchUp();

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { addChild, showChild } from '../../src/db/children';
 import { clearPhone } from '../../src/db/phone';
 import { useSettings } from '../../src/stores/settings';
-import { parts, press, send, words } from './support/androidWidget';
+import { clickOn, parts, press, send, words } from './support/androidWidget';
 import {
   closeApp,
   newParent,
@@ -73,4 +74,20 @@ test('sign-out empties the picture', async () => {
   await press('Feed');
   await write(clearPhone, 'sync');
   expect(words('QuickLog')).toEqual(['Open the app to start']);
+});
+
+test('the widget names its child, and a tap is that child’s though the app has switched since', async () => {
+  await newParent('2027-01-06T03:05');
+  const profile = { name: 'Seo-u', birth_date: '2026-10-08', sex: 'male' };
+  let second;
+  await write(async (sql) => {
+    second = await addChild(sql, profile, Date.now());
+  });
+  const onFirst = clickOn('Feed');
+  await write((sql) => showChild(sql, second.id));
+  await send(...onFirst);
+  expect(words('LastFeed')).toEqual(['Seo-u', 'Last feed', 'None yet']);
+
+  await press('Feed');
+  expect(words('LastFeed')).toEqual(['Seo-u', 'Last feed', '0 m ago', 'Today, 03:05']);
 });

@@ -10,6 +10,7 @@ import { promisify } from 'node:util';
 import { MINUTE_MS, tapRule, toInstant } from '@baby-log/core';
 import { temporaryFolder } from '../../../backend/test/support/databases.js';
 import { MOBILE } from '../../../scripts/shell.js';
+import { addChild, showChild } from '../../src/db/children.js';
 import { readWidgetFacts, storeTaps } from '../../src/db/widget.js';
 import { makeSnapshot } from '../../src/domain/widget.js';
 import { createFormat } from '../../src/i18n/format.js';
@@ -194,6 +195,34 @@ describe('the iOS widget', { skip }, () => {
     await mum.sync.syncNow();
     assert.equal((await widget.refresh(minutes(0.5))).feed, undefined);
     assert.equal((await widget.refresh(minutes(1))).feed, NOW);
+  });
+
+  test("it names its child, shows only that child's times, and a tap stays that child's", async (t) => {
+    const { mum, dad, widget, leaveApp, importTaps, mumHas } = await openFamily(t);
+    const first = (await dad.log()).baby;
+    const profile = { name: 'Seo-u', birth_date: '2026-10-08', sex: 'male' };
+    const second = await dad.db.write((sql) => addChild(sql, profile, NOW));
+    const show = ({ id }) => dad.db.write((sql) => showChild(sql, id)).then(() => leaveApp());
+    await widget.tap('feed', minutes(-30));
+    await show(second);
+
+    // The server has yet to hear of him.
+    const early = await widget.tap('diaper', minutes(-20));
+    assert.deepEqual([early.child, early.feed, early.diaper], ['Seo-u', undefined, minutes(-20)]);
+    assert.equal((await mumHas()).length, 1);
+    await dad.sync.syncNow();
+    assert.equal((await widget.refresh(minutes(-15))).nextRefresh, minutes(5));
+    await show(first);
+    const hers = await widget.tap('feed', NOW);
+    assert.deepEqual([hers.child, hers.diaper], [first.name, undefined]);
+
+    const whose = (rows) => rows.map(({ type, baby_id }) => `${type} ${baby_id}`).sort();
+    const expected = [`diaper ${second.id}`, `feed ${first.id}`, `feed ${first.id}`];
+    assert.deepEqual(whose(await mumHas()), expected);
+    await importTaps();
+    assert.deepEqual(whose(await dad.rows()), expected);
+    await settle(dad, mum);
+    assert.deepEqual(whose(await mum.rows()), expected);
   });
 
   test("a removed parent's widget sends and hears nothing, and keeps the tap for the app", async (t) => {

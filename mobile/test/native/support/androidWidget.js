@@ -24,7 +24,11 @@ export async function send(...task) {
 /** What the patched library makes of a touch on a button. */
 export function clickOn(label, clickedAt = Date.now()) {
   const button = parts('QuickLog').find(({ props }) => props.accessibilityLabel === label);
-  const clickActionData = JSON.stringify({ clickId: newId(), clickedAt });
+  const clickActionData = JSON.stringify({
+    ...button.props.clickActionData,
+    clickId: newId(),
+    clickedAt,
+  });
   return ['WIDGET_CLICK', 'QuickLog', { clickAction: button.props.clickAction, clickActionData }];
 }
 
