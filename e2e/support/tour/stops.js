@@ -12,12 +12,14 @@ import { importing } from './importing.js';
 import { inviting } from './inviting.js';
 import { invitedByLink, joiningFullLog } from './joining.js';
 import { merging } from './merging.js';
+import { siblingsHome } from './siblingsHome.js';
 import { troubles } from './troubles.js';
 
 export const LEGS = {
   firstDay,
   adding,
   busyHome,
+  siblingsHome,
   inviting,
   invitedByLink,
   joiningFullLog,

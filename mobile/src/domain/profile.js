@@ -1,6 +1,7 @@
 import { checkField, displayNameRule } from '@baby-log/core';
 import { ageInDays } from './age.js';
 import { toDateText } from './calendar.js';
+import { isSameChild } from './children.js';
 
 // A date before this is a slip in the year.
 export const EARLIEST_BIRTH_DATE = '2000-01-01';
@@ -16,8 +17,11 @@ export function readDisplayName({ displayName }) {
   return { values: { displayName: data }, errors };
 }
 
-/** Reads the profile form into `{ values, errors }`, with an error code for each refused field. */
-export function readProfile({ displayName, ...form }, now) {
+/**
+ * Reads a child's fields into `{ values, errors }`, with an error code for each refused one. `others`
+ * are the children that it must not repeat.
+ */
+export function readChild(form, now, others = []) {
   const values = { ...form };
   const errors = {};
   for (const field of ['name', 'birth_date', 'sex']) {
@@ -31,7 +35,13 @@ export function readProfile({ displayName, ...form }, now) {
     const early = ageInDays(form.birth_date, form.due_date);
     if (!(early >= -MOST_DAYS_LATE && early <= MOST_DAYS_EARLY)) errors.due_date = 'due_date_far';
   }
+  if (others.some((other) => isSameChild(form, other))) errors.name = 'child_exists';
+  return { values, errors };
+}
 
+/** Reads the profile form: a child's fields, and the parent's own name. */
+export function readProfile({ displayName, ...form }, now) {
+  const { values, errors } = readChild(form, now);
   const own = readDisplayName({ displayName });
   return { values: { ...values, ...own.values }, errors: { ...errors, ...own.errors } };
 }

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { readMeasurements } from '../db/measurements';
 import { growthOf, MEASURES, weightChanges } from '../domain/growth';
 import { loadWhoTables } from '../platform/whoTables';
+import useChildQuery from './useChildQuery';
 import useLog from './useLog';
-import useLogQuery from './useLogQuery';
 
 /**
  * The `measurements`, a chart for each measure (see `growthOf`) and the weights' `changes`.
@@ -11,7 +11,7 @@ import useLogQuery from './useLogQuery';
  */
 export default function useGrowth() {
   const baby = useLog()?.baby;
-  const measurements = useLogQuery(readMeasurements);
+  const measurements = useChildQuery(readMeasurements);
 
   return useMemo(() => {
     if (!baby || !measurements) return undefined;

@@ -1,11 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { findRecord } from '../db/rows';
+import useLastKnown from './useLastKnown';
 import useLogQuery from './useLogQuery';
 
-/**
- * A measurement for its form. One that is deleted meanwhile stays as it last was, so the form stays too.
- * `undefined` while it loads, and `null` if the log has no such one.
- */
+/** A measurement for its form: `undefined` while it loads, and `null` if the log has no such one. */
 export default function useMeasurement(id) {
   const current = useLogQuery(
     useCallback(
@@ -16,7 +14,5 @@ export default function useMeasurement(id) {
       [id],
     ),
   );
-  const [last, setLast] = useState();
-  if (current && current !== last) setLast(current);
-  return current ?? last ?? current;
+  return useLastKnown(current);
 }

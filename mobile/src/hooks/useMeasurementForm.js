@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { moveRecords } from '../db/children';
 import { createRecord, editRecord } from '../db/edits';
 import { MEASURES } from '../domain/growth';
 import { boxesOf, measurementForm, readMeasurement } from '../domain/measurementForm';
@@ -19,7 +20,11 @@ export default function useMeasurementForm(stored) {
   const format = useFormat();
   const { units } = format;
   const write = useLogWrite();
-  const birthDate = useLog()?.baby.birth_date;
+  const log = useLog();
+  // A new measurement is for the child who was on screen, until the parent chooses another.
+  const [chosenId, choose] = useState(log?.baby.id);
+  const baby_id = stored?.baby_id ?? chosenId;
+  const birthDate = log?.children.find(({ id }) => id === baby_id)?.birth_date;
   const [openedAt] = useState(useNow());
   const { form, isDirty, agreeOn, release } = useSharedForm(
     measurementForm(stored, units, openedAt),
@@ -55,11 +60,17 @@ export default function useMeasurementForm(stored) {
   }
 
   async function save(values) {
-    if (!stored) return commit((sql, now) => createRecord(sql, 'measurements', values, now));
+    if (!stored)
+      return commit((sql, now) => createRecord(sql, 'measurements', { ...values, baby_id }, now));
     const changes = await agreeOn(values, describeStored);
     if (!changes) return undefined;
     // If the partner deleted it meanwhile, this edit is the later word.
     return Object.keys(changes).length > 0 ? edit({ ...changes, deleted: false }) : leave();
+  }
+
+  function giveTo(babyId) {
+    if (stored) write((sql, now) => moveRecords(sql, 'measurements', [stored.id], babyId, now));
+    else choose(babyId);
   }
 
   async function remove() {
@@ -82,5 +93,5 @@ export default function useMeasurementForm(stored) {
 
   // The keyboard may hide the field at fault.
   const submit = handleSubmit(save, () => Keyboard.dismiss());
-  return { control, birthDate, isBusy, remove, storeTyped, submit };
+  return { control, babyId: baby_id, birthDate, giveTo, isBusy, remove, storeTyped, submit };
 }

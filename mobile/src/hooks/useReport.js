@@ -4,8 +4,8 @@ import { readReportSource } from '../db/reports';
 import { dayOf, fromDateText, shiftDay } from '../domain/calendar';
 import { patternOf } from '../domain/pattern';
 import { PERIODS, reportOf } from '../domain/report';
+import useChildQuery from './useChildQuery';
 import useFormat from './useFormat';
-import useLogQuery from './useLogQuery';
 import useNow from './useNow';
 
 /**
@@ -23,7 +23,7 @@ export default function useReport() {
   useFocusEffect(useCallback(() => () => setChosen(null), []));
   const endOn = (day) => setChosen({ day, on: today });
 
-  const source = useLogQuery(
+  const source = useChildQuery(
     useCallback((sql) => readReportSource(sql, lastDay, length), [lastDay, length]),
   );
   const unit = useFormat().units.volume_unit;

@@ -11,16 +11,18 @@ import PartialLog from '../components/status/PartialLog';
 import PartialLogNotice from '../components/status/PartialLogNotice';
 import ThemedText from '../components/ThemedText';
 import useStanding from '../hooks/account/useStanding';
+import useChildName from '../hooks/useChildName';
 import useGrowth from '../hooks/useGrowth';
 
 export default function GrowthScreen({ navigation }) {
   const { t } = useTranslation();
+  const childName = useChildName();
   const growth = useGrowth();
   const { isWhole } = useStanding();
   const isEmpty = growth?.measurements.length === 0;
 
   return (
-    <Page header={<Header title={t('tabs.growth')} />}>
+    <Page header={<Header title={t('tabs.growth')} subtitle={childName} />}>
       {isEmpty && !isWhole && <PartialLog message={t('sync.partial.growth')} />}
       {!isEmpty && <PartialLogNotice />}
       {isEmpty && isWhole && (

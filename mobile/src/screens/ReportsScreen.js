@@ -12,6 +12,7 @@ import PartialLog from '../components/status/PartialLog';
 import PartialLogNotice from '../components/status/PartialLogNotice';
 import { PERIODS } from '../domain/report';
 import useStanding from '../hooks/account/useStanding';
+import useChildName from '../hooks/useChildName';
 import useReport from '../hooks/useReport';
 import useSharePattern from '../hooks/useSharePattern';
 import { space } from '../theme';
@@ -19,10 +20,11 @@ import { space } from '../theme';
 export default function ReportsScreen() {
   const { t } = useTranslation();
   const { report, pattern, isEmpty, period, choosePeriod, step, jump } = useReport();
+  const childName = useChildName();
   const share = useSharePattern(pattern);
   const { isWhole } = useStanding();
   const header = (
-    <Header title={t('tabs.reports')}>
+    <Header title={t('tabs.reports')} subtitle={childName}>
       {isWhole && pattern && (
         <IconButton
           icon="share-outline"

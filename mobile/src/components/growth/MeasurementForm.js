@@ -11,6 +11,7 @@ import { space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import DateField from '../DateField';
+import ChildChoice from '../entry/ChildChoice';
 import Header from '../Header';
 import IconButton from '../IconButton';
 import Page from '../Page';
@@ -52,7 +53,8 @@ function MeasureField(props) {
 export default function MeasurementForm({ stored }) {
   const { t } = useTranslation();
   const today = useNow(toDateText);
-  const { control, birthDate, isBusy, remove, storeTyped, submit } = useMeasurementForm(stored);
+  const { control, babyId, birthDate, giveTo, isBusy, remove, storeTyped, submit } =
+    useMeasurementForm(stored);
   const date = useField(control, 'measured_on');
 
   const header = (
@@ -76,6 +78,7 @@ export default function MeasurementForm({ stored }) {
   return (
     <Page header={header} footer={footer}>
       <Card>
+        <ChildChoice form={{ entry: { baby_id: babyId }, giveTo }} />
         <DateField
           label={t('growth.date')}
           testID="measured-on"

@@ -1,5 +1,27 @@
 export default {
   en: {
+    children: {
+      add: 'Add a child',
+      added: '{{name}} is added. Switch between children on Home.',
+      away: 'Put away, born {{date}}',
+      anotherTitle: 'Is this another child?',
+      anotherMessage:
+        'You changed both the name and the birth date. This profile holds everything logged for {{name}}.',
+      addInstead: 'Add as another child',
+      correct: 'Correct this profile',
+      putAway: 'Put away',
+      putAwayDetail: 'Off Home, with every record kept',
+      putAwayQuestion: 'Put {{name}} away?',
+      putAwayMessage:
+        'The child leaves Home, for everyone who shares this log. Every record stays, and you can bring the child back in Settings.',
+      bringBack: 'Bring back to Home',
+      delete: 'Delete this child',
+      deleteQuestion: 'Delete {{name}}?',
+      deleteMessage:
+        'This phone has no records of this child. If your partner has logged some, the child comes back with them.',
+      partnerBehind: 'Your partner’s app shows only {{name}}. Ask them to update it.',
+      serverBehind: 'Stays on this phone until the server is updated',
+    },
     crossed: {
       title: 'Changed while you were typing',
       message: 'The log now says:',
@@ -92,9 +114,35 @@ export default {
       beforeDueDate: 'No corrected age before the due date',
     },
     sounds: { timer: 'Sleep timer, in minutes' },
-    errors: { due_date_far: 'This is too far from the birth date. Check both dates.' },
+    errors: {
+      child_exists: 'The log already has this child.',
+      due_date_far: 'This is too far from the birth date. Check both dates.',
+    },
   },
   ko: {
+    children: {
+      add: '아이 추가',
+      added: '{{name}}의 프로필을 추가했어요. 홈에서 아이를 바꿀 수 있어요.',
+      away: '숨김, {{date}}생',
+      anotherTitle: '다른 아이인가요?',
+      anotherMessage:
+        '이름과 생년월일을 모두 바꿨어요. 이 프로필에는 {{name}}의 기록이 모두 담겨 있어요.',
+      addInstead: '새 아이로 추가',
+      correct: '이 프로필 수정',
+      putAway: '숨기기',
+      putAwayDetail: '홈에서만 빠지고 기록은 남아요',
+      putAwayQuestion: '{{name}}의 프로필을 숨길까요?',
+      putAwayMessage:
+        '함께 쓰는 모든 휴대폰의 홈에서 빠져요. 기록은 그대로 남고, 설정에서 다시 표시할 수 있어요.',
+      bringBack: '홈에 다시 표시',
+      delete: '아이 삭제',
+      deleteQuestion: '{{name}}의 프로필을 삭제할까요?',
+      deleteMessage:
+        '이 휴대폰에는 이 아이의 기록이 없어요. 공동양육자가 남긴 기록이 있다면 프로필과 함께 다시 나타나요.',
+      partnerBehind:
+        '공동양육자의 앱에는 {{name}}의 기록만 보여요. 앱을 업데이트해 달라고 해 주세요.',
+      serverBehind: '서버가 업데이트될 때까지 이 휴대폰에만 저장돼요',
+    },
     crossed: {
       title: '입력하는 동안 내용이 바뀌었어요',
       message: '지금은 이렇게 기록되어 있어요.',
@@ -181,7 +229,10 @@ export default {
       beforeDueDate: '예정일 전에는 교정 연령이 없어요',
     },
     sounds: { timer: '꺼짐 예약 (분)' },
-    errors: { due_date_far: '생년월일과 차이가 너무 커요. 두 날짜를 확인해 주세요.' },
+    errors: {
+      child_exists: '이미 등록된 아이예요.',
+      due_date_far: '생년월일과 차이가 너무 커요. 두 날짜를 확인해 주세요.',
+    },
   },
   us: {},
 };
