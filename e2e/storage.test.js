@@ -146,7 +146,7 @@ test('the app asks the browser to keep its storage', async (t) => {
 
 test('a screen that crashes offers a way back to the log', async (t) => {
   const page = await parentWithFeed(t);
-  await runSql(page, "UPDATE logs SET phase = 'live', synced_at = 1e18");
+  await runSql(page, "UPDATE logs SET phase = 'live', synced_at = 9e15");
   await page.route('**/{sync,auth}/**', (route) => route.abort());
   await page.goto('/status');
   await sees(page, 'This screen ran into a problem');

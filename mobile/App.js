@@ -13,17 +13,21 @@ import ToastHost from './src/components/shell/ToastHost';
 import useAppearance from './src/hooks/useAppearance';
 import { FormatContext } from './src/hooks/useFormat';
 import { PaletteContext } from './src/hooks/usePalette';
+import usePhone from './src/hooks/usePhone';
 import useStartup from './src/hooks/useStartup';
 import i18n from './src/i18n';
 import Navigation from './src/navigation/Navigation';
 import { KeyboardProvider } from './src/platform/keyboard';
+import { keepRunning } from './src/stores/phone';
 
 SplashScreen.preventAutoHideAsync();
 
 function OpenApp() {
+  const phone = usePhone();
   return (
     <ServerQueries>
-      <Navigation />
+      {/* Only then, so that the first screen does not wait for sync or its code. */}
+      <Navigation onReady={() => keepRunning(phone)} />
       <ToastHost />
       <DialogHost />
     </ServerQueries>

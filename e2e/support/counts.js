@@ -6,11 +6,20 @@
 export function installCounts() {
   const counts = (window.counts = { messages: [], rendered: [], beforeFirstRow: null });
 
+  const sources = new Map();
+  const unanswered = new Set();
+  const answer = ({ data }) => unanswered.delete(data.id);
   const { postMessage } = Worker.prototype;
-  Worker.prototype.postMessage = function post(message, ...rest) {
-    counts.messages.push(`${message.type} ${message.data?.source ?? ''}`);
-    return postMessage.call(this, message, ...rest);
+  Worker.prototype.postMessage = function post(message) {
+    const { source = '', nativeStatementId: statement } = message.data;
+    if (message.type === 'prepare') sources.set(statement, source);
+    const words = (sources.get(statement) ?? source).replace(/\s+/g, ' ').slice(0, 40);
+    counts.messages.push(`${message.type} ${words}`);
+    unanswered.add(message.id);
+    this.addEventListener('message', answer);
+    return postMessage.call(this, message);
   };
+  counts.isAtRest = () => unanswered.size === 0;
 
   // React's tags for a function, a class, a forwardRef and a memo of a function.
   const COMPONENTS = [0, 1, 11, 15];

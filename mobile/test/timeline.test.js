@@ -177,5 +177,8 @@ test('Home and History read entries only along an index', async () => {
   });
   assert.ok(reads.length > 5);
   for (const read of reads)
-    assert.match(read, /^SEARCH .* entries_(by_type \(log_id=\? AND type=\?|open_sleeps)/);
+    assert.match(
+      read,
+      /^SEARCH .*(\(rowid=\?\)|\(log_id=\? AND baby_id=\?( AND (type|other_kind)=\?|\)))/,
+    );
 });

@@ -82,6 +82,11 @@ export async function* puttingRight({ page, server, typed, shows }) {
   yield 'entry-combined';
   await tap(page, 'back');
 
+  await byId(page, 'history-date').fill('2027-01-01');
+  await byId(page, 'history-latest').waitFor();
+  await tap(page, 'filter-other');
+  yield* visit(page, 'history-one-kind-on-a-day', 'filter-medicine', /^history-entry-/);
+
   await tap(page, 'open-search');
   await byId(page, 'history-search').fill('12345');
   await shows('history.notFoundTitle');

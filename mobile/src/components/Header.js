@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import IconButton from './IconButton';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
-/** A screen's title, after a back arrow if `back` is set. Children go at the right. */
-export default function Header({ title, back = false, children }) {
+/** A screen's title and `subtitle`, after a back arrow if `back` is set. Children go at the right. */
+export default function Header({ title, subtitle, back = false, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,9 +21,22 @@ export default function Header({ title, back = false, children }) {
         />
       )}
       {title && (
-        <ThemedText role="heading" variant="title" maxScale={1.25} style={styles.title}>
-          {title}
-        </ThemedText>
+        <View style={styles.title}>
+          <ThemedText role="heading" variant="title" maxScale={1.25}>
+            {title}
+          </ThemedText>
+          {subtitle && (
+            <ThemedText
+              variant="label"
+              tone="accent"
+              maxScale={1.25}
+              numberOfLines={1}
+              testID="subtitle"
+            >
+              {subtitle}
+            </ThemedText>
+          )}
+        </View>
       )}
       {children}
     </Row>

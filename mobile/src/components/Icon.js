@@ -1,8 +1,9 @@
 import { TYPES } from '@baby-log/core';
 import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import usePalette from '../hooks/usePalette';
+import { plainText } from '../platform/plainText';
 import { toneColour } from '../theme';
 
 export const TYPE_ICONS = Object.fromEntries(
@@ -39,17 +40,13 @@ const DRAWN = {
 
 /** An `Icon` in a given `color`, for a list's row, which pays for each component. */
 export function drawIcon(name, color, size = 22, { style, ...props } = {}) {
-  if (!DRAWN[name])
-    return (
-      <Text
-        aria-hidden
-        allowFontScaling={false}
-        style={[styles.glyph, { color, fontSize: size, lineHeight: size }, style]}
-        {...props}
-      >
-        {String.fromCodePoint(GLYPHS[name])}
-      </Text>
+  if (!DRAWN[name]) {
+    const look = [styles.glyph, { color, fontSize: size, lineHeight: size }, style];
+    return plainText(
+      { 'aria-hidden': true, allowFontScaling: false, style: look, ...props },
+      String.fromCodePoint(GLYPHS[name]),
     );
+  }
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path

@@ -1,6 +1,7 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import usePalette from '../hooks/usePalette';
 import { keepTogether } from '../i18n/keepTogether';
+import { plainText } from '../platform/plainText';
 import { keepWordsWhole, scalableSize, TEXT_VARIANTS, toneColour } from '../theme';
 
 /** The font and size of a variant, for the inputs that cannot be a `ThemedText`. */
@@ -23,23 +24,24 @@ function lookOf(variant, maxScale, color) {
   return looks.get(key);
 }
 
-/** A `ThemedText` in a given `color` as a plain text, for a list's row, which pays for each component. */
-export function drawText(children, color, options) {
-  const { variant = 'body', maxScale = TEXT_VARIANTS[variant].maxScale, ...rest } = options;
-  const { centred, style, ...props } = rest;
-  return (
-    <Text
-      lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={maxScale}
-      style={[lookOf(variant, maxScale, color), centred && styles.centred, style]}
-      {...props}
-    >
-      {typeof children === 'string' ? keepWordsWhole(keepTogether(children)) : children}
-    </Text>
+/** A `ThemedText` in a given `color`, for a list's row, which pays for each component. */
+export function drawText(text, color, { variant = 'body', maxScale, centred, style, ...props }) {
+  const scale = maxScale ?? TEXT_VARIANTS[variant].maxScale;
+  return plainText(
+    {
+      lineBreakStrategyIOS: 'hangul-word',
+      maxFontSizeMultiplier: scale,
+      style: [lookOf(variant, scale, color), centred && styles.centred, style],
+      ...props,
+    },
+    typeof text === 'string' ? keepWordsWhole(keepTogether(text)) : text,
   );
 }
 
-/** All text in the app, in a `variant`, perhaps `centred`. `tone` is one of the palette's, or 'onFill'. */
+/**
+ * All text in the app, in a `variant`, perhaps `centred`. `tone` is one of the palette's, or 'onFill'.
+ * It takes no press and is never measured: a Touchable or a View around it does that.
+ */
 export default function ThemedText({ tone = 'text', children, ...options }) {
   return drawText(children, toneColour(usePalette(), tone), options);
 }

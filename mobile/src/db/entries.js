@@ -1,5 +1,6 @@
 import { DAY_MS, ENTRY_TYPES, toInstant, withPairsCombined } from '@baby-log/core';
 import { findRecords, OF_CHILD, selectRecords } from './rows.js';
+import { withTimersOnOwnClock } from './timerClock.js';
 
 export const LIVE_ENTRIES = `entries WHERE ${OF_CHILD} AND deleted = 0`;
 
@@ -9,11 +10,13 @@ export const END_OF_TIME = Date.UTC(9999, 0, 1);
 export const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
 
 /** Costs nothing unless a row is linked, and then one look-up by id. */
-async function asShown(sql, rows) {
+async function withPairs(sql, rows) {
   const twinIds = rows.map((row) => row.combined_with).filter(Boolean);
   if (twinIds.length === 0) return rows;
   return withPairsCombined(rows, await findRecords(sql, 'entries', twinIds));
 }
+
+const asShown = async (sql, rows) => withTimersOnOwnClock(sql, await withPairs(sql, rows));
 
 /**
  * Runs a query over whole rows of the current log's entries, and gives them as a parent sees them,

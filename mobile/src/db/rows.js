@@ -42,8 +42,8 @@ export function toRecord({ log_id, goes_first, extra, ...record }) {
  * A record's columns, and last its `extra`: the fields of a newer version, which have no column yet.
  * A newer type goes there too, so that every query finds the entry as an "other".
  */
-function toCells(kind, record) {
-  const { columns, blanks } = RECORD_KINDS[kind];
+function toCells(kind, record, columns) {
+  const { blanks } = RECORD_KINDS[kind];
   const unknown = unknownFields(kind, record);
   const isNewType = kind === 'entries' && !ENTRY_TYPES.includes(record.type);
   if (isNewType) unknown.push('type');
@@ -53,6 +53,14 @@ function toCells(kind, record) {
     unknown.length ? Object.fromEntries(unknown.map((name) => [name, record[name]])) : null,
   );
   return cells;
+}
+
+/** Most columns are empty in a whole page of records, and leaving those out halves the work. */
+function columnsInUse(kind, records) {
+  const { columns, blanks } = RECORD_KINDS[kind];
+  const isUsed = (column) =>
+    records.some((record) => (record[column] ?? blanks[column] ?? null) !== null);
+  return columns.filter(isUsed);
 }
 
 /** Runs a query over whole rows of a record table. Each keeps its `sync_state` and `sync_error`. */
@@ -77,10 +85,12 @@ export const findRecord = async (sql, kind, id) => (await findRecords(sql, kind,
  */
 export async function storeRecords(sql, kind, records, syncState, logId = null) {
   if (records.length === 0) return;
-  const columns = [...RECORD_KINDS[kind].columns, 'extra'];
-  const rows = records.map((record) => toCells(kind, record));
+  const isFew = records.length <= LIMITS.fewRecords;
+  const filled = isFew ? RECORD_KINDS[kind].columns : columnsInUse(kind, records);
+  const columns = [...filled, 'extra'];
+  const rows = records.map((record) => toCells(kind, record, filled));
   // Only an import or a merge stores many at once.
-  const goesFirst = syncState === 'pending' && records.length <= LIMITS.fewRecords;
+  const goesFirst = syncState === 'pending' && isFew;
   // Without MATERIALIZED, SQLite would write each row out as text and parse it for every column.
   await sql.run(
     `WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))

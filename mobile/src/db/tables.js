@@ -4,7 +4,12 @@ const WRITTEN = /\b(?:INTO|(?<!DO\s)UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s+(\w+
 
 /** What triggers write when a table is written. No statement names these. */
 export const TRIGGERED = {
-  logs: ['earlier_versions'],
+  entries: ['earlier_versions'],
+  measurements: ['earlier_versions'],
+  babies: ['earlier_versions'],
+  logs: ['earlier_versions', 'steps', 'step_changes'],
+  steps: ['step_changes'],
+  phone: ['phone'],
 };
 
 export const tableWrittenBy = (statement) => WRITTEN.exec(statement)?.[1];

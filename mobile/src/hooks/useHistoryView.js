@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { createStore } from 'zustand';
 import { dayOf } from '../domain/calendar';
 
@@ -14,12 +14,17 @@ const viewOn = (day) => ({ ...EVERYTHING, day: day ? pastDay(Number(day)) : null
  * given another. A `turn` tells each view from the last. `topDay` is a store of the `day` that has been
  * scrolled to in a `turn`. The route's `params` may name a `day` to open on, by any instant in it.
  */
-export default function useHistoryView(params) {
+export default function useHistoryView(navigation, params) {
   const [topDay] = useState(() => createStore(() => ({ turn: 0, day: null })));
   const [view, setView] = useState({ ...viewOn(params?.day), params, turn: 0 });
   if (params?.day && params !== view.params) {
     setView({ ...viewOn(params.day), params, turn: view.turn + 1 });
   }
+
+  // A link has done its job once it is followed.
+  useEffect(() => {
+    if (params?.day) navigation.setParams({ day: undefined });
+  }, [navigation, params]);
 
   const show = useCallback(
     (changes) =>

@@ -1,5 +1,5 @@
 import { readStanding } from '../db/standing';
-import { countHeld, countWaiting, listToFix } from '../db/waiting';
+import { countHeld, countWaiting, hasParked, listToFix } from '../db/waiting';
 import { PHASE } from '../domain/standing';
 import useLogQuery from './useLogQuery';
 
@@ -21,9 +21,13 @@ export default function useUnsent() {
   return useLogQuery(readUnsent);
 }
 
+const NONE_PARKED = { toFix: 0, isServerOld: false };
+
 async function readParked(sql) {
+  // Home asks after every tap, and nearly always there is nothing.
+  if (!(await hasParked(sql))) return NONE_PARKED;
   return { toFix: (await listToFix(sql)).length, isServerOld: (await countHeld(sql)) > 0 };
 }
 
 /** What the server has not taken. It counts no waiting records, so Home can afford it. */
-export const useParked = () => useLogQuery(readParked) ?? { toFix: 0, isServerOld: false };
+export const useParked = () => useLogQuery(readParked) ?? NONE_PARKED;

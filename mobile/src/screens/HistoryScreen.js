@@ -12,6 +12,7 @@ import PartialLogNotice from '../components/status/PartialLogNotice';
 import useStanding from '../hooks/account/useStanding';
 import useHistory from '../hooks/useHistory';
 import useHistoryView from '../hooks/useHistoryView';
+import useLog from '../hooks/useLog';
 import { space } from '../theme';
 
 function NoEntries({ view, isFound }) {
@@ -36,9 +37,9 @@ function Links({ children }) {
   );
 }
 
-export default function HistoryScreen({ navigation, route }) {
+function History({ navigation, route, childName }) {
   const { t } = useTranslation();
-  const { view, topDay, show } = useHistoryView(route.params);
+  const { view, topDay, show } = useHistoryView(navigation, route.params);
   const { items, shown, pages, isFound, hasDeleted } = useHistory(view);
   const isOnADay = Boolean(shown?.day);
 
@@ -52,7 +53,7 @@ export default function HistoryScreen({ navigation, route }) {
     <Page
       scrolls={false}
       header={
-        <Header title={t('tabs.history')}>
+        <Header title={t('tabs.history')} subtitle={childName}>
           <HistoryDate
             view={view}
             topDay={topDay}
@@ -100,6 +101,15 @@ export default function HistoryScreen({ navigation, route }) {
         />
       )}
     </Page>
+  );
+}
+
+export default function HistoryScreen(props) {
+  const log = useLog();
+  if (!log) return null;
+  // With a key, no row or place of one child's is ever shown under another's name.
+  return (
+    <History key={log.baby.id} childName={log.children.length > 1 && log.baby.name} {...props} />
   );
 }
 

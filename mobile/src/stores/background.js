@@ -1,4 +1,4 @@
-import { startPhone } from './phone';
+import { keepRunning, startPhone } from './phone';
 import { isOutOfView, syncOnce } from './syncing';
 
 // Android ends a widget's task after 30 s, and iOS can end its own as early.
@@ -13,7 +13,10 @@ export function catchUp() {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, LONGEST_MS);
     startPhone()
-      .then(syncOnce)
+      .then((phone) => {
+        keepRunning(phone);
+        return syncOnce(phone);
+      })
       .catch(console.error)
       .finally(() => {
         clearTimeout(timer);

@@ -28,25 +28,34 @@ export const usePhoneStore = create(() => ({
 }));
 
 function keepOverviewCurrent(db) {
+  const shown = ({ log, standing }) => ({ log, standing });
   const show = (overview) =>
-    usePhoneStore.setState(({ log, standing }) => replaceEqualDeep({ log, standing }, overview));
+    usePhoneStore.setState((before) => replaceEqualDeep(shown(before), shown(overview)));
   watchQuery(db, readOverview, show, (error) => showFailure(error, 'not_read'));
 }
 
 async function open(onBlocked) {
   const connection = await connectToLog(onBlocked);
-  const phone = await openPhone({
+  const { overview, ...phone } = await openPhone({
     connection,
     secrets,
     serverUrl,
     randomSecret: randomUUID,
     notifiers: [notifier],
   });
-  usePhoneStore.setState({ phone, ...(await phone.db.read(readOverview)) });
+  usePhoneStore.setState({ phone, log: overview.log, standing: overview.standing });
+  return phone;
+}
+
+const running = new WeakSet();
+
+/** Keeps an open phone synced, and its store and widgets current. A window first draws Home. */
+export function keepRunning(phone) {
+  if (running.has(phone)) return;
+  running.add(phone);
   keepOverviewCurrent(phone.db);
   syncAsNeeded(phone);
   keepWidgetsCurrent(phone);
-  return phone;
 }
 
 /**

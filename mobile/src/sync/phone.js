@@ -2,7 +2,7 @@ import { createClient } from '../api/client.js';
 import { createSession } from '../api/session.js';
 import { openDatabase } from '../db/database.js';
 import { ensurePhone } from '../db/logs.js';
-import { readStanding } from '../db/standing.js';
+import { readOverview } from '../db/overview.js';
 import { clearingSteps } from './account/clearing.js';
 import { emailSteps } from './account/email.js';
 import { joiningSteps } from './account/joining.js';
@@ -24,6 +24,7 @@ import { createWidgetToken } from './widgetToken.js';
  * - `account`: the steps in account/, each failing with an error whose `code` is a key under
  *   `errors`. Any that needs the server can fail with `offline`, `server_error` or `signed_out`.
  *   What they leave behind is read with `readOverview`, from db/overview.js.
+ * - `overview`: that, as of now.
  * - `keepWidgetToken`: see widgetToken.js.
  *
  * @param {object} options
@@ -45,17 +46,20 @@ export async function openPhone({
   ...http
 }) {
   const db = await openDatabase(connection);
-  const session = createSession({ send: createClient(http), secrets, randomSecret });
+  // Made at the first request, since a launch would otherwise wait for axios to load.
+  let client;
+  const send = (...request) => (client ??= createClient(http))(...request);
+  const session = createSession({ send, secrets, randomSecret });
 
-  let standing = await db.read(readStanding);
-  if (!standing) {
+  let overview = await db.read(readOverview);
+  if (!overview) {
     // On iOS the keychain outlives a reinstall.
     await session.forgetAll();
     await db.write(ensurePhone, null);
-    standing = await db.read(readStanding);
+    overview = await db.read(readOverview);
   }
 
-  const parts = { db, session, now, status: createStatus(standing) };
+  const parts = { db, session, now, status: createStatus(overview.contact) };
   const { sync, exclusive } = createScheduler(parts, notifiers);
   const context = { ...parts, exclusive, call: session.call, syncFully: () => exchange(parts) };
   const steps = [
@@ -68,5 +72,5 @@ export async function openPhone({
     clearingSteps,
   ];
   const account = Object.assign({}, ...steps.map((group) => group(context)));
-  return { db, sync, account, keepWidgetToken: createWidgetToken(parts) };
+  return { db, sync, account, overview, keepWidgetToken: createWidgetToken(parts) };
 }

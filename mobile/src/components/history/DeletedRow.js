@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
+import { childToName } from '../../domain/children';
 import useFormat from '../../hooks/useFormat';
+import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
 import usePalette from '../../hooks/usePalette';
 import { describeEntry } from '../../i18n/describeEntry';
@@ -16,6 +18,8 @@ export default function DeletedRow({ kind, record, onRestore }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useNow(dayOf);
+  const log = useLog();
+  const child = log && childToName(log, record);
   const { icon, tone, title, detail, when } =
     kind === 'entries'
       ? {
@@ -38,14 +42,14 @@ export default function DeletedRow({ kind, record, onRestore }) {
           icon={icon}
           tone={tone}
           title={title}
-          detail={[when, detail].filter(Boolean).join('\n')}
-          detailLines={4}
+          detail={[child?.name, when, detail].filter(Boolean).join('\n')}
+          detailLines={5}
         />
       </View>
       <Chip
         isAnswer
         label={t('deleted.restore')}
-        spokenLabel={[t('deleted.restore'), title, when].join(', ')}
+        spokenLabel={[t('deleted.restore'), child?.name, title, when].filter(Boolean).join(', ')}
         testID={`restore-${record.id}`}
         onPress={onRestore}
       />
