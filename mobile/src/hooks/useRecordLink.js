@@ -14,7 +14,7 @@ const LINKS = {
     title: format.date(measured_on),
     route: ['Measurement', { id }],
   }),
-  babies: ({ name }) => ({ icon: 'happy-outline', title: name, route: ['Profile'] }),
+  babies: ({ id, name }) => ({ icon: 'happy-outline', title: name, route: ['Profile', { id }] }),
 };
 
 /** The `icon` and `title` that name a record of any kind, and the `route` of its editor. */

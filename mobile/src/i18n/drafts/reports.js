@@ -11,14 +11,14 @@ export default {
       correct: 'Correct this profile',
       putAway: 'Put away',
       putAwayDetail: 'Off Home, with every record kept',
-      putAwayQuestion: 'Put {{name}} away?',
+      putAwayQuestion: 'Put away {{name}}’s profile?',
       putAwayMessage:
-        'The child leaves Home, for everyone who shares this log. Every record stays, and you can bring the child back in Settings.',
+        'It is put away for everyone who shares this log. Every record stays, and you can bring it back in Settings.',
       bringBack: 'Bring back to Home',
-      delete: 'Delete this child',
-      deleteQuestion: 'Delete {{name}}?',
+      delete: 'Delete this profile',
+      deleteQuestion: 'Delete {{name}}’s profile?',
       deleteMessage:
-        'This phone has no records of this child. If your partner has logged some, the child comes back with them.',
+        'This phone has no records of this child. If your partner has logged some, the profile comes back with them.',
       partnerBehind: 'Your partner’s app shows only {{name}}. Ask them to update it.',
       serverBehind: 'Stays on this phone until the server is updated',
     },
@@ -133,7 +133,7 @@ export default {
       putAwayDetail: '홈에서만 빠지고 기록은 남아요',
       putAwayQuestion: '{{name}}의 프로필을 숨길까요?',
       putAwayMessage:
-        '함께 쓰는 모든 휴대폰의 홈에서 빠져요. 기록은 그대로 남고, 설정에서 다시 표시할 수 있어요.',
+        '함께 쓰는 사람에게도 숨김으로 바뀌어요. 기록은 그대로 남고, 설정에서 다시 표시할 수 있어요.',
       bringBack: '홈에 다시 표시',
       delete: '아이 삭제',
       deleteQuestion: '{{name}}의 프로필을 삭제할까요?',
