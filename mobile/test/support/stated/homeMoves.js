@@ -81,7 +81,7 @@ async function undo({ parent, ledger }) {
   await ledger.act(parent, () => parent.write(job).catch(allowing('sleep_already_open')), isOfTap);
 }
 
-async function timer({ parent, ledger, pick }) {
+export async function timer({ parent, ledger, pick }) {
   const entries = await ledger.shownOn(parent);
   const timed = timedNursingOf(entries, parent.now());
   const forgotten = forgottenNursingOf(entries, parent.now());

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { asEdited, descriptionOf, lengthOf } from '@baby-log/core';
+import { asEdited, descriptionOf, DETAIL_FIELDS, lengthOf } from '@baby-log/core';
 import { readChildren } from '../../../src/db/children.js';
 import { readClash } from '../../../src/db/clashes.js';
 import { readDeleted } from '../../../src/db/deleted.js';
@@ -32,6 +32,13 @@ const TESTS = {
   right_seconds: (entry, seconds) => Math.abs(entry.right_seconds - seconds) < 60,
 };
 const isNear = (a, b) => Math.abs(new Date(a) - new Date(b)) < 60_000;
+
+function isHybrid(entry) {
+  const { details } = descriptionOf(entry);
+  return DETAIL_FIELDS.some(
+    (field) => field !== 'ended_at' && entry[field] !== null && !details.includes(field),
+  );
+}
 
 const says = (entry, { field, value }) => TESTS[field]?.(entry, value) ?? entry[field] === value;
 const holds = (entry, statement) =>
@@ -125,6 +132,7 @@ export function createLedger(from, used) {
           'it changed child',
         );
       }
+      assert.deepEqual(entries.filter(isHybrid), [], 'half one kind and half another');
       const inLog = heldIn(entries);
       const gone = statements.filter((statement) => !inLog.includes(statement));
       assert.deepEqual(

@@ -11,7 +11,7 @@ const isOf = (entry) => (statement) => idsOf(entry).some((id) => statement.ids.i
 const unlessAsleep = (writing) => writing.catch(allowing('sleep_already_open'));
 
 /** Combine shows both entries, and asks wherever they disagree. */
-async function combine({ parent, ledger, pick }) {
+export async function combine({ parent, ledger, pick }) {
   const pair = pick(pairDuplicates(await ledger.shownOn(parent)));
   if (!pair) return;
   const asked = disagreements(pair);
