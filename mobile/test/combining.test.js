@@ -228,6 +228,15 @@ test('an entry that Dad moves away with no signal is not hidden by a Combine', a
   assert.deepEqual(valuesOf(await shownOnBoth(), 'started_at'), [[at('03:00')], [at('01:00')]]);
 });
 
+test('a pair that has come apart is not made one again by a move', async (t) => {
+  const { mum, dad, hers, his, ids, shownOnBoth } = await bothLogged(t);
+  await mum.combine(ids);
+  await dad.edit(his.id, { started_at: at('01:00') });
+  await shownOnBoth();
+  await mum.edit(hers.id, { started_at: at('01:03') });
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'started_at'), [[at('01:03')], [at('01:00')]]);
+});
+
 test("a running nursing goes on running once it is combined with the partner's bare feed", async (t) => {
   const timer = { feed_kind: 'breast_left', timer: 'running', timer_at: at('03:00') };
   const { mum, ids, shownOnBoth } = await bothLogged(t, timer, {});

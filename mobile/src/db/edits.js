@@ -1,5 +1,6 @@
 import {
   applyEdit,
+  areAlike,
   checkChanges,
   checkRecord,
   combinedEntry,
@@ -74,7 +75,11 @@ export const editAlone = async (sql, kind, id, changes, now) =>
 export async function editRecord(sql, kind, id, changes, now) {
   const stored = await findToEdit(sql, kind, id);
   const twin = stored.combined_with && (await findRecord(sql, kind, stored.combined_with));
-  if (!twin || !isCombined(stored, twin)) return editRow(sql, kind, stored, changes, now);
+  if (!twin || !isCombined(stored, twin)) {
+    // The parent sees two different entries, and an edit must not make them one again unasked.
+    const unlink = twin && !areAlike(stored, twin) && { combined_with: null, yields: null };
+    return editRow(sql, kind, stored, { ...changes, ...unlink }, now);
+  }
 
   const edited = [];
   for (const [row, share] of shareChanges([stored, twin], changes)) {

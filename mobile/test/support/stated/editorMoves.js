@@ -37,6 +37,10 @@ function fieldsTypedOver(field) {
   ];
 }
 
+/** The editor shows a value that arrives in a touched input beside the parent's own. */
+const fieldsBeside = (rivals) =>
+  rivals.flatMap(({ name, field }) => (name === 'kind' ? name : fieldsTypedOver(field)));
+
 /** Notes that the parent is putting something in the place of what they now see in `fields`. */
 async function overwrite({ parent, ledger }, fields) {
   const { entry } = parent.editing.editor.form();
@@ -48,7 +52,10 @@ async function overwrite({ parent, ledger }, fields) {
 const begin = (parent, editor) => void (parent.editing = { editor, typed: new Set(), seen: [] });
 
 async function open({ parent, ledger, pick }) {
-  if (parent.editing) return parent.editing.editor.refresh();
+  if (parent.editing) {
+    const { rivals } = (await parent.editing.editor.refresh()).form();
+    return overwrite({ parent, ledger }, fieldsBeside(rivals));
+  }
   parent.toast = null;
   const entry = pick([
     ...(await ledger.shownOn(parent)).slice(0, 2).flatMap((it) => [it, it, it]),
@@ -66,9 +73,7 @@ export async function leaveEditor({ parent, ledger }) {
   const { editor, typed, seen, kind } = parent.editing;
   parent.editing = null;
   const form = (await editor.refresh()).form();
-  const beside = form.rivals.flatMap(({ name, field }) =>
-    name === 'kind' ? name : fieldsTypedOver(field),
-  );
+  const beside = fieldsBeside(form.rivals);
   const wasOnScreen = (statement) => seen.includes(statement) || beside.includes(statement.field);
   const save = () => editor.save().catch(allowing('sleep_already_open'));
   const saved = await ledger.act(parent, save, wasOnScreen);
