@@ -4,6 +4,7 @@ import { laterSide, stampOf } from './stamps.js';
 import {
   areDifferentThings,
   asStored,
+  hasMisfit,
   isSame,
   joinNotes,
   pick,
@@ -29,9 +30,10 @@ function keepBothNotes({ sides }) {
 }
 
 /** No entry is half a medicine and half a temperature. */
-function keepKindWhole({ sides }) {
+function keepKindWhole({ sides, merged }) {
   const fields = [...WHAT_FIELDS, ...TIMER];
-  return areDifferentThings(...sides) && pick(laterSide(fields, ...sides), fields);
+  const isHybrid = hasMisfit(merged) && !sides.some((side) => hasMisfit(side));
+  return (isHybrid || areDifferentThings(...sides)) && pick(laterSide(fields, ...sides), fields);
 }
 
 /** A tap on a timer that had been ended on the other phone neither reopens nor lengthens the feed. */

@@ -60,8 +60,8 @@ function namesOf(entry) {
   ];
 }
 
-/** Whether `entry` has a detail that the kind of `other` has no place for. */
-function hasMisfit(entry, other) {
+/** Whether `entry` has a detail that its kind, or that of `other`, has no place for. */
+export function hasMisfit(entry, other = entry) {
   const { details, isNursing } = descriptionOf(other);
   const fits = (field) => details.includes(field) || (isNursing && field === 'ended_at');
   return DETAIL_FIELDS.some((field) => !isBlank(entry[field]) && !fits(field));

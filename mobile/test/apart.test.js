@@ -140,6 +140,18 @@ testApart("one medicine never takes another's dose", other, async ({ mum, dad, e
   assertHas((await clashOn(mum)).restored, TYLENOL);
 });
 
+const unnamed = () => ({ type: 'other', other_kind: 'medicine' });
+
+testApart('a kind that is taken back leaves no name behind', unnamed, async (story) => {
+  await story.edit(story.mum, 1, { medicine_name: 'Tylenol' });
+  await story.edit(story.dad, 2, { other_kind: null });
+  assertHas(await story.meet(), { other_kind: null, medicine_name: null });
+  assertHas((await clashOn(story.mum)).restored, {
+    other_kind: 'medicine',
+    medicine_name: 'Tylenol',
+  });
+});
+
 const feed = () => ({ type: 'feed' });
 
 for (const bottle of [{ feed_kind: 'bottle', amount_ml: 120 }, { amount_ml: 120 }]) {

@@ -2,6 +2,7 @@ import {
   areDifferentThings,
   asEdited,
   asStored,
+  hasMisfit,
   isSame,
   MINUTE_MS,
   pick,
@@ -24,10 +25,11 @@ export const isOtherThing = (kind, record, { was, fields }) =>
 /** The values of a version that come back: those that were lost, and all that belongs with them. */
 function valuesOf(kind, record, version) {
   const was = asEdited(version.was);
-  const fields = isOtherThing(kind, record, version)
-    ? [...version.fields, ...WHAT_FIELDS]
-    : version.fields;
-  const values = pick(was, fields);
+  const values = pick(was, version.fields);
+  const needsItsKind =
+    kind === 'entries' && !hasMisfit(record) && hasMisfit({ ...record, ...values });
+  if (needsItsKind || isOtherThing(kind, record, version))
+    Object.assign(values, pick(was, WHAT_FIELDS));
   for (const sum of SUMS.filter(({ whole, parts }) =>
     [whole, ...parts].some((field) => field in values),
   )) {
