@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { lengthOf, MINUTE_MS, toInstant } from '@baby-log/core';
 import { CLASH_ANSWERS, readClash } from '../src/db/clashes.js';
-import { stepTimer } from '../src/db/nursing.js';
+import { stepTimer, topUp } from '../src/db/nursing.js';
 import { isTiming, startTimer } from '../src/domain/nursing.js';
 import { answersOf } from './support/answers.js';
 import { assertInStep, openWorld, settle } from './support/family.js';
@@ -46,9 +46,13 @@ function testApart(name, valuesAt, story, kind = 'entries') {
         return mum.find(id, kind);
       }
       const edit = (phone, minutes, changes) => (waitUntil(minutes), phone.edit(id, changes, kind));
-      function time(phone, minutes, step, further) {
+      function time(phone, minutes, step) {
         waitUntil(minutes);
-        return phone.db.write((sql) => stepTimer(sql, id, step, phone.now(), further));
+        return phone.db.write((sql) =>
+          step === 'top-up'
+            ? topUp(sql, id, { amount_ml: 40, milk: null }, phone.now())
+            : stepTimer(sql, id, step, phone.now()),
+        );
       }
       await story({ mum, dad, merger: phones[order[1]], id, at, edit, time, meet, setSignal });
     });
@@ -178,15 +182,15 @@ function onTheLeft(at) {
 const minutesOf = (entry) =>
   [entry.left_seconds, entry.right_seconds, lengthOf(entry) / 1000].map((s) => s / 60);
 
-for (const [step, further] of [['done'], ['switch'], ['pause', { amount_ml: 40 }]]) {
+for (const step of ['done', 'switch', 'top-up']) {
   testApart(`a late ${step} neither reopens nor lengthens a feed`, onTheLeft, async (story) => {
     const { mum, dad, time, meet } = story;
     await time(mum, 6, 'switch');
     await time(mum, 11, 'done');
-    await time(dad, 36, step, further);
+    await time(dad, 36, step);
     const met = await meet();
     assert.deepEqual(minutesOf(met), [6, 5, 11]);
-    assertHas(met, { feed_kind: 'breast_right', amount_ml: further?.amount_ml ?? null });
+    assertHas(met, { feed_kind: 'breast_right', amount_ml: step === 'top-up' ? 40 : null });
     assert.ok(!isTiming(met, mum.now()));
     assert.equal((await clashOn(dad)).restored.left_seconds, 36 * 60);
   });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { disagreements, ENTRY_TYPES, MINUTE_MS } from '@baby-log/core';
 import Papa from 'papaparse';
 import { buildCsv } from '../src/db/csvExport.js';
-import { takeBack } from '../src/db/deleted.js';
+import { editAlone } from '../src/db/edits.js';
 import { latestEntry } from '../src/db/entries.js';
 import { readHabits } from '../src/db/habits.js';
 import { readHistory } from '../src/db/history.js';
@@ -168,11 +168,13 @@ test('a combined entry is edited, moved, deleted and restored as one, by either 
   );
 });
 
-test("undoing a merge takes back only that side's entry of a combined pair", async (t) => {
+test('an entry whose other half was taken back is deleted and restored alone', async (t) => {
   const { mum, dad, hers, his, ids, shownOnBoth } = await bothLogged(t);
   await mum.combine(ids);
   await shownOnBoth();
-  await dad.db.write((sql) => takeBack(sql, 'entries', [his.id], dad.now()));
+  await dad.db.write((sql) =>
+    editAlone(sql, 'entries', his.id, { deleted: true, undone: true }, dad.now()),
+  );
   assert.deepEqual(valuesOf(await shownOnBoth(), 'id'), [[hers.id]]);
   await mum.edit(hers.id, { deleted: true });
   await mum.restore(hers.id);
@@ -292,7 +294,7 @@ for (const [field, chip, values, chosen, dropped] of [
     const logged = [chosen, dropped].map((value) => ({ ...values, [field]: value }));
     const { mum, hers, ids } = await bothLogged(t, ...logged);
     await mum.combine(ids, { [field]: hers.id });
-    const habits = await mum.db.read((sql) => readHabits(sql, hers.type));
+    const habits = await mum.db.read((sql) => readHabits(sql, hers.type, NOW));
     const chips = chipsFor({ type: hers.type, started_at: at('12:00') }, habits);
     assert.equal(chips.find(({ id }) => id === chip).values[field], chosen);
   });

@@ -13,6 +13,8 @@ import {
 export const SQL_NOW = "strftime('%Y-%m-%dT%H:%M:%fZ', 'now')";
 const OLDEST = `strftime('%Y-%m-%dT%H:%M:%fZ', 'now', '-${RESTORABLE_DAYS} days')`;
 
+// A change here needs a migration that empties `understood`, for replay.js to make them anew.
+
 /** What a version holds of its record. */
 export const keptFields = (kind) => [
   ...STATED_FIELDS[kind],
@@ -34,8 +36,9 @@ function harmlessChanges(was) {
     note: `instr(new.note || char(10), ${was}.note || char(10))`,
     ended_at: `new.type IN (${inQuotes(withLength)}) AND ${lengthIn('new')} = ${lengthIn(was)}`,
     feed_kind: `${isTimed} AND new.feed_kind IN (${inQuotes(breasts)})`,
+    // A timer's taps can move a few seconds from one turn to the next.
     ...Object.fromEntries(
-      SIDES.map((side) => [side, `${isTimed} AND new.${side} > ${was}.${side}`]),
+      SIDES.map((side) => [side, `${isTimed} AND coalesce(new.${side}, 0) > ${was}.${side} - 60`]),
     ),
   };
 }
