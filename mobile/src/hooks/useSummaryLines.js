@@ -8,7 +8,7 @@ import useHandover from './useHandover';
 import useHomePart from './useHomePart';
 import useLog from './useLog';
 
-const USUAL_LINES = 4;
+const LINES_THAT_FIT = 5;
 const DOUBT = { id: 'doses-doubt', icon: 'cloud-offline-outline', tone: 'warning' };
 const HANDOVER = { id: 'handover', icon: 'swap-horizontal', tone: 'accent' };
 
@@ -62,7 +62,7 @@ export default function useSummaryLines() {
     const handover = handoverIn(home);
     if (!handover) return lines;
     // On a busy card it is cut short, so that the newest entry stays in view.
-    const mostLines = Math.max(1, USUAL_LINES - lines.length);
+    const mostLines = Math.max(1, LINES_THAT_FIT - lines.length);
     const words = handover.ofEach.flat().join(' · ');
     return [...lines, { ...HANDOVER, lead: handover.heading, words, mostLines }];
   });

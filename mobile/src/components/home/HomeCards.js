@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import AccountNotices from '../account/AccountNotices';
+import PartnerBehindNotice from '../settings/PartnerBehindNotice';
 import SyncNotices from '../status/SyncNotices';
 import AddedTwiceNotice from './AddedTwiceNotice';
 import StaleSleepNotice from './StaleSleepNotice';
@@ -14,6 +15,7 @@ export default function HomeCards() {
     <View style={styles.cards}>
       <AccountNotices />
       <SyncNotices />
+      <PartnerBehindNotice isDismissible />
       <AddedTwiceNotice />
       <StillNursingNotice />
       <StillAsleepNotice />
