@@ -4,7 +4,7 @@ import { zipSync } from 'fflate';
 import { byId, newParent, openApp, sees, serve, tap } from './support/app.js';
 import { download } from './support/download.js';
 import { pickFiles } from './support/importing.js';
-import { historyRows } from './support/timeline.js';
+import { historyRows, homeRows } from './support/timeline.js';
 
 const time = '2027-01-06T12:00:00+09:00';
 
@@ -26,7 +26,7 @@ test('a file is previewed, added with no network, known again, and taken back', 
     await byId(page, 'import-no_end').innerText(),
     /never ended[^]*baby-connect.csv, row 16/,
   );
-  await sees(byId(page, 'import-other-baby'), 'These files are about Kid');
+  await sees(byId(page, 'import-other-baby'), 'The files say Kid');
   await tap(page, 'import-confirm');
 
   await sees(page, 'Imported 14 records.');
@@ -58,7 +58,8 @@ test('a refusal names its cause, and what a file cannot tell is asked', async (t
     'formula.csv',
     'Baby;Time;Amount;Note\nAnn;2/12/26 10:00;3,5\nBo;3/12/26 10:00;4',
   ]);
-  await tap(page, 'import-child-0');
+  await tap(page, 'import-child-0-0');
+  await tap(page, 'import-child-1-nobody');
   await tap(page, 'import-day_first');
   assert.ok(await byId(page, 'import-confirm').isDisabled());
   await tap(page, 'import-floz');
@@ -107,4 +108,27 @@ test('an event that was also logged here is offered for review', async (t) => {
   await tap(page, 'import-confirm');
   await tap(page, 'follow-imported');
   await sees(byId(page, 'review-pair'), '90 ml');
+});
+
+test("on the first screen, twins' files start a log with both", async (t) => {
+  const page = await openApp(t, await serve(t), { time });
+  await tap(page, 'import-start');
+  const rows = ['Ann,2027-01-06 10:00,Wet', 'Bo,2027-01-06 10:00,Dirty'];
+  await pickFiles(page, ['diaper.csv', ['Baby,Time,Status', ...rows].join('\n')]);
+  await tap(page, 'import-child-1-new');
+  for (const [name, button] of [
+    ['Bo', 'import-child-done'],
+    ['Ann', 'import-confirm'],
+  ]) {
+    await byId(page, 'baby-name')
+      .and(page.locator(`[value=${name}]`))
+      .waitFor();
+    await byId(page, 'birth-date').fill('2026-12-01');
+    await tap(page, 'sex-female');
+    await tap(page, button);
+  }
+  await sees(page, 'Imported 2 records.');
+  await sees(homeRows(page), 'Wet');
+  await tap(page, 'child-1');
+  await sees(homeRows(page), 'Dirty');
 });

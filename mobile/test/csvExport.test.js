@@ -17,6 +17,8 @@ import { addEntry, BABY, openLog } from './support/log.js';
 process.env.TZ = 'America/New_York';
 
 const AT = '2027-01-05T14:00:00.000Z';
+const CHILD_COLUMNS = ',baby_birth_date,baby_sex,baby_due_date,baby';
+const CHILD = ',2026-10-08,female,,Jiwoo';
 const NOW = Date.parse(AT);
 const units = { volume_unit: 'floz', weight_unit: 'lb', length_unit: 'in', temperature_unit: 'f' };
 const format = createFormat({ t: i18n.getFixedT('en'), language: 'en', units });
@@ -68,9 +70,10 @@ test('the entries file has a BOM, times with their offset, both units and no del
   assert.deepEqual((await textOf(db, 'entries')).split('\r\n'), [
     '\uFEFFid,started_at,ended_at,type,feed_kind,amount_ml,amount,amount_unit,diaper_kind,other_kind,note,recorded_by' +
       ',ended_by,left_seconds,right_seconds,milk,amount_g,medicine_name,dose,temperature_c,temperature,temperature_unit' +
-      ',kept_both,started_ms,ended_ms,food,left_ml,right_ml,at_breast',
-    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum,,,,,,,,,,,,0,0,,,,`,
-    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum,,,,,,,,,,,,0,,,,,`,
+      ',kept_both,started_ms,ended_ms,food,left_ml,right_ml,at_breast' +
+      CHILD_COLUMNS,
+    `${sleep.id},2026-10-31T22:00:00-04:00,2026-11-01T06:00:00-05:00,sleep,,,,,,,,Mum,,,,,,,,,,,,0,0,,,,${CHILD}`,
+    `${feed.id},2027-01-05T09:00:00-05:00,,feed,bottle,120,4.1,floz,,,,Mum,,,,,,,,,,,,0,,,,,${CHILD}`,
   ]);
 });
 
@@ -106,8 +109,9 @@ test('the measurements file has each value in both units', async () => {
   const { id } = await db.write((sql) => createRecord(sql, 'measurements', values, NOW));
 
   assert.deepEqual((await textOf(db, 'measurements')).split('\r\n'), [
-    '\uFEFFid,measured_on,height_cm,height,height_unit,weight_kg,weight,weight_unit,head_cm,head,head_unit,recorded_by',
-    `${id},2027-01-05,,,,5.8,12.79,lb,38.1,15,in,김지수`,
+    '\uFEFFid,measured_on,height_cm,height,height_unit,weight_kg,weight,weight_unit,head_cm,head,head_unit,recorded_by' +
+      CHILD_COLUMNS,
+    `${id},2027-01-05,,,,5.8,12.79,lb,38.1,15,in,김지수${CHILD}`,
   ]);
 });
 

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { zipSync } from 'fflate';
-import { babyIn } from '../src/domain/import/children.js';
-import { fixtures, imported, itemsIn, lineOf, sourceOf } from './support/importing.js';
+import { babyIn, fixtures, imported, itemsIn, lineOf, sourceOf } from './support/importing.js';
 
 process.env.TZ = 'America/New_York';
 
 const authorsOf = ({ entries }) => [...new Set(entries.map((entry) => entry.recorded_by))].sort();
 const valuesOf = ({ measurements }) => measurements.map(({ recorded_by, ...values }) => values);
+const namesIn = async (files) => (await sourceOf(files)).children.map(({ name }) => name);
+const only = (...keys) => ({ destinations: new Map(keys.map((key) => [key, { isFirst: true }])) });
 const linesOf = ({ entries }) => entries.map(lineOf);
 
 test('Huckleberry: each type gives its columns another meaning', async () => {
@@ -174,8 +175,8 @@ test("Baby Connect: a twin's diaper is the twin's, and a parent's sentence names
       '3/22/26 10:00 AM,Milestone,,,Ann finally slept alone',
     ].join('\n'),
   };
-  assert.deepEqual((await sourceOf(files)).children, [{ name: 'Ann' }, { name: 'Bea' }]);
-  const log = await imported(files, { child: 'Ann' });
+  assert.deepEqual(await namesIn(files), ['Ann', 'Bea', '']);
+  const log = await imported(files, only('ann', ''));
   assert.deepEqual(linesOf(log), [
     '03-22 08:00 diaper wet',
     '03-22 10:00 other "Milestone · Ann finally slept alone"',
@@ -204,7 +205,7 @@ test('BabyTime in English, from its zip: the unit follows the value', async () =
     '03-02 19:40 629m sleep',
   ]);
   assert.deepEqual(log.leftOut, { no_end: 1 });
-  assert.deepEqual(babyIn(await sourceOf(files)), { name: 'Kid' });
+  assert.deepEqual(await babyIn(files), { name: 'Kid' });
   assert.equal((await itemsIn(files)).items.at(-1).row, text.toString().split('\n').length - 3);
 });
 
@@ -254,7 +255,7 @@ test("Nara: times are the file's own zone, six hours ahead of this phone", async
     { measured_on: '2026-07-02', height_cm: 55, weight_kg: 4.309124 },
   ]);
   assert.deepEqual([log.leftOut, authorsOf(log)], [{ profile: 1, no_end: 1 }, ['Jo']]);
-  assert.deepEqual(babyIn(await sourceOf({ 'nara.csv': NARA })), {
+  assert.deepEqual(await babyIn({ 'nara.csv': NARA }), {
     name: 'Kid',
     birth_date: '2026-01-01',
     sex: 'female',
@@ -270,10 +271,8 @@ test('Nara: an epoch in seconds, or rounded by a spreadsheet, gives the same tim
 
 test('Nara: of two children, only the chosen one is taken', async () => {
   const files = { 'nara.csv': NARA.replaceAll('"Diaper","Kid"', '"Diaper","Twin"') };
-  assert.deepEqual((await sourceOf(files)).questions, [
-    { name: 'child', choices: ['Kid', 'Twin'] },
-  ]);
-  const log = await imported(files, { child: 'Twin' });
+  assert.deepEqual(await namesIn(files), ['Kid', 'Twin']);
+  const log = await imported(files, only('twin'));
   assert.deepEqual([log.groups, log.leftOut], [{ diaper: 2 }, { profile: 1, other_child: 14 }]);
 });
 

@@ -61,7 +61,9 @@ test("a Korean name in a Mac's or a Windows zip is the same child", async () => 
   };
   const [{ samples }] = (await sourceOf(files)).questions;
   assert.deepEqual(samples, ['activity_지우_202603.txt', 'activity_Áö¿ì_202603.txt']);
-  assert.deepEqual((await sourceOf(files, 'euc-kr')).children, [{ name: '지우' }]);
+  assert.deepEqual((await sourceOf(files, 'euc-kr')).children, [
+    { key: '지우', name: '지우', baby: {} },
+  ]);
 });
 
 test('zips in a zip are read', async () => {

@@ -15,6 +15,7 @@ export async function* importing({ page, typed: { baby } }) {
   await pickFiles(page, file('Baby,Time,Amount', `"${baby}",2/12/26 10:00,3`, '2,2/12/26 11:00,3'));
   await byId(page, 'import-questions').waitFor();
   yield 'import-questions';
+  yield* visit(page, 'import-new-child', 'import-child-1-new', 'import-child-done');
 
   // Its note is 0xA1A4, which is a middle dot in Korean Excel's encoding.
   const saved = Buffer.from(

@@ -1,5 +1,6 @@
 import { withPairsCombined } from '@baby-log/core';
 import { csvFields, csvHeader, csvLines, oldestFirst } from '../domain/csv.js';
+import { readChildren } from './children.js';
 import { selectRecords } from './rows.js';
 
 // Small enough that a tap waits for one batch at most, in the database's queue or on the thread.
@@ -49,24 +50,25 @@ async function readRows(db, kind, logId) {
   return [...rowsById.values()].sort(oldestFirst);
 }
 
-async function readRecorders(sql, logId) {
+async function readFamily(sql, logId) {
   const id = logId ?? (await sql.first('SELECT log_id FROM phone')).log_id;
-  return { id, members: await sql.all('SELECT * FROM members WHERE log_id = ?', [id]) };
+  const members = await sql.all('SELECT * FROM members WHERE log_id = ?', [id]);
+  return { id, members, children: await readChildren(sql, id) };
 }
 
 /**
- * A log's entries or measurements as CSV, in parts to be written one after another. It is the
+ * Every child's entries or measurements as CSV, in parts to be written one after another. It is the
  * current log, unless `logId` names another. `format` gives the parent's units and members' names.
  */
 export async function buildCsv(db, kind, { logId, format }) {
-  const { id, members } = await db.read((sql) => readRecorders(sql, logId));
+  const { id, members, children } = await db.read((sql) => readFamily(sql, logId));
   const names = new Map();
   function memberName(member) {
     const key = `${member?.user_id} ${member?.role} ${member?.display_name}`;
     if (!names.has(key)) names.set(key, format.memberName(member));
     return names.get(key);
   }
-  const reader = { units: format.units, members, memberName };
+  const reader = { units: format.units, children, members, memberName };
 
   const rows = await readRows(db, kind, id);
   const parts = [csvHeader(kind)];

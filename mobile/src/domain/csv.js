@@ -53,6 +53,17 @@ const ender = {
   ],
 };
 
+/** Whose record it is, with all that an import needs to add that child. */
+const child = column(
+  'baby_id',
+  ['baby_birth_date', 'baby_sex', 'baby_due_date', 'baby'],
+  (babyId, { children }) => {
+    const { birth_date, sex, due_date, name } =
+      children.find(({ id }) => id === babyId) ?? children[0];
+    return [birth_date, sex, due_date, name];
+  },
+);
+
 // Each file starts with the record's id and the time that its rows are sorted by. Spreadsheets and
 // scripts count on each column's place, so a new one goes last.
 const COLUMNS = {
@@ -75,6 +86,7 @@ const COLUMNS = {
     milliseconds('ended_at', 'ended_ms'),
     ...['food', 'left_ml', 'right_ml'].map(plain),
     flag('at_breast'),
+    child,
   ],
   measurements: [
     plain('id'),
@@ -83,6 +95,7 @@ const COLUMNS = {
     quantity('weight_kg', 'weight'),
     quantity('head_cm', 'head'),
     recorder,
+    child,
   ],
 };
 
@@ -94,7 +107,7 @@ export const oldestFirst = (a, b) => (a[1] < b[1] ? -1 : Number(a[1] > b[1]));
 export const csvHeader = (kind) =>
   BOM + Papa.unparse([COLUMNS[kind].flatMap(({ names }) => names)]);
 
-/** The text that adds `rows` to a file. `reader` is `{ units, members, memberName(member) }`. */
+/** The text that adds `rows` to a file. `reader` is `{ units, children, members, memberName(member) }`. */
 export function csvLines(kind, rows, reader) {
   const fields = csvFields(kind);
   const record = {};

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '../db/edits';
 import { importPlan, previewPlan } from '../db/imports';
-import { answersKnown } from '../domain/import/children';
+import { pairChildren } from '../domain/import/children';
 import { unpack } from '../domain/import/files';
 import { planImport } from '../domain/import/plan';
 import { ImportRefusal } from '../domain/import/refusal';
@@ -19,13 +20,13 @@ const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
 
 /**
  * The steps of an import, each shown by `progress`, which is `{ step, fraction }` or `null`.
- * `pick()` gives a `source` or a `refusal`. Once `answer(name, choice)` has settled the source's
- * questions there is a `summary`, and `store(sql, now)` is the job that adds it to the log.
+ * `pick()` gives a `source` with its children's `pairing`, or a `refusal`. Once `answer(name, choice)`
+ * has settled their questions there is a `summary`, and `store(sql, now)` is the job that adds it to the log.
  */
 export default function useImport() {
   const { t } = useTranslation();
   const { db } = usePhone();
-  const babyName = useLog()?.baby.name;
+  const ofLog = useLog()?.children ?? [];
   const [state, setState] = useState({});
   const [progress, setProgress] = useState(null);
   const latest = useRef(null);
@@ -55,13 +56,15 @@ export default function useImport() {
     await letScreenDraw();
   };
 
-  async function preview(read, report) {
-    const { source, answers } = read;
-    setState(read);
-    if (source.questions.some(({ name }) => !answers[name])) return read;
+  async function preview({ unpacked, source, answers }, report) {
     const now = Date.now();
-    const pause = drawing(partOf(report, READING, 0.9));
-    const plan = await planImport(source, answers, { now, pause, ...importWords(t) });
+    const pairing = pairChildren(source, ofLog, answers, { now, newId });
+    const { destinations } = pairing;
+    const read = { unpacked, source, answers, pairing };
+    setState(read);
+    if (!destinations || source.questions.some(({ name }) => !answers[name])) return read;
+    const options = { now, pause: drawing(partOf(report, READING, 0.9)), ...importWords(t) };
+    const plan = await planImport(source, { ...answers, destinations }, options);
     const summary = await db.read((sql) => previewPlan(sql, plan, now, partOf(report, 0.9, 1)));
     return { ...read, plan, summary };
   }
@@ -69,8 +72,7 @@ export default function useImport() {
   /** Every other question depends on the `encoding`, since a child's name is in it. */
   async function readIn(encoding, unpacked, report) {
     const source = await readSource(unpacked, encoding, drawing(partOf(report, 0, READING)));
-    const answers = { encoding, ...answersKnown(source, babyName) };
-    return preview({ unpacked, source, answers }, report);
+    return preview({ unpacked, source, answers: { encoding } }, report);
   }
 
   // A preview that is under way goes on if the parent closes the picker without choosing.
@@ -92,11 +94,14 @@ export default function useImport() {
       return readIn(choice, unpacked, report);
     });
 
+  const answerForChild = (key, value) =>
+    answer('children', new Map(state.answers.children).set(key, value));
+
   // The database's own turns let the screen draw. A timer would stall the write in the background.
   const store = (sql, now) =>
     importPlan(sql, state.plan, now, (fraction) =>
       setProgress({ step: 'adding', fraction }),
     ).finally(() => setProgress(null));
 
-  return { ...state, progress, pick, answer, store };
+  return { ...state, progress, pick, answer, answerForChild, store };
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { babyIn } from '../domain/import/children';
 import useGoHome from './account/useGoHome';
 import useLog from './useLog';
 import useLogWrite from './useLogWrite';
@@ -10,7 +9,7 @@ import useOnboarding from './useOnboarding';
  * The tap that adds an import, given `useImport`'s result. On the first screen there is no log yet:
  * `form` then asks what the file does not say of the baby, and the same write starts the log.
  */
-export default function useImportConfirm({ source, answers, store }) {
+export default function useImportConfirm({ pairing, store }) {
   const navigation = useNavigation();
   const hasLog = useLog() !== null;
   const write = useLogWrite();
@@ -19,10 +18,10 @@ export default function useImportConfirm({ source, answers, store }) {
   const [isAdding, setAdding] = useState(false);
 
   const { fillIn } = onboarding;
-  const child = answers?.child;
+  const baby = pairing?.pairs.find(({ startsLog }) => startsLog)?.startsLog;
   useEffect(() => {
-    if (source) fillIn(babyIn(source, child));
-  }, [source, child, fillIn]);
+    if (baby) fillIn(baby);
+  }, [baby, fillIn]);
 
   async function add() {
     setAdding(true);

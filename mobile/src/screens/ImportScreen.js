@@ -4,6 +4,7 @@ import BabyFields from '../components/profile/BabyFields';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import HeroPage from '../components/HeroPage';
+import ImportChildren from '../components/import/ImportChildren';
 import ImportPreview from '../components/import/ImportPreview';
 import ImportProgress from '../components/import/ImportProgress';
 import ImportQuestions from '../components/import/ImportQuestions';
@@ -23,9 +24,10 @@ import { space } from '../theme';
 export default function ImportScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const baby = useLog()?.baby;
+  const ofLog = useLog()?.children ?? [];
   const steps = useImport();
-  const { source, answers, summary, refusal, progress, pick, answer } = steps;
+  const { source, answers, pairing, summary, refusal, progress, pick, answer, answerForChild } =
+    steps;
   const { confirm, isAdding, form } = useImportConfirm(steps);
   const apps = source && [...new Set(source.files.map(({ app }) => app))].join(', ');
   const count = summary?.records;
@@ -85,6 +87,9 @@ export default function ImportScreen() {
       {source?.questions.length > 0 && !isAdding && (
         <ImportQuestions questions={source.questions} answers={answers} onAnswer={answer} />
       )}
+      {pairing?.isAsked && !isAdding && (
+        <ImportChildren pairs={pairing.pairs} ofLog={ofLog} onAnswer={answerForChild} />
+      )}
       {form && count > 0 && (
         <Card>
           <ThemedText role="heading" aria-level={2} variant="strong">
@@ -94,7 +99,9 @@ export default function ImportScreen() {
           <WhoField control={form.control} />
         </Card>
       )}
-      {summary && <ImportPreview source={source} answers={answers} summary={summary} baby={baby} />}
+      {summary && (
+        <ImportPreview source={source} pairs={pairing.pairs} summary={summary} ofLog={ofLog} />
+      )}
     </HeroPage>
   );
 }

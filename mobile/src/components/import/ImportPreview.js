@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { toDateText } from '../../domain/calendar';
-import { otherNameIn } from '../../domain/import/children';
 import useFormat from '../../hooks/useFormat';
 import Notice from '../Notice';
 import ThemedText from '../ThemedText';
+import ChildWarnings from './ChildWarnings';
 import ImportCounts from './ImportCounts';
 import ImportReasons from './ImportReasons';
 import RefusalNotice from './RefusalNotice';
@@ -12,30 +11,17 @@ const MOST_UNREAD_SHOWN = 5;
 
 const Remark = (props) => <Notice icon="information-circle-outline" tone="quiet" {...props} />;
 
-/** What an import would add, correct and leave out. `baby` is the log's, if there is one yet. */
-export default function ImportPreview({ source, answers, summary, baby }) {
+/** What an import would add, correct and leave out. */
+export default function ImportPreview({ source, pairs, summary, ofLog }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { unread } = source;
-  const { records, corrected = 0, moved = 0 } = summary;
-  const name = baby && otherNameIn(source, answers.child, baby.name);
-  const isBeforeBirth = baby && summary.from && toDateText(summary.from) < baby.birth_date;
+  const { records, corrected, moved } = summary;
   const moreUnread = unread.length - MOST_UNREAD_SHOWN;
 
   return (
     <>
-      {name && records > 0 && (
-        <Notice
-          testID="import-other-baby"
-          message={t('import.otherChild', { name, baby: baby.name })}
-        />
-      )}
-      {isBeforeBirth && !name && (
-        <Notice
-          testID="import-before-birth"
-          message={t('import.beforeBirth', { baby: baby.name })}
-        />
-      )}
+      <ChildWarnings pairs={pairs} summary={summary} ofLog={ofLog} />
       {records + corrected === 0 && (
         <Remark testID="import-nothing" message={t('import.nothingNew')} />
       )}

@@ -22,6 +22,7 @@ import { keyword, plainText } from './words.js';
  * @property {string} [author]
  * @property {string} [ender] Who ended it.
  * @property {string} [child]
+ * @property {object} [baby] What the row says of that child's profile.
  * @property {string} [key] The other app's id for the row.
  * @property {string} [id] Our own id for it.
  */

@@ -131,6 +131,7 @@ function readEntry(draft, start, context) {
  * @property {'entries' | 'measurements'} kind
  * @property {string} group
  * @property {object} record Its filled fields alone.
+ * @property {object} child Its `Destination`.
  * @property {string} author A name, as a member would store it.
  * @property {string} [ender]
  * @property {string} [id] If it is from our own export.
@@ -148,7 +149,8 @@ export function itemsOf(draft, context) {
   const start = readTime(draft.start, context.order, draft.timeZone);
   const isGrowth = draft.group === 'growth';
   if (!start || !(start.hasClock || isGrowth)) return leaveOut('unreadable_time', draft.start);
-  if (!context.isWanted(draft.child)) return leaveOut('other_child');
+  const child = context.childNamed(draft.child);
+  if (!child) return leaveOut('other_child');
   if (start.instant > context.now + FUTURE_ALLOWANCE_MS) return leaveOut('future', draft.start);
 
   const read = (isGrowth ? readGrowth : readEntry)(draft, start, context);
@@ -156,6 +158,7 @@ export function itemsOf(draft, context) {
   const eventIn = (kind) =>
     eventOf(context.app, { group: `${kind} ${idGroup}`, name, key }, start.wall);
   for (const item of read.items ?? []) {
+    item.child = child;
     item.author = storedName(draft.author || context.app);
     item.event = eventIn(item.kind);
     if (item.kind === 'measurements' && read.items.length === 1)

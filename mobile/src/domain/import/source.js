@@ -5,19 +5,20 @@ import { lacksUnit } from './quantities.js';
 import { ImportRefusal, refusePast } from './refusal.js';
 import { partOf } from './steps.js';
 import { DATE_ORDERS, orderOf } from './times.js';
+import { remembering } from './words.js';
 
 /** Notes what a draft says of the whole: its child, the order of its dates, and any missing unit. */
-function survey(draft, dates, { children, units }) {
+function survey(draft, dates, { children, keyOf, units }) {
   const order = orderOf(draft.start ?? '');
   if (order) dates[order] ??= draft.start;
   const endOrder = draft.end && orderOf(draft.end);
   if (endOrder) dates[endOrder] ??= draft.end;
 
   // What a row of totals has in the child's column is nobody's name.
-  if (draft.child && (draft.baby || /\d/.test(draft.start))) {
-    const key = childKey(draft.child);
-    if (!children.has(key)) children.set(key, { name: draft.child });
-    Object.assign(children.get(key), draft.baby);
+  if (draft.group ? /\d/.test(draft.start) : draft.child) {
+    const key = keyOf(draft.child);
+    if (!children.has(key)) children.set(key, { key, name: draft.child || '', baby: {} });
+    Object.assign(children.get(key).baby, draft.baby);
   }
   for (const field in draft.quantities) {
     const bare = [draft.quantities[field]].flat().find((text) => text && lacksUnit(text));
@@ -46,7 +47,7 @@ function settleOrders(files) {
  * @typedef {object} Source
  * @property {{ name, app, order, forEachRow }[]} files
  * @property {ImportRefusal[]} unread Why each other file was not read.
- * @property {{ name, birth_date?, sex? }[]} children
+ * @property {NamedChild[]} children
  * @property {{ name, choices, example?, samples? }[]} questions What the files cannot tell.
  *
  * @returns {Promise<Source>}
@@ -56,7 +57,7 @@ export async function readSource(unpacked, encoding, pause) {
   if (!opened) return { files: [], unread: [], children: [], questions: [question] };
   const unread = opened.filter((file) => file instanceof ImportRefusal);
   const files = opened.filter(({ app }) => app).map((file) => ({ ...file, dates: {} }));
-  const found = { children: new Map(), units: {} };
+  const found = { children: new Map(), keyOf: remembering(childKey), units: {} };
   let [rows, emptyRows] = [0, 0];
 
   for (const [at, file] of files.entries()) {
@@ -73,7 +74,6 @@ export async function readSource(unpacked, encoding, pause) {
   const openDate = settleOrders(files);
   const questions = [
     question,
-    children.length > 1 && { name: 'child', choices: children.map(({ name }) => name) },
     openDate && { name: 'order', choices: DATE_ORDERS, example: openDate },
     ...Object.entries(found.units).map(([name, example]) => ({
       name,

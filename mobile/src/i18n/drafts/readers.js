@@ -1,10 +1,16 @@
 export default {
   en: {
     import: {
-      questions: { encoding: 'Which of these is written correctly?' },
-      oneChild: 'These are all one child',
+      questions: { child: null, encoding: 'Which of these is written correctly?' },
+      children: {
+        whose: 'Who is “{{name}}” in these files?',
+        whoseUnnamed: 'Whose are the records that name no child?',
+        new: 'A new child',
+        nobody: 'Leave out',
+        done: 'Continue with this child',
+      },
       otherChild:
-        'These files are about {{name}}, and this log is about {{baby}}. Is it the same baby?',
+        'The files say {{name}}, and the records would be {{baby}}’s. Is it the same baby?',
       correct: 'Correct {{records}}',
       corrected: 'Corrects {{records}} from an earlier import.',
       moved:
@@ -28,9 +34,15 @@ export default {
     onboarding: { haveLog: '쓰던 계정으로 로그인' },
     email: { purposes: { newPhone: { title: '쓰던 계정으로 로그인' } } },
     import: {
-      questions: { encoding: '글자가 깨지지 않은 것은 어느 쪽인가요?' },
-      oneChild: '모두 같은 아이예요',
-      otherChild: '파일은 {{name}}의 기록인데, 여기는 {{baby}}의 기록이에요. 같은 아기가 맞나요?',
+      questions: { child: null, encoding: '글자가 깨지지 않은 것은 어느 쪽인가요?' },
+      children: {
+        whose: '파일의 ‘{{name}}’ 기록은 누구의 것인가요?',
+        whoseUnnamed: '아이 이름이 없는 기록은 누구의 것인가요?',
+        new: '새 아이로 추가',
+        nobody: '가져오지 않기',
+        done: '이 아이로 계속하기',
+      },
+      otherChild: '파일에 있는 {{name}}의 기록을 {{baby}}의 기록으로 가져와요. 같은 아기가 맞나요?',
       correct: '{{records}} 바로잡기',
       corrected: '전에 가져온 {{records}}를 바로잡아요.',
       moved:

@@ -72,6 +72,12 @@ const layout = (needs, readEvent) => ({
   read: (row) => ({
     id: idRule.safeParse(fixedWord(row, 'id')).data,
     author: nameUnder(row, 'recorded_by'),
+    child: unescapeFormula(row.text('baby')),
+    baby: {
+      birth_date: row.text('baby_birth_date'),
+      sex: fixedWord(row, 'baby_sex'),
+      due_date: row.text('baby_due_date'),
+    },
     ...readEvent(row),
   }),
 });
