@@ -80,6 +80,11 @@ test('a new child needs a profile, and a full log has no room for one', async ()
   assert.deepEqual((await paired(diapersOf('Bo'), six)).pairs[0].canBe, [1, 2, 3, 4, 5, 6]);
 });
 
+test('a file of more names than could be asked about is refused', async () => {
+  const names = Array.from({ length: 31 }, (_, at) => `Kid ${at}`);
+  await assert.rejects(sourceOf(diapersOf(...names)), { code: 'too_many_names' });
+});
+
 /** Each child's profile, with how many entries and measurements it has. */
 async function familyIn(db) {
   const records = await Promise.all(LOGGED_KINDS.map((kind) => liveRecords(db, kind)));

@@ -31,6 +31,7 @@ export default function ImportChildren({ pairs, ofLog, onAnswer }) {
           {toComplete && (
             <NewChildForm
               known={toComplete}
+              ofLog={ofLog}
               onDone={(profile) => onAnswer(key, { choice, profile })}
             />
           )}

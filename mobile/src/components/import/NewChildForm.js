@@ -5,14 +5,12 @@ import resolverFor from '../../hooks/resolverFor';
 import Button from '../Button';
 import BabyFields from '../profile/BabyFields';
 
-const resolver = resolverFor(readChild);
-
 /** Asks what the files do not say of a child to add. Nothing is stored until the import is. */
-export default function NewChildForm({ known, onDone }) {
+export default function NewChildForm({ known, ofLog, onDone }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues: { name: '', birth_date: '', sex: null, ...known },
-    resolver,
+    resolver: resolverFor((form, now) => readChild(form, now, ofLog)),
   });
   return (
     <>

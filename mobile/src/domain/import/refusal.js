@@ -5,6 +5,7 @@
 export const IMPORT_LIMITS = {
   megabytes: 50,
   files: 500,
+  childNames: 30,
   rows: 200_000,
   emptyRows: 1_100_000,
   rowCharacters: 50_000,
@@ -23,6 +24,7 @@ export class ImportRefusal extends Error {
 const PAST = {
   megabytes: 'too_many_megabytes',
   files: 'too_many_files',
+  childNames: 'too_many_names',
   rows: 'too_many_rows',
   emptyRows: 'too_many_empty_rows',
   rowCharacters: 'long_row',

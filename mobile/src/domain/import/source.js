@@ -18,6 +18,7 @@ function survey(draft, dates, { children, keyOf, units }) {
   if (draft.group ? /\d/.test(draft.start) : draft.child) {
     const key = keyOf(draft.child);
     if (!children.has(key)) children.set(key, { key, name: draft.child || '', baby: {} });
+    refusePast('childNames', children.size);
     Object.assign(children.get(key).baby, draft.baby);
   }
   for (const field in draft.quantities) {

@@ -26,6 +26,7 @@ export default {
         long_row:
           'Row {{row}} of {{name}} has more than {{limit}} characters. A quotation mark that is never closed can cause that.',
         long_cell: 'A cell in row {{row}} of {{name}} has more than {{limit}} characters.',
+        too_many_names: 'The files name more than {{limit}} children. Choose one family’s export.',
         too_many_empty_rows: 'That is more than {{limit}} empty rows. Delete them, and try again.',
       },
     },
@@ -58,6 +59,8 @@ export default {
         long_row:
           '{{name}} 파일 {{row}}행이 {{limit}}자를 넘어요. 닫지 않은 따옴표 때문일 수도 있어요.',
         long_cell: '{{name}} 파일 {{row}}행에 {{limit}}자를 넘는 칸이 있어요.',
+        too_many_names:
+          '파일에 아이 이름이 {{limit}}개 넘게 있어요. 한 가족의 파일만 선택해 주세요.',
         too_many_empty_rows: '빈 행이 {{limit}}개를 넘어요. 빈 행을 지우고 다시 선택해 주세요.',
       },
     },
