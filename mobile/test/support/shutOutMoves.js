@@ -131,8 +131,8 @@ export async function beginStory(world, { pick, keepsFolder }) {
     const before = await stored();
     const at = server.now() + DAY_MS;
     const stamps = { started_at: toInstant(at), updated_at: toInstant(at) };
-    for (const client of before.length > 0 ? clients() : []) {
-      const { id } = pick(before);
+    for (const client of keepsFolder || before.length > 0 ? clients() : []) {
+      const id = pick(before)?.id ?? randomUUID();
       await client.push({ entries: [{ id, type: 'feed', deleted: true, ...stamps }] });
       const taps = [{ id, type: 'diaper', tappedAt: at }];
       const widget = await client.call('POST', '/widget/sync', { household_id, now: 0, taps });
