@@ -22,10 +22,13 @@ export async function* comingBack({ page, server, typed, shows }) {
   await tap(page, 'dialog-confirm');
 
   await onboard(page, { name: typed.longBaby, who: 'dad' });
+  // Only an entry that the server lacks is asked about.
+  await page.context().setOffline(true);
   await tap(page, 'log-diaper');
   await byId(page, 'toast').waitFor();
   await dropToast(page);
   await removed.join(other);
+  await page.context().setOffline(false);
   yield* visit(page, 'question-moved', 'follow-question', 'join-confirm');
   await shows('merge.newFigures.entries.one');
   yield* visit(page, 'question-which-child', 'pair-0-1', 'baby-differs');

@@ -27,6 +27,7 @@ function Question({ child, free, answer, onAnswer, testID }) {
             selected={(other?.id ?? null) === answer}
             testID={`${testID}-${other ? at : 'another'}`}
             onPress={() => onAnswer(other?.id ?? null)}
+            style={styles.answer}
           />
         ))}
       </Row>
@@ -57,5 +58,6 @@ export default function ChildPairing({ unsure, free, pairing, choose }) {
 
 const styles = StyleSheet.create({
   question: { gap: space.sm },
+  answer: { maxWidth: '100%' },
   answers: { rowGap: 0 },
 });
