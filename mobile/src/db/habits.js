@@ -20,7 +20,7 @@ const sortsOfFeed = (sql, now) =>
   );
 
 /** The last two weeks' entries of the type 'other', and a month's doses, newest first. */
-export const recentOthers = (sql, now = Date.now()) =>
+const recentOthers = (sql, now) =>
   selectEntries(
     sql,
     `SELECT * FROM ${LIVE_ENTRIES} AND type = 'other' AND started_at > ?
