@@ -38,7 +38,7 @@ test('until a long log is whole, Home is right and no screen passes a part off a
   await sees(page, 'Some records are not here yet');
   await tap(page, 'back');
   await tap(page, 'export-entries');
-  await sees(page, 'The log is still coming down');
+  await sees(page, 'This phone has only part of the log');
   assert.match((await download(page, 'dialog-confirm')).name, /^baby-log-entries-partial-/);
 
   await release();

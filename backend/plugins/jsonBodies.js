@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { finished } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { LIMITS } from '#core';
 import { Refusal } from '../refusal.js';
@@ -33,6 +34,19 @@ function requireFewParts(json) {
 export function readJsonBodies(app) {
   const parse = promisify(app.getDefaultJsonParser('error', 'error'));
   const takeUploadTurn = createTurns(UPLOADS_AN_ACCOUNT);
+  const takeParsingTurn = createTurns(1);
+
+  /** Other requests are served between one large body and the next. */
+  async function parseInTurn(request, json) {
+    const endTurn = await takeParsingTurn('all');
+    try {
+      requireFewParts(json);
+      return await parse(request, json);
+    } finally {
+      await setImmediate();
+      setImmediate().then(endTurn);
+    }
+  }
 
   app.addHook('preParsing', (request, reply, _payload, done) => {
     if (!mayBeLarge(request)) return done();
@@ -49,9 +63,8 @@ export function readJsonBodies(app) {
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => {
     if (bytes.length === 0) return undefined;
     if (!isUtf8(bytes)) throw invalidBody('not UTF-8');
-    const json = bytes.toString();
-    requireFewParts(json);
-    return parse(request, json);
+    // A body has no more parts than bytes.
+    return (bytes.length > LIMITS.bodyParts ? parseInTurn : parse)(request, bytes.toString());
   });
   app.addHook('preValidation', (request, _reply, done) => {
     request.body ??= {};
