@@ -73,6 +73,7 @@ test('a declined merge sets the log aside, to export and to merge later', async 
   await homeEntries(dad, 1);
   await tap(dad, 'follow-set_aside');
 
+  await sees(byId(dad, 'set-aside-log'), /Peanut’s log of \d+ \w+/);
   await tap(dad, 'set-aside-log');
   const { text: csv } = await download(dad, 'dialog-export');
   assert.match(csv, /,diaper,/);

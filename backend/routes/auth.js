@@ -4,7 +4,8 @@ import { bearerOf } from '../plugins/bearer.js';
 import { signInAnonymously, signOut } from '../services/accounts.js';
 import { sendEmailCode } from '../services/emailCodes.js';
 import { signInByEmail } from '../services/emailSignIn.js';
-import { repeatCarried, repeatFiled, signOutOthers } from '../services/shutOuts.js';
+import { repeatCarried, repeatFiled } from '../services/shutOutRepeats.js';
+import { signOutOthers } from '../services/shutOuts.js';
 import {
   account,
   BEARER_OPTIONAL,

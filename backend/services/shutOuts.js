@@ -2,9 +2,8 @@
 // outlive a restore, so it is also kept in a file and on the log's phones, and repeated from either.
 import { toInstant } from '#core';
 import { deleteInviteOf, findInviteOf } from '../models/invites.js';
-import { lockHouseholds, lockUsers } from '../models/locks.js';
 import { findMembership, listCurrentMembers, listMembershipsOf } from '../models/members.js';
-import { addShutOut, findShutOut, listShutOuts } from '../models/shutOuts.js';
+import { addShutOut, listShutOuts } from '../models/shutOuts.js';
 import { stampMembers } from '../models/stamps.js';
 import { deleteTokensOf, listTokensOf } from '../models/tokens.js';
 import { findUser, updateUser } from '../models/users.js';
@@ -12,8 +11,8 @@ import { Refusal } from '../refusal.js';
 import { lockAccount, writeAsMember } from './access.js';
 import { INVITE_MS } from './invites.js';
 import { giveUpSeat } from './members.js';
-import { describeShutOut, ensureSealKey, isSealed, sealOf } from './seals.js';
-import { fileShutOut, readShutOutFile } from './shutOutFile.js';
+import { describeShutOut, sealOf } from './seals.js';
+import { fileShutOut } from './shutOutFile.js';
 
 /**
  * @typedef {object} EndOfPhones
@@ -27,14 +26,14 @@ import { fileShutOut, readShutOutFile } from './shutOutFile.js';
  */
 
 /** Stores a shut-out, and resolves to its row, or to nothing if it is no news to this database. */
-async function record(trx, shutOut) {
+export async function recordShutOut(trx, shutOut) {
   const body = JSON.stringify(shutOut);
   const subject_id = shutOut.user_id ?? shutOut.household_id;
   return addShutOut(trx, { body, subject_id, ended_at: shutOut.at, seal: await sealOf(trx, body) });
 }
 
 /** Ends a locked log's invite, and a seat taken after `seatsAfter`, unless the invite is newer. */
-async function closeWaysIn(trx, now, householdId, { invitesUntil, seatsAfter, reason }) {
+export async function closeWaysIn(trx, now, householdId, { invitesUntil, seatsAfter, reason }) {
   const invite = await findInviteOf(trx, householdId);
   if (invite?.expires_at - INVITE_MS > invitesUntil) return;
   if (!invite?.used_by) await deleteInviteOf(trx, householdId);
@@ -54,7 +53,7 @@ async function endSignIns(trx, user, { until, spared }) {
   return tokens.length - (await listTokensOf(trx, user.id)).length + (endsSecret ? 1 : 0);
 }
 
-async function endPhones(trx, now, shutOut) {
+export async function endPhones(trx, now, shutOut) {
   const { user_id, earlier_ids, at } = shutOut;
   let ended = 0;
   for (const id of [user_id, ...earlier_ids]) {
@@ -73,7 +72,7 @@ async function endPhones(trx, now, shutOut) {
 }
 
 /** The stamp ends long polls, and brings the shut-out to the log's phones. */
-async function stampLogOf(trx, now, userId) {
+export async function stampLogOf(trx, now, userId) {
   const seat = await findMembership(trx, userId);
   return seat ? stampMembers(trx, seat.household_id, now) : now;
 }
@@ -103,7 +102,7 @@ export async function signOutOthers(context, { user_id, token_hash: spared }, { 
     const at = await stampLogOf(trx, now, user_id);
     const shutOut = { user_id, earlier_ids: await listEarlierIds(trx, user_id), until, spared, at };
     await endPhones(trx, now, shutOut);
-    return record(trx, shutOut);
+    return recordShutOut(trx, shutOut);
   });
   if (!row) return { ended_at: before ?? toInstant(now), shut_outs: [] };
   await fileShutOut(context, row);
@@ -113,7 +112,7 @@ export async function signOutOthers(context, { user_id, token_hash: spared }, { 
 /** Ends the partner's seat in a locked log. Resolves to the row for `fileShutOut`. */
 export async function endSeat(trx, now, member, reason) {
   const at = await giveUpSeat(trx, now, member, reason);
-  return record(trx, { household_id: member.household_id, reason, at });
+  return recordShutOut(trx, { household_id: member.household_id, reason, at });
 }
 
 export async function removeMember(context, callerId, { id, userId }) {
@@ -125,48 +124,4 @@ export async function removeMember(context, callerId, { id, userId }) {
     return member && endSeat(trx, context.now(), member, isSelf ? 'left' : 'removed');
   });
   if (row) await fileShutOut(context, row);
-}
-
-async function repeatEndOfPhones(trx, now, shutOut) {
-  const ids = [shutOut.user_id, ...shutOut.earlier_ids];
-  await lockUsers(trx, ...ids);
-  const users = await Promise.all(ids.map((id) => findUser(trx, id)));
-  const row = users.some(Boolean) && (await record(trx, shutOut));
-  if (!row) return undefined;
-  await stampLogOf(trx, now, shutOut.user_id);
-  await endPhones(trx, now, shutOut);
-  return row;
-}
-
-async function repeatEndOfSeat(trx, now, shutOut) {
-  const { household_id, reason, at } = shutOut;
-  await lockHouseholds(trx, household_id);
-  const isInUse = (await listCurrentMembers(trx, household_id)).length > 0;
-  const row = isInUse && (await record(trx, shutOut));
-  if (!row) return undefined;
-  await stampMembers(trx, household_id, now);
-  await closeWaysIn(trx, now, household_id, { invitesUntil: at, seatsAfter: 0, reason });
-  return row;
-}
-
-/** Carries out a shut-out that a restore has undone. Resolves to its row if one had. */
-async function repeat({ db, now }, body) {
-  if (await findShutOut(db, body)) return undefined;
-  const shutOut = JSON.parse(body);
-  const repeatEnd = shutOut.user_id ? repeatEndOfPhones : repeatEndOfSeat;
-  return db.transaction().execute((trx) => repeatEnd(trx, now(), shutOut));
-}
-
-/** For the shut-outs that a phone brings. One with another server's seal is passed over. */
-export async function repeatCarried(context, shutOuts) {
-  for (const given of shutOuts) {
-    const row = (await isSealed(context.db, given)) && (await repeat(context, given.body));
-    if (row) await fileShutOut(context, row);
-  }
-}
-
-/** Comes before the server takes any request. */
-export async function repeatFiled(context) {
-  await ensureSealKey(context.db);
-  for (const body of await readShutOutFile(context.config)) await repeat(context, body);
 }

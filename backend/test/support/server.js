@@ -2,7 +2,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { buildApp } from '../../app.js';
 import { readConfig } from '../../config.js';
 import { listTables } from '../../database/schema.js';
-import { repeatFiled } from '../../services/shutOuts.js';
+import { repeatFiled } from '../../services/shutOutRepeats.js';
 import { temporaryFolder } from './databases.js';
 import { createFaults } from './faults.js';
 
