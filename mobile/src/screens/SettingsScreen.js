@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AccountSection from '../components/account/AccountSection';
 import ExitSection from '../components/account/ExitSection';
+import ChildrenSection from '../components/settings/ChildrenSection';
 import ExportRow from '../components/settings/ExportRow';
 import Header from '../components/Header';
 import TimerChoice from '../components/home/TimerChoice';
@@ -14,14 +15,12 @@ import SyncRow from '../components/status/SyncRow';
 import StepsSection from '../components/steps/StepsSection';
 import ThemedText from '../components/ThemedText';
 import UnitsSection from '../components/settings/UnitsSection';
-import useFormat from '../hooks/useFormat';
 import useLog from '../hooks/useLog';
 import { THEMES, useSettings } from '../stores/settings';
 import { space } from '../theme';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const baby = useLog()?.baby;
   const theme = useSettings((settings) => settings.theme);
   // Signing out clears the log a moment before this screen goes.
@@ -29,16 +28,9 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Page header={<Header title={t('tabs.settings')} />}>
-      <Section>
-        <ListRow
-          icon="happy-outline"
-          title={baby.name}
-          detail={t('settings.profile', { date: format.date(baby.birth_date) })}
-          testID="settings-profile"
-          onPress={() => navigation.navigate('Profile')}
-        />
+      <ChildrenSection>
         <SyncRow />
-      </Section>
+      </ChildrenSection>
       <AccountSection />
       <Section title={t('settings.display')}>
         <PreferenceChoice setting="language" />
