@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@baby-log/core';
-import { readDeleted, takeBack } from '../src/db/deleted.js';
+import { readDeleted } from '../src/db/deleted.js';
 import { logEntry, undoTap } from '../src/db/taps.js';
 import { answersOf } from './support/answers.js';
 import { openWorld, settle } from './support/family.js';
+import { bring, huckleberry, undo } from './support/steps.js';
 import { openLog } from './support/log.js';
 import { readsOfEntries } from './support/plans.js';
 
@@ -42,12 +43,12 @@ test('an entry is listed for 30 days from its deletion, however old it is', asyn
   assert.deepEqual(await listedOn(mum), []);
 });
 
-test('what an undone tap or merge took back is listed on neither phone', async (t) => {
+test('what an undone tap or import took back is listed on neither phone', async (t) => {
   const { mum, dad } = await (await openWorld(t)).couple();
   const tap = await mum.db.write((sql) => logEntry(sql, 'feed', mum.now()));
   await mum.db.write((sql) => undoTap(sql, tap, mum.now()));
-  const { id } = await mum.add({ measured_on: '2026-11-08', weight_kg: 4.2 }, 'measurements');
-  await mum.db.write((sql) => takeBack(sql, 'measurements', [id], mum.now()));
+  await bring(mum, huckleberry('Growth,2026-03-02 09:00,,,4.2kg'));
+  await undo(mum);
   await settle(mum, dad);
   assert.deepEqual([await listedOn(mum), await listedOn(dad)], [[], []]);
   assert.deepEqual(await answersOf(dad).shown(), []);

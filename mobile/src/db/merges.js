@@ -117,6 +117,14 @@ async function compareLog(sql, logId, now, bring) {
 export const previewMerge = async (sql, logId, now) =>
   (await compareLog(sql, logId, now, () => {})).brought;
 
+/** Hands this log the earlier versions of its records that a set-aside log has, where `condition` holds. */
+const bringVersions = (sql, kind, logId, condition = 'TRUE') =>
+  sql.run(
+    `UPDATE earlier_versions AS copy SET log_id = ${CURRENT_LOG}
+     WHERE log_id = ? AND kind = ? AND EXISTS (${inCurrentLog(kind)}) AND ${condition}`,
+    [logId, kind],
+  );
+
 /**
  * Takes out of a set-aside log the records that the current one holds just as well. One that an Undo
  * could still take from the log stays.
@@ -133,6 +141,12 @@ export async function dropCopies(sql, logId, now) {
       `DELETE FROM ${kind} AS copy
        WHERE log_id = ? AND NOT ${AMONG_IDS} AND EXISTS (${inCurrentLog(kind)} AND ${isSame})`,
       [logId, JSON.stringify(needed)],
+    );
+    await bringVersions(
+      sql,
+      kind,
+      logId,
+      `NOT EXISTS (SELECT 1 FROM ${kind} WHERE (log_id, id) = (copy.log_id, copy.id))`,
     );
   }
 }
@@ -176,6 +190,7 @@ export async function mergeLog(sql, logId, now) {
       [step, logId, JSON.stringify(absent[kind]), Object.keys(targets).join()],
     );
     written += changes;
+    await bringVersions(sql, kind, logId);
   }
   const added = await bringChildren(sql, logId, targets, now);
   if (written + added.length === 0) return dropLog(sql, logId);

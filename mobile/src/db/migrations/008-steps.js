@@ -21,7 +21,13 @@ const LAST_MERGE = `
       AND id IN (SELECT value FROM last_merge, json_each(undo, '$.${kind}.added'));
     INSERT INTO step_changes
     SELECT ${stepThat('merged')}, '${kind}', value ->> 'id', json_set(value, '$.stamp', '9999')
-    FROM last_merge, json_each(undo, '$.${kind}.changed')`,
+    FROM last_merge, json_each(undo, '$.${kind}.changed');
+    CREATE TEMP TABLE copies AS SELECT * FROM ${kind}
+    WHERE log_id = ${CURRENT_LOG} AND id IN (SELECT id FROM step_changes WHERE kind = '${kind}');
+    UPDATE copies SET (log_id, baby_id) =
+      (SELECT id, baby_id FROM logs WHERE id = (SELECT log_id FROM last_merge));
+    INSERT OR IGNORE INTO ${kind} SELECT * FROM copies;
+    DROP TABLE copies`,
   )}`;
 
 // Its rows bear one of two stamps. A sleep with the second may have been only ended by it, and stays.
