@@ -1,4 +1,5 @@
 // Checks every stop of support/tour/stops.js. TOUR_SHOTS names a folder for their screenshots.
+// Before a release, TOUR_ALL=1 walks them in all four settings.
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
@@ -15,10 +16,10 @@ const USUAL = { width: 390, height: 844 };
 // Colours do not move text, so the phones share out the two themes.
 const TOURS = [
   { locale: 'en-GB', textPercent: 100, colorScheme: 'dark', viewports: [SMALL, USUAL] },
+  { locale: 'ko-KR', textPercent: 200, colorScheme: 'light', viewports: [SMALL] },
   { locale: 'ko-KR', textPercent: 100, colorScheme: 'light', viewports: [SMALL, USUAL] },
-  { locale: 'en-US', textPercent: 200, colorScheme: 'light', viewports: [SMALL] },
-  { locale: 'ko-KR', textPercent: 200, colorScheme: 'dark', viewports: [SMALL] },
-];
+  { locale: 'en-US', textPercent: 200, colorScheme: 'dark', viewports: [SMALL] },
+].slice(0, process.env.TOUR_ALL ? undefined : 2);
 const SETTLE_TRIES = 4;
 
 const wordsSeen = new Set();
