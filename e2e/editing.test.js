@@ -197,9 +197,18 @@ test("one tap moves a dose to the twin, with what is typed, and warns of the twi
   const at = new Date().toISOString();
   const dose = { type: 'other', other_kind: 'medicine', medicine_name: 'Tylenol', started_at: at };
   const entries = [entry(dose), entry({ ...dose, baby_id: twin.id })];
+  for (const baby_id of [null, twin.id])
+    entries.push(entry({ type: 'sleep', started_at: at, baby_id }));
   await ok(owner.push({ children: true, babies: [twin], entries }));
   const page = await openApp(t, server);
   await signInAs(page, server, owner.email);
+
+  await openEntry(page, 'Asleep');
+  await tap(page, 'for-child-1');
+  await sees(page, 'Not moved: Seo-u already had a sleep running.');
+  await tap(page, 'delete-entry');
+  await sees(byId(page, 'dialog'), 'Jiwoo · ');
+  await tap(page, 'dialog-confirm');
 
   await openEntry(page, 'Tylenol');
   await byId(page, 'dose').fill('2.5 ml');

@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editEntry } from '../db/taps';
+import { childToName } from '../domain/children';
 import { describeEntry } from '../i18n/describeEntry';
 import { confirm } from '../stores/dialog';
+import { usePhoneStore } from '../stores/phone';
 import { hideToast, showToast } from '../stores/toast';
 import useFormat from './useFormat';
 import useLogWrite from './useLogWrite';
@@ -20,10 +22,12 @@ export default function useDeleteEntry() {
     async (entry, changes) => {
       const edit = (fields) => write((sql, now) => editEntry(sql, entry.id, fields, now));
       const { title } = describeEntry({ entry }, t, format);
+      const child = childToName(usePhoneStore.getState().log, entry);
+      const when = format.dayAndTime(entry.started_at, Date.now());
       const isWanted = await confirm({
         icon: 'trash-outline',
         title: t('entry.deleteTitle'),
-        message: `${title} · ${format.dayAndTime(entry.started_at, Date.now())}`,
+        message: [child?.name, title, when].filter(Boolean).join(' · '),
         action: t('common.delete'),
       });
       if (!isWanted || !(await edit({ ...changes, deleted: true }))) return false;

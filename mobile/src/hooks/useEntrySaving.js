@@ -71,11 +71,19 @@ export default function useEntrySaving({ readNow, isDirty, others, refusalOf, on
     });
   }
 
-  /** Gives a stored entry to another child, with what has been typed. */
+  /**
+   * Gives a stored entry to another child, with what has been typed. Resolves with `{ isAsleep }`
+   * if that child's own running sleep is in the way, since a toast would cover Done.
+   */
   async function move(babyId) {
     const { id } = readNow().entry;
     await storeTyped();
-    await write((sql, now) => moveEntry(sql, id, babyId, now));
+    return write((sql, now) =>
+      moveEntry(sql, id, babyId, now).catch((error) => {
+        if (error.code !== 'sleep_already_open') throw error;
+        return { isAsleep: true };
+      }),
+    );
   }
 
   /** Leaves a new entry out of the log. */

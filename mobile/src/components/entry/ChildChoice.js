@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { childrenOnHome, childToName } from '../../domain/children';
@@ -13,12 +14,22 @@ const MAX_SCALE = 1.3;
 export default function ChildChoice({ form }) {
   const { t } = useTranslation();
   const log = useLog();
+  const [sleeper, setSleeper] = useState(null);
   const own = childToName(log, form.entry);
   if (!own) return null;
   const onHome = childrenOnHome(log);
 
+  async function giveTo(child) {
+    const outcome = child !== own && (await form.giveTo(child.id));
+    setSleeper(outcome?.isAsleep ? child : null);
+  }
+
   return (
-    <Field label={t('entry.whose')} hint={form.hasMoved && t('entry.moved', { name: own.name })}>
+    <Field
+      label={t('entry.whose')}
+      error={sleeper && t('entry.notMoved', { name: sleeper.name })}
+      hint={form.hasMoved && t('entry.moved', { name: own.name })}
+    >
       <Row wrap gap={6}>
         {log.children.map(
           (child, at) =>
@@ -30,7 +41,7 @@ export default function ChildChoice({ form }) {
                 selected={child === own}
                 maxScale={MAX_SCALE}
                 style={styles.chip}
-                onPress={() => child !== own && form.giveTo(child.id)}
+                onPress={() => giveTo(child)}
               />
             ),
         )}
