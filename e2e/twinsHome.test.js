@@ -21,6 +21,12 @@ test('the same diaper for twins takes 2 taps, and each child has a Home of their
   await sees(byId(page, 'status-strip'), 'Asleep for 1 h');
   await sees(homeRows(page), 'Diaper');
   await waitForCount(homeRows(page).filter({ hasText: 'Feed' }), 0);
+
+  await page.context().setOffline(true);
+  await tap(page, 'log-feed');
+  await tap(page, 'toast-breast_left');
+  await byId(page, 'nursing-timer').waitFor();
+  await sees(page, 'offline — saved on this phone');
 });
 
 test("a dose moves to the other twin in one tap, and is held against that child's doses", async (t) => {

@@ -124,6 +124,22 @@ test('twins nurse on a side and a timer each', async () => {
   );
 });
 
+test('no side is guessed for a third child, in either order', async () => {
+  const { db, step, log, press, also, chips, offered } = await twins();
+  const third = await db.write((sql) => addChild(sql, { ...BABY, name: 'Ha-eun' }, NOW + 1));
+  await log('feed');
+  await also();
+  await press('breast_left');
+  assert.deepEqual(await offered(), ['also']);
+  await log('feed');
+  const tap = await also();
+  await step((sql) => toggleAlso(sql, tap, third.id, NOW));
+  assert.deepEqual(
+    (await chips()).map(({ id }) => id),
+    ['bottle', 'solids'],
+  );
+});
+
 test("Feed and a side do not carry on a sibling's timer", async () => {
   const { db, second, log, press, valuesOf } = await twins();
   await log('feed');

@@ -23,7 +23,8 @@ import { withTimerOnServerClock } from './timerClock.js';
 export function chipsOf({ bare, picks = [], also = {} }, habits) {
   const chosen = picks.map((pick) => pick.chip);
   const chips = bare ? chipsFor(bare, habits, chosen) : [];
-  return Object.keys(also).length > 0 ? chips.filter(canShare) : chips;
+  const siblings = Object.keys(also).length;
+  return chips.filter((chip) => siblings === 0 || canShare(chip, siblings));
 }
 
 /** Edits one of a tap's entries, and keeps the changes on the tap, so that Undo knows them for its own. */

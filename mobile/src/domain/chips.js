@@ -88,8 +88,14 @@ export const takesSeveral = (entry) => entry.type === 'other';
 export const isSameChip = (a, b) =>
   a.kind === b.kind && ['medicine_name', 'dose'].every((name) => a.values[name] === b.values[name]);
 
-/** Whether a chip can hold for two children at once. A dose or a reading is one child's alone. */
-export const canShare = (chip) => chip.kind !== 'medicine' && !chip.asksFor;
+/**
+ * Whether a chip can hold for this many `siblings` too. A dose or a reading is one child's alone, and
+ * there is a side for only one more.
+ */
+export const canShare = (chip, siblings) =>
+  chip.kind !== 'medicine' &&
+  !chip.asksFor &&
+  !(siblings > 1 && otherSide({ feed_kind: chip.kind }));
 
 /** A chip as it holds for a second child. Twins who nurse together have a side each. */
 export function chipForSibling(chip) {

@@ -22,7 +22,7 @@ export function siblingChoicesFor(tap, children) {
       name: child.name,
       isChosen: action === 'also' ? isShared(child) : undefined,
     }));
-  const mayShare = picks.every(({ chip }) => canShare(chip));
+  const mayShare = picks.every(({ chip }) => canShare(chip, Object.keys(also).length + 1));
   return [
     ...choices('also', (child) => isShared(child) || (mayShare && fits(child))),
     ...choices('move', (child) => bare && !siblings.some(isShared) && fits(child)),

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../domain/calendar';
 import { childrenOnHome } from '../../domain/children';
 import { currentMembers } from '../../domain/members';
+import useStanding from '../../hooks/account/useStanding';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
-import useShowsSync from '../../hooks/useShowsSync';
+import useSyncStatus from '../../hooks/useSyncStatus';
 import IconTile from '../IconTile';
 import MemberBadge from '../MemberBadge';
 import Row from '../Row';
@@ -22,7 +23,8 @@ function OnlyChild({ baby }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const age = useFormat().age(baby.birth_date, useNow(dayOf));
-  const showsSync = useShowsSync();
+  const isOffline = useSyncStatus(({ offline }) => offline);
+  const showsSync = !useStanding().isWhole || isOffline;
   return (
     <>
       <Touchable

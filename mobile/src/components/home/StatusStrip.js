@@ -5,28 +5,23 @@ import useFormat from '../../hooks/useFormat';
 import useHomePart from '../../hooks/useHomePart';
 import useLog from '../../hooks/useLog';
 import useNow from '../../hooks/useNow';
-import useShowsSync from '../../hooks/useShowsSync';
 import { describeStrip } from '../../i18n/describeHome';
 import { useHomeMemory } from '../../stores/home';
 import { fontScale, space } from '../../theme';
 import Card from '../Card';
-import SyncLine from '../status/SyncLine';
 import ThemedText from '../ThemedText';
 import NursingTimer from './NursingTimer';
 
 const MAX_SCALE = 1.3;
 
-/** With several children their chips fill the header, so its second line stands here. */
-function WhoseLine({ hasDetails }) {
+/** With several children their chips fill the header, so the age stands here where there is room. */
+function Age() {
   const { baby } = useLog();
   const age = useFormat().age(baby.birth_date, useNow(dayOf));
-  if (useShowsSync()) return <SyncLine />;
   return (
-    !hasDetails && (
-      <ThemedText variant="small" tone="quiet" maxScale={MAX_SCALE} numberOfLines={1}>
-        {`${baby.name} · ${age}`}
-      </ThemedText>
-    )
+    <ThemedText variant="small" tone="quiet" maxScale={MAX_SCALE} numberOfLines={1}>
+      {`${baby.name} · ${age}`}
+    </ThemedText>
   );
 }
 
@@ -35,9 +30,6 @@ function Status({ isCompact }) {
   const format = useFormat();
   const { headline, details } = useHomePart((home) => describeStrip(home, t, format));
   const hasSiblings = useHomePart((home) => home.children.length > 1);
-  // Large text leaves a line room for only one of the details, and a child's chip has the sleep.
-  const lines =
-    fontScale() > 1 ? details.slice(hasSiblings ? -1 : 0).join('\n') : details.join(' · ');
   return (
     <>
       <ThemedText role="heading" variant={isCompact ? 'strong' : 'heading'} maxScale={MAX_SCALE}>
@@ -45,10 +37,10 @@ function Status({ isCompact }) {
       </ThemedText>
       {details.length > 0 && (
         <ThemedText variant="small" tone="quiet" maxScale={MAX_SCALE}>
-          {lines}
+          {details.join(fontScale() > 1 ? '\n' : ' · ')}
         </ThemedText>
       )}
-      {hasSiblings && <WhoseLine hasDetails={details.length > 0} />}
+      {hasSiblings && details.length === 0 && <Age />}
     </>
   );
 }

@@ -3,13 +3,19 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useSummaryLines from '../../hooks/useSummaryLines';
 import { keepTogether } from '../../i18n/keepTogether';
-import { space } from '../../theme';
+import { keepWordsWhole, space } from '../../theme';
 import Card from '../Card';
 import Icon from '../Icon';
 import ThemedText from '../ThemedText';
 import Touchable from '../Touchable';
 
 const MAX_SCALE = 1.3;
+
+/** So that no line breaks inside "2 today" or "기저귀 1회". */
+const keepCountsWhole = (words) =>
+  keepWordsWhole(
+    keepTogether(words).replace(/\d | \d+회/g, (count) => count.replace(' ', '\u00a0')),
+  );
 
 function Line({ id, icon, tone, lead, words, mostLines, onTouch }) {
   return (
@@ -27,7 +33,7 @@ function Line({ id, icon, tone, lead, words, mostLines, onTouch }) {
             {`${lead} `}
           </ThemedText>
         )}
-        {keepTogether(words).replace(/(\d) /g, '$1\u00a0')}
+        {keepCountsWhole(words)}
       </ThemedText>
     </View>
   );
