@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { BOUNCE_MS, DAY_MS, HOUR_MS, toInstant } from '@baby-log/core';
-import { entry } from '../backend/test/support/parents.js';
+import { baby, entry, ok } from '../backend/test/support/parents.js';
 import { makeEntries } from '../bench/records.js';
 import { authorIdOf } from '../mobile/src/domain/authors.js';
 import { until } from '../mobile/test/support/until.js';
@@ -241,4 +242,31 @@ test('a swiped row stays open through a further drag, and a tap or another swipe
   await byId(page, 'swipe-delete').waitFor({ state: 'detached' });
   await first.click();
   await byId(page, 'note').waitFor();
+});
+
+test('History follows the child on screen and names them, and Recently deleted names each', async (t) => {
+  const seou = baby({ id: randomUUID(), name: 'Seo-u' });
+  const gone = { deleted: true, updated_at: hoursBack(1), started_at: hoursBack(2) };
+  const { page, owner } = await joinFilledLog(t, {
+    entries: [entry({ type: 'diaper', diaper_kind: 'wet', started_at: hoursBack(1) }), entry(gone)],
+    time: NOON,
+    now: () => NOON,
+  });
+  await ok(owner.push({ babies: [seou] }));
+  await owner.pushEntries([
+    entry({ baby_id: seou.id, type: 'diaper', diaper_kind: 'dirty', started_at: hoursBack(1) }),
+    entry({ baby_id: seou.id, ...gone }),
+  ]);
+
+  for (const [chip, name, title] of [
+    ['child-0', owner.baby.name, 'Wet'],
+    ['child-1', 'Seo-u', 'Dirty'],
+  ]) {
+    for (const id of ['tab-home', chip, 'tab-history']) await tap(page, id);
+    await sees(byId(page, 'subtitle'), name);
+    await sees(historyRows(page), title);
+    await waitForCount(historyRows(page), 1);
+  }
+  await tap(page, 'open-deleted');
+  for (const name of [owner.baby.name, 'Seo-u']) await sees(byId(page, /^deleted-/), name);
 });

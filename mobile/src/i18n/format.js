@@ -23,8 +23,17 @@ export function createFormat({ t, language, uses24HourClock, units }) {
   const number = (value) =>
     String(value).replace(/^\d{4,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
   const count = (noun, n) => t(`counts.${noun}.${n === 1 ? 'one' : 'other'}`, { n: number(n) });
-  const time = by(uses24HourClock ? 'time24' : 'time12');
+  const clockTime = by(uses24HourClock ? 'time24' : 'time12');
   const unit = (field) => t(`units.${unitOf(field, units)}`);
+
+  // Each row of a list has a time, and a day has only so many.
+  const times = new Map();
+  function time(instant) {
+    const date = new Date(instant);
+    const minute = date.getHours() * 60 + date.getMinutes();
+    if (!times.has(minute)) times.set(minute, clockTime(date));
+    return times.get(minute);
+  }
 
   function duration(ms) {
     const minutes = Math.round(Math.max(0, ms) / MINUTE_MS);
