@@ -195,6 +195,17 @@ test('after a jump the later days are above, a filter keeps the day, and "+" add
   assert.equal(await byId(page, 'start-date').inputValue(), '2026-12-22');
 });
 
+test('a day with no entries stays in the date box, so that "+" adds to it', async (t) => {
+  const page = await openLongHistory(t);
+  for (const id of ['tab-history', 'filter-other']) await tap(page, id);
+  await byId(page, 'history-date').fill('2027-01-01');
+  await waitForCount(historyRows(page), 2);
+  await startsWith(page, 'Wed 30 Dec');
+  await tap(page, 'add-entry');
+  await tap(page, 'add-other');
+  assert.equal(await byId(page, 'start-date').inputValue(), '2027-01-01');
+});
+
 test('a filter keeps the day that was scrolled to, and a link opens History on a day', async (t) => {
   const page = await openLongHistory(t);
   await tap(page, 'tab-history');
@@ -252,11 +263,16 @@ test('History follows the child on screen and names them, and Recently deleted n
     time: NOON,
     now: () => NOON,
   });
-  await ok(owner.push({ babies: [seou] }));
-  await owner.pushEntries([
-    entry({ baby_id: seou.id, type: 'diaper', diaper_kind: 'dirty', started_at: hoursBack(1) }),
-    entry({ baby_id: seou.id, ...gone }),
-  ]);
+  await ok(
+    owner.push({
+      children: true,
+      babies: [seou],
+      entries: [
+        entry({ baby_id: seou.id, type: 'diaper', diaper_kind: 'dirty', started_at: hoursBack(1) }),
+        entry({ baby_id: seou.id, ...gone }),
+      ],
+    }),
+  );
 
   for (const [chip, name, title] of [
     ['child-0', owner.baby.name, 'Wet'],

@@ -66,8 +66,8 @@ for (const [values, ...words] of [
   ],
   [
     { feed_kind: 'solids', amount_g: 80, food: 'Pear', note: 'ate\nwell' },
-    'Solids 80 g / Pear / ate well',
-    '이유식 80 g / Pear / ate well',
+    'Solids 80 g / Pear / ate / well',
+    '이유식 80 g / Pear / ate / well',
   ],
   [{ feed_kind: 'solids', amount_ml: 30 }, 'Solids 30 ml', '이유식 30 ml'],
   [{ type: 'diaper', diaper_kind: 'wet' }, 'Wet', '소변'],

@@ -110,10 +110,10 @@ const LEAD = 10;
 
 /** The part of a `note` that begins just before the first of the `words`, if that comes late in it. */
 export function excerptOf(note, words) {
-  const text = normalise(note, 'NFC').replace(/\s+/g, ' ').trim();
+  const text = normalise(note, 'NFC').trim();
   const places = words.map(({ finder }) => text.search(finder)).filter((at) => at >= 0);
   const first = Math.min(...places);
   if (places.length === 0 || first < SHOWN) return null;
-  const space = text.indexOf(' ', first - LEAD);
-  return `…${text.slice(space >= 0 && space < first ? space + 1 : first)}`;
+  const lead = text.slice(first - LEAD, first).replace(/^\S*\s*/, '');
+  return `…${lead}${text.slice(first)}`;
 }

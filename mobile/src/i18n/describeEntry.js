@@ -16,6 +16,9 @@ const joined = (parts, between) => parts.filter(Boolean).join(between);
 
 const asTyped = (text) => text?.replace(/\s+/g, ' ').trim();
 
+/** Two parents' notes are kept a line each, and must not read as one sentence. */
+const inOneLine = (note) => asTyped(note?.trim().replace(/\s*\n\s*/g, ' / '));
+
 function sidesWords({ left_seconds, right_seconds }, t, format) {
   const side = (name, seconds) =>
     seconds > 0 && t(`row.${name}`, { amount: format.duration(seconds * 1000) });
@@ -103,7 +106,7 @@ export function describeEntry(row, t, format) {
   const description = descriptionOf(entry);
   const { icon, tone, kind, kindField, isKnown } = description;
   const { figure, lines, statesStart = false } = detailsOf(row, entry, description, t, format);
-  const note = asTyped(entry.note);
+  const note = inOneLine(entry.note);
   const isJustANote = entry.type === 'other' && isKnown && !kind && !figure;
   const isNoteTheTitle = isJustANote && note && note.length <= LONGEST_TITLE;
   return {
@@ -117,7 +120,7 @@ export function describeEntry(row, t, format) {
         !isKnown && (entry[kindField] ?? entry.type).replaceAll('_', ' '),
         ...lines,
         (!isKnown || hasUnknownDetail('entries', entry)) && t('row.updateForMore'),
-        !isNoteTheTitle && (row.excerpt ?? note),
+        !isNoteTheTitle && inOneLine(row.excerpt ?? entry.note),
       ],
       '\n',
     ),

@@ -39,9 +39,9 @@ export default function HistoryEntries({ view, topDay, show }) {
   const { items, shown, pages, isFound, hasDeleted } = useHistory(view);
   const isOnADay = Boolean(shown?.day);
 
-  function followTopDay(day, isFirst) {
-    // Until the first heading has scrolled away, the latest entries are in view, whatever their day.
-    topDay.setState({ turn: shown.turn, day: isFirst && !isOnADay ? null : day });
+  function followTopDay(day, isAsOpened) {
+    // The day that was asked for may have no entries, and "+" should still add to it.
+    topDay.setState({ turn: shown.turn, day: isAsOpened ? null : day });
     pages.see(day);
   }
 

@@ -20,13 +20,15 @@ const roomUnder = (items) => Dimensions.get('window').height - items.length * LE
 /**
  * The items of `useHistory`. It goes back to the top when `startsOver` changes, or its tab is tapped
  * again. With `keepsPlace`, items that are added at the top stay out of sight, as later days should
- * and a new entry should not. `onTopDay` hears which day is at the top edge, and whether it is first.
+ * and a new entry should not. `onTopDay` hears which day is at the top edge, and whether the list
+ * is where it opened.
  */
 export default function HistoryList({ items, startsOver, keepsPlace, onTopDay, ...props }) {
   const list = useRef(null);
   const { gesture, itemProps } = useTimeline({ testPrefix: 'history-entry', showsTotals: true });
   const { clearance } = useTabBarSpace();
   const [room] = useState(() => (keepsPlace && items.length > 0 ? roomUnder(items) : 0));
+  const [openedOn] = useState(items[0]?.key);
   useScrollToTop(list);
   useLayoutEffect(() => {
     if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToTop();
@@ -38,7 +40,8 @@ export default function HistoryList({ items, startsOver, keepsPlace, onTopDay, .
     if (!layout) return;
     const edge = nativeEvent.contentOffset.y - list.current.getFirstItemOffset();
     const top = layout.y + layout.height - edge > SLIVER ? first : first + 1;
-    if (items[top]) onTopDay(items[top].onDay, top === 0);
+    if (items[top])
+      onTopDay(items[top].onDay, keepsPlace ? items[top].key === openedOn : top === 0);
   }
 
   return (

@@ -3,8 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { space } from '../../theme';
+import { fontScale, space } from '../../theme';
 import Chip from '../Chip';
+import { LARGEST_WITH_ICON } from '../ListRow';
 import Touchable from '../Touchable';
 import { rowLayout, rowParts } from './rowParts';
 import SwipeButtons from './SwipeButtons';
@@ -12,7 +13,7 @@ import SwipeButtons from './SwipeButtons';
 function TwiceMark({ twice, style, onPress }) {
   const { t } = useTranslation();
   return (
-    <View style={style}>
+    <View style={[fontScale() <= LARGEST_WITH_ICON && styles.underWords, style]}>
       <Chip
         icon={twice === 'given' ? 'alert-circle-outline' : 'copy-outline'}
         label={t(`review.marks.${twice}`)}
@@ -79,5 +80,6 @@ const styles = StyleSheet.create({
   rule: { borderBottomWidth: 1 },
   // A browser would otherwise take a sideways drag for itself.
   swiped: { touchAction: 'pan-y' },
-  mark: { alignSelf: 'flex-start', marginLeft: 56, marginTop: -space.xs, marginBottom: space.xs },
+  underWords: { paddingLeft: 56 },
+  mark: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -space.xs, marginBottom: space.xs },
 });
