@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { strToU8, zipSync } from 'fflate';
@@ -7,6 +7,15 @@ import { newParent, tap } from './support/phone';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+// A phone has no Buffer. Beside Node's, the library would take Expo's TextDecoder for Node's too.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 /** Has the system's picker answer with a file of these bytes: a copy on iOS, the original on Android. */
 async function choose(name, bytes) {
   const file = new File(Paths.cache, 'picked');
@@ -14,6 +23,9 @@ async function choose(name, bytes) {
   await file.write(bytes);
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: file.uri }] });
   await tap('import-pick');
+  await waitFor(() => expect(screen.queryByTestId('import-progress')).toBeNull(), {
+    timeout: 60_000,
+  });
   expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
   expect(file.exists).toBe(Platform.OS === 'android');
 }

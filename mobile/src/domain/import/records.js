@@ -86,8 +86,8 @@ function readGrowth(draft, start, context) {
 /** With no length of its own a nursing lasts as long as its sides, and one side as long as it. */
 function fillSides(values, length) {
   const sides = (values.left_seconds ?? 0) + (values.right_seconds ?? 0);
-  const { side } = descriptionOf(values);
-  if (sides === 0 && side && length > 0) values[side] = Math.round(length / 1000);
+  const side = sides === 0 && descriptionOf(values).side;
+  if (side && length > 0) values[side] = Math.round(length / 1000);
   return length > 0 ? length : sides * 1000;
 }
 
