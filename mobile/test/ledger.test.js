@@ -52,6 +52,8 @@ const CONTROLS = [
   ...Object.keys(CLASH_ANSWERS).map((answer) => `clash ${answer}`),
   'combine',
   'move',
+  'toast also',
+  'toast move',
 ];
 
 const step = fc.record({

@@ -1,9 +1,10 @@
 import { descriptionOf, ENTRY_TYPES, STATED_FIELDS } from '@baby-log/core';
 import { allowing } from '../../../src/api/errors.js';
-import { chipsOf, pressChip } from '../../../src/db/chips.js';
+import { chipsOf } from '../../../src/db/chips.js';
 import { findEntries, findEntry } from '../../../src/db/entries.js';
 import { readHabits } from '../../../src/db/habits.js';
 import { answerTimer, stepTimer, topUp } from '../../../src/db/nursing.js';
+import { pressChipForAll } from '../../../src/db/siblings.js';
 import { logEntry, tapSleep, undoTap } from '../../../src/db/taps.js';
 import {
   FORGOTTEN_STEPS,
@@ -17,6 +18,14 @@ import { idsOf, kindOf, secondsOf } from './ledger.js';
 // A move gets the `parent` who makes it, the `ledger`, and `pick(list)`, which takes one by the seed.
 
 const habitsOf = (parent, type) => parent.read((sql) => readHabits(sql, type, parent.now()));
+
+const tapsIn = (made) => [made, ...Object.values(made.also ?? {})];
+
+/** The entries that a tap has written for any child, and those that they are combined with now. */
+export async function idsInTap(parent, made) {
+  const ids = tapsIn(made).flatMap(({ entries }) => entries.flatMap(idsOf));
+  return (await parent.read((sql) => findEntries(sql, ids))).flatMap(idsOf);
+}
 
 function stateTime(ledger, { entries }) {
   for (const entry of entries) ledger.state(entry, 'timed', secondsOf(entry));
@@ -46,11 +55,14 @@ async function chip({ parent, ledger, pick }) {
   const pressed = pick(chips);
   ledger.used.add(`chip ${pressed.kind}`);
   const isOfToast = ({ id, field, value }) =>
-    before.picks?.some(
-      (held) => held.id === id && (field === 'kind' || held.chip.values[field] === value),
-    ) ||
-    (field === 'started_at' && before.entries.some((entry) => entry.id === id));
-  const job = (sql, now) => pressChip(sql, before, pressed, now);
+    tapsIn(before).some(
+      ({ picks, entries }) =>
+        picks?.some(
+          (held) => held.id === id && (field === 'kind' || held.chip.values[field] === value),
+        ) ||
+        (field === 'started_at' && entries.some((entry) => entry.id === id)),
+    );
+  const job = (sql, now) => pressChipForAll(sql, before, pressed, now);
   const after = await ledger.act(parent, () => parent.write(job), isOfToast);
   parent.toast = after.entries.length > 0 ? { tap: after } : null;
   if (after.isCarriedOn) return stateTime(ledger, after);
@@ -73,9 +85,7 @@ async function undo({ parent, ledger }) {
   const { tap: made } = parent.toast ?? {};
   if (!made) return;
   parent.toast = null;
-  const ids = (await parent.read((sql) => findEntries(sql, made.entries.flatMap(idsOf)))).flatMap(
-    idsOf,
-  );
+  const ids = await idsInTap(parent, made);
   const job = (sql, now) => undoTap(sql, made, now);
   const isOfTap = ({ id }) => ids.includes(id);
   await ledger.act(parent, () => parent.write(job).catch(allowing('sleep_already_open')), isOfTap);
@@ -102,7 +112,7 @@ export async function timer({ parent, ledger, pick }) {
   parent.toast = step === 'done' ? { tap: made } : null;
 }
 
-async function tapAndChips(move) {
+export async function tapAndChips(move) {
   await tap(move);
   for (let left = move.pick([0, 1, 1, 1, 2, 3]); left > 0; left -= 1) await chip(move);
 }
