@@ -73,7 +73,7 @@ export default {
         beside: { breast_left: '왼쪽 {{duration}}', breast_right: '오른쪽 {{duration}}' },
         forgotten: '아직 수유 중인가요? {{time}} 수유의 타이머가 켜져 있어요.',
         still: '네',
-        enterLength: '시간 입력',
+        enterLength: '수유 시간 입력',
         unknown: '모르겠어요',
       },
       medicine: {
