@@ -49,11 +49,22 @@ export const hasParked = async (sql) =>
 export const countHeld = (sql) =>
   countWhere(sql, `${PENDING} AND sync_error = '${SERVER_TOO_OLD}'`);
 
+/** An empty field is left out, unless its stamp says that a parent cleared it. */
+function forWire(row) {
+  const record = {};
+  for (const field in row) {
+    if (field === 'sync_state' || field === 'sync_error') continue;
+    if (row[field] !== null || row.field_at?.[field]) record[field] = row[field];
+  }
+  return record;
+}
+
 /** The records of a query as they go on the wire, as many as suit one push. */
 async function selectBatch(sql, statement) {
   const batch = [];
   let room = CHARACTERS_A_PUSH;
-  for (const { sync_state, sync_error, ...record } of await selectRecords(sql, statement)) {
+  for (const row of await selectRecords(sql, statement)) {
+    const record = forWire(row);
     batch.push(record);
     room -= JSON.stringify(record).length;
     if (room < 0) break;
