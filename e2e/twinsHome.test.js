@@ -42,6 +42,8 @@ test("a dose moves to the other twin in one tap, and is held against that child'
   assert.equal(await page.getByTestId(/^toast-(caution|also)$/).count(), 0);
   await tap(page, 'toast-move');
   await sees(byId(page, 'toast-caution'), 'Already given: Tylenol 3 ml');
+  assert.equal(await byId(page, 'repeated-dose').count(), 0);
+  await logForSibling(dose(-3.5, 'Tylenol', '3 ml'));
   await sees(byId(page, 'repeated-dose'), 'Seo-u Tylenol given twice');
   assert.equal(await byId(page, 'child-0').getAttribute('aria-checked'), 'true');
 });

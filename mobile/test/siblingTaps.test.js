@@ -13,6 +13,8 @@ import { editEntry, endSleep, logEntry, startSleep, undoTap } from '../src/db/ta
 import { dayOf } from '../src/domain/calendar.js';
 import { buildHome } from '../src/domain/home.js';
 import { childOfTap, siblingChoicesFor } from '../src/domain/siblings.js';
+import { describeTap } from '../src/i18n/describeTap.js';
+import i18n from '../src/i18n/index.js';
 import { addEntry, BABY, openLog } from './support/log.js';
 
 const NOW = Date.parse('2027-01-06T06:00Z');
@@ -158,8 +160,9 @@ test('a sleep is begun for a sibling who is awake, and ended for one who is asle
   await db.write((sql) => startSleep(forChild(sql, second), NOW - HOUR_MS));
   assert.deepEqual(await offered(), []);
   await step((sql) => endSleep(sql, 'mum', NOW));
-  await also();
+  const both = await also();
   assert.deepEqual(await asleep(), [false, false]);
+  assert.equal(describeTap(both, both.entries[0], i18n.t), 'Sleep ended');
   await db.write((sql) => showChild(sql, second));
   await undo();
   assert.deepEqual(await asleep(), [true, true]);

@@ -108,6 +108,13 @@ export function repeatsOfDay(entries, now) {
     .sort((a, b) => gapBetween(...a) - gapBetween(...b));
 }
 
+/** Names a repeat by its two doses, in either order. */
+export const idOfRepeat = (pair) =>
+  pair
+    .map(({ id }) => id)
+    .sort()
+    .join();
+
 /** The temperatures of the last 24 hours, if one of them was a fever. */
 export function feverOf(entries, now) {
   const readings = entries.filter(

@@ -18,7 +18,7 @@ const LATELY_MS = 3 * MINUTE_MS;
 /**
  * What a parent is told about doses. `whenAndWho(dose)` gives how long ago and by whom. `doubt` is set
  * while the partner's doses may not have arrived. For a dose that is being logged,
- * `remarksOn(entry, others)` gives any `caution` of a repeat, and a quiet `note`, as a toast takes them.
+ * `remarksOn(entry, others)` gives any `repeat` with its `caution`, and a quiet `note`.
  */
 export default function useDoseWords() {
   const { t } = useTranslation();
@@ -55,6 +55,7 @@ export default function useDoseWords() {
     const isRepeat = !isUnchosen && repeatedDose(entry, others);
     const last = previous && !isRepeat && t('home.medicine.last', { dose: lineOf(previous) });
     return {
+      repeat: isRepeat && [entry, previous],
       caution: isRepeat && t('home.medicine.repeated', { dose: lineOf(previous) }),
       note: [last, doubt].filter(Boolean).join('\n'),
     };

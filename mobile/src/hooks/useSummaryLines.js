@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isDose, medicineOf } from '../domain/medicine';
+import { idOfRepeat, isDose, medicineOf } from '../domain/medicine';
 import { describeRepeat, nameOfMedicine } from '../i18n/describeHome';
 import { useHomeMemory } from '../stores/home';
 import useDoseWords from './useDoseWords';
@@ -23,7 +23,7 @@ export default function useSummaryLines() {
 
   // A parent who gave both doses was told so with the second.
   const isNews = (pair) =>
-    !acknowledged.includes(pair[0].id) && pair.some((dose) => dose.recorded_by !== userId);
+    !acknowledged.includes(idOfRepeat(pair)) && pair.some((dose) => dose.recorded_by !== userId);
 
   const repeatLine = (pair, { childId, name }, isNamed) => ({
     id: 'repeated-dose',

@@ -7,10 +7,10 @@ import { readHabits } from '../db/habits';
 import { createQueue } from '../db/queue';
 import { forChild } from '../db/rows';
 import { moveTap, pressChipForAll, toggleAlso } from '../db/siblings';
-import { isDose } from '../domain/medicine';
+import { idOfRepeat, isDose } from '../domain/medicine';
 import { childOfTap, siblingChoicesFor } from '../domain/siblings';
 import { describeChip, describeTap, namingChildren } from '../i18n/describeTap';
-import { useHomeMemory } from '../stores/home';
+import { acknowledge, useHomeMemory } from '../stores/home';
 import { hideToast, isShowing, showToast } from '../stores/toast';
 import useDoseWords from './useDoseWords';
 import useFormat from './useFormat';
@@ -87,12 +87,15 @@ export default function useTapToast(store) {
 
     function show() {
       const { children } = store.getState();
-      const remarks = remarksOn(tap);
+      const { repeat, caution, note } = remarksOn(tap) ?? {};
+      // Home's card then need not say it again.
+      if (repeat) acknowledge([idOfRepeat(repeat)]);
       const words = describeTap(tap, latestEntryOf(tap), t, format);
       toast = {
         message: namingChildren(words, tap, children, t),
-        tone: remarks?.caution || tap.isKept ? 'warning' : 'success',
-        ...remarks,
+        tone: caution || tap.isKept ? 'warning' : 'success',
+        caution,
+        note,
         offer: childOfTap(tap) === childOfTap(first) ? offer : undefined,
         chips: chipsOf(tap, habits).map((chip) => ({
           id: chip.id,

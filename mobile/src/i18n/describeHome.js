@@ -78,8 +78,10 @@ export const describeButton = (type, home, t, format) => HINTS[type](home, t, fo
 export function describeChild(child, t, format) {
   const { timedNursing, runningSleep, lastFeed } = child;
   if (timedNursing) return t(`row.timer.${timedNursing.timer}`);
-  if (runningSleep)
-    return t('home.asleep', { duration: format.duration(since(runningSleep, child)) });
+  if (runningSleep) {
+    const slept = since(runningSleep, child);
+    return slept > 0 ? t('home.asleep', { duration: format.duration(slept) }) : format.asleepFor(0);
+  }
   if (!lastFeed) return child.isWhole ? t('home.children.noFeed') : '…';
   const ago = roughlyAgo(since(lastFeed, child), t, format);
   return t(isSolids(lastFeed) ? 'home.children.hadSolids' : 'home.children.fed', { ago });

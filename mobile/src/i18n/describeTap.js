@@ -12,10 +12,13 @@ export function describeChip({ kind, food, values }, t, format) {
 }
 
 /** What a toast says of the `entry` that a tap has just stored, ended or carried on. */
-export function describeTap({ isCarriedOn, isKept }, entry, t, format) {
+export function describeTap({ isCarriedOn, isKept, also = {} }, entry, t, format) {
   const { isTitle, titleKey } = descriptionOf(entry);
   if (isKept) return t('home.chipKept');
   if (isCarriedOn) return t('home.carriedOn', { time: format.time(entry.started_at) });
+  // Each child's sleep had a length of its own.
+  if (entry.type === 'sleep' && entry.ended_at && Object.keys(also).length > 0)
+    return t('home.sleepsEnded');
   if (entry.ended_at && (entry.type === 'sleep' || descriptionOf(entry).isNursing)) {
     const duration = format.duration(shownLength(entry));
     return t(entry.type === 'sleep' ? 'home.sleepEnded' : 'home.nursingEnded', { duration });

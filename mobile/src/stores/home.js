@@ -9,7 +9,7 @@ const MOST_ACKNOWLEDGED = 50;
 /**
  * What Home remembers on this device: whether nursing `isTimed`, when the parent last had the app in
  * view (`seenAt`), the long `absence` whose handover they have yet to dismiss, and the ids of
- * the entries whose notice they have `acknowledged`: a repeated dose, or a feed that the baby slept through.
+ * what they have `acknowledged`: a repeated dose, or a feed that the baby slept through.
  */
 export const useHomeMemory = create(
   persist(() => ({ isTimed: true, ...NO_TIMES }), {

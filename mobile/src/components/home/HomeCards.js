@@ -18,13 +18,13 @@ export default function HomeCards() {
   return (
     <View style={styles.cards}>
       {hasSiblings && <SyncLine />}
+      <StillNursingNotice />
+      <StillAsleepNotice />
+      <SummaryCard />
       <AccountNotices />
       <SyncNotices />
       <PartnerBehindNotice isDismissible />
       <AddedTwiceNotice />
-      <StillNursingNotice />
-      <StillAsleepNotice />
-      <SummaryCard />
       <StaleSleepNotice />
     </View>
   );

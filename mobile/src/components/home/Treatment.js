@@ -2,7 +2,7 @@ import { DAY_MS } from '@baby-log/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { byMedicine, isDose, medicineOf } from '../../domain/medicine';
+import { byMedicine, idOfRepeat, isDose, medicineOf } from '../../domain/medicine';
 import useDoseWords from '../../hooks/useDoseWords';
 import useFormat from '../../hooks/useFormat';
 import { describeRepeat, nameOfMedicine } from '../../i18n/describeHome';
@@ -24,7 +24,7 @@ export default function Treatment({ treatment, repeats, now, medicine, name }) {
   const ofLastDay = doses.filter((dose) => now - Date.parse(dose.started_at) < DAY_MS);
 
   useEffect(() => {
-    acknowledge(repeats.map(([dose]) => dose.id));
+    acknowledge(repeats.map(idOfRepeat));
   }, [repeats]);
 
   return (

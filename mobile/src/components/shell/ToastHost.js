@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import usePalette from '../../hooks/usePalette';
 import useTabBarSpace from '../../hooks/useTabBarSpace';
@@ -16,7 +16,7 @@ const QUICK = { enter: { type: 'timing', duration: 120 } };
 
 function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, caution, note, ...rows }) {
   const { t } = useTranslation();
-  const { raised, hairline, lift, tones } = usePalette();
+  const { raised, hairline, lift } = usePalette();
   const actions = [offer, onUndo && { id: 'undo', label: t('common.undo'), onPress: onUndo }];
   const Words = onEdit ? Touchable : View;
   const edits = onEdit && {
@@ -37,7 +37,11 @@ function ToastCard({ message, tone = 'success', onEdit, onUndo, offer, caution, 
         <Words style={styles.words} {...edits}>
           <ThemedText role="alert" variant="label" maxScale={MAX_SCALE}>
             {onEdit ? `${message} – ` : message}
-            {onEdit && <Text style={{ color: tones.accent }}>{t('common.edit')}</Text>}
+            {onEdit && (
+              <ThemedText variant="label" tone="accent" maxScale={MAX_SCALE}>
+                {t('common.edit')}
+              </ThemedText>
+            )}
           </ThemedText>
         </Words>
         {actions.filter(Boolean).map(({ id, label, onPress }) => (
