@@ -192,7 +192,7 @@ for (const step of ['done', 'switch', 'top-up']) {
     assert.deepEqual(minutesOf(met), [6, 5, 11]);
     assertHas(met, { feed_kind: 'breast_right', amount_ml: step === 'top-up' ? 40 : null });
     assert.ok(!isTiming(met, mum.now()));
-    assert.equal((await clashOn(dad)).restored.left_seconds, 36 * 60);
+    assert.deepEqual(minutesOf((await clashOn(dad)).restored), [36, 0, 36]);
   });
 }
 

@@ -12,7 +12,7 @@ import {
   SUMS,
   WHAT_FIELDS,
 } from '@baby-log/core';
-import { onTheMinute } from './lengths.js';
+import { hasSides, onTheMinute } from './lengths.js';
 
 // An earlier version is `{ was, fields }`: a record as it was, and the fields that lost their values.
 
@@ -30,12 +30,12 @@ function valuesOf(kind, record, version) {
     kind === 'entries' && !hasMisfit(record) && hasMisfit({ ...record, ...values });
   if (needsItsKind || isOtherThing(kind, record, version))
     Object.assign(values, pick(was, WHAT_FIELDS));
-  for (const sum of SUMS.filter(({ whole, parts }) =>
-    [whole, ...parts].some((field) => field in values),
-  )) {
-    const isWhole = sum.whole in values && was[sum.whole] !== null;
-    if (isWhole) Object.assign(values, pick(was, sum.parts));
-    else values[sum.whole] = sumOf({ ...record, ...values }, sum) || null;
+  // Sides from two versions would add up to what nobody timed or measured.
+  for (const sum of SUMS) {
+    const { whole, parts } = sum;
+    if (![whole, ...parts].some((field) => field in values)) continue;
+    Object.assign(values, pick(was, parts), { [whole]: was[whole] ?? (sumOf(was, sum) || null) });
+    if (whole === 'ended_at' && hasSides(was)) values.feed_kind = was.feed_kind;
   }
   // Time that comes back is not timed on from there.
   return values.ended_at && record.timer ? { ...values, timer: null, timer_at: null } : values;
