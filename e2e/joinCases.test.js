@@ -117,6 +117,9 @@ test('a joiner is asked which twin their baby is, and the entries go to that one
 
   await previewFromSharing(dad, owner.code);
   await sees(dad, 'Join Jiwoo and Seo-u’s log');
+  await sees(dad, 'Choose one to add these records');
+  assert.ok(await byId(dad, 'join-confirm').isDisabled());
+  await tap(dad, 'pair-0-another');
   await sees(dad, 'Peanut is added to the log as another child');
   await tap(dad, 'pair-0-1');
   await sees(dad, /The names differ[^]*Peanut[^]*Seo-u/);

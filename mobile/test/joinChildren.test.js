@@ -33,6 +33,16 @@ for (const [what, own, theirs, chosen, pairing, unsure] of [
   });
 }
 
+test('a child who shares a birth date with one that is left has to be answered for', () => {
+  const children = (...names) => names.map((id) => ({ id, ...childOf(id) }));
+  const own = [...children('지우', '서우'), { id: 'Hana', ...childOf('Hana', '2024-03-01') }];
+  const undecidedAfter = (chosen) =>
+    pairChildren(own, children('Jiwoo', 'Seo-u'), chosen).undecided.map(({ id }) => id);
+  assert.deepEqual(undecidedAfter({}), ['지우', '서우']);
+  assert.deepEqual(undecidedAfter({ 지우: 'Jiwoo' }), ['서우']);
+  assert.deepEqual(undecidedAfter({ 지우: 'Jiwoo', 서우: null }), []);
+});
+
 /** A parent with these children, the last on screen, and for each an entry whose note is its name. */
 async function parentOf(world, name, names, email) {
   const phone = await world.phone();

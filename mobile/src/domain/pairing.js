@@ -15,9 +15,10 @@ export const childrenIn = ({ baby, babies = baby ? [baby] : [] }) =>
  * Pairs a parent's `own` children with `theirs`, those of the log being entered, one to one. A child
  * with the same id, or the same name and birth date, is the same child. The parent is asked about
  * any other, who is `unsure` and may be any of the `free`. Unless they have `chosen`, such a child is
- * added as another, but for an only child on each side, whom the question shows side by side.
+ * added as another, but for an only child on each side, whom the question shows side by side. One
+ * who shares a birth date with a child that is left may well be that child, and is `undecided`.
  *
- * @returns {{ pairing: Pairing, unsure: object[], free: object[], isOneToOne: boolean }}
+ * @returns {{ pairing: Pairing, unsure: object[], undecided: object[], free: object[], isOneToOne: boolean }}
  */
 export function pairChildren(own, theirs, chosen = {}) {
   const pairing = {};
@@ -36,8 +37,12 @@ export function pairChildren(own, theirs, chosen = {}) {
   const isOneToOne = own.length === 1 && theirs.length === 1;
   pairBy((child, other) => chosen[child.id] === other.id);
   pairBy((child) => isOneToOne && chosen[child.id] !== null);
+  const undecided = unpaired().filter(
+    ({ id, birth_date }) =>
+      chosen[id] !== null && untaken().some((other) => other.birth_date === birth_date),
+  );
   for (const { id } of unpaired()) pairing[id] = null;
-  return { pairing, unsure, free, isOneToOne };
+  return { pairing, unsure, undecided, free, isOneToOne };
 }
 
 /** Whether a pairing takes a child for one who was born on another day. */

@@ -31,11 +31,12 @@ function Question({ child, free, answer, onAnswer, testID }) {
           />
         ))}
       </Row>
-      {same ? (
-        <BabyDifference own={child} shared={same} />
-      ) : (
+      {same && <BabyDifference own={child} shared={same} />}
+      {!same && (
         <ThemedText variant="caption" tone="quiet">
-          {t('merge.children.added', { baby: child.name })}
+          {t(answer === null ? 'merge.children.added' : 'merge.children.choose', {
+            baby: child.name,
+          })}
         </ThemedText>
       )}
     </View>
@@ -43,13 +44,13 @@ function Question({ child, free, answer, onAnswer, testID }) {
 }
 
 /** Shows what `usePairing` gives: a question about each child who is not plainly one of the log's. */
-export default function ChildPairing({ unsure, free, pairing, choose }) {
+export default function ChildPairing({ unsure, undecided, free, pairing, choose }) {
   return unsure.map((child, at) => (
     <Question
       key={child.id}
       child={child}
       free={free}
-      answer={pairing[child.id]}
+      answer={undecided.includes(child) ? undefined : pairing[child.id]}
       onAnswer={(theirId) => choose(child.id, theirId)}
       testID={`pair-${at}`}
     />
