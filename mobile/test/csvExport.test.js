@@ -232,3 +232,14 @@ test('Dad, and a parent with no name, are who they were, from a phone in either 
     }
   }
 });
+
+test('a sleep that was never ended comes back with its note, however long ago it began', async () => {
+  const db = await openLog();
+  await addEntry(db, { type: 'sleep', started_at: '2026-12-01T14:00:00.000Z', note: 'In the car' });
+  await addEntry(db, { type: 'sleep', started_at: AT, ended_at: toInstant(NOW + MINUTE_MS) });
+  const log = await imported({ 'a.csv': await textOf(db, 'entries') });
+  assert.deepEqual(log.entries.map(lineOf), [
+    '12-01 09:00 sleep "In the car"',
+    '01-05 09:00 1m sleep',
+  ]);
+});

@@ -43,7 +43,7 @@ export default {
         nobody: '가져오지 않기',
         done: '이 아이로 계속하기',
       },
-      otherChild: '파일에 있는 {{name}}의 기록을 {{baby}}의 기록으로 가져와요. 같은 아기가 맞나요?',
+      otherChild: '파일에 있는 {{name}}의 기록을 {{baby}}의 기록으로 가져와요. 같은 아이가 맞나요?',
       correct: '{{records}} 바로잡기',
       corrected: '전에 가져온 {{records}}를 바로잡아요.',
       moved:
@@ -55,7 +55,7 @@ export default {
           '{{name}} 파일은 이 앱에서 읽을 수 있는 형식이 아니에요. 내보낸 파일을 고쳤다면 원본을 선택해 주세요.',
         not_utf8: null,
         not_text:
-          '{{name}} 파일은 사진이나 앱의 백업처럼 글자로 되어 있지 않아요. 내보낸 CSV, 텍스트, 압축 파일을 선택해 주세요.',
+          '{{name}} 파일은 텍스트 파일이 아니에요. 사진이나 앱의 백업 파일일 수 있어요. 내보낸 CSV, 텍스트, 압축 파일을 선택해 주세요.',
         long_row:
           '{{name}} 파일 {{row}}행이 {{limit}}자를 넘어요. 닫지 않은 따옴표 때문일 수도 있어요.',
         long_cell: '{{name}} 파일 {{row}}행에 {{limit}}자를 넘는 칸이 있어요.',
