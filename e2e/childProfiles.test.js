@@ -81,3 +81,21 @@ test('whoever adds a child is told that the partner’s app shows only the first
   await fillChild(page, 'Seo-u', '2026-10-08');
   await sees(byId(page, 'partner-behind'), 'Your partner’s app shows only Jiwoo.');
 });
+
+test('a child that the server cannot hold is said to stay on this phone', async (t) => {
+  const server = await serve(t);
+  const page = await openApp(t, server);
+  // A server that knows of one child says nothing of children in its replies.
+  await page.route('**/sync/{pull,push}*', async (route) => {
+    const json = await (await route.fetch()).json();
+    delete json.head.children;
+    await route.fulfill({ json });
+  });
+  await page.route('**/sync/wait*', () => {});
+  await tap(page, 'have-code');
+  await checkCode(page, (await ownerOverHttp(server)).code);
+  await taps(page, 'join-confirm', 'dismiss-joined', 'tab-settings', 'add-child');
+  await fillChild(page, 'Seo-u', '2026-10-08');
+  await sees(byId(page, 'settings-child-1'), 'Stays on this phone until the server is updated');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});

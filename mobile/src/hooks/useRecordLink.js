@@ -1,6 +1,8 @@
 import { descriptionOf } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
+import { childToName } from '../domain/children';
 import useFormat from './useFormat';
+import useLog from './useLog';
 import useNow from './useNow';
 
 const LINKS = {
@@ -20,5 +22,8 @@ const LINKS = {
 /** The `icon` and `title` that name a record of any kind, and the `route` of its editor. */
 export default function useRecordLink(kind, record) {
   const { t } = useTranslation();
-  return LINKS[kind](record, { t, format: useFormat(), now: useNow() });
+  const link = LINKS[kind](record, { t, format: useFormat(), now: useNow() });
+  const log = useLog();
+  const child = log && kind !== 'babies' && childToName(log, record);
+  return child ? { ...link, title: `${child.name}, ${link.title}` } : link;
 }
