@@ -45,7 +45,7 @@ test('acceptance 9: a night’s sleep is split between its days, and is whole as
   await tap(page, 'report-week');
   await shows(page, 'sleepMs', '4 h 0 m');
   await sees(byId(page, 'report-averages'), 'Averages over 2 days, with today so far');
-  await shows(page, 'sleepMs', '5.0 h');
+  await shows(page, 'sleepMs', '5.0');
   await hasBar(page, 'longestSleepMs', '5 Jan: no sleep ended');
   await hasBar(page, 'sleepMs', '4 Jan: before the first entry');
   await hasBar(page, 'sleepMs', '5 Jan: 3 h 0 m');

@@ -184,9 +184,9 @@ test('each weight says its change, and for four weeks also that from birth', () 
     [
       '',
       '−190 g (−8.8%) from birth',
-      '+80 g since 10 Oct 2026; −110 g (−5.1%) from birth',
-      '+110 g since 13 Oct 2026; ±0 g (±0.0%) from birth',
-      '+1.25 kg since 5 Nov 2026',
+      '+80 g since 10 Oct; −110 g (−5.1%) from birth',
+      '+110 g since 13 Oct; ±0 g (±0.0%) from birth',
+      '+1.25 kg since 5 Nov',
     ],
   );
   assert.deepEqual(
@@ -198,7 +198,17 @@ test('each weight says its change, and for four weeks also that from birth', () 
       ],
       'lb',
     ),
-    ['', '−3.9 oz (−3.2%) from birth', '+3 lb 12.3 oz since 11 Oct 2026'],
+    ['', '−3.9 oz (−3.2%) from birth', '+3 lb 12.3 oz since 11 Oct'],
+  );
+});
+
+test('a change since another year names that year', () => {
+  assert.equal(
+    changesOf([
+      [80, 5],
+      [90, 5.2],
+    ])[1],
+    '+200 g since 27 Dec 2026',
   );
 });
 
@@ -208,6 +218,6 @@ test('only a weight from the day of birth is a birth weight', () => {
       [1, 3.3],
       [3, 3.2],
     ]),
-    ['', '−100 g since 9 Oct 2026'],
+    ['', '−100 g since 9 Oct'],
   );
 });

@@ -51,7 +51,7 @@ export function growthOf({ field, standard }, measurements, baby, tables) {
 }
 
 /**
- * How the weight of each of `growthOf`'s `points` has changed, by id: `sinceLast` as `{ kg, date }`,
+ * How the weight of each of `growthOf`'s `points` has changed, by id: `sinceLast` as `{ kg, date, isSameYear }`,
  * and for a newborn `fromBirth` as `{ kg, share }`. The birth weight is the first of the day of birth.
  */
 export function weightChanges(points) {
@@ -63,7 +63,11 @@ export function weightChanges(points) {
       // The first weight after the birth's would say one thing twice.
       sinceLast:
         last && !(isNewborn && last === birth)
-          ? { kg: point.value - last.value, date: last.date }
+          ? {
+              kg: point.value - last.value,
+              date: last.date,
+              isSameYear: last.date.slice(0, 4) === point.date.slice(0, 4),
+            }
           : null,
       fromBirth: isNewborn
         ? { kg: point.value - birth.value, share: point.value / birth.value - 1 }

@@ -1,3 +1,4 @@
+import { fromDateText } from '../domain/calendar.js';
 import { MEASURES } from '../domain/growth.js';
 import { partsInUnit } from '../domain/units.js';
 
@@ -31,7 +32,9 @@ export function describeWeightChange({ sinceLast, fromBirth } = {}, t, format) {
     sinceLast &&
       t('growth.sinceLast', {
         change: weightStep(sinceLast.kg, t, format),
-        date: format.date(sinceLast.date),
+        date: sinceLast.isSameYear
+          ? format.monthAndDay(fromDateText(sinceLast.date))
+          : format.date(sinceLast.date),
       }),
     fromBirth &&
       t('growth.fromBirth', {

@@ -114,7 +114,7 @@ export default function PatternTable({ pattern, width }) {
           <View key={day.day} testID={`pattern-day-${toDateText(day.day)}`} style={row}>
             <View aria-hidden>
               {draw(
-                day.isToday ? t('pattern.today') : format.shortDay(day.day),
+                day.isToday ? t('time.today') : format.shortDay(day.day),
                 day,
                 day.isFull ? LOOKS.full : LOOKS.partial,
               )}

@@ -13,7 +13,8 @@ const NO_VALUE = '–';
 const duration = {
   tone: 'sleep',
   word: (ms, format) => format.duration(ms),
-  brief: (ms, _, t) => t('reports.hours', { hours: (ms / HOUR_MS).toFixed(1) }),
+  brief: (ms) => (ms / HOUR_MS).toFixed(1),
+  unitKey: 'reports.inHours',
 };
 const LOOKS = {
   sleepMs: { ...duration, icon: TYPE_ICONS.sleep },
@@ -47,7 +48,7 @@ function explainLongest(longest, t, format) {
 export default function ReportCard({ figure, report }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { icon, tone, word, brief } = LOOKS[figure];
+  const { icon, tone, word, brief, unitKey } = LOOKS[figure];
   const { days, average, fullDayAverage, longest, feedsWithoutAmount } = report;
   const isOneDay = days.length === 1;
 
@@ -70,7 +71,7 @@ export default function ReportCard({ figure, report }) {
 
   const toBar = (day) => ({
     value: day[figure] ?? 0,
-    text: hasFigure(day, figure) ? brief(day[figure], format, t) : NO_VALUE,
+    text: hasFigure(day, figure) ? brief(day[figure], format) : NO_VALUE,
     label: day.isToday ? t('time.today') : format.weekday(day.day),
     isGrowing: day.isToday,
     spoken: t('reports.bar', { day: format.monthAndDay(day.day), value: spokenValue(day) }),
@@ -89,7 +90,7 @@ export default function ReportCard({ figure, report }) {
         notes[figure],
       ].flat()}
     >
-      {!isOneDay && <BarChart tone={tone} bars={days.map(toBar)} />}
+      {!isOneDay && <BarChart tone={tone} unit={unitKey && t(unitKey)} bars={days.map(toBar)} />}
     </FigureCard>
   );
 }
