@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { MINUTE_MS, toInstant } from '@baby-log/core';
 import { entry, measurement } from '../backend/test/support/parents.js';
 import { authorIdOf } from '../mobile/src/domain/authors.js';
+import { huckleberry } from '../mobile/test/support/steps.js';
 import { byId, sees, tap } from './support/app.js';
 import { dose, joinDay } from './support/day.js';
+import { pickFiles } from './support/importing.js';
 import { joinFilledLog } from './support/seeded.js';
 import { historyRows, homeRows, waitForCount } from './support/timeline.js';
 
@@ -29,7 +31,7 @@ test('Combine asks which amount stays, shows the result first, and can be undone
 
   async function combine() {
     await page.getByRole('radio', { name: '90 ml' }).click();
-    await sees(byId(page, 'review-result'), 'Bottle · 90 ml');
+    await sees(byId(page, 'review-result'), 'Bottle 90 ml');
     await tap(page, 'combine');
     await waitForCount(historyRows(page), 1);
   }
@@ -90,4 +92,31 @@ test("Recently deleted brings back the partner's entry and measurement", async (
   await sees(historyRows(page), '120 ml');
   await tap(page, 'tab-growth');
   await byId(page, `measurement-${weight.id}`).waitFor();
+});
+
+test('a row that a later export has moved is reviewed, and Settings undoes either import', async (t) => {
+  const { page } = await joinFilledLog(t, { entries: [] });
+  async function importBottles(...bottles) {
+    const rows = bottles.map(([minutes, ml]) => `Feed,${ago(minutes)},,,Formula,Bottle,${ml}ml`);
+    await tap(page, 'tab-settings');
+    await tap(page, 'import-open');
+    await pickFiles(page, ...Object.entries(huckleberry(...rows)));
+    await tap(page, 'import-confirm');
+    await byId(page, 'notice-imported').waitFor();
+  }
+  await importBottles([60, 100], [600, 70]);
+  await importBottles([40, 100], [200, 80]);
+  await tap(page, 'follow-imported');
+  await tap(page, 'keep-later');
+  await tap(page, 'review-done');
+
+  await tap(page, 'tab-settings');
+  await waitForCount(byId(page, 'undo-import'), 2);
+  await byId(page, 'undo-import').first().click();
+  await sees(byId(page, 'dialog'), '1 record leaves this log');
+  await sees(byId(page, 'dialog'), '1 record stays');
+  await tap(page, 'dialog-confirm');
+  await waitForCount(byId(page, 'undo-import'), 1);
+  await tap(page, 'tab-history');
+  await waitForCount(historyRows(page), 2);
 });

@@ -1,4 +1,5 @@
 import { byId, onboard, tap } from '../app.js';
+import { pickFiles } from '../importing.js';
 import { ownerOverHttp, previewFromSharing } from '../sharing.js';
 import { dialog, dropToast, signIn, visit } from './moves.js';
 
@@ -41,4 +42,20 @@ export async function* merging({ page, server, typed, shows }) {
   await tap(page, 'join-confirm');
   yield* visit(page, 'settings-phones', 'tab-settings', 'signed-in-phones');
   yield* dialog(page, 'sign-others-out', 'signed-in-phones');
+
+  for (const time of ['10:00', '10:20']) {
+    await tap(page, 'tab-settings');
+    await tap(page, 'import-open');
+    await pickFiles(page, [
+      typed.baby,
+      `Time of feeding,Milk type,Amount(ml)\n2026-12-02 ${time},Formula,90`,
+    ]);
+    await tap(page, 'import-confirm');
+    await byId(page, 'notice-imported').waitFor();
+  }
+  yield* visit(page, 'review-moved', 'follow-imported', 'review-moved');
+  await tap(page, 'keep-later');
+  await tap(page, 'review-done');
+  await dropToast(page);
+  yield* visit(page, 'settings-steps', 'tab-settings', 'undo-import');
 }

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addChild } from '../src/db/children.js';
+import { findMergePairs, listMergePairs } from '../src/db/duplicates.js';
+import { listSetAside } from '../src/db/setAside.js';
+import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
+import { importChildren, liveRecords } from './support/importing.js';
+import { BABY } from './support/log.js';
+import { mergeAgain, undo } from './support/steps.js';
+
+process.env.TZ = 'UTC';
+
+const TEN = '2026-03-02T10:00:00.000Z';
+const AMOUNTS = { Ann: 100, Bo: 200 };
+
+/** Another app's export, in which each of these twins is fed in the same minute. */
+const twinsFile = (...names) => ({
+  'formula.csv': [
+    'Baby,Time,Amount',
+    ...names.map((name) => `${name},2026-03-02 10:00,${AMOUNTS[name]} ml`),
+  ].join('\n'),
+});
+
+const importTwins = (phone, ...names) => importChildren(phone.db, twinsFile(...names));
+
+async function parentOf(world, who, names) {
+  const phone = await world.phone();
+  await phone.onboard(who, { ...BABY, name: names[0] });
+  for (const name of names.slice(1))
+    await phone.db.write((sql) => addChild(sql, { ...BABY, name }, phone.now()));
+  if (who === 'Mum') await phone.signIn(MUM);
+  return phone;
+}
+
+const idOf = async (phone, name) =>
+  (await phone.log()).children.find((child) => child.name === name).id;
+
+/** Each child's amounts, by name. */
+async function fedOn(phone) {
+  const entries = await liveRecords(phone.db);
+  const amountsOf = ({ id }) =>
+    entries.filter((entry) => entry.baby_id === id).map((entry) => entry.amount_ml);
+  return Object.fromEntries(
+    (await phone.log()).children.map((child) => [child.name, amountsOf(child)]),
+  );
+}
+
+async function join(mum, dad, options) {
+  await settle(mum);
+  await invite(mum, dad, options);
+  await settle(dad, mum);
+}
+
+const MERGES = {
+  'the same twins in the other order': [
+    ['Ann', 'Bo'],
+    ['Bo', 'Ann'],
+  ],
+  'one twin each': [['Ann'], ['Bo']],
+  'one twin, and both': [['Ann'], ['Bo', 'Ann']],
+};
+
+for (const [what, [hers, his]] of Object.entries(MERGES)) {
+  for (const merge of [true, false]) {
+    test(`parents who imported ${what} end with each row once: ${merge ? 'at once' : 'later'}`, async (t) => {
+      const world = await openWorld(t);
+      const [mum, dad] = [await parentOf(world, 'Mum', hers), await parentOf(world, 'Dad', his)];
+      await importTwins(mum, ...hers);
+      await importTwins(dad, ...his);
+      const before = await fedOn(mum);
+      const pairing = hers.includes('Bo') ? {} : { [await idOf(dad, 'Bo')]: null };
+      const addAside = async () => {
+        const [{ id }] = await dad.db.read(listSetAside);
+        await dad.account.mergeSetAside(id, { pairing });
+        await settle(dad, mum);
+      };
+      await join(mum, dad, { merge, pairing });
+      if (!merge) await addAside();
+      assert.deepEqual(await fedOn(mum), { Ann: [100], Bo: [200] });
+
+      await undo(dad);
+      await settle(dad, mum);
+      assert.deepEqual(await fedOn(mum), before);
+      await addAside();
+      assert.deepEqual(await fedOn(mum), { Ann: [100], Bo: [200] });
+      await assertInStep(mum, dad);
+      assert.equal((await importTwins(mum, 'Ann', 'Bo')).records, 0);
+    });
+  }
+}
+
+const SINCE = {
+  'nothing more': [() => {}, ['Ann']],
+  'a feed for that child': [(phone, id) => phone.add({ baby_id: id }), ['Ann', 'Bo']],
+  'a new name': [(phone, id) => phone.edit(id, { name: 'Bora' }, 'babies'), ['Ann', 'Bora']],
+};
+
+for (const [what, [act, names]] of Object.entries(SINCE)) {
+  test(`Undo of a merge that added a child, after ${what}`, async (t) => {
+    const world = await openWorld(t);
+    const [mum, dad] = [
+      await parentOf(world, 'Mum', ['Ann']),
+      await parentOf(world, 'Dad', ['Ann', 'Bo']),
+    ];
+    const bo = await idOf(dad, 'Bo');
+    await dad.add({ baby_id: bo, amount_ml: 200 });
+    await join(mum, dad);
+    world.server.advanceClock(1000);
+    await act(mum, bo);
+    await settle(mum, dad);
+    await undo(dad);
+    await settle(dad, mum);
+    assert.deepEqual(Object.keys(await fedOn(mum)), names);
+    await mergeAgain(dad);
+    assert.ok((await fedOn(dad))[names[1] ?? 'Bo'].includes(200));
+  });
+}
+
+test("a merge's likely duplicates are found for every child, and never between twins", async (t) => {
+  const world = await openWorld(t);
+  const [mum, dad] = [
+    await parentOf(world, 'Mum', ['Ann', 'Bo']),
+    await parentOf(world, 'Dad', ['Ann', 'Bo']),
+  ];
+  const feed = async (phone, name) =>
+    (await phone.add({ started_at: TEN, baby_id: await idOf(phone, name) })).id;
+  await feed(mum, 'Ann');
+  const pair = [await feed(mum, 'Bo'), await feed(dad, 'Bo')];
+  await join(mum, dad);
+  await dad.db.write(findMergePairs);
+  assert.deepEqual(
+    (await dad.db.read(listMergePairs)).map((ids) => ids.sort()),
+    [pair.sort()],
+  );
+});
