@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addChild } from '../src/db/children.js';
+import { addChild, makeOneChild } from '../src/db/children.js';
 import { findMergePairs, listMergePairs } from '../src/db/duplicates.js';
 import { listSetAside } from '../src/db/setAside.js';
+import { NEW_CHILD } from '../src/domain/import/children.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { importChildren, liveRecords } from './support/importing.js';
 import { BABY } from './support/log.js';
-import { mergeAgain, undo } from './support/steps.js';
+import { exportOf, mergeAgain, undo } from './support/steps.js';
 
 process.env.TZ = 'UTC';
 
@@ -132,4 +133,65 @@ test("a merge's likely duplicates are found for every child, and never between t
     (await dad.db.read(listMergePairs)).map((ids) => ids.sort()),
     [pair.sort()],
   );
+});
+
+for (const right of ['Bo', 'Cy']) {
+  test(`a wrong pairing is put right by Undo and another merge: ${right}`, async (t) => {
+    const world = await openWorld(t);
+    const [mum, dad] = [
+      await parentOf(world, 'Mum', ['Ann', 'Bo']),
+      await parentOf(world, 'Dad', ['Cy']),
+    ];
+    const cy = await idOf(dad, 'Cy');
+    await dad.add({ amount_ml: 300 });
+    await join(mum, dad, { pairing: { [cy]: await idOf(mum, 'Ann') } });
+    await undo(dad);
+    await settle(dad, mum);
+    const [{ id }] = await dad.db.read(listSetAside);
+    await dad.account.mergeSetAside(id, {
+      pairing: { [cy]: right === 'Bo' ? await idOf(mum, 'Bo') : null },
+    });
+    await settle(dad, mum);
+    assert.deepEqual(await fedOn(mum), { Ann: [], Bo: [], [right]: [300] });
+    const told = (await mum.standing()).notices.find(({ topic }) => topic === 'partner_brought');
+    assert.deepEqual(told.children, right === 'Cy' ? [cy] : undefined);
+
+    await undo(dad);
+    await settle(dad, mum);
+    assert.deepEqual(await fedOn(mum), { Ann: [], Bo: [] });
+  });
+}
+
+test('our own export, imported for the wrong child and undone, comes in for the right one', async (t) => {
+  const world = await openWorld(t);
+  const [mum, gran] = [
+    await parentOf(world, 'Mum', ['Ann', 'Bo']),
+    await parentOf(world, 'Gran', ['Cy']),
+  ];
+  await gran.add({ amount_ml: 300, started_at: TEN });
+  const files = await exportOf(gran);
+  await importChildren(mum.db, files, { cy: await idOf(mum, 'Ann') });
+  await settle(mum);
+  await undo(mum);
+  await importChildren(mum.db, files, { cy: NEW_CHILD });
+  await settle(mum);
+  assert.deepEqual(await fedOn(mum), { Ann: [], Bo: [], Cy: [300] });
+});
+
+test('a twin whom both parents added and imported for has each row once, when made one', async (t) => {
+  const world = await openWorld(t);
+  const [mum, dad] = [await parentOf(world, 'Mum', ['Ann']), await parentOf(world, 'Dad', ['Ann'])];
+  await join(mum, dad);
+  for (const phone of [mum, dad]) {
+    await phone.db.write((sql) => addChild(sql, { ...BABY, name: 'Bo' }, phone.now()));
+    await importTwins(phone, 'Ann', 'Bo');
+  }
+  await settle(mum, dad);
+  const twice = (await mum.log()).children.slice(1);
+  await mum.db.write((sql) => makeOneChild(sql, twice, mum.now()));
+  await settle(mum, dad);
+  assert.deepEqual(await fedOn(dad), { Ann: [100], Bo: [200] });
+  await undo(mum);
+  assert.deepEqual(await fedOn(mum), { Ann: [100], Bo: [200] });
+  assert.equal((await importTwins(dad, 'Ann', 'Bo')).records, 0);
 });

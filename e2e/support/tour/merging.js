@@ -53,6 +53,7 @@ export async function* merging({ page, server, typed, shows }) {
     await tap(page, 'import-confirm');
     await byId(page, 'notice-imported').waitFor();
   }
+  yield 'home-moved';
   yield* visit(page, 'review-moved', 'follow-imported', 'review-moved');
   await tap(page, 'keep-later');
   await tap(page, 'review-done');

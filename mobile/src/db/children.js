@@ -1,5 +1,6 @@
 import { applyEdit, LIMITS } from '@baby-log/core';
 import { createRecord, editRecord, RuleError } from './edits.js';
+import { uniteRowIds } from './rowIds.js';
 import {
   CURRENT_LOG,
   findRecords,
@@ -90,6 +91,7 @@ export async function moveRecords(sql, kind, ids, baby_id, now) {
 
 /** Makes the two profiles of `childAddedTwice` one child, with the records of both. */
 export async function makeOneChild(sql, [first, second], now) {
+  await uniteRowIds(sql, first.id, second.id);
   for (const kind of LOGGED_KINDS) {
     const rows = await forChild(sql, second.id).all(
       `SELECT id FROM ${kind} WHERE ${OF_CHILD} AND deleted = 0`,

@@ -36,6 +36,7 @@ async function openSorter(sql, { child, events, lastWaking }, baby_id, summary, 
 
   return function sort(row) {
     const { item, record } = row;
+    record.baby_id = baby_id;
     function leaveOut(reason) {
       tally(summary.leftOut, reason, exampleOf(item));
       return {};
@@ -44,7 +45,7 @@ async function openSorter(sql, { child, events, lastWaking }, baby_id, summary, 
     if (!stored || isTakenBack(stored)) {
       // A sleep of our own export is the parent's record, and Home asks for its end.
       if (!isOwnExport(item) && cannotRun(record)) return leaveOut('no_end');
-      const same = item.kind === 'measurements' && measured.sameAs({ ...record, baby_id });
+      const same = item.kind === 'measurements' && measured.sameAs(record);
       if (same && aliases.has(same.id)) return leaveOut('already_here');
       if (same) aliases.add(same.id);
       stored = same || stored;
@@ -77,7 +78,7 @@ async function comparePart(sql, part, baby_id, summary, writer, now, pause) {
         missing.delete(row.record.id);
         strays.delete(row.record.id);
       }
-      await writer.add(kind, added, baby_id);
+      await writer.add(kind, added);
       await writer.bring(kind, bringings);
     }
   }
@@ -116,15 +117,15 @@ export const previewPlan = (sql, plan, now, pause) => comparePlan(sql, plan, NO_
 
 /** Writes as the step `id`, and adds to `served` the ids of the children that it writes for. */
 const writerFor = (sql, id, served) => ({
-  add(kind, rows, baby_id) {
-    if (rows.length > 0) served.add(baby_id);
+  add(kind, rows) {
+    if (rows.length > 0) served.add(rows[0].record.baby_id);
     const records = rows.map(({ record, stamp }) =>
-      Object.assign(record, { baby_id, updated_at: stamp, steps: id }),
+      Object.assign(record, { updated_at: stamp, steps: id }),
     );
     return storeRecords(sql, kind, records, 'pending');
   },
   bring(kind, bringings) {
-    for (const { before } of bringings) served.add(before.baby_id);
+    for (const { after } of bringings) served.add(after.baby_id);
     return storeBringings(sql, id, kind, bringings);
   },
   markMoved: (pairs) =>

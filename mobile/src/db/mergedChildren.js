@@ -1,10 +1,8 @@
 import { editsOf, stampOf, timeOfStep } from '@baby-log/core';
-import { withChild } from '../domain/steps/planned.js';
 import { bringBack, deleteChild, readChildren, whyUndeletable } from './children.js';
 import { RuleError } from './edits.js';
-import { IMPORTED } from './matching.js';
 import { readPairing } from './pairing.js';
-import { CURRENT_LOG, findRecord, LOGGED_KINDS, storeRecords } from './rows.js';
+import { CURRENT_LOG, findRecord, storeRecords } from './rows.js';
 
 // The children of a step: whose a merged record becomes, and the children that come and go with it.
 
@@ -51,48 +49,5 @@ export async function takeChildrenBack(sql, now) {
       // The only child who is not put away stays.
       if (!(error instanceof RuleError)) throw error;
     });
-  }
-}
-
-/** Whether a row's id was made of another app's row, and so of its child's place in the log. */
-export const HAS_ROW_ID = `(${IMPORTED} AND id LIKE '%-7000-8%')`;
-
-async function renameRows(sql, kind, logId, pairs) {
-  const rename = (table, column, also = '') =>
-    sql.run(
-      `UPDATE OR IGNORE ${table} SET ${column} = pair.value FROM json_each(?) AS pair
-       WHERE ${table}.log_id = ? AND ${table}.${column} = pair.key ${also}`,
-      [JSON.stringify(Object.fromEntries(pairs)), logId],
-    );
-  await rename(kind, 'id');
-  await rename('earlier_versions', 'id');
-  if (kind !== 'entries') return;
-  for (const link of ['combined_with', 'moved_from'])
-    await rename(kind, link, `AND ${link} IS NOT NULL`);
-}
-
-/**
- * Gives a set-aside log's imported rows the ids that an import into this log would have. Otherwise
- * they would double that import's, or be taken for a twin's of the same minutes.
- */
-export async function adoptRowIds(sql, logId, targets) {
-  const [ownFirst] = Object.keys(targets);
-  const [{ id: first }] = await readChildren(sql);
-  for (const [own, target] of Object.entries(targets)) {
-    const marks = [own !== ownFirst && own, target !== first && target].filter(Boolean);
-    if (marks.length === 0 || marks[0] === marks[1]) continue;
-    for (const kind of LOGGED_KINDS) {
-      const rows = await sql.all(
-        `SELECT id FROM ${kind} AS copy WHERE log_id = ? AND baby_id = ? AND ${HAS_ROW_ID}
-           AND NOT EXISTS (SELECT 1 FROM ${kind} WHERE (log_id, id, baby_id) = (${CURRENT_LOG}, copy.id, ?))`,
-        [logId, own, target],
-      );
-      await renameRows(
-        sql,
-        kind,
-        logId,
-        rows.map(({ id }) => [id, marks.reduce((sofar, child) => withChild(sofar, child), id)]),
-      );
-    }
   }
 }

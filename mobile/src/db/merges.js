@@ -1,11 +1,12 @@
 import { DAY_MS, RECORD_KINDS, RESTORABLE_DAYS, toInstant } from '@baby-log/core';
 import { inBatches } from '../domain/import/steps.js';
 import { bringCopy, bringMeasurement } from '../domain/steps/copies.js';
+import { readChildren } from './children.js';
 import { noteClashes } from './clashes.js';
-import { readBaby } from './logs.js';
 import { readMeasured } from './matching.js';
-import { adoptRowIds, bringChildren, HAS_ROW_ID, readTargets, targetOf } from './mergedChildren.js';
+import { bringChildren, readTargets, targetOf } from './mergedChildren.js';
 import { readServerTime } from './phone.js';
+import { adoptRowIds, HAS_ROW_ID } from './rowIds.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords } from './rows.js';
 import { dropLog, PLAN, planLog } from './setAside.js';
 import { finishStep, newStepId, storeBringings } from './steps.js';
@@ -32,6 +33,14 @@ export const findCopies = (sql, kind, logId, ids) =>
     JSON.stringify(ids),
   ]);
 
+/** As `findCopies`, each under the id that its child has in this log. */
+async function findToBring(sql, kind, logId, ids) {
+  const targets = await readTargets(sql, logId);
+  const [first] = Object.values(targets);
+  const copies = await findCopies(sql, kind, logId, ids);
+  return copies.map((copy) => Object.assign(copy, { baby_id: targets[copy.baby_id] ?? first }));
+}
+
 /**
  * Calls `bring(bringings)`, a batch at a time, with what the copies do to the records of their ids
  * that meet the SQL `condition`. An old copy of a long log is mostly the same as it, and only the
@@ -49,7 +58,7 @@ async function compareCopies(sql, kind, logId, now, bring, condition = 'TRUE') {
   );
   async function compare(ids) {
     const copies = new Map(
-      (await findCopies(sql, kind, logId, ids)).map((copy) => [copy.id, copy]),
+      (await findToBring(sql, kind, logId, ids)).map((copy) => [copy.id, copy]),
     );
     const stored = await findRecords(sql, kind, ids);
     await bring(stored.flatMap((row) => bringCopy(kind, copies.get(row.id), row, nowMs) ?? []));
@@ -63,10 +72,9 @@ async function matchMeasurements(sql, logId, absent, now, bring) {
   const nowMs = await readServerTime(sql, now);
   const met = new Set(await idsWhere(sql, 'measurements WHERE log_id = ?', [logId]));
   const { ofDay, sameAs } = await readMeasured(sql, (id) => met.has(id));
-  const targets = await readTargets(sql, logId);
   const [rest, bringings] = [[], []];
-  for (const copy of await findCopies(sql, 'measurements', logId, absent)) {
-    const stored = !copy.deleted && sameAs({ ...copy, baby_id: targets[copy.baby_id] });
+  for (const copy of await findToBring(sql, 'measurements', logId, absent)) {
+    const stored = !copy.deleted && sameAs(copy);
     if (!stored || stored.deleted) rest.push(copy.id);
     else if (met.add(stored.id))
       bringings.push(bringMeasurement(copy, stored, ofDay(stored), nowMs));
@@ -196,7 +204,7 @@ export async function mergeLog(sql, logId, now) {
   if (written + added.length === 0) return dropLog(sql, logId);
 
   await planLog(sql, logId, PLAN.merged);
-  const { name } = await readBaby(sql, logId);
+  const name = (await readChildren(sql, logId)).map((child) => child.name).join(', ');
   const own = Object.fromEntries(Object.entries(targets).map((pair) => pair.reverse()));
   const children = { added, own };
   return finishStep(

@@ -37,9 +37,9 @@ export async function editProfile(sql, changes, now) {
  * Has the partner's phones say what this parent brought into the log. `how` is 'merged', 'imported',
  * or 'undone' for taking either back.
  */
-export async function tellPartner(sql, how, { entries, measurements, changed = 0 }, now) {
+export async function tellPartner(sql, how, { entries, measurements, changed = 0, children }, now) {
   const at = await stampAfter(sql, (await readOwnMember(sql)).brought?.at, now);
-  const brought = JSON.stringify({ how, entries, measurements, changed, at });
+  const brought = JSON.stringify({ how, entries, measurements, changed, children, at });
   await updateOwnMember(sql, { brought, to_send: 1 });
 }
 

@@ -24,7 +24,7 @@ import { dropLog, PLAN } from './setAside.js';
  * @property {'merged' | 'imported'} how
  * @property {number} taken_at By the phone's clock.
  * @property {Brought} brought
- * @property {string} name The app that the files were from, or the baby of the merged log.
+ * @property {string} name The app that the files were from, or the children of the merged log.
  * @property {?number} from_log The log that was merged. It stays out of sight, for Undo to fill again.
  * @property {{ added: string[], own?: object }} children The ids of those that the step added. `own`
  *   has, by the id of each child of this log, that of the merged log's child who was paired with it.
@@ -95,7 +95,8 @@ export async function finishStep(sql, { id, how, brought, name, from_log = null,
     JSON.stringify(children),
   ]);
   await forgetSteps(sql, oldestAt(now));
+  const news = { ...brought, ...(children.added.length > 0 && { children: children.added }) };
   // A parent who has joined waits for word of their records, even if none was new.
-  if (bringsAnything(brought) || from_log) await addNotice(sql, how, { ...brought, step: id });
-  if (bringsAnything(brought)) await tellPartner(sql, how, brought, now);
+  if (bringsAnything(brought) || from_log) await addNotice(sql, how, { ...news, step: id });
+  if (bringsAnything(brought) || news.children) await tellPartner(sql, how, news, now);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { previewUndo, undoStep } from '../db/undo';
-import { describeUndo } from '../i18n/describeBrought';
+import { describeUndo, namesOf } from '../i18n/describeBrought';
 import { confirm } from '../stores/dialog';
 import { showToast } from '../stores/toast';
 import useStep from './account/useStep';
@@ -19,15 +19,11 @@ export default function useUndoStep() {
 
   return useStep(async ({ id, how, children }) => {
     const undoing = await db.read((sql) => previewUndo(sql, id, Date.now()));
+    const names = namesOf(log.children, children.added);
     const isSure = await confirm({
       icon: 'arrow-undo-outline',
       title: t(`steps.undoTitle.${how}`),
-      points: [
-        ...describeUndo(how, undoing, t, format),
-        ...log.children
-          .filter((child) => children.added.includes(child.id))
-          .map(({ name }) => t('steps.childGoes', { name })),
-      ],
+      points: [...describeUndo(how, undoing, t, format), names && t('steps.childrenGo', { names })],
       action: t('common.undo'),
     });
     if (isSure && (await write((sql, now) => undoStep(sql, id, now)))) {

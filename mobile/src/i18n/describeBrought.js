@@ -20,3 +20,10 @@ export function describeUndo(how, { going, staying, reverted }, t, format) {
     t(isAny ? `steps.afterwards.${how}` : 'steps.nothingGoes'),
   ].filter(Boolean);
 }
+
+/** The names of those `children` who have these `ids`. With none, it is empty. */
+export const namesOf = (children, ids = []) =>
+  children
+    .filter(({ id }) => ids.includes(id))
+    .map(({ name }) => name)
+    .join(', ');

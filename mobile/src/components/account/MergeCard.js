@@ -44,7 +44,7 @@ export default function MergeCard({ choice, heading, effect, labels, step, onAns
             label={merge ? labels.merge : labels.without}
             testID={merge ? 'join-confirm' : 'join-without'}
             busy={step.isPending && step.variables.merge === merge}
-            disabled={step.isPending}
+            disabled={step.isPending || (merge && paired.undecided.length > 0)}
             onPress={() => onAnswer(merge, paired.pairing)}
           />
         ))}

@@ -7,7 +7,7 @@ import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
 import usePhone from '../../hooks/usePhone';
-import { describeBrought } from '../../i18n/describeBrought';
+import { describeBrought, namesOf } from '../../i18n/describeBrought';
 import Chip from '../Chip';
 import Notice from '../Notice';
 import UndoStepChip from '../steps/UndoStepChip';
@@ -71,6 +71,13 @@ function News({ topic, sentences, screen = TOPICS[topic].screen, params, step })
   );
 }
 
+/** The sentence that names the children whom a step has added, if it has. */
+function useAddedChildren({ children }) {
+  const { t } = useTranslation();
+  const names = namesOf(useLog().children, children);
+  return names && t('steps.childrenAdded', { names });
+}
+
 /** What this parent's own merge or import brought, and how much of it may now be there twice. */
 function OwnBrought({ notice }) {
   const { t } = useTranslation();
@@ -81,11 +88,13 @@ function OwnBrought({ notice }) {
   const pairs = useDuplicateCount(topic);
   // An import's own sentence counts what is new.
   const counts = describeBrought(isImport ? { changed: notice.changed } : notice, t, format);
+  const addedChildren = useAddedChildren(notice);
   const sentences = [
     isImport && records === 0
       ? t('account.notices.corrected')
       : t(`account.notices.${topic}`, { records: format.count('records', records) }),
     counts && t('account.counts', { counts }),
+    addedChildren,
     pairs > 0 &&
       t(`account.duplicates.${pairs === 1 ? 'one' : 'other'}`, { n: format.number(pairs) }),
   ];
@@ -106,9 +115,11 @@ function PartnerBrought({ notice }) {
   const format = useFormat();
   const name = format.memberName(findMember(useLog().members, notice.user_id));
   const counts = notice.how !== 'undone' && describeBrought(notice, t, format);
+  const addedChildren = useAddedChildren(notice);
   const sentences = [
     t(`account.partnerBrought.${notice.how}`, { name }),
     counts && t('account.counts', { counts }),
+    addedChildren,
   ];
   return <News topic={notice.topic} sentences={sentences} />;
 }

@@ -1,4 +1,4 @@
-import { isFromFile, isLasting, isTakenBack, stampOf } from '@baby-log/core';
+import { isFromFile, isLasting, isTakenBack, rewrite, stampOf } from '@baby-log/core';
 import { isOpenSleep, isStaleSleep, runningSleeps } from '../sleep.js';
 import { correctionsOf, differingValues, withChanges } from './changes.js';
 import { valuesLacking } from './measurements.js';
@@ -20,6 +20,10 @@ export function toLiveRecord(before, after, nowMs) {
   return isLasting(before, nowMs) ? null : { effect: 'held', before, after };
 }
 
+/** A record that an Undo took out comes back for the child that this step brings it for. */
+export const forChildOf = ({ baby_id }, record) =>
+  record.baby_id === baby_id ? record : rewrite(record, { baby_id });
+
 /**
  * What a file's row, the `item` that makes the `record`, does to the `stored` record that stands for
  * it. `ofDay` has the log's measurements of that day.
@@ -35,7 +39,7 @@ export function bringRow({ item, record, stamp }, stored, { ofDay, nowMs }) {
     const values = differing();
     const isStated = Object.keys(values).some((field) => !isFromFile(stampOf(stored, field)));
     const after = isStated ? stored : withChanges(kind, stored, { ...values, origin }, stamp);
-    return { effect: 'added', before: stored, after };
+    return { effect: 'added', before: stored, after: forChildOf(record, after) };
   }
   if (stored.deleted) return null;
   // Our own export gives a combined pair as one entry, which corrects neither.

@@ -1,15 +1,21 @@
 import { editsOf, effectOfCopy, isTakenBack, mergeRecords, rewrite, stampOf } from '@baby-log/core';
-import { toLiveRecord } from './bringing.js';
+import { forChildOf, toLiveRecord } from './bringing.js';
 import { differenceOf, withChanges } from './changes.js';
 import { valuesLacking } from './measurements.js';
 
 /**
- * What a set-aside log's `copy` does to the `stored` record of its id. Nothing that was deleted in a
+ * What a set-aside log's `copy` does to the `stored` record of its id. The copy names its child as
+ * this log does. Nothing that was deleted in a
  * copy is deleted in the log. The `clashes` are those of `mergeRecords`.
  *
  * @returns {?(import('./bringing.js').Bringing & { clashes?: object[] })}
  */
 export function bringCopy(kind, copy, stored, nowMs) {
+  const bringing = bringValues(kind, copy, stored, nowMs);
+  return isTakenBack(stored) ? { ...bringing, after: forChildOf(copy, bringing.after) } : bringing;
+}
+
+function bringValues(kind, copy, stored, nowMs) {
   if (copy.deleted) {
     if (!isTakenBack(stored)) return null;
     return { effect: 'held', before: stored, after: rewrite(stored, { undone: null }) };

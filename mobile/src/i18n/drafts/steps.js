@@ -39,9 +39,10 @@ export default {
         merged: 'What leaves is set aside on this phone. You can add it again from Settings.',
         imported: 'You can import the files again.',
       },
+      childrenAdded: 'New in this log: {{names}}.',
       nothingGoes: 'No record leaves this log now.',
-      childGoes:
-        '{{name}} came with it, and goes too unless a record stays or the profile was edited.',
+      childrenGo:
+        '{{names}} came with it. A child goes too, unless a record stays or the profile was edited.',
       stillInLog:
         'This deletes the set-aside copy of {{records}}. They were once added to a log. Hidden copies, with their notes, stay in that log, on the server and on each of its phones, until it is deleted.',
     },
@@ -83,8 +84,9 @@ export default {
         merged: '빠진 내용은 이 휴대폰에 따로 보관돼요. 설정에서 다시 합칠 수 있어요.',
         imported: '파일은 다시 가져올 수 있어요.',
       },
-      childGoes:
-        '함께 추가한 아이({{name}})도 빠져요. 남는 기록이 있거나 프로필을 고쳤다면 그대로 남아요.',
+      childrenGo:
+        '함께 추가한 아이({{names}})도 빠져요. 남는 기록이 있거나 프로필을 고쳤다면 그대로 남아요.',
+      childrenAdded: '새로 추가된 아이: {{names}}.',
       nothingGoes: '지금 빠지는 기록은 없어요.',
       stillInLog:
         '따로 보관한 {{records}}를 삭제해요. 한 번 합쳤던 기록이라, 함께 쓰는 기록을 삭제할 때까지는 서버와 함께 쓰는 휴대폰에 메모까지 보이지 않게 남아 있어요.',
