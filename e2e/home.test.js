@@ -79,6 +79,7 @@ test('on a fever night offline, Home says that doses may be missing, and then po
   await page.context().setOffline(false);
   await sees(byId(page, 'repeated-dose'), /^타이레놀 given twice, 3[01] m apart$/);
   await tap(page, 'repeated-dose');
+  await sees(page, 'Doses in the last 24 h');
   await tap(page, 'back');
   await byId(page, 'last-dose').first().waitFor();
   await gone(page, 'repeated-dose');
