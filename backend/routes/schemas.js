@@ -4,6 +4,7 @@ import {
   RECORD_KINDS,
   displayNameRule,
   idRule,
+  LIMITS,
   normalise,
   userIdRule,
 } from '#core';
@@ -50,6 +51,11 @@ export const brought = z.object({
   entries: count,
   measurements: count,
   changed: count,
+  // The children that came with it.
+  children: z
+    .array(idRule)
+    .max(2 * LIMITS.children)
+    .optional(),
   at: z.iso.datetime({ precision: 3 }),
 });
 
