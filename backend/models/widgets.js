@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { recordOf } from './records.js';
 import { isSound } from './soundness.js';
 
 // So that a damaged row can be passed over.
@@ -22,5 +23,5 @@ export async function findLatestEntry(db, householdId, lane, until) {
     where household_id = ${householdId} and lane = ${lane} and happened_at <= ${until}
     order by happened_at desc limit ${A_FEW}`.execute(db);
   const row = rows.find(isSound);
-  return row && JSON.parse(row.body);
+  return row && recordOf(row);
 }
