@@ -214,6 +214,9 @@ test('a filter keeps the day that was scrolled to, and a link opens History on a
   await dateIs(page, '2027-01-05');
   await tap(page, 'filter-diaper');
   await startsWith(page, 'Yesterday');
+  await tap(page, 'tab-history');
+  await byId(page, 'history-latest').waitFor({ state: 'detached' });
+  await dateIs(page, '2027-01-06');
 
   await page.goto(`/history?day=${Date.parse(hoursBack(19 * 24))}`);
   await startsWith(page, 'Fri 18 Dec');
@@ -285,4 +288,48 @@ test('History follows the child on screen and names them, and Recently deleted n
   }
   await tap(page, 'open-deleted');
   for (const name of [owner.baby.name, 'Seo-u']) await sees(byId(page, /^deleted-/), name);
+});
+
+/** Runs in the page. Gives each line of an element as it is seen: a dot that is cut off is not. */
+function linesOf(element) {
+  const lines = new Map();
+  const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  for (let node; (node = texts.nextNode());) {
+    for (let at = 0; at < node.length; at += 1) {
+      const range = new Range();
+      range.setStart(node, at);
+      range.setEnd(node, at + 1);
+      const { top, right } = range.getBoundingClientRect();
+      const line = Math.round(top);
+      if (right > element.getBoundingClientRect().left)
+        lines.set(line, (lines.get(line) ?? '') + node.data[at]);
+    }
+  }
+  return [...lines.values()].map((line) => line.replace(/\s+/g, ' ').trim());
+}
+
+test('on a narrow phone no line begins or ends with a dot or parts a quantity, and times line up', async (t) => {
+  const sides = { feed_kind: 'breast_right', left_seconds: 4440, right_seconds: 4320 };
+  const entries = [
+    entry({ ...sides, amount_ml: 120, started_at: hoursBack(3) }),
+    entry({ type: 'diaper', diaper_kind: 'both', started_at: hoursBack(4) }),
+    entry({ type: 'sleep', started_at: hoursBack(6), ended_at: hoursBack(5) }),
+  ];
+  const viewport = { width: 320, height: 700 };
+  const { page } = await joinFilledLog(t, { entries, time: NOON, now: () => NOON, viewport });
+  await tap(page, 'tab-history');
+  await waitForCount(historyRows(page), 3);
+  await page.evaluate(() => document.fonts.ready);
+
+  const wrapped = [byId(page, 'day-totals'), historyRows(page).getByText('Left 1 h 14 m')];
+  for (const text of wrapped) {
+    const lines = await text.evaluate(linesOf);
+    assert.ok(lines.length > 1);
+    for (const line of lines) assert.doesNotMatch(line, /^·|·$|\d$/);
+  }
+  for (const row of await historyRows(page).all()) {
+    const [time, badge] = [row.getByText(/^\d+:00\sAM$/), row.getByRole('img')];
+    const [a, b] = [await time.boundingBox(), await badge.boundingBox()];
+    assert.ok(Math.abs(a.y + a.height / 2 - (b.y + b.height / 2)) < 1);
+  }
 });

@@ -17,8 +17,9 @@ const LOCALES = { en: enUS, ko };
  */
 export function createFormat({ t, language, uses24HourClock, units }) {
   const locale = LOCALES[language];
-  const by = (pattern) => (instant) =>
-    formatDate(new Date(instant), t(`patterns.${pattern}`), { locale });
+  const patterns = {};
+  const by = (name) => (instant) =>
+    formatDate(new Date(instant), (patterns[name] ??= t(`patterns.${name}`)), { locale });
 
   const number = (value) =>
     String(value).replace(/^\d{4,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));

@@ -38,6 +38,7 @@ export default function HistoryEntries({ view, topDay, show }) {
   const navigation = useNavigation();
   const { items, shown, pages, isFound, hasDeleted } = useHistory(view);
   const isOnADay = Boolean(shown?.day);
+  const showLatest = () => show({ day: null });
 
   function followTopDay(day, isAsOpened) {
     // The day that was asked for may have no entries, and "+" should still add to it.
@@ -53,7 +54,7 @@ export default function HistoryEntries({ view, topDay, show }) {
             icon="arrow-up"
             label={t('history.latest')}
             testID="history-latest"
-            onPress={() => show({ day: null })}
+            onPress={showLatest}
           />
         </Links>
       )}
@@ -65,6 +66,7 @@ export default function HistoryEntries({ view, topDay, show }) {
           startsOver={shown.turn}
           keepsPlace={isOnADay}
           onTopDay={followTopDay}
+          onLatest={showLatest}
           onStartReached={isOnADay ? pages.loadLater : undefined}
           onEndReached={pages.loadEarlier}
           ListHeaderComponent={

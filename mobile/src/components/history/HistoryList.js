@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
 import useTabBarSpace from '../../hooks/useTabBarSpace';
 import SwipeArea from '../timeline/SwipeArea';
@@ -19,17 +19,25 @@ const roomUnder = (items) => Dimensions.get('window').height - items.length * LE
 
 /**
  * The items of `useHistory`. It goes back to the top when `startsOver` changes, or its tab is tapped
- * again. With `keepsPlace`, items that are added at the top stay out of sight, as later days should
- * and a new entry should not. `onTopDay` hears which day is at the top edge, and whether the list
+ * again. With `keepsPlace`, as on an earlier day, items that are added at the top stay out of sight,
+ * and that tap calls `onLatest`. `onTopDay` hears which day is at the top edge, and whether the list
  * is where it opened.
  */
-export default function HistoryList({ items, startsOver, keepsPlace, onTopDay, ...props }) {
+export default function HistoryList({
+  items,
+  startsOver,
+  keepsPlace,
+  onTopDay,
+  onLatest,
+  ...props
+}) {
   const list = useRef(null);
   const { gesture, itemProps } = useTimeline({ testPrefix: 'history-entry', showsTotals: true });
   const { clearance } = useTabBarSpace();
   const [room] = useState(() => (keepsPlace && items.length > 0 ? roomUnder(items) : 0));
   const [openedOn] = useState(items[0]?.key);
-  useScrollToTop(list);
+  const latest = useMemo(() => ({ current: { scrollToTop: onLatest } }), [onLatest]);
+  useScrollToTop(keepsPlace ? latest : list);
   useLayoutEffect(() => {
     if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToTop();
   }, [startsOver]);
