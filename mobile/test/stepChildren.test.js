@@ -170,10 +170,10 @@ test('our own export, imported for the wrong child and undone, comes in for the 
   ];
   await gran.add({ amount_ml: 300, started_at: TEN });
   const files = await exportOf(gran);
-  await importChildren(mum.db, files, { cy: await idOf(mum, 'Ann') });
+  await importChildren(mum.db, files, { cy: { choice: await idOf(mum, 'Ann') } });
   await settle(mum);
   await undo(mum);
-  await importChildren(mum.db, files, { cy: NEW_CHILD });
+  await importChildren(mum.db, files, { cy: { choice: NEW_CHILD } });
   await settle(mum);
   assert.deepEqual(await fedOn(mum), { Ann: [], Bo: [], Cy: [300] });
 });

@@ -1,3 +1,4 @@
+import { huckleberry } from '../../../mobile/test/support/steps.js';
 import { byId, onboard, tap } from '../app.js';
 import { pickFiles } from '../importing.js';
 import { ownerOverHttp, previewFromSharing } from '../sharing.js';
@@ -46,14 +47,11 @@ export async function* merging({ page, server, typed, shows }) {
   for (const time of ['10:00', '10:20']) {
     await tap(page, 'tab-settings');
     await tap(page, 'import-open');
-    await pickFiles(page, [
-      typed.baby,
-      `Time of feeding,Milk type,Amount(ml)\n2026-12-02 ${time},Formula,90`,
-    ]);
+    const row = `Feed,2026-12-02 ${time},,,Formula,Bottle,90ml,,"${typed.longParent}"`;
+    await pickFiles(page, [typed.baby, huckleberry(row)['huckleberry.csv']]);
     await tap(page, 'import-confirm');
     await byId(page, 'notice-imported').waitFor();
   }
-  yield 'home-moved';
   yield* visit(page, 'review-moved', 'follow-imported', 'review-moved');
   await tap(page, 'keep-later');
   await tap(page, 'review-done');

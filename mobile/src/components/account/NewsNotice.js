@@ -85,7 +85,7 @@ function OwnBrought({ notice }) {
   const { topic, step } = notice;
   const records = notice.entries + notice.measurements;
   const isImport = topic === 'imported';
-  const pairs = useDuplicateCount(topic);
+  const pairs = useDuplicateCount(notice);
   // An import's own sentence counts what is new.
   const counts = describeBrought(isImport ? { changed: notice.changed } : notice, t, format);
   const addedChildren = useAddedChildren(notice);
