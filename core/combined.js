@@ -1,7 +1,7 @@
 import { DETAIL_FIELDS, descriptionOf, endIsLength } from './entryTypes.js';
 import { MINUTE_MS } from './limits.js';
 import { lengthOf, toInstant } from './records.js';
-import { asEdited, joinNotes, pick, TIMER } from './stated.js';
+import { areDifferentThings, asEdited, joinNotes, pick, TIMER } from './stated.js';
 import { spelling } from './text.js';
 
 // Combine rewrites neither entry: it links the two, and they are shown as one while the link holds.
@@ -43,11 +43,9 @@ export function areAlike(a, b) {
   const apart = Math.abs(Date.parse(a.started_at) - Date.parse(b.started_at));
   if (a.type !== b.type || a.baby_id !== b.baby_id || apart > DUPLICATE_WINDOW_MS) return false;
   // Wet and dirty are one diaper, seen by two parents.
-  const kindsFit = a.type === 'diaper' || wasOnSideOf(a, b) || wasOnSideOf(b, a);
-  const kind = kindsFit ? [] : [descriptionOf(a).kindField];
-  const isNotNursing = (entry) => entry.feed_kind && !descriptionOf(entry).isNursing;
-  if ((a.at_breast && isNotNursing(b)) || (b.at_breast && isNotNursing(a))) return false;
-  return [...kind, ...NAMES].every((field) => agree(a[field], b[field]));
+  if (a.type === 'diaper') return true;
+  const sidesFit = agree(a.feed_kind, b.feed_kind) || wasOnSideOf(a, b) || wasOnSideOf(b, a);
+  return sidesFit && agree(a.milk, b.milk) && !areDifferentThings(a, b);
 }
 
 const fateOf = ({ deleted, undone }) => deleted && (undone ? 'undone' : 'deleted');
@@ -82,8 +80,12 @@ export function valuesHidden(pair, fields) {
   const asked = disagreements(pair).flatMap((question) =>
     fieldsOf(question).some((field) => fields.includes(field)) ? fieldsOf(question) : [],
   );
+  const isHidden = (was) => (field) => asEdited(was)[field] !== shown[field];
+  // The later start always gives way, which is news only if a parent picked it.
+  const start = (was) =>
+    fields.includes('started_at') && was.field_at?.started_at ? ['started_at'] : [];
   return pair
-    .map((was) => ({ was, fields: asked.filter((field) => asEdited(was)[field] !== shown[field]) }))
+    .map((was) => ({ was, fields: [...asked, ...start(was)].filter(isHidden(was)) }))
     .filter((clash) => clash.fields.length > 0);
 }
 
@@ -153,6 +155,13 @@ export function shareChanges(pair, changes) {
     (row === first && !isStated(second[field]));
   return [first, second].map((row) => {
     const fields = changed.filter((field) => goesTo(row, field));
-    return [row, { ...pick(changes, fields), ...times }];
+    // A detail would make no sense on its own without its kind.
+    const { kindField } = descriptionOf(shown);
+    const needsKind =
+      kindField && !row[kindField] && fields.some((field) => DETAIL_FIELDS.includes(field));
+    return [
+      row,
+      { ...(needsKind && pick(shown, [kindField])), ...pick(changes, fields), ...times },
+    ];
   });
 }

@@ -230,6 +230,16 @@ test('an entry that Dad moves away with no signal is not hidden by a Combine', a
   assert.deepEqual(valuesOf(await shownOnBoth(), 'started_at'), [[at('03:00')], [at('01:00')]]);
 });
 
+test("a Combine makes no solids of Mum's 120 ml when Dad, apart, says that his was solids", async (t) => {
+  const { mum, dad, his, ids, shownOnBoth } = await bothLogged(t, { amount_ml: 120 });
+  await mum.combine(ids);
+  await dad.edit(his.id, { feed_kind: 'solids' });
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'feed_kind', 'amount_ml'), [
+    ['solids', null],
+    [null, 120],
+  ]);
+});
+
 test('a pair that has come apart is not made one again by a move', async (t) => {
   const { mum, dad, hers, his, ids, shownOnBoth } = await bothLogged(t);
   await mum.combine(ids);

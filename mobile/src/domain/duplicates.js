@@ -1,10 +1,4 @@
-import {
-  areAlike,
-  combinedEntry,
-  descriptionOf,
-  DUPLICATE_WINDOW_MS,
-  endIsLength,
-} from '@baby-log/core';
+import { areAlike, descriptionOf, DUPLICATE_WINDOW_MS, endIsLength } from '@baby-log/core';
 import { authorNameOf } from './authors.js';
 import { personOf } from './members.js';
 
@@ -18,22 +12,14 @@ function sleptTogether(a, b) {
   return Math.min(...ends) > bothBegun + (ends.length === 1 ? DUPLICATE_WINDOW_MS : 0);
 }
 
-/** Whether the kind that the two would make has a place for each amount, as solids have none for ml. */
-function detailsFit(a, b) {
-  const { details, isKnown } = descriptionOf(combinedEntry([a, b]));
-  const fits = (entry) =>
-    descriptionOf(entry).details.every(
-      (field) => field === 'ended_at' || entry[field] === null || details.includes(field),
-    );
-  return isKnown && fits(a) && fits(b);
-}
-
 /** Whether one of two imported entries may be the other, at the time that a later export gives. */
 export const isMovedPair = ([a, b]) =>
   (a.moved_from === b.id || b.moved_from === a.id) && a.baby_id === b.baby_id;
 
 const couldCombine = (a, b) =>
-  areAlike(a, b) && (endIsLength(a) || sleptTogether(a, b)) && detailsFit(a, b);
+  areAlike(a, b) &&
+  (endIsLength(a) || sleptTogether(a, b)) &&
+  [a, b].every((entry) => descriptionOf(entry).isKnown);
 
 /** Whether two entries, as they are shown, could be one event that no parent has answered for. */
 export const isOpenPair = (a, b) =>

@@ -25,6 +25,9 @@ export async function combine({ parent, ledger, pick }) {
   const isAsked = (statement) =>
     pair.some((entry) => isOf(entry)(statement)) && fields.includes(statement.field);
   await ledger.act(parent, () => answersOf(parent).combine(ids, choices), isAsked);
+  // Of two taps' times the earlier stands, whichever that turns out to be.
+  for (const statement of await ledger.seenOn(parent))
+    statement.isAnswered ||= statement.isBare && isAsked(statement);
   ledger.used.add('combine');
 }
 
