@@ -1,8 +1,8 @@
 import { logEntry } from '../../../src/db/taps.js';
 import { settle } from '../family.js';
-import { EDITOR_MOVES, leaveEditor } from './editorMoves.js';
+import { chooseKind, EDITOR_MOVES, leaveEditor } from './editorMoves.js';
 import { timer } from './homeMoves.js';
-import { combine } from './reviewMoves.js';
+import { answerClash, combine } from './reviewMoves.js';
 
 // Chance alone seldom puts two parents on one entry at one time, so these see to it.
 
@@ -41,7 +41,21 @@ async function combineWhileEdited(move) {
   await edit(ofPartner(move));
 }
 
+async function bothSayWhat(move) {
+  const { parent, ledger, pick } = move;
+  const type = pick(['feed', 'other']);
+  await ledger.act(parent, () => parent.write((sql, now) => logEntry(sql, type, now)));
+  await inStep(move);
+  for (const each of [move, ofPartner(move)]) {
+    await chooseKind(each);
+    await edit(each);
+  }
+  await inStep(move);
+  await answerClash(move);
+}
+
 export const CROSSED_MOVES = [
+  [2, bothSayWhat],
   [4, bothAct],
   [2, combineWhileEdited],
 ];

@@ -116,7 +116,7 @@ async function pickTime(move) {
 }
 
 /** A kind takes away no detail, and no timed minute, unless the parent has answered that it should. */
-async function chooseKind(move) {
+export async function chooseKind(move) {
   const { parent, pick } = move;
   await open(move);
   const { editor } = parent.editing;
