@@ -17,7 +17,7 @@ import { createLedger } from './support/stated/ledger.js';
 import { answerClash, REVIEW_MOVES } from './support/stated/reviewMoves.js';
 
 // The long mode: LEDGER_RUNS=2000 LEDGER_SEED=2 node --test mobile/test/ledger.test.js
-const numRuns = Number(process.env.LEDGER_RUNS ?? 50);
+const numRuns = Number(process.env.LEDGER_RUNS ?? 70);
 const seed = Number(process.env.LEDGER_SEED ?? 1);
 
 /** A sync, in which the reply may be lost, or the partner may get in between its pull and its push. */

@@ -24,9 +24,9 @@ export default {
     sync: { clash: null, check: null },
     versions: {
       title: '이전 내용',
-      replaced: '바뀐 때: {{when}}',
+      replaced: '바뀐 시각: {{when}}',
       restored: '복원했어요',
-      born: '{{date}} 출생',
+      born: '{{date}}생',
       due: '출산 예정일 {{date}}',
     },
     errors: {
