@@ -27,15 +27,20 @@ export function updateRows(sql, table, values, condition = 'TRUE') {
   return sql.run(`UPDATE ${table} SET ${assignments} WHERE ${condition}`, Object.values(values));
 }
 
+const LOCAL_COLUMNS = new Set(['log_id', 'goes_first', 'extra']);
+
 // SQLite holds a flag as a number.
 const FLAGS = Object.values(RECORD_KINDS).flatMap(({ fields, rules }) =>
   fields.filter((field) => rules[field].safeParse(true).success),
 );
 
-export function toRecord({ log_id, goes_first, extra, ...record }) {
+export function toRecord(row) {
+  // A loop is several times faster than `...rest` on a row this wide.
+  const record = {};
+  for (const column in row) if (!LOCAL_COLUMNS.has(column)) record[column] = row[column];
   record.field_at &&= JSON.parse(record.field_at);
   for (const flag of FLAGS) if (typeof record[flag] === 'number') record[flag] = record[flag] === 1;
-  return extra ? Object.assign(record, JSON.parse(extra)) : record;
+  return row.extra ? Object.assign(record, JSON.parse(row.extra)) : record;
 }
 
 /**
