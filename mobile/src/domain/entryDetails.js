@@ -7,7 +7,7 @@ import {
   refused,
   setsAny,
   shownBy,
-  withChanges,
+  editedBy,
 } from './entryInputs.js';
 import { withSharesAdded } from './entryPumping.js';
 import { hasSides } from './lengths.js';
@@ -71,7 +71,7 @@ const setsSide = setsAny(SIDES);
 /** A nursing lasts as long as its two sides together. */
 function withSidesAdded(inputs, entry) {
   if (!inputs.some(setsSide)) return inputs;
-  const edited = withChanges(entry, inputs);
+  const edited = editedBy(entry, inputs);
   const length = (edited.left_seconds + edited.right_seconds) * 1000;
   const ended_at = endAfter(entry, length);
   return inputs.map((input) => {
@@ -97,6 +97,6 @@ export function readDetails(stored, touched, context) {
   const timed = withSidesAdded(withLengthOnSide(plain, entry, touched, units), entry);
   const inputs = withSharesAdded(timed, entry, touched, units);
   const timerEnd = inputs.some(setsSide) ? endTimer(chosen, now) : undefined;
-  const changes = withChanges({ ...timerEnd, ...ofKind }, inputs);
+  const changes = editedBy({ ...timerEnd, ...ofKind }, inputs);
   return { inputs, changes, hasTimer: isTimed, timerEnd };
 }

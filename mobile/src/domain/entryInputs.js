@@ -101,6 +101,6 @@ export const setsAny =
   (fields) =>
   ({ change }) =>
     change && fields.some((field) => field in change);
-export const withChanges = (entry, inputs) =>
+export const editedBy = (entry, inputs) =>
   Object.assign({}, entry, ...inputs.map(({ change }) => change));
 export const refused = (input, error) => ({ ...input, change: null, error });

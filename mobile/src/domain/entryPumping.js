@@ -1,5 +1,5 @@
 import { RANGES } from '@baby-log/core';
-import { refused, setsAny, shownBy, withChanges } from './entryInputs.js';
+import { refused, setsAny, shownBy, editedBy } from './entryInputs.js';
 
 const SHARES = ['left_ml', 'right_ml'];
 // A total and its sides are each rounded on screen, to a tenth of an ounce at worst.
@@ -21,7 +21,7 @@ export function withSharesAdded(inputs, entry, touched, units) {
   const replacing = (isMeant, change) =>
     inputs.map((input) => (isMeant(input) ? change(input) : input));
   const setsShare = setsAny(SHARES);
-  const edited = withChanges(entry, inputs);
+  const edited = editedBy(entry, inputs);
   const sum = edited.left_ml + edited.right_ml;
 
   if (!inputs.some(setsShare)) {
