@@ -1,16 +1,16 @@
 // Takes the README's pictures of the running app, on a made-up log, into docs/images.
 import './build.js';
 import { join } from 'node:path';
-import { MINUTE_MS, toInstant } from '@baby-log/core';
-import { measurement, ok, soloOwner, baby } from '../backend/test/support/parents.js';
+import { DAY_MS, MINUTE_MS, toInstant } from '@baby-log/core';
+import { entry, measurement, ok, soloOwner, baby } from '../backend/test/support/parents.js';
 import { startServer } from '../backend/test/support/server.js';
-import { makeEntries } from '../bench/records.js';
 import { launchBrowser, PHONE } from '../e2e/support/browser.js';
 import { checkCode } from '../e2e/support/entering.js';
 import { byId, tap } from '../e2e/support/page.js';
 import { ROOT } from './shell.js';
 
-const NOW = Date.parse('2027-01-06T22:40:00+09:00');
+const MIDNIGHT = Date.parse('2027-01-06T00:00:00+09:00');
+const NOW = Date.parse('2027-01-06T19:05:00+09:00');
 const SETTLE_MS = 600;
 const GROWTH = [
   ['2026-10-08', 3.2, 49.4, 34],
@@ -24,16 +24,47 @@ const PICTURES = [
 ];
 
 /** Each screen, as the taps that lead to it from the one before. */
-const SCREENS = [['log-feed'], ['tab-history'], ['tab-reports', 'report-week'], ['tab-growth']];
+const SCREENS = [['log-feed'], ['tab-history'], ['tab-reports', 'report-pattern'], ['tab-growth']];
 
-/** The benchmark's sleeps are short naps, and its notes are in both languages. */
-function withLongSleep({ started_at, ended_at, ...entry }) {
-  const start = Date.parse(started_at);
-  const end = ended_at && toInstant(start + 7 * (Date.parse(ended_at) - start));
-  return { ...entry, started_at, ended_at: end, note: null };
+const nursing = { feed_kind: 'breast_right', left_seconds: 480, right_seconds: 420 };
+const bottle = { feed_kind: 'bottle', milk: 'formula', amount_ml: 150 };
+const diaper = (diaper_kind) => ({ type: 'diaper', diaper_kind });
+
+/** An ordinary day, as `[hour, minutes long, fields]`. */
+const DAY = [
+  ...[
+    [3.2, 220],
+    [8.8, 70],
+    [12, 100],
+    [15.8, 45],
+    [19.8, 390],
+  ].map((span) => [...span, { type: 'sleep' }]),
+  ...[2.7, 7.2, 13.9].map((hour) => [hour, 15, nursing]),
+  ...[10.5, 16.9, 19.2].map((hour) => [hour, 0, bottle]),
+  ...[2.6, 7.1, 13.8, 16.8].map((hour) => [hour, 0, diaper('wet')]),
+  ...[10.4, 18.5].map((hour) => [hour, 0, diaper('both')]),
+  [18.7, 0, { type: 'other', other_kind: 'bath' }],
+];
+
+/** Fifteen such days until now, each a little early or late, logged by the `authors` in turn. */
+function madeUpEntries(authors) {
+  const entries = [];
+  for (let back = 15; back >= 0; back -= 1) {
+    for (const [index, [hour, minutes, fields]] of DAY.entries()) {
+      const start = MIDNIGHT - back * DAY_MS + (hour * 60 + ((back * 7) % 5) * 8) * MINUTE_MS;
+      const length = fields.type === 'sleep' ? minutes - ((back + index) % 4) * 7 : minutes;
+      const times = {
+        started_at: toInstant(start),
+        ended_at: length ? toInstant(start + length * MINUTE_MS) : null,
+      };
+      if (start < NOW)
+        entries.push(entry({ ...fields, ...times, recorded_by: authors[index % 2] }));
+    }
+  }
+  return entries;
 }
 
-/** Dad's phone on Home, in a log that he and Mum have kept for ten days. */
+/** Dad's phone on Home, in a log that he and Mum have kept for two weeks. */
 async function openSharedLog(browser, server, { name, ...options }) {
   const owner = await soloOwner(server, { baby: baby({ name, birth_date: GROWTH[0][0] }) });
   const context = await browser.newContext({ ...PHONE, deviceScaleFactor: 2, ...options });
@@ -47,7 +78,7 @@ async function openSharedLog(browser, server, { name, ...options }) {
   await tap(page, 'dismiss-joined');
 
   const authors = (await ok(owner.pull())).members.map((member) => member.user_id);
-  const entries = makeEntries(250, { now: NOW + 30 * MINUTE_MS, authors }).map(withLongSleep);
+  const entries = madeUpEntries(authors);
   const measurements = GROWTH.map(([measured_on, weight_kg, height_cm, head_cm]) =>
     measurement({ measured_on, weight_kg, height_cm, head_cm }),
   );
