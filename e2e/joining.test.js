@@ -194,7 +194,7 @@ test('leaving keeps both copies, and rejoining adds only what is new, which can 
   assert.deepEqual(await timelineOf(dad, 2), await timelineOf(mum, 2));
 
   await tap(dad, 'undo-merged');
-  await sees(dad, 'What it brought (1 new record) leaves this log');
+  await sees(dad, '1 record leaves this log, for everyone in it');
   await tap(dad, 'dialog-confirm');
   await sees(mum, 'Dad took back records');
   await homeEntries(mum, 1);

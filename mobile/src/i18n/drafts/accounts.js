@@ -43,7 +43,10 @@ export default {
     },
   },
   ko: {
+    import: { beforeBirth: '{{baby}}의 생년월일보다 이른 기록이 있어요. 같은 아이가 맞나요?' },
     merge: {
+      otherBirthDate:
+        '생년월일이 서로 달라요. 같은 아이가 맞나요? 합치면 ‘함께 쓸 기록’의 생년월일을 써요.',
       undo: { section: null, row: null },
       children: {
         names: '{{others}}, {{last}}',
@@ -59,7 +62,11 @@ export default {
     email: {
       earlierLog: '예전 기록은 서버에 있어요. 기록을 시작하거나 참여하면 설정에서 합칠 수 있어요.',
     },
-    setAside: { nameWithDays: '{{baby}}의 {{days}} 기록' },
+    setAside: {
+      nameWithDays: '{{baby}}의 {{days}} 기록',
+      messageOtherBaby:
+        '{{born}}생 아이의 {{records}}예요. {{current}}의 생년월일과 달라요. 같은 아이일 때만 합쳐 주세요.',
+    },
     signOut: {
       unsent: '아직 보내지 못한 {{records}}',
       unchecked:
