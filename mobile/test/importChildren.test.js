@@ -4,7 +4,7 @@ import { addChild, readChildren } from '../src/db/children.js';
 import { buildCsv } from '../src/db/csvExport.js';
 import { createRecord, newId } from '../src/db/edits.js';
 import { LOGGED_KINDS } from '../src/db/rows.js';
-import { FIRST_CHILD, NEW_CHILD, NOBODY, pairChildren } from '../src/domain/import/children.js';
+import { FIRST_CHILD, NEW_CHILD, NOBODY, placeChildren } from '../src/domain/import/children.js';
 import { createFormat } from '../src/i18n/format.js';
 import i18n from '../src/i18n/index.js';
 import { importChildren, liveRecords, NOW, sourceOf } from './support/importing.js';
@@ -23,7 +23,7 @@ const [ANN, BO] = ['Ann', 'Bo'].map((name) => ({ ...BABY, id: name.toLowerCase()
 
 async function paired(files, ofLog, answers = {}) {
   const children = new Map(Object.entries(answers));
-  const { pairs, isAsked, destinations } = pairChildren(
+  const { pairs, isAsked, destinations } = placeChildren(
     await sourceOf(files),
     ofLog,
     { children },

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newId } from '../db/edits';
 import { importPlan, previewPlan } from '../db/imports';
-import { pairChildren } from '../domain/import/children';
+import { placeChildren } from '../domain/import/children';
 import { unpack } from '../domain/import/files';
 import { planImport } from '../domain/import/plan';
 import { ImportRefusal } from '../domain/import/refusal';
@@ -58,7 +58,7 @@ export default function useImport() {
 
   async function preview({ unpacked, source, answers }, report) {
     const now = Date.now();
-    const pairing = pairChildren(source, ofLog, answers, { now, newId });
+    const pairing = placeChildren(source, ofLog, answers, { now, newId });
     const { destinations } = pairing;
     const read = { unpacked, source, answers, pairing };
     setState(read);

@@ -7,7 +7,7 @@ import { newId } from '../../src/db/edits.js';
 import { importPlan, previewPlan } from '../../src/db/imports.js';
 import { selectRecords } from '../../src/db/rows.js';
 import { authorNameOf, enderNameOf } from '../../src/domain/authors.js';
-import { pairChildren } from '../../src/domain/import/children.js';
+import { placeChildren } from '../../src/domain/import/children.js';
 import { unpack } from '../../src/domain/import/files.js';
 import { readItems } from '../../src/domain/import/items.js';
 import { planImport } from '../../src/domain/import/plan.js';
@@ -64,14 +64,14 @@ export async function importInto(db, files, answers, now = NOW) {
 export async function importChildren(db, files, children = {}) {
   const answers = { children: new Map(Object.entries(children)) };
   const [source, ofLog] = [await sourceOf(files), await db.read(readChildren)];
-  const { destinations } = pairChildren(source, ofLog, answers, { now: NOW, newId });
+  const { destinations } = placeChildren(source, ofLog, answers, { now: NOW, newId });
   assert.ok(destinations, 'a child is yet to be answered for');
   return importInto(db, files, { destinations });
 }
 
 /** What the files say of the child with whom they would start a log. */
 export const babyIn = async (files) =>
-  pairChildren(await sourceOf(files), [], {}, { now: NOW, newId }).pairs[0].startsLog;
+  placeChildren(await sourceOf(files), [], {}, { now: NOW, newId }).pairs[0].startsLog;
 
 export const liveRecords = (db, kind = 'entries') =>
   db.read((sql) =>

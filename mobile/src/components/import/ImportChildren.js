@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { FIRST_CHILD, NEW_CHILD, NOBODY } from '../../domain/import/children';
 import Card from '../Card';
 import Choices from './Choices';
-import NewChildForm from './NewChildForm';
+import MissingProfile from './MissingProfile';
 
-/** Asks whose records each of a file's children has. `pairs` are those of `pairChildren`. */
+/** Asks whose records each of a file's children has. `pairs` are those of `placeChildren`. */
 export default function ImportChildren({ pairs, ofLog, onAnswer }) {
   const { t } = useTranslation();
   const words = {
@@ -29,7 +29,7 @@ export default function ImportChildren({ pairs, ofLog, onAnswer }) {
           onChange={(value) => onAnswer(key, { choice: value })}
         >
           {toComplete && (
-            <NewChildForm
+            <MissingProfile
               known={toComplete}
               ofLog={ofLog}
               onDone={(profile) => onAnswer(key, { choice, profile })}

@@ -75,7 +75,7 @@ function plainChoice(child, profile, children, ofLog) {
  * @returns {{ pairs: Pair[], isAsked: boolean, destinations?: Map<string, ?Destination> }} There are
  *   `destinations` once nothing is open.
  */
-export function pairChildren(source, ofLog, answers, { now, newId }) {
+export function placeChildren(source, ofLog, answers, { now, newId }) {
   const { order = source.files[0]?.order } = answers;
   const named = source.children.filter(({ key }) => key);
   const unnamed = source.children.filter(({ key }) => !key);

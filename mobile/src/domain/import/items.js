@@ -1,5 +1,5 @@
 import { childKey } from './children.js';
-import { itemsOf } from './records.js';
+import { readDraft } from './records.js';
 import { partOf } from './steps.js';
 import { remembering } from './words.js';
 
@@ -7,7 +7,7 @@ const ONLY_CHILD = { isFirst: true };
 
 /**
  * Reads a `Source`, given the parent's `answers` to its questions and the `destinations` of
- * `pairChildren`. Each row is handed on as it is
+ * `placeChildren`. Each row is handed on as it is
  * read, to `onItem(item)` or to `onLeftOut(reason, { file, row, value })`, and nothing is kept.
  * An item is an `Item` with its `file` and its `row` there.
  *
@@ -27,7 +27,7 @@ export async function readItems(source, answers, options, { onItem, onLeftOut })
     const context = { app: file.app, order, childNamed, units: answers, now, describeSleep };
     function onRow(drafts, row) {
       for (const draft of drafts) {
-        const { items = [], leftOut } = itemsOf(draft, context);
+        const { items = [], leftOut } = readDraft(draft, context);
         if (leftOut) onLeftOut(leftOut.reason, { file: file.name, row, value: leftOut.value });
         for (const item of items) onItem(Object.assign(item, { file, row }));
       }

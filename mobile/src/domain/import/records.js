@@ -142,7 +142,7 @@ function readEntry(draft, start, context) {
  *
  * @returns {{ items: Item[] } | { leftOut: { reason, value } }}
  */
-export function itemsOf(draft, context) {
+export function readDraft(draft, context) {
   if (draft.isShifted) return leaveOut('extra_cells');
   if (!draft.group) return leaveOut('profile');
 

@@ -6,7 +6,7 @@ import Button from '../Button';
 import BabyFields from '../profile/BabyFields';
 
 /** Asks what the files do not say of a child to add. Nothing is stored until the import is. */
-export default function NewChildForm({ known, ofLog, onDone }) {
+export default function MissingProfile({ known, ofLog, onDone }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues: { name: '', birth_date: '', sex: null, ...known },
