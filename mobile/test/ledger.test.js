@@ -122,7 +122,11 @@ test('nothing that a parent typed, chose or timed is lost, together or apart', a
   }
 
   const steps = fc.noBias(fc.array(step, { maxLength: 40, size: 'max' }));
-  await fc.assert(fc.asyncProperty(steps, fc.constantFrom(1, 1, 2, 3), story), { seed, numRuns });
+  await fc.assert(fc.asyncProperty(steps, fc.constantFrom(1, 1, 2, 3), story), {
+    seed,
+    numRuns,
+    endOnFailure: true,
+  });
   assert.deepEqual(
     CONTROLS.filter((control) => !used.has(control)),
     [],
