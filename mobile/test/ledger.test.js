@@ -94,6 +94,7 @@ test('nothing that a parent typed, chose or timed is lost, together or apart', a
       ledger,
       pick,
       serial,
+      wait: server.advanceClock,
     });
     const first = (list) => list[0];
     for (const parent of parents) {

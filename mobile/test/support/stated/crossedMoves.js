@@ -26,7 +26,11 @@ async function inStep(move) {
 
 async function bothAct(move) {
   await inStep(move);
-  for (const each of [move, ofPartner(move)]) await move.pick([edit, edit, timer])(each);
+  for (const each of [move, ofPartner(move)]) {
+    await move.pick([edit, edit, timer])(each);
+    // Or both would time the very same value, and neither's would be their own.
+    move.wait(2000);
+  }
 }
 
 async function combineWhileEdited(move) {
