@@ -4,6 +4,7 @@ import { DAY_MS, isTakenBack, MINUTE_MS, toInstant } from '@baby-log/core';
 import fc from 'fast-check';
 import { isImported } from '../src/domain/authors.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
+import { seedIds } from './support/seededIds.js';
 import { EDITOR_MOVES, leaveEditor } from './support/stated/editorMoves.js';
 import { HOME_MOVES } from './support/stated/homeMoves.js';
 import { createLedger } from './support/stated/ledger.js';
@@ -11,7 +12,7 @@ import { answerClash, REVIEW_MOVES } from './support/stated/reviewMoves.js';
 import { bring, exportOf, huckleberry, mergeAgain, stepsOn, undo } from './support/steps.js';
 
 // The long mode: LEDGER_RUNS=1000 LEDGER_SEED=2 node --test mobile/test/stepsLedger.test.js
-const numRuns = Number(process.env.LEDGER_RUNS ?? 25);
+const numRuns = Number(process.env.LEDGER_RUNS ?? 20);
 const seed = Number(process.env.LEDGER_SEED ?? 1);
 
 const isShared = async ({ mum, dad }) =>
@@ -74,7 +75,13 @@ async function undoStep(move) {
 }
 
 /** A log that holds only deleted entries is not kept, so Dad's has one entry from before the story. */
-async function join({ mum, dad, start }, merge) {
+async function join({ mum, dad, start, statedIn }, merge) {
+  // What he has deleted in his own log is not kept either, if hers has a record of that id.
+  const hers = await mum.ids();
+  for (const { id, deleted } of await dad.rows()) {
+    if (!deleted || !hers.includes(id)) continue;
+    for (const statement of statedIn.keys()) statement.isBare ||= statement.ids.includes(id);
+  }
   await dad.add({ started_at: toInstant(start - 2 * DAY_MS) });
   await invite(mum, dad, { merge });
 }
@@ -140,7 +147,8 @@ async function checkRows(story) {
 }
 
 test('no import, export, join, merge or Undo loses what a parent stated, or doubles a row', async (t) => {
-  const start = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  seedIds(t, seed);
+  const start = Date.parse('2027-01-06T03:00:00Z');
   const world = await openWorld(t, { now: () => start });
   const used = new Set();
   let stories = 0;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { previewUndo, undoStep } from '../db/undo';
-import { describeUndo, namesOf } from '../i18n/describeBrought';
+import { describeUndo, namesAmong } from '../i18n/describeBrought';
 import { confirm } from '../stores/dialog';
 import { showToast } from '../stores/toast';
 import useStep from './account/useStep';
@@ -19,7 +19,7 @@ export default function useUndoStep() {
 
   return useStep(async ({ id, how, children }) => {
     const undoing = await db.read((sql) => previewUndo(sql, id, Date.now()));
-    const names = namesOf(log.children, children.added);
+    const names = namesAmong(log.children, children.added, t);
     const isSure = await confirm({
       icon: 'arrow-undo-outline',
       title: t(`steps.undoTitle.${how}`),

@@ -1,3 +1,5 @@
+import { namesOf } from './describeChildren';
+
 /** What a merge brings, as "3 new records, 1 changed record". With nothing, it is empty. */
 export function describeBrought({ entries = 0, measurements = 0, changed = 0 }, t, format) {
   return Object.entries({ new: entries + measurements, changed })
@@ -21,9 +23,9 @@ export function describeUndo(how, { going, staying, reverted }, t, format) {
   ].filter(Boolean);
 }
 
-/** The names of those `children` who have these `ids`. With none, it is empty. */
-export const namesOf = (children, ids = []) =>
-  children
-    .filter(({ id }) => ids.includes(id))
-    .map(({ name }) => name)
-    .join(', ');
+/** The names of those `children` who have these `ids`. With none, nothing. */
+export const namesAmong = (children, ids = [], t) =>
+  namesOf(
+    children.filter(({ id }) => ids.includes(id)),
+    t,
+  );

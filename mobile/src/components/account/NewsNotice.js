@@ -7,7 +7,7 @@ import useStep from '../../hooks/account/useStep';
 import useFormat from '../../hooks/useFormat';
 import useLog from '../../hooks/useLog';
 import usePhone from '../../hooks/usePhone';
-import { describeBrought, namesOf } from '../../i18n/describeBrought';
+import { describeBrought, namesAmong } from '../../i18n/describeBrought';
 import Chip from '../Chip';
 import Notice from '../Notice';
 import UndoStepChip from '../steps/UndoStepChip';
@@ -74,7 +74,7 @@ function News({ topic, sentences, screen = TOPICS[topic].screen, params, step })
 /** The sentence that names the children whom a step has added, if it has. */
 function useAddedChildren({ children }) {
   const { t } = useTranslation();
-  const names = namesOf(useLog().children, children);
+  const names = namesAmong(useLog().children, children, t);
   return names && t('steps.childrenAdded', { names });
 }
 

@@ -18,7 +18,7 @@ import {
   WHAT_FIELDS,
 } from '@baby-log/core';
 import { authorNameOf, isImported } from '../authors.js';
-import { agreeOn, MEASURES } from './measurements.js';
+import { agreeOn, MEASURE_FIELDS } from './measurements.js';
 import { isAsRecent } from './planned.js';
 
 // The changes that a step makes to a stored record, and that its Undo takes back. They are values by
@@ -117,7 +117,7 @@ export function differingValues(kind, given, stored, isKeyed) {
  */
 export function correctionsOf(kind, differing, stored, stamp) {
   const isKept = (field) =>
-    MEASURES.includes(field)
+    MEASURE_FIELDS.includes(field)
       ? !differing[field] || !stored[field] || agreeOn(differing, stored, field)
       : field === 'ended_at' && stored.type === 'sleep' && !differing.ended_at;
   const isFree = (field) =>
