@@ -90,7 +90,7 @@ test('a Korean and an English phone read one log, each in its own words', async 
   await sees(homeRows(mum), '목욕');
   assert.match(
     await homeRows(mum).getAttribute('aria-label'),
-    /^목욕, 오[전후] \d+:\d\d, Loved it, 아빠/,
+    /^목욕, Loved it, 오[전후] \d+:\d\d, 아빠/,
   );
   await sees(homeRows(dad), 'Bath');
 });
