@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseEnv } from 'node:util';
 import { LIMITS } from '@baby-log/core';
-import { longestNotes } from '../backend/test/support/heavy.js';
+import { largestPush } from '../backend/test/support/heavy.js';
 import { startMailServer } from '../backend/test/support/mail.js';
 import { documented } from '../backend/test/support/manual.js';
 import {
@@ -46,7 +46,7 @@ test("the manual's production set-up works through nginx, over HTTPS", async (t)
   await ok(mum.push({ entries: [feed] }));
   assert.deepEqual(idsOf((await ok(waiting)).entries), [feed.id]);
 
-  await ok(mum.push({ entries: longestNotes() }));
+  await ok(mum.push({ entries: largestPush() }));
   assert.equal((await dad.pullEntries()).length, 1 + LIMITS.pushRecords);
 
   assert.deepEqual((await ok(idle)).entries, []);

@@ -2,7 +2,7 @@ import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { listenForChanges } from './postgresListener.js';
 
-// Stamps and counts are bigints, and all fit a number.
+// Change times and counts are bigints, and all fit a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 function sessionSettings({ abandonedMs }) {

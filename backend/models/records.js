@@ -67,12 +67,12 @@ export async function findRecords(db, householdId, kind, ids) {
   return records;
 }
 
-/** Stores the records under consecutive stamps. With no `firstChild`, they are that child itself. */
-export function saveRecords(trx, householdId, kind, records, firstStamp, firstChild) {
+/** Stores the records under consecutive change times. With no `firstChild`, they are that child itself. */
+export function saveRecords(trx, householdId, kind, records, firstChangeTime, firstChild) {
   const pairs = records.map((record, at) => {
     const body = bodyOf(record);
     const filing = filingOf(kind, record, firstChild ?? record.id);
-    return [record.id, JSON.stringify([firstStamp + at, ...filing, checksumOf(body), body])];
+    return [record.id, JSON.stringify([firstChangeTime + at, ...filing, checksumOf(body), body])];
   });
   // SQLite needs the `where` to tell an upsert from a join.
   return sql`
@@ -128,7 +128,7 @@ const changesAfter = ({ household_id, firstChildOnly }, since) => sql`
   from records where household_id = ${household_id} and changed_at > ${since}
   ${sql.raw(firstChildOnly ? "and one_child_view is distinct from 'hidden'" : '')}`;
 
-/** Rows of every kind in stamp order, each `body` still as text. */
+/** Rows of every kind in the order of their changes, each `body` still as text. */
 export async function listChanges(db, reader, since, limit) {
   const { rows } = await sql`
     select ${ROW} ${changesAfter(reader, since)} order by changed_at limit ${limit}`.execute(db);

@@ -11,11 +11,11 @@ export const announceChange = (trx, householdId) =>
   sql`select pg_notify(${CHANGE_CHANNEL}, ${householdId})`.execute(trx);
 
 /**
- * Moves the household's clock on by `count` stamps. Resolves to the last, as `clock`, and the write's
- * `mark`. The row stays locked until the commit, so stamp order is commit order and a cursor skips
- * nothing.
+ * Moves the household's clock on by `count` change times. Resolves to the last, as `clock`, and the
+ * write's `mark`. The row stays locked until the commit, so their order is that of the commits, and
+ * a cursor skips nothing.
  *
- * After a restore the same stamps can be issued again, but not with the same mark. For clients that
+ * After a restore the same times can be issued again, but not with the same mark. For clients that
  * send no mark, a household's clock that is far ahead of the server's also skips at random.
  */
 export async function issueStamps(trx, householdId, count, now) {
@@ -35,22 +35,22 @@ export async function issueStamps(trx, householdId, count, now) {
   return { clock, mark };
 }
 
-/** Issues the stamp for a change to the member list. */
+/** Issues the time of a change to the member list. */
 export async function stampMembers(trx, householdId, now) {
-  const { clock: stamp } = await issueStamps(trx, householdId, 1, now);
+  const { clock: changeTime } = await issueStamps(trx, householdId, 1, now);
   await trx
     .updateTable('households')
-    .set({ members_changed_at: stamp })
+    .set({ members_changed_at: changeTime })
     .where('id', '=', householdId)
     .execute();
-  return stamp;
+  return changeTime;
 }
 
-/** Resolves to the mark of the write that issued `stamp`, or to nothing if none did. */
-export async function findMark(db, householdId, stamp) {
+/** Resolves to the mark of the write that issued `changeTime`, or to nothing if none did. */
+export async function findMark(db, householdId, changeTime) {
   const { rows } = await sql`
     select first_stamp, mark from stamp_ranges
-    where household_id = ${householdId} and last_stamp >= ${stamp}
+    where household_id = ${householdId} and last_stamp >= ${changeTime}
     order by last_stamp limit 1`.execute(db);
-  return rows[0]?.first_stamp <= stamp ? rows[0].mark : undefined;
+  return rows[0]?.first_stamp <= changeTime ? rows[0].mark : undefined;
 }

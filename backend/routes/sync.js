@@ -17,17 +17,19 @@ export function uncheckedList(schema) {
   return z.array(z.unknown().meta(description)).default([]);
 }
 
-const stamp = omittable(z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)));
+const changeTime = omittable(
+  z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)),
+);
 const target = z.object({
   household_id: omittable(idRule),
-  seen: stamp,
+  seen: changeTime,
   seen_mark: omittable(z.coerce.number().int()),
 });
 const cursor = target.extend({
-  since: stamp,
+  since: changeTime,
   children: omittable(z.stringbool()),
   count: omittable(z.stringbool()),
-  latest_since: stamp,
+  latest_since: changeTime,
 });
 
 const head = z.object({
@@ -60,7 +62,7 @@ export function syncRoutes(app, context) {
     schema: {
       summary: 'Stores records, last writer wins. Returns the stored row of each that lost',
       body: target.extend({
-        since: stamp,
+        since: changeTime,
         if_seen: omittable(z.boolean()),
         children: omittable(z.boolean()),
         ...byKind(uncheckedList),

@@ -12,7 +12,7 @@ const RULES = createHash('sha256')
   .slice(0, 8);
 
 /**
- * Where a log stands: the stamp and the mark of its last write, and the rules that it is kept by.
+ * Where a log stands: the change time and the mark of its last write, and the rules that it is kept by.
  * Whoever asks for every child also hears of them, and so that this server can hold them.
  */
 export const describeHead = async (db, reader, { children }) => ({

@@ -64,6 +64,18 @@ test('a server of 1.0 is sent nothing, is said to need an update, and gets it al
   assert.deepEqual([mum.status().problem, (await dad.rows())[0].temperature_c], [null, 38.2]);
 });
 
+test('nor is a log put on it', async (t) => {
+  const mum = await (await openWorld(t)).solo('Mum', 1);
+  await mum.signIn(MUM);
+  mum.network.tamper = withoutHead;
+  mum.network.requests.length = 0;
+  await mum.sync.syncNow();
+  assert.deepEqual(
+    [mum.network.requests, mum.status().problem],
+    [['GET /account'], 'server_outdated'],
+  );
+});
+
 test('a kind that the server refuses goes by itself after its update', async (t) => {
   const world = await mixed(t, { mum: next });
   const { mum, dad } = world;

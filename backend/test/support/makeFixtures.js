@@ -13,6 +13,7 @@ import { createDatabase, temporaryFolder } from './databases.js';
 import {
   AT,
   anonymous,
+  baby,
   entry,
   family,
   later,
@@ -46,6 +47,12 @@ async function fill(server) {
   const { owner, partner } = await family(server);
   const seen = (await ok(partner.push(RECORDS))).changed_at;
   await ok(owner.push({ entries: [entry()] }));
+  const [sibling, moved] = [baby({ name: '서우', sex: 'male', due_date: '2026-10-20' }), entry()];
+  await ok(owner.push({ entries: [moved] }));
+  const [baby_id, updated_at] = [sibling.id, later(AT, 1000)];
+  const move = { ...moved, baby_id, updated_at, field_at: { baby_id: updated_at, rest: AT } };
+  await ok(owner.push({ children: true, babies: [sibling], entries: [entry({ baby_id }), move] }));
+  await ok(partner.pull());
   const brought = { how: 'merged', entries: 7, measurements: 1, changed: 0, at: AT };
   await ok(partner.edit({ display_name: '아빠', colour: 'forest', profile_at: AT, brought }));
   const widget = await ok(partner.call('POST', '/widget/token'));
@@ -67,6 +74,8 @@ async function fill(server) {
     mailed: { ...mailed, code: server.codeFor(mailed.email) },
     questions: [
       [owner, 'GET', '/sync/pull'],
+      [owner, 'GET', '/sync/pull?children=1'],
+      [owner, 'GET', '/account'],
       [partner, 'GET', `/sync/pull?since=${seen}&seen=${seen}`],
       [widget, 'POST', '/widget/sync', widgetSync],
       [inviter, 'GET', '/account'],

@@ -5,8 +5,8 @@ import { toInstant } from '@baby-log/core';
 const LONG_POLL_MS = 25_000;
 const UPLOAD_MS_A_RECORD = 60;
 
-function history({ household_id, seen: stampAndMark }) {
-  const [seen, seen_mark] = stampAndMark?.split(' ') ?? [];
+function history({ household_id, seen: timeAndMark }) {
+  const [seen, seen_mark] = timeAndMark?.split(' ') ?? [];
   return { household_id, seen, seen_mark: seen_mark && Number(seen_mark) };
 }
 

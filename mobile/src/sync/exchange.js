@@ -1,4 +1,5 @@
 import { LIMITS } from '@baby-log/core';
+import { routes } from '../api/routes.js';
 import { updatePhone } from '../db/phone.js';
 import { readStanding } from '../db/standing.js';
 import { readBatch } from '../db/waiting.js';
@@ -53,9 +54,12 @@ export async function exchange(parts, { wantsPull = true, offer, signal, bulkPro
   }
   const context = { ...parts, call };
 
-  function take(step, { standing, kind, batch }) {
+  async function take(step, { standing, kind, batch }) {
     if (step === 'pull') return pull(context, standing, offer);
     if (step === 'push') return push(context, standing, kind, batch);
+    // There is no log to pull yet, so the account shows that the server is new enough.
+    if (step === 'createHousehold' && !standing.server_rules)
+      await call(standing, routes.account());
     return UPKEEP[step](context, standing);
   }
 

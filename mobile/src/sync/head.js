@@ -9,7 +9,7 @@ const KNOWN_OF_SERVER = [...ABILITIES, 'partner_behind', 'first_child_only'];
 
 const differ = (a, b, names) => names.some((name) => a[name] !== b[name]);
 
-/** The highest stamp in a reply, with the mark that tells it from the same stamp after a restore. */
+/** A reply's last change time, with the mark that tells it from the same one after a restore. */
 export const seenIn = ({ head }) => `${head.changed_at} ${head.mark}`;
 
 /** What `standing` knows of its server once it has had `reply`. */

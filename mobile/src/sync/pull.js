@@ -18,7 +18,7 @@ async function commitPage(db, standing, page, next) {
 
 /**
  * A long poll's page stands in for a pull if it starts at the cursor, and no push since has seen a
- * stamp that it lacks. That stamp could be from the other side of a restore, and hide it.
+ * change that it lacks. That could be from the other side of a restore, and hide it.
  */
 const fits = ({ from, page }, standing) =>
   from.household_id === standing.household_id &&

@@ -52,7 +52,8 @@ export const only = (path, tamper) => (request, deliver) =>
 /** Answers as a server of 1.0, which says nothing of where a log stands. */
 export async function withoutHead(request, deliver) {
   const reply = await deliver();
-  const data = reply.data && JSON.stringify({ ...JSON.parse(reply.data), head: undefined });
+  const data =
+    reply.data && JSON.stringify({ ...JSON.parse(reply.data), head: undefined, phones: undefined });
   return { ...reply, data };
 }
 
