@@ -107,7 +107,9 @@ await save(postgres, 'pgdump');
 const exchanges = [];
 for (const [{ token }, ...request] of questions)
   exchanges.push({ token, request, reply: (await phone(server, { token }).call(...request)).body });
-const json = JSON.stringify({ now: NOW, ...people, exchanges }, null, 2);
+// A head's `rules` change with every version.
+const lasting = (name, value) => (name === 'rules' ? undefined : value);
+const json = JSON.stringify({ now: NOW, ...people, exchanges }, lasting, 2);
 const style = { ...(await prettier.resolveConfig(fileFor('json'))), parser: 'json' };
 writeFileSync(fileFor('json'), await prettier.format(json, style));
 
