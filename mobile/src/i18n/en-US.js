@@ -1,7 +1,5 @@
-import { withDrafts } from './drafts/index.js';
-
 // Only what a phone in the United States words differently from en.js.
-export default withDrafts('us', {
+export default {
   patterns: {
     locale: 'en-US',
     date: 'MMM d, yyyy',
@@ -23,4 +21,4 @@ export default withDrafts('us', {
     colour_taken: 'Your partner has this color. Choose another.',
     self_only: 'You can change only your own name and color.',
   },
-});
+};

@@ -1,8 +1,6 @@
-import { withDrafts } from './drafts/index.js';
-
 // `patterns` are date-fns patterns. `counts` are read through `format.count`, since Hermes has no
 // plural rules. `errors` holds the words for each error code.
-export default withDrafts('en', {
+export default {
   appName: 'Baby Log',
 
   languages: { en: 'English', ko: '한국어' },
@@ -42,6 +40,9 @@ export default withDrafts('en', {
     dayWithYear: 'EEE d MMM yyyy',
     monthAndDay: 'd MMM',
     weekday: 'EEE',
+    shortDay: 'EEE d',
+    hour12: 'h a',
+    hour24: 'H',
   },
 
   time: {
@@ -71,6 +72,8 @@ export default withDrafts('en', {
     feeds: { one: '{{n}} feed', other: '{{n}} feeds' },
     bottles: { one: '{{n}} bottle', other: '{{n}} bottles' },
     diapers: { one: '{{n}} diaper', other: '{{n}} diapers' },
+    solids: { one: '{{n}} meal', other: '{{n}} meals' },
+    fullDays: { one: '{{n}} full day', other: '{{n}} full days' },
   },
 
   units: {
@@ -136,6 +139,10 @@ export default withDrafts('en', {
     who: 'Who are you? (optional)',
     ownName: 'Or type a name',
     colour: 'Your colour',
+    dueDate: 'Due date',
+    dueDateHint:
+      'Optional. For a baby born 3 weeks early or more, Growth also uses the corrected age.',
+    clearDueDate: 'Remove the due date',
   },
 
   types: { feed: 'Feed', diaper: 'Diaper', sleep: 'Sleep', other: 'Other', unknown: 'Entry' },
@@ -203,36 +210,68 @@ export default withDrafts('en', {
     isAsleep: 'Yes',
     wokeAt: 'Woke at {{time}}',
     timer: {
-      running: 'Nursing',
-      paused: 'Paused',
       switch: 'Switch',
       pause: 'Pause',
       resume: 'Resume',
       topUp: 'Top-up',
       toppedUp: 'Added',
+      minutes: '{{m}} m {{s}} s',
+      beside: { breast_left: 'left {{duration}}', breast_right: 'right {{duration}}' },
+      forgotten: 'Still nursing? The timer of the {{time}} feed was left on.',
+      still: 'Yes',
+      enterLength: 'Enter length',
+      unknown: 'Not sure',
     },
     medicine: {
-      counted: '{{dose}} · {{n}} doses in 24 h',
       repeated: 'Already given: {{dose}}',
-      doubt: 'Not synced: {{name}}’s doses may be missing.',
+      doubt: '{{name}}’s latest doses may be missing',
+      today: '{{n}} today',
+      notToday: 'none today',
+      last: 'Last dose: {{dose}}',
+      twice: '{{name}} given twice, {{duration}} apart',
     },
     handover: {
       since: 'Since {{time}}, {{name}}:',
       sinceYesterday: 'Since {{time}} yesterday, {{name}}:',
       asleep: '{{duration}} asleep',
-      dismiss: 'Dismiss the summary',
+      dismiss: 'Got it',
     },
     sleepEnded: 'Sleep ended, {{duration}}',
     endedBy: '{{name}} just ended this sleep. Tap again to start a new one.',
     alreadyEnded: 'This sleep has just ended. Tap again to start a new one.',
     undone: 'Undone',
     undoTitle: 'Undo anyway?',
-    undoMessage: 'Your partner has changed this entry since your tap.',
+    undoMessage: 'This entry has been changed since your tap.',
     staleSleep: 'A sleep needs an end time. It began: {{when}}.',
     sharing: 'Sharing',
     invite: 'Invite your partner',
     emptyTitle: 'Nothing logged today',
     emptyMessage: 'Tap a button. It is saved at once, and you can add details later.',
+    lastSolids: 'Last feed {{ago}}',
+    lastMilk: 'Last milk {{ago}}',
+    milkAndSolids: '{{milk}} milk, {{solids}} solids',
+    feverHint: '{{amount}}, {{ago}}',
+    pumpedHint: 'Pumped {{ago}}',
+    carriedOn: 'The {{time}} feed carries on',
+    chipKept: 'That entry has been changed, so it stays',
+    sleepsEnded: 'Sleep ended',
+    moreChips: 'More choices',
+    begunBy: '{{name}} just started this sleep. Tap again to end it.',
+    alreadyBegun: 'A sleep has just started. Tap again to end it.',
+    children: {
+      label: 'Children',
+      of: '{{name}}: {{words}}',
+      fed: 'Fed {{ago}}',
+      hadSolids: 'Solids {{ago}}',
+      noFeed: 'No feed yet',
+      also: '+ {{name}} too',
+      move: 'Move to {{name}}',
+      twice: '{{name}} has two profiles, with the same birth date.',
+      makeOne: 'Make one',
+      makeOneTitle: 'Make one child of the two?',
+      makeOneMessage:
+        '{{name}} will have one profile, with the records of both. This can’t be undone. If they are two children, change one name instead.',
+    },
   },
 
   entry: {
@@ -251,6 +290,10 @@ export default withDrafts('en', {
       started_at: 'Time',
       ended_at: 'End',
       note: 'Note',
+      food: 'Food',
+      left_ml: 'Left',
+      right_ml: 'Right',
+      top_up_milk: 'Milk in the top-up',
     },
     kind: 'Kind',
     start: 'Start',
@@ -264,8 +307,6 @@ export default withDrafts('en', {
     guessedDay: 'Guessed date: {{day}}. Tap the date to change it.',
     minutesEarlier: '{{m}} minutes earlier',
     asleep: 'Asleep',
-    until: 'until {{time}}',
-    fromDayBefore: 'from the day before',
     needsEnd: 'Needs an end time',
     addEnd: 'Add the end time',
     endNow: 'End now',
@@ -290,38 +331,63 @@ export default withDrafts('en', {
     deleted: 'Entry deleted',
     deletedMeanwhile: 'This entry has been deleted. Changing it brings it back.',
     notFound: 'Entry not found',
+    lastSide: '{{side}} was the last side.',
+    sideUnknown: 'Nursing, side not known.',
+    otherDay: 'Make it {{when}}',
+    recordedByYou: 'Recorded by you',
+    recentFoods: 'Eaten lately',
+    addToDay: 'Day: {{day}}. You set its time next.',
+    addAnother: 'Done and add another',
+    more: 'More',
+    whose: 'Whose entry',
+    notMoved: 'Not moved: {{name}} already had a sleep running.',
+    moved: 'Moved to {{name}}.',
+    saved: 'Saved: {{what}} · {{when}}',
+    discard: 'Discard',
+    discardTitle: 'Discard this entry?',
+    secondTitle: 'Add {{name}} as a second entry?',
+    secondMessage:
+      'This entry is “{{what}}”. A second entry leaves it as it is. Changing it clears what does not fit.',
+    addSecond: 'Add a second entry',
+    replace: 'Change this entry',
+    changedMeanwhile: 'From another phone: {{values}}. Done keeps yours.',
+    useTheirs: 'Use theirs',
+    becameAnother: 'Another phone has made this entry “{{what}}”. Yours will be a second entry.',
+    goneMeanwhile: 'This entry is no longer in the log. Done adds it as a new one.',
   },
 
   row: {
-    left: 'Left {{duration}}',
-    right: 'Right {{duration}}',
-    topUp: 'top-up {{amount}}',
-    timer: { running: 'nursing now', paused: 'paused' },
-    intoNextDay: 'into the next day',
-    dayShare: '{{duration}} on this day',
+    left: 'Left {{amount}}',
+    right: 'Right {{amount}}',
+    topUp: { plain: 'Top-up', formula: 'Formula top-up', breast_milk: 'Breast milk top-up' },
+    timer: { running: 'Nursing now', paused: 'Paused' },
     endedBy: 'ended by {{name}}',
     updateForMore: 'Update the app to see more',
+    nursing: 'Nursing',
+    hours: '{{h}} h',
+    until: 'until {{time}}',
+    overnight: '{{from}}–{{to}} · {{length}}',
   },
 
   history: {
     all: 'All',
     jump: 'Jump to a date',
     latest: 'Back to the latest',
-    wet: '{{n}} wet',
-    dirty: '{{n}} dirty',
     nursingTotal: '{{duration}} nursing',
-    solidsTotal: '{{amount}} solids',
     pumpedTotal: '{{amount}} pumped',
     sleepTotal: '{{duration}} asleep',
     awake: 'Awake {{duration}}',
-    search: 'Search notes and medicines',
-    searchHint: 'Note, medicine',
+    search: 'Search the log',
+    searchHint: 'Bath, a note…',
     endSearch: 'Close the search',
     notFoundTitle: 'Nothing found',
-    notFoundMessage: 'Try fewer words from a note or a medicine’s name.',
+    notFoundMessage:
+      'Try fewer words. You can search for a kind, a medicine, a dose, a food or a note.',
     emptyTitle: 'No entries here',
     emptyMessage: 'What you log on Home appears here, day by day.',
-    emptyFiltered: 'Try another type or a later date.',
+    emptyFiltered: 'Try another type or kind.',
+    diapers: { wet: '{{n}} wet', dirty: '{{n}} dirty', both: '{{n}} wet and dirty' },
+    highestTemperature: 'highest {{amount}}',
   },
 
   deleted: {
@@ -360,6 +426,14 @@ export default withDrafts('en', {
     separate: 'Separate',
     emptyTitle: 'Nothing to review',
     emptyMessage: 'No entry looks as if it was logged twice.',
+    moved: {
+      question:
+        'The last import has one of these in place of the other. Was it corrected in the other app?',
+      earlier: 'Imported before · {{day}}',
+      later: 'Imported last · {{day}}',
+      keepOnly: 'Keep only this one',
+      kept: 'The other is in Recently deleted',
+    },
   },
 
   sharing: {
@@ -450,6 +524,7 @@ export default withDrafts('en', {
     merge: 'Add them and join',
     without: 'Join without them',
     waitingTitle: 'Finishing your join',
+    sharedBy: 'Shared by {{name}}',
   },
 
   import: {
@@ -468,11 +543,11 @@ export default withDrafts('en', {
     from: 'From {{apps}}',
     nursing: 'Nursing',
     questions: {
-      child: 'Whose records do you want?',
       order: 'Which comes first in the dates?',
       volume_unit: 'What are the amounts in?',
       weight_unit: 'What are the weights in?',
       length_unit: 'What are height and head size in?',
+      encoding: 'Which of these is written correctly?',
     },
     orders: { day_first: 'The day', month_first: 'The month' },
     inFile: 'The file says {{value}}',
@@ -480,7 +555,7 @@ export default withDrafts('en', {
     addThem: 'Add the records',
     newLog: 'About your baby',
     effect:
-      'Nothing is doubled, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo it on Home.',
+      'What was imported before is not added again, and none of your edits is overwritten. Times with no time zone are read in this phone’s. You can undo the import in Settings for 30 days.',
     nothingNew: 'There is nothing to add.',
     beforeBirth: 'Some of these are from before {{baby}} was born. Is it the same baby?',
     moreUnread: 'Other files that were not read: {{n}}',
@@ -505,9 +580,7 @@ export default withDrafts('en', {
     },
     refusals: {
       unknown_format:
-        '{{name}} is not an export that this app can read. Its columns must keep their names.',
-      not_utf8:
-        '{{name}} is not UTF-8 text. If it is from a spreadsheet, save it again as “CSV UTF-8”.',
+        '{{name}} is not an export that this app knows. If it is one that you edited, choose the original.',
       spreadsheet: '{{name}} is in an office app’s own format. Save it again as “CSV UTF-8”.',
       empty: '{{name}} has no records in it.',
       broken_zip: '{{name}} could not be unzipped. It may be damaged, or have a password.',
@@ -520,11 +593,26 @@ export default withDrafts('en', {
       too_many_rows: 'That is more than {{limit}} rows. Import it in parts.',
       too_many_files: 'That is more than {{limit}} files. Import them in parts.',
       not_read: 'The files could not be opened. Try choosing them again.',
+      not_text:
+        '{{name}} is not text: it may be a photo, or an app’s backup. Choose an exported CSV, text or zip file.',
+      long_row:
+        'Row {{row}} of {{name}} has more than {{limit}} characters. A quotation mark that is never closed can cause that.',
+      long_cell: 'A cell in row {{row}} of {{name}} has more than {{limit}} characters.',
+      too_many_names: 'The files name more than {{limit}} children. Choose one family’s export.',
+      too_many_empty_rows: 'That is more than {{limit}} empty rows. Delete them, and try again.',
     },
-    undoTitle: 'Undo the import?',
-    undoMessage:
-      'Its records are taken out of the log, except any that were edited since. You can import the files again.',
-    undone: 'Import undone',
+    children: {
+      whose: 'Who is “{{name}}” in these files?',
+      whoseUnnamed: 'Whose are the records that name no child?',
+      new: 'A new child',
+      nobody: 'Leave out',
+      done: 'Continue with this child',
+    },
+    otherChild: 'The files say {{name}}, and the records would be {{baby}}’s. Is it the same baby?',
+    correct: 'Correct {{records}}',
+    corrected: 'Corrects {{records}} from an earlier import.',
+    moved:
+      '{{records}} may be here already, at another time or as another kind. Home will offer a review.',
   },
 
   merge: {
@@ -562,13 +650,6 @@ export default withDrafts('en', {
     without: 'Keep them apart',
     proceed: 'Continue',
     cancel: 'Don’t sign in',
-    undo: {
-      section: 'Last merge',
-      row: 'Undo the merge',
-      title: 'Undo the merge?',
-      message:
-        'What it brought ({{counts}}) leaves this log, for everyone in it, and is set aside on this phone. You can add it again from Settings.',
-    },
     who: {
       title: 'Whose email is this?',
       named: {
@@ -605,6 +686,15 @@ export default withDrafts('en', {
         title: 'Add your earlier log?',
         message: '{{email}} had a log of its own before {{baby}}’s shared one.',
       },
+    },
+    children: {
+      names: '{{others}} and {{last}}',
+      which: 'Which child is {{baby}}, born {{born}}?',
+      born: '{{baby}}, born {{born}}',
+      another: 'Another child',
+      choose: 'Choose one to add these records.',
+      asAnother: 'Add as another child',
+      added: '{{baby}} is added to the log as another child.',
     },
   },
 
@@ -666,6 +756,8 @@ export default withDrafts('en', {
       proceed: 'I’m the owner',
     },
     other: 'Other email',
+    earlierLog:
+      'An earlier log of yours is on the server. Settings offers it once you start or join a log.',
   },
 
   account: {
@@ -736,6 +828,7 @@ export default withDrafts('en', {
       set_aside:
         'Your earlier records are set aside. You can add, export or delete them in Settings.',
       link_email: 'Link an email to get the log back on a new phone.',
+      corrected: 'Imported corrections.',
     },
   },
 
@@ -756,6 +849,7 @@ export default withDrafts('en', {
     deleteMessageOnServer:
       'This erases {{records}} from this phone and from the server for good. The log in use is not changed.',
     deleted: 'The earlier log was deleted',
+    nameWithDays: '{{baby}}’s log of {{days}}',
   },
 
   signOut: {
@@ -767,10 +861,12 @@ export default withDrafts('en', {
     empty:
       'This phone is cleared. Its log has no records and is not on the server, so signing in as {{email}} does not bring it back.',
     unsentTitle: 'Signing out would lose {{records}}',
-    unsent: 'Not on the server yet: {{records}}',
+    unsent: 'Not sent yet: {{records}}',
     setAside: 'Set aside: {{records}}',
     lost: 'Signing out erases these from this phone, and signing in does not bring them back.',
     discard: 'Discard and sign out',
+    unchecked:
+      'This phone is no longer signed in, so it can’t check that the server still has what it sent. To be sure, export it, or first sign in as {{email}}.',
   },
 
   phones: {
@@ -778,10 +874,12 @@ export default withDrafts('en', {
     several: 'Signed in on {{n}} phones',
     signOutOthers: 'Lost one? Sign the others out',
     title: 'Sign out your other phones?',
-    message:
-      'They get nothing new and can change nothing, until someone signs in as {{email}} on them. What is already on them stays there.',
     action: 'Sign them out',
     done: 'Your other phones are signed out',
+    effect:
+      'They get nothing new and can change nothing, until someone signs in as {{email}} on them.',
+    kept: 'What is already on them stays there.',
+    invite: 'An invite code that you made stops working too.',
   },
 
   deleteAccount: {
@@ -810,7 +908,7 @@ export default withDrafts('en', {
 
   reports: {
     period: 'Period',
-    periods: { day: 'Day', week: '7 days' },
+    periods: { day: 'Day', week: '7 days', pattern: 'Pattern' },
     steps: { earlier: 'Earlier', later: 'Later' },
     range: '{{from}} – {{to}}',
     figures: {
@@ -820,13 +918,11 @@ export default withDrafts('en', {
       volumeMl: 'Feed volume',
     },
     times: '{{n}}',
-    average: 'Daily average over {{days}}',
-    averageSoFar: 'Daily average over {{days}}, with today so far',
+    average: 'Daily averages over {{days}}',
+    averageSoFar: 'Averages over {{days}}, with today so far',
     todaySoFar: 'Today so far',
-    soFar: 'so far',
     valueSoFar: '{{value}} so far',
     jump: 'Jump to a date',
-    countsAtEnd: 'A sleep counts on the day it ends',
     noSleepEnded: 'no sleep ended',
     nightHours: 'Between 10 pm and 7 am',
     withoutAmount: 'Not counting {{feeds}} with no amount',
@@ -834,6 +930,12 @@ export default withDrafts('en', {
     beforeFirstEntry: 'before the first entry',
     emptyTitle: 'Nothing to report yet',
     emptyMessage: 'Log a feed or a sleep on Home, and its totals appear here.',
+    fullDays: 'Full days only: {{value}}',
+    inHours: 'Hours',
+    countsWhole: 'Not cut at midnight',
+    noneEnded: 'No sleep ended on this day',
+    stillAsleep: 'So far: still asleep',
+    beforeMidnight: 'With {{duration}} before midnight',
   },
 
   growth: {
@@ -853,13 +955,19 @@ export default withDrafts('en', {
     noTables:
       'This copy of the app was built without WHO’s tables, so it shows no curves or percentiles.',
     chart: '{{measure}} by age, a chart of {{measurements}}',
-    ageAxis: 'Age in months',
     curve: 'P{{percentile}}',
     credit: 'Curves: WHO Child Growth Standards\n© World Health Organization',
     emptyTitle: 'No measurements yet',
     emptyMessage: 'Add a weight, height or head size to see it on WHO’s growth curves.',
     deleteTitle: 'Delete this measurement?',
     deleteMessage: 'It goes from the charts, for everyone who shares this log.',
+    ageIn: { days: 'Age in days', months: 'Age in months' },
+    sinceLast: '{{change}} since {{date}}',
+    fromBirth: '{{change}} ({{percent}}%) from birth',
+    addBirthWeight: 'Add a weight on the birth date to see the change from it.',
+    atAge: 'Age from birth:\n{{age}}',
+    atCorrectedAge: 'Corrected age:\n{{age}}',
+    beforeDueDate: 'No corrected age before the due date',
   },
 
   ads: { placeholder: 'Ad' },
@@ -878,6 +986,7 @@ export default withDrafts('en', {
       entries: 'Feeds, diapers, sleep and notes',
       measurements: 'Height, weight and head',
     },
+    logging: 'Logging',
   },
 
   sounds: {
@@ -890,7 +999,7 @@ export default withDrafts('en', {
       ocean: 'Ocean',
       lullaby: 'Lullaby',
     },
-    timer: 'Sleep timer',
+    timer: 'Sleep timer, in minutes',
     timerOff: 'Off',
     minutes: '{{n}} min',
     volume: 'Volume',
@@ -947,7 +1056,7 @@ export default withDrafts('en', {
       sending: 'They are saved on this phone, and on their way.',
       saved: 'Every record is on this phone and on the server.',
     },
-    notShared: 'Not on the server yet',
+    notShared: 'Not backed up or shared',
     received: '{{received}} of {{total}}',
     wait: '{{records}} to send',
     neverSynced: 'Not synced yet',
@@ -970,14 +1079,12 @@ export default withDrafts('en', {
       notice: '{{progress}}. Some records are not here yet.',
       reports: 'The figures will show once all of the log is on this phone.',
       growth: 'Any measurements will show as they arrive.',
-      exportTitle: 'The log is still coming down',
+      exportTitle: 'This phone has only part of the log',
       export:
-        'Not all of it is on this phone yet, so the file may lack records. Wait until it has arrived to export everything.',
+        'The file will lack the records that have not arrived. If they are still coming down, wait to export everything.',
       exportAnyway: 'Export this part',
+      cutShort: 'Sharing ended before all of the log had arrived, so this copy lacks some records.',
     },
-    clash:
-      '{{record}} was changed on two phones in ways that can’t both hold. The later change was kept.',
-    check: 'Check',
     share: 'Share the log',
     toFix: 'To fix',
     toFixNotice: '{{records}} could not be shared. Everything else still syncs.',
@@ -990,6 +1097,148 @@ export default withDrafts('en', {
       'This phone’s clock is {{duration}} fast, so new entries get the wrong time. Set the time to automatic in the phone’s settings.',
     clockSlow:
       'This phone’s clock is {{duration}} slow, so new entries get the wrong time. Set the time to automatic in the phone’s settings.',
+    stops: {
+      server_outdated: 'The server needs an update. Until then, what you log stays on this phone.',
+      bulk_waits: 'A large upload goes on within the hour. What you log now is sent at once.',
+      bulk_full: 'The server has no room for a large upload. What you log now is sent at once.',
+    },
+  },
+
+  privacy: { policy: 'Privacy policy', deleting: 'How deleting an account works' },
+
+  summary: {
+    title: 'At a glance',
+    inLastDay: 'Doses in the last 24 h: {{n}}',
+    nothing: 'No doses or temperatures in the last week.',
+  },
+
+  children: {
+    add: 'Add a child',
+    added: '{{name}} is added. Switch between children on Home.',
+    away: 'Put away, born {{date}}',
+    anotherTitle: 'Is this another child?',
+    anotherMessage:
+      'You changed both the name and the birth date. This profile holds everything logged for {{name}}.',
+    addInstead: 'Add as another child',
+    correct: 'Correct this profile',
+    putAway: 'Put away',
+    putAwayDetail: 'Off Home, with every record kept',
+    putAwayQuestion: 'Put away {{name}}’s profile?',
+    putAwayMessage:
+      'It is put away for everyone who shares this log. Every record stays, and you can bring it back in Settings.',
+    bringBack: 'Bring back to Home',
+    delete: 'Delete this profile',
+    deleteQuestion: 'Delete {{name}}’s profile?',
+    deleteMessage:
+      'This phone has no records of this child. If your partner has logged some, the profile comes back with them.',
+    partnerBehind: 'Your partner’s app shows only {{name}}. Ask them to update it.',
+    serverBehind: 'Stays on this phone until the server is updated',
+  },
+
+  crossed: {
+    title: 'Changed while you were typing',
+    message: 'The log now says:',
+    value: '{{label}}: {{value}}',
+    empty: 'none',
+    keep: 'Keep that',
+    replace: 'Replace it with mine',
+  },
+
+  pattern: {
+    keys: { sleep: 'Sleep', feed: 'Feed', solids: 'Solids' },
+    usuallyAwake: 'Usually awake {{duration}} between sleeps',
+    columns: {
+      feeds: 'Feeds',
+      volumeMl: '{{unit}}',
+      nursingMs: 'Nursing',
+      solids: 'Solids',
+      diapers: 'Diapers',
+      wetDiapers: 'Wet',
+      dirtyDiapers: 'Dirty',
+      sleepMs: 'Sleep',
+      pumpedMl: 'Pumped {{unit}}',
+      highestTemperatureC: 'Max {{unit}}',
+    },
+    figures: {
+      feeds: 'feeds {{value}}',
+      volumeMl: 'volume {{value}}',
+      nursingMs: 'nursing {{value}}',
+      solids: 'solids {{value}}',
+      diapers: 'diapers {{value}}',
+      wetDiapers: 'wet {{value}}',
+      dirtyDiapers: 'dirty {{value}}',
+      sleepMs: 'sleep {{value}}',
+      pumpedMl: 'pumped {{value}}',
+      highestTemperatureC: 'highest {{value}}',
+    },
+    average: 'Average',
+    averageOf: 'Average of {{days}}',
+    averageNote: 'Today is not over yet. The average is of {{days}}.',
+    noAverage: 'The average appears after a full day of logging.',
+    line: '{{name}}: {{words}}',
+    nothing: 'no figures',
+    noSleepOrFeed: 'no sleep or feed logged',
+    span: '{{from}} to {{to}}',
+    spoken: {
+      sleeps: 'Asleep {{times}}.',
+      feeds: 'Feeds at {{times}}.',
+      solids: 'Solids at {{times}}.',
+    },
+    share: {
+      label: 'Share as text',
+      copied: 'Copied. Paste it into a message.',
+      failed: 'Could not share. Try again.',
+      baby: '{{name}}, born {{born}}',
+      soFar: '{{date}}, so far',
+      medicines: 'Medicines given',
+      doses: '{{n}} doses, from {{first}} to {{last}}',
+      measurements: 'Latest measurements',
+    },
+  },
+
+  steps: {
+    title: 'Recent merges and imports',
+    undo: { merged: 'Undo a merge', imported: 'Undo an import' },
+    undoTitle: { merged: 'Undo the merge?', imported: 'Undo the import?' },
+    undone: { merged: 'Merge undone', imported: 'Import undone' },
+    nothingNew: 'Nothing was new',
+    going: {
+      one: '{{n}} record leaves this log, for everyone in it.',
+      other: '{{n}} records leave this log, for everyone in it.',
+    },
+    reverted: {
+      one: '{{n}} record goes back to what it said before.',
+      other: '{{n}} records go back to what they said before.',
+    },
+    staying: {
+      one: '{{n}} record stays. A parent has changed or relied on it since, or another merge or import brought it too.',
+      other:
+        '{{n}} records stay. A parent has changed or relied on them since, or another merge or import brought them too.',
+    },
+    afterwards: {
+      merged: 'What leaves is set aside on this phone. You can add it again from Settings.',
+      imported: 'You can import the files again.',
+    },
+    childrenAdded: 'New in this log: {{names}}.',
+    nothingGoes: 'No record leaves this log now.',
+    childrenGo:
+      '{{names}} came with it. A child goes too, unless a record stays or the profile was edited.',
+    stillInLog:
+      'This deletes the set-aside copy of {{records}}. They were once added to a log. Hidden copies, with their notes, stay in that log, on the server and on each of its phones, until it is deleted.',
+  },
+
+  versions: {
+    title: 'Earlier versions',
+    replaced: 'Replaced: {{when}}',
+    restored: 'Restored',
+    born: 'born {{date}}',
+    due: 'due {{date}}',
+  },
+
+  clash: {
+    changed: '{{record}} was changed on two phones.\nKept: {{kept}}\nThe other: {{other}}',
+    deleted: '{{record}} was deleted on one phone, and changed on another to: {{other}}',
+    useOther: 'Use the other',
   },
 
   stopped: {
@@ -1104,7 +1353,8 @@ export default withDrafts('en', {
     invalid_request: 'The server did not understand this. The app may need an update.',
     not_found: 'The server does not offer this. It may need an update.',
     body_too_large: 'This is too large for the server.',
-    log_full: 'This log is full on the server. New entries are saved on this phone only.',
+    log_full:
+      'This log is full on the server. Ask whoever runs the server to raise the log’s limit. Until then, new entries are saved on this phone only.',
     too_many_records: 'These are too many records to send at once.',
     date_before_birth: 'This date is before the baby’s birth.',
     pounds_not_whole: 'Enter whole pounds here, and the ounces in their own box.',
@@ -1114,5 +1364,20 @@ export default withDrafts('en', {
     not_exported: 'The file could not be made. Check this phone’s storage, and try again.',
     not_played: 'The sound could not be played. Please try again.',
     sync_failed: 'Something went wrong while syncing. The app keeps trying, and loses nothing.',
+    sides_differ: 'Left and right do not add up to the amount.',
+    sides_too_much: 'Left and right together are too much for one pumping.',
+    child_exists: 'The log already has this child.',
+    due_date_far: 'This is too far from the birth date. Check both dates.',
+    server_outdated:
+      'The server is too old for this app. Ask whoever runs it to update it. You can keep logging on this phone.',
+    bulk_waits:
+      'The server takes only so many records an hour, so the rest of a large upload follows by itself. What you log now is sent at once.',
+    bulk_full:
+      'This log is nearly full on the server, so the rest of a large upload stays on this phone. Ask whoever runs the server to raise the log’s limit. What you log now is sent at once.',
+    too_many_children: 'This log has as many children as the server can hold.',
+    child_has_records: 'Only a child with no records can be deleted.',
+    first_child: 'The log’s first child can be put away, but not deleted.',
+    last_child: 'One child has to stay on Home.',
+    children_full: 'A log can hold six children.',
   },
-});
+};

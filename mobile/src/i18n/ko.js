@@ -1,7 +1,5 @@
-import { withDrafts } from './drafts/index.js';
-
 // `{{name, 이/가}}` is a parent's name with that particle: see index.js.
-export default withDrafts('ko', {
+export default {
   appName: '베이비로그',
 
   languages: { en: 'English', ko: '한국어' },
@@ -41,6 +39,9 @@ export default withDrafts('ko', {
     dayWithYear: 'yyyy년 M월 d일 (EEE)',
     monthAndDay: 'M월 d일',
     weekday: 'EEE',
+    shortDay: 'd일(EEE)',
+    hour12: 'a h시',
+    hour24: 'H시',
   },
 
   time: {
@@ -70,6 +71,8 @@ export default withDrafts('ko', {
     feeds: { one: '수유 {{n}}회', other: '수유 {{n}}회' },
     bottles: { one: '젖병 수유 {{n}}회', other: '젖병 수유 {{n}}회' },
     diapers: { one: '기저귀 {{n}}회', other: '기저귀 {{n}}회' },
+    solids: { one: '이유식 {{n}}회', other: '이유식 {{n}}회' },
+    fullDays: { one: '온전히 기록한 {{n}}일', other: '온전히 기록한 {{n}}일' },
   },
 
   units: {
@@ -117,7 +120,7 @@ export default withDrafts('ko', {
     intro: '한 번만 누르면 기록돼요. 인터넷도 가입도 필요 없어요.',
     start: '기록 시작하기',
     haveCode: '초대 코드를 받았어요',
-    haveLog: '기존 기록 불러오기',
+    haveLog: '쓰던 계정으로 로그인',
   },
 
   profile: {
@@ -131,6 +134,9 @@ export default withDrafts('ko', {
     who: '내 호칭 (선택)',
     ownName: '이름 직접 입력',
     colour: '내 색상',
+    dueDate: '출산 예정일',
+    dueDateHint: '선택 사항이에요. 3주 이상 일찍 태어났다면 교정 연령 백분위도 보여 드려요.',
+    clearDueDate: '출산 예정일 지우기',
   },
 
   types: { feed: '수유', diaper: '기저귀', sleep: '수면', other: '기타', unknown: '기록' },
@@ -198,36 +204,68 @@ export default withDrafts('ko', {
     isAsleep: '네',
     wokeAt: '{{time}}에 깼어요',
     timer: {
-      running: '수유 중',
-      paused: '잠시 멈춤',
       switch: '방향 바꾸기',
-      pause: '일시정지',
+      pause: '멈춤',
       resume: '계속',
       topUp: '보충',
       toppedUp: '보충 완료',
+      minutes: '{{m}}분 {{s}}초',
+      beside: { breast_left: '왼쪽 {{duration}}', breast_right: '오른쪽 {{duration}}' },
+      forgotten: '아직 수유 중인가요? {{time}} 수유의 타이머가 켜져 있어요.',
+      still: '네',
+      enterLength: '수유 시간 입력',
+      unknown: '모르겠어요',
     },
     medicine: {
-      counted: '{{dose}} · 24시간 동안 {{n}}회',
       repeated: '이미 투약했어요: {{dose}}',
-      doubt: '동기화 전이라 {{name, 의}} 투약이 빠졌을 수 있어요.',
+      doubt: '{{name, 의}} 최근 투약이 빠졌을 수 있어요',
+      today: '오늘 {{n}}회',
+      notToday: '오늘은 아직',
+      last: '마지막 투약: {{dose}}',
+      twice: '{{name}} {{duration}} 간격으로 두 번 투약',
     },
     handover: {
       since: '{{time}}부터 {{name, 의}} 기록:',
       sinceYesterday: '어제 {{time}}부터 {{name, 의}} 기록:',
       asleep: '수면 {{duration}}',
-      dismiss: '요약 닫기',
+      dismiss: '확인했어요',
     },
     sleepEnded: '{{duration}} 잤어요',
     endedBy: '{{name, 이/가}} 방금 수면 기록을 끝냈어요. 새로 시작하려면 한 번 더 눌러 주세요.',
     alreadyEnded: '수면 기록이 방금 끝났어요. 새로 시작하려면 한 번 더 눌러 주세요.',
     undone: '되돌렸어요',
     undoTitle: '그래도 되돌릴까요?',
-    undoMessage: '그사이 공동양육자가 이 기록을 수정했어요.',
+    undoMessage: '그사이 이 기록이 수정됐어요.',
     staleSleep: '{{when}}에 시작한 수면 기록이 아직 끝나지 않았어요.',
     sharing: '공유',
     invite: '공동양육자 초대',
     emptyTitle: '오늘은 아직 기록이 없어요',
     emptyMessage: '버튼을 누르면 바로 저장돼요. 자세한 내용은 나중에 적어도 돼요.',
+    lastSolids: '마지막 이유식 {{ago}}',
+    lastMilk: '마지막 수유 {{ago}}',
+    milkAndSolids: '{{milk}}회, 이유식 {{solids}}회',
+    feverHint: '{{amount}}, {{ago}}',
+    pumpedHint: '유축 {{ago}}',
+    carriedOn: '{{time}} 수유를 이어서 기록해요',
+    chipKept: '그사이 수정된 기록이라 그대로 뒀어요',
+    sleepsEnded: '수면 기록을 끝냈어요',
+    moreChips: '더 보기',
+    begunBy: '{{name, 이/가}} 방금 수면 기록을 시작했어요. 끝내려면 한 번 더 눌러 주세요.',
+    alreadyBegun: '수면 기록이 방금 시작됐어요. 끝내려면 한 번 더 눌러 주세요.',
+    children: {
+      label: '아이',
+      of: '{{name}}: {{words}}',
+      fed: '수유 {{ago}}',
+      hadSolids: '이유식 {{ago}}',
+      noFeed: '수유 기록 없음',
+      also: '+ {{name}}도',
+      move: '{{name}}에게 옮기기',
+      twice: '생년월일이 같은 {{name}} 프로필이 두 개 있어요.',
+      makeOne: '하나로 합치기',
+      makeOneTitle: '한 아이로 합칠까요?',
+      makeOneMessage:
+        '두 프로필의 기록이 {{name}} 프로필 하나에 모이고, 되돌릴 수 없어요. 서로 다른 아이라면 한쪽 이름을 바꿔 주세요.',
+    },
   },
 
   entry: {
@@ -246,6 +284,10 @@ export default withDrafts('ko', {
       started_at: '시각',
       ended_at: '종료',
       note: '메모',
+      food: '음식',
+      left_ml: '왼쪽',
+      right_ml: '오른쪽',
+      top_up_milk: '보충 내용물',
     },
     kind: '종류',
     start: '시작',
@@ -259,8 +301,6 @@ export default withDrafts('ko', {
     guessedDay: '짐작한 날짜: {{day}}. 다르면 날짜를 눌러 바꿔 주세요.',
     minutesEarlier: '{{m}}분 앞당기기',
     asleep: '자는 중',
-    until: '{{time}}까지',
-    fromDayBefore: '전날부터',
     needsEnd: '종료 시각이 필요해요',
     addEnd: '종료 시각 입력',
     endNow: '지금 종료',
@@ -285,38 +325,64 @@ export default withDrafts('ko', {
     deleted: '기록을 삭제했어요',
     deletedMeanwhile: '삭제된 기록이에요. 수정하면 복구돼요.',
     notFound: '기록을 찾을 수 없어요',
+    lastSide: '마지막으로 먹인 쪽: {{side}}',
+    sideUnknown: '어느 쪽인지 모르는 모유 수유예요.',
+    otherDay: '바꾸기: {{when}}',
+    recordedByYou: '내가 기록했어요',
+    recentFoods: '최근에 먹은 음식',
+    addToDay: '날짜: {{day}}. 시각은 다음 화면에서 정해요.',
+    addAnother: '완료하고 이어서 추가',
+    more: '더 보기',
+    whose: '어느 아이의 기록',
+    notMoved: '{{name}}의 수면이 이미 진행 중이어서 옮기지 못했어요.',
+    moved: '{{name}}의 기록으로 옮겼어요.',
+    saved: '저장했어요: {{what}} · {{when}}',
+    discard: '작성 취소',
+    discardTitle: '작성을 취소할까요?',
+    secondTitle: '{{name}} 기록을 따로 추가할까요?',
+    secondMessage:
+      '따로 추가하면 지금의 ‘{{what}}’ 기록은 그대로 남아요. 바꾸면 맞지 않는 내용은 지워져요.',
+    addSecond: '따로 추가',
+    replace: '이 기록 바꾸기',
+    changedMeanwhile:
+      '다른 휴대폰에서 입력했어요: {{values}}. 완료하면 내가 입력한 내용으로 저장돼요.',
+    useTheirs: '그 내용 쓰기',
+    becameAnother:
+      '다른 휴대폰에서 ‘{{what}}’ 기록으로 바꿨어요. 내가 입력한 내용은 따로 저장돼요.',
+    goneMeanwhile: '더 이상 없는 기록이에요. 완료하면 새 기록으로 추가돼요.',
   },
 
   row: {
-    left: '왼쪽 {{duration}}',
-    right: '오른쪽 {{duration}}',
-    topUp: '보충 {{amount}}',
+    left: '왼쪽 {{amount}}',
+    right: '오른쪽 {{amount}}',
+    topUp: { plain: '보충', formula: '분유 보충', breast_milk: '유축 모유 보충' },
     timer: { running: '수유 중', paused: '일시정지' },
-    intoNextDay: '다음 날로 이어짐',
-    dayShare: '이날 {{duration}}',
     endedBy: '종료: {{name}}',
     updateForMore: '앱을 업데이트하면 자세히 보여요',
+    nursing: '모유',
+    hours: '{{h}}시간',
+    until: '{{time}}까지',
+    overnight: '{{from}}–{{to}} · {{length}}',
   },
 
   history: {
     all: '전체',
     jump: '날짜로 이동',
     latest: '최근 기록으로',
-    wet: '소변 {{n}}회',
-    dirty: '대변 {{n}}회',
     nursingTotal: '모유 {{duration}}',
-    solidsTotal: '이유식 {{amount}}',
     pumpedTotal: '유축 {{amount}}',
     sleepTotal: '수면 {{duration}}',
     awake: '깨어 있던 시간 {{duration}}',
-    search: '메모와 약 이름 검색',
-    searchHint: '메모 또는 약 이름',
+    search: '기록 검색',
+    searchHint: '목욕, 약, 메모…',
     endSearch: '검색 닫기',
     notFoundTitle: '검색 결과가 없어요',
-    notFoundMessage: '메모나 약 이름의 일부만 입력해 보세요.',
+    notFoundMessage: '더 짧게 입력해 보세요. 종류, 약 이름, 용량, 음식, 메모를 찾을 수 있어요.',
     emptyTitle: '기록이 없어요',
     emptyMessage: '홈에서 남긴 기록이 날짜별로 여기에 모여요.',
-    emptyFiltered: '다른 종류나 날짜를 골라 보세요.',
+    emptyFiltered: '다른 종류를 골라 보세요.',
+    diapers: { wet: '소변 {{n}}회', dirty: '대변 {{n}}회', both: '소변 + 대변 {{n}}회' },
+    highestTemperature: '최고 체온 {{amount}}',
   },
 
   deleted: {
@@ -355,6 +421,13 @@ export default withDrafts('ko', {
     separate: '다시 나누기',
     emptyTitle: '확인할 기록이 없어요',
     emptyMessage: '중복으로 보이는 기록이 없어요.',
+    moved: {
+      question: '나중에 가져온 파일에는 둘 중 하나만 있어요. 다른 앱에서 고친 기록인가요?',
+      earlier: '먼저 가져온 기록 · {{day}}',
+      later: '나중에 가져온 기록 · {{day}}',
+      keepOnly: '이 기록만 남기기',
+      kept: '다른 기록은 최근 삭제한 기록에 있어요',
+    },
   },
 
   sharing: {
@@ -441,6 +514,7 @@ export default withDrafts('ko', {
     merge: '기록 합치고 참여하기',
     without: '합치지 않고 참여하기',
     waitingTitle: '참여를 마무리하는 중',
+    sharedBy: '{{name, 의}} 초대',
   },
 
   import: {
@@ -459,11 +533,11 @@ export default withDrafts('ko', {
     from: '{{apps}} 기록',
     nursing: '모유',
     questions: {
-      child: '어느 아이의 기록을 가져올까요?',
       order: '날짜에서 무엇이 먼저인가요?',
       volume_unit: '수유량의 단위는 무엇인가요?',
       weight_unit: '몸무게의 단위는 무엇인가요?',
       length_unit: '키와 머리둘레의 단위는 무엇인가요?',
+      encoding: '글자가 깨지지 않은 것은 어느 쪽인가요?',
     },
     orders: { day_first: '일이 먼저', month_first: '월이 먼저' },
     inFile: '파일에 적힌 값: {{value}}',
@@ -471,9 +545,9 @@ export default withDrafts('ko', {
     addThem: '기록 추가',
     newLog: '아기 정보를 알려 주세요',
     effect:
-      '같은 기록은 두 번 추가하지 않고, 수정한 내용도 그대로 둬요. 시간대가 없는 시각은 이 휴대폰의 시간대로 읽어요. 홈에서 되돌릴 수 있어요.',
+      '전에 가져온 기록은 다시 추가하지 않고, 직접 수정한 내용도 그대로 둬요. 시간대가 없는 시각은 이 휴대폰의 시간대로 읽어요. 30일 동안 설정에서 되돌릴 수 있어요.',
     nothingNew: '추가할 기록이 없어요.',
-    beforeBirth: '{{baby}}의 생년월일보다 이른 기록이 있어요. 같은 아기가 맞나요?',
+    beforeBirth: '{{baby}}의 생년월일보다 이른 기록이 있어요. 같은 아이가 맞나요?',
     moreUnread: '읽지 못한 파일이 {{n}}개 더 있어요.',
     leftOut: '가져오지 않는 항목',
     changed: '바꿔서 가져오는 항목',
@@ -496,9 +570,7 @@ export default withDrafts('ko', {
     },
     refusals: {
       unknown_format:
-        '{{name}} 파일은 이 앱에서 읽을 수 있는 형식이 아니에요. 열 이름은 내보낸 그대로여야 해요.',
-      not_utf8:
-        '{{name}} 파일은 UTF-8 텍스트가 아니에요. 스프레드시트에서 저장했다면 ‘CSV UTF-8’ 형식으로 다시 저장해 주세요.',
+        '{{name}} 파일은 이 앱에서 읽을 수 있는 형식이 아니에요. 내보낸 파일을 고쳤다면 원본을 선택해 주세요.',
       spreadsheet:
         '{{name}} 파일은 오피스 앱 전용 형식이에요. ‘CSV UTF-8’ 형식으로 다시 저장해 주세요.',
       empty: '{{name}} 파일에 기록이 없어요.',
@@ -511,11 +583,26 @@ export default withDrafts('ko', {
       too_many_rows: '{{limit}}행을 넘을 수 없어요. 나눠서 가져와 주세요.',
       too_many_files: '파일은 {{limit}}개를 넘을 수 없어요. 나눠서 가져와 주세요.',
       not_read: '파일을 열지 못했어요. 다시 선택해 주세요.',
+      not_text:
+        '{{name}} 파일은 텍스트 파일이 아니에요. 사진이나 앱의 백업 파일일 수 있어요. 내보낸 CSV, 텍스트, 압축 파일을 선택해 주세요.',
+      long_row:
+        '{{name}} 파일 {{row}}행이 {{limit}}자를 넘어요. 닫지 않은 따옴표 때문일 수도 있어요.',
+      long_cell: '{{name}} 파일 {{row}}행에 {{limit}}자를 넘는 칸이 있어요.',
+      too_many_names: '파일에 아이 이름이 {{limit}}개 넘게 있어요. 한 가족의 파일만 선택해 주세요.',
+      too_many_empty_rows: '빈 행이 {{limit}}개를 넘어요. 빈 행을 지우고 다시 선택해 주세요.',
     },
-    undoTitle: '가져오기를 되돌릴까요?',
-    undoMessage:
-      '가져온 기록을 빼고, 그 뒤에 수정한 기록은 남겨 둬요. 파일은 다시 가져올 수 있어요.',
-    undone: '가져오기를 되돌렸어요',
+    children: {
+      whose: '파일의 ‘{{name}}’ 기록은 누구의 것인가요?',
+      whoseUnnamed: '아이 이름이 없는 기록은 누구의 것인가요?',
+      new: '새 아이로 추가',
+      nobody: '가져오지 않기',
+      done: '이 아이로 계속하기',
+    },
+    otherChild: '파일에 있는 {{name}}의 기록을 {{baby}}의 기록으로 가져와요. 같은 아이가 맞나요?',
+    correct: '{{records}} 바로잡기',
+    corrected: '전에 가져온 {{records}}를 바로잡아요.',
+    moved:
+      '{{records}}는 시각이나 종류만 다르게 이미 있을 수 있어요. 가져온 뒤 홈에서 확인할 수 있어요.',
   },
 
   merge: {
@@ -544,7 +631,7 @@ export default withDrafts('ko', {
       '새로 쓰거나 고친 기록만 더해져요. 중복은 생기지 않고, 이 휴대폰에서 지운 기록도 함께 쓰는 기록에는 그대로 남아요.',
     otherName: '이름이 서로 달라요. 합치면 ‘함께 쓸 기록’의 이름을 써요.',
     otherBirthDate:
-      '생년월일이 서로 달라요. 같은 아기가 맞나요? 합치면 ‘함께 쓸 기록’의 생년월일을 써요.',
+      '생년월일이 서로 달라요. 같은 아이가 맞나요? 합치면 ‘함께 쓸 기록’의 생년월일을 써요.',
     ownBaby: '가져올 기록',
     sharedBaby: '함께 쓸 기록',
     nothingDeleted: '어느 쪽을 골라도 기록은 지워지지 않아요.',
@@ -553,13 +640,6 @@ export default withDrafts('ko', {
     without: '따로 보관하기',
     proceed: '계속',
     cancel: '로그인 취소',
-    undo: {
-      section: '최근에 합친 기록',
-      row: '합치기 되돌리기',
-      title: '합치기를 되돌릴까요?',
-      message:
-        '합친 내용({{counts}})이 함께 쓰는 사람의 기록에서도 빠지고, 이 휴대폰에 따로 보관돼요. 설정에서 다시 합칠 수 있어요.',
-    },
     who: {
       title: '누구의 이메일인가요?',
       named: {
@@ -598,6 +678,15 @@ export default withDrafts('ko', {
           '{{email}} 계정에 혼자 쓰던 기록이 있어요. 지금 함께 쓰는 {{baby}}의 기록에 합칠 수 있어요.',
       },
     },
+    children: {
+      names: '{{others}}, {{last}}',
+      which: '{{born}}생 {{baby}}, 어느 아이인가요?',
+      born: '{{born}}생 {{baby}}',
+      another: '다른 아이',
+      choose: '아이를 골라야 기록을 합칠 수 있어요.',
+      asAnother: '새 아이로 추가',
+      added: '{{baby}}의 기록은 새 아이로 따로 추가해요.',
+    },
   },
 
   email: {
@@ -612,7 +701,7 @@ export default withDrafts('ko', {
           '함께 쓸 기록은 이메일 계정으로 서버에 보관해요. 연결하면 초대 코드가 바로 나와요.',
       },
       newPhone: {
-        title: '기존 기록 불러오기',
+        title: '쓰던 계정으로 로그인',
         message: '연결해 둔 이메일을 입력해 주세요. 쓰던 휴대폰도 로그인이 유지돼요.',
       },
       again: {
@@ -662,6 +751,7 @@ export default withDrafts('ko', {
       proceed: '제가 관리자예요',
     },
     other: '다른 이메일',
+    earlierLog: '예전 기록은 서버에 있어요. 기록을 시작하거나 참여하면 설정에서 합칠 수 있어요.',
   },
 
   account: {
@@ -726,6 +816,7 @@ export default withDrafts('ko', {
       merged: '내 기록을 합쳤어요.',
       set_aside: '예전 기록은 따로 보관했어요. 설정에서 합치거나 내보내거나 삭제할 수 있어요.',
       link_email: '이메일을 연결하면 새 휴대폰에서도 이어 쓸 수 있어요.',
+      corrected: '고친 내용을 가져왔어요.',
     },
   },
 
@@ -738,13 +829,14 @@ export default withDrafts('ko', {
     message:
       '{{records}}를 {{current}}의 기록과 따로 보관하고 있어요. 합치면 함께 쓰는 사람에게도 보여요.',
     messageOtherBaby:
-      '{{born}}생 아기의 {{records}}예요. {{current}}의 생년월일과 달라요. 같은 아기일 때만 합쳐 주세요.',
+      '{{born}}생 아이의 {{records}}예요. {{current}}의 생년월일과 달라요. 같은 아이일 때만 합쳐 주세요.',
     merge: '기록 합치기',
     deleteTitle: '예전 기록을 삭제할까요?',
     deleteMessage: '{{records}}가 이 휴대폰에서 완전히 지워져요. 지금 쓰는 기록은 그대로예요.',
     deleteMessageOnServer:
       '{{records}}가 이 휴대폰과 서버에서 완전히 지워져요. 지금 쓰는 기록은 그대로예요.',
     deleted: '예전 기록을 삭제했어요',
+    nameWithDays: '{{baby}}의 {{days}} 기록',
   },
 
   signOut: {
@@ -756,10 +848,12 @@ export default withDrafts('ko', {
     empty:
       '이 휴대폰에는 기록이 없어요. 아기 정보는 서버에 없어서 {{email}} 계정으로 다시 로그인해도 돌아오지 않아요.',
     unsentTitle: '로그아웃하면 {{records}}가 사라져요',
-    unsent: '아직 서버에 없는 {{records}}',
+    unsent: '아직 보내지 못한 {{records}}',
     setAside: '따로 보관한 {{records}}',
     lost: '이 휴대폰에서 지워지고, 다시 로그인해도 돌아오지 않아요.',
     discard: '지우고 로그아웃',
+    unchecked:
+      '로그인이 풀려서 이미 보낸 기록이 잘 보관돼 있는지 확인할 수 없어요. 먼저 내보내거나 {{email}} 계정으로 다시 로그인하면 안전해요.',
   },
 
   phones: {
@@ -767,10 +861,11 @@ export default withDrafts('ko', {
     several: '휴대폰 {{n}}대에서 로그인 중',
     signOutOthers: '다른 휴대폰 모두 로그아웃',
     title: '다른 휴대폰을 모두 로그아웃할까요?',
-    message:
-      '{{email}} 계정으로 다시 로그인하기 전에는 새 기록을 받거나 기록을 바꿀 수 없어요. 그 휴대폰에 이미 있는 기록은 그대로 남아요.',
     action: '로그아웃',
     done: '다른 휴대폰을 모두 로그아웃했어요',
+    effect: '{{email}} 계정으로 다시 로그인하기 전에는 새 기록을 받거나 기록을 바꿀 수 없어요.',
+    kept: '그 휴대폰에 이미 있는 기록은 그대로 남아요.',
+    invite: '만들어 둔 초대 코드도 쓸 수 없게 돼요.',
   },
 
   deleteAccount: {
@@ -798,7 +893,7 @@ export default withDrafts('ko', {
 
   reports: {
     period: '기간',
-    periods: { day: '하루', week: '7일' },
+    periods: { day: '하루', week: '7일', pattern: '패턴' },
     steps: { earlier: '이전', later: '다음' },
     range: '{{from}} ~ {{to}}',
     figures: {
@@ -811,10 +906,8 @@ export default withDrafts('ko', {
     average: '하루 평균 ({{days}} 기준)',
     averageSoFar: '하루 평균 ({{days}} 기준, 오늘은 지금까지)',
     todaySoFar: '오늘 지금까지',
-    soFar: '현재',
     valueSoFar: '지금까지 {{value}}',
     jump: '날짜로 이동',
-    countsAtEnd: '수면은 깬 날의 기록으로 계산해요',
     noSleepEnded: '끝난 수면 없음',
     nightHours: '밤 10시부터 아침 7시까지',
     withoutAmount: '양을 적지 않은 {{feeds}} 제외',
@@ -822,6 +915,12 @@ export default withDrafts('ko', {
     beforeFirstEntry: '기록 시작 전',
     emptyTitle: '아직 통계가 없어요',
     emptyMessage: '홈에서 수유나 수면을 기록하면 여기에 모아서 보여 드려요.',
+    fullDays: '온전히 기록한 날만: {{value}}',
+    inHours: '단위: 시간',
+    countsWhole: '자정에서 나누지 않아요',
+    noneEnded: '이날 끝난 수면이 없어요',
+    stillAsleep: '아직 자는 중이에요',
+    beforeMidnight: '자정 전 {{duration}} 포함',
   },
 
   growth: {
@@ -833,7 +932,7 @@ export default withDrafts('ko', {
     fieldLabel: '{{measure}} ({{unit}})',
     date: '측정일',
     formHint: '측정한 항목만 입력해 주세요. 하나만 적어도 돼요.',
-    reading: '{{value}} · {{date}}',
+    reading: '{{value}} ({{date}})',
     notMeasured: '아직 기록이 없어요',
     pastTables: 'WHO 성장 곡선은 만 5세까지라서 백분위가 없어요.',
     beforeBirth:
@@ -841,13 +940,19 @@ export default withDrafts('ko', {
     beforeBirthMark: '생년월일보다 앞선 날짜',
     noTables: '이 앱에는 WHO 성장 기준표가 빠져 있어서 곡선과 백분위를 볼 수 없어요.',
     chart: '월령별 {{measure}} 그래프, {{measurements}}',
-    ageAxis: '월령 (개월)',
     curve: 'P{{percentile}}',
     credit: '곡선 출처: WHO 아동 성장 표준 © 세계보건기구',
     emptyTitle: '아직 성장 기록이 없어요',
     emptyMessage: '몸무게, 키, 머리둘레를 입력하면 WHO 성장 곡선 위에 보여 드려요.',
     deleteTitle: '이 성장 기록을 삭제할까요?',
     deleteMessage: '함께 쓰는 모든 휴대폰의 그래프에서 사라져요.',
+    ageIn: { days: '일령 (일)', months: '월령 (개월)' },
+    sinceLast: '{{date}}보다 {{change}}',
+    fromBirth: '출생 체중보다 {{change}} ({{percent}}%)',
+    addBirthWeight: '태어난 날짜로 몸무게를 입력하면 출생 체중과 비교해 드려요.',
+    atAge: '출생일 기준 {{age}}',
+    atCorrectedAge: '교정 연령 {{age}}',
+    beforeDueDate: '예정일 전에는 교정 연령이 없어요',
   },
 
   ads: { placeholder: '광고' },
@@ -866,6 +971,7 @@ export default withDrafts('ko', {
       entries: '수유, 기저귀, 수면, 메모 (성장 기록은 별도 파일)',
       measurements: '키, 몸무게, 머리둘레',
     },
+    logging: '기록 방법',
   },
 
   sounds: {
@@ -878,7 +984,7 @@ export default withDrafts('ko', {
       ocean: '파도 소리',
       lullaby: '자장가',
     },
-    timer: '꺼짐 예약',
+    timer: '꺼짐 예약 (분)',
     timerOff: '안 함',
     minutes: '{{n}}분',
     volume: '음량',
@@ -935,7 +1041,7 @@ export default withDrafts('ko', {
       sending: '이 휴대폰에 저장했고, 지금 서버로 보내고 있어요.',
       saved: '모든 기록이 이 휴대폰과 서버에 있어요.',
     },
-    notShared: '아직 서버에는 없어요',
+    notShared: '백업이나 공유는 하지 않고 있어요',
     received: '{{total}}개 중 {{received}}개',
     wait: '보낼 {{records}}',
     neverSynced: '아직 동기화하지 않았어요',
@@ -958,13 +1064,11 @@ export default withDrafts('ko', {
       notice: '{{progress}}. 아직 받지 못한 기록이 있어요.',
       reports: '기록을 모두 받으면 통계를 보여 드릴게요.',
       growth: '성장 기록이 있으면 받는 대로 보여 드릴게요.',
-      exportTitle: '아직 기록을 받고 있어요',
-      export:
-        '받지 못한 기록은 파일에서 빠질 수 있어요. 전부 내보내려면 다 받을 때까지 기다려 주세요.',
+      exportTitle: '이 휴대폰에는 기록이 일부만 있어요',
+      export: '받지 못한 기록은 파일에서 빠져요. 아직 받는 중이라면 다 받은 뒤에 내보내 주세요.',
       exportAnyway: '받은 기록만 내보내기',
+      cutShort: '기록을 다 받기 전에 공유가 끝나서 빠진 기록이 있어요.',
     },
-    clash: '{{record}}: 두 휴대폰에서 수정한 내용이 서로 맞지 않아 나중에 수정한 내용을 남겼어요.',
-    check: '기록 보기',
     share: '기록 공유',
     toFix: '수정할 기록',
     toFixNotice: '{{records}}를 공유하지 못했어요. 나머지는 계속 동기화돼요.',
@@ -977,6 +1081,149 @@ export default withDrafts('ko', {
       '휴대폰 시계가 {{duration}} 빨라서 기록 시각이 어긋나요. 휴대폰 설정에서 시간을 자동으로 맞춰 주세요.',
     clockSlow:
       '휴대폰 시계가 {{duration}} 느려서 기록 시각이 어긋나요. 휴대폰 설정에서 시간을 자동으로 맞춰 주세요.',
+    stops: {
+      server_outdated: '서버 업데이트가 필요해요. 그때까지 기록은 이 휴대폰에만 저장돼요.',
+      bulk_waits:
+        '기록이 많아서 나머지는 1시간 안에 이어서 보낼게요. 지금 남기는 기록은 바로 보내요.',
+      bulk_full:
+        '서버에 공간이 부족해서 한꺼번에 추가한 기록은 다 보내지 못했어요. 지금 남기는 기록은 바로 보내요.',
+    },
+  },
+
+  privacy: { policy: '개인정보 처리방침', deleting: '계정 삭제 안내' },
+
+  summary: {
+    title: '한눈에 보기',
+    inLastDay: '최근 24시간 동안 {{n}}회',
+    nothing: '최근 일주일 동안 투약이나 체온 기록이 없어요.',
+  },
+
+  children: {
+    add: '아이 추가',
+    added: '{{name}}의 프로필을 추가했어요. 홈에서 아이를 바꿀 수 있어요.',
+    away: '숨김, {{date}}생',
+    anotherTitle: '다른 아이인가요?',
+    anotherMessage:
+      '이름과 생년월일을 모두 바꿨어요. 이 프로필에는 {{name}}의 기록이 모두 담겨 있어요.',
+    addInstead: '새 아이로 추가',
+    correct: '이 프로필 수정',
+    putAway: '숨기기',
+    putAwayDetail: '홈에서만 빠지고 기록은 남아요',
+    putAwayQuestion: '{{name}}의 프로필을 숨길까요?',
+    putAwayMessage:
+      '함께 쓰는 사람에게도 숨김으로 바뀌어요. 기록은 그대로 남고, 설정에서 다시 표시할 수 있어요.',
+    bringBack: '홈에 다시 표시',
+    delete: '프로필 삭제',
+    deleteQuestion: '{{name}}의 프로필을 삭제할까요?',
+    deleteMessage:
+      '이 휴대폰에는 이 아이의 기록이 없어요. 공동양육자가 남긴 기록이 있다면 프로필과 함께 다시 나타나요.',
+    partnerBehind:
+      '공동양육자의 앱에는 {{name}}의 기록만 보여요. 앱을 업데이트해 달라고 해 주세요.',
+    serverBehind: '서버가 업데이트될 때까지 이 휴대폰에만 저장돼요',
+  },
+
+  crossed: {
+    title: '입력하는 동안 내용이 바뀌었어요',
+    message: '지금은 이렇게 기록되어 있어요.',
+    value: '{{label}}: {{value}}',
+    empty: '없음',
+    keep: '그대로 두기',
+    replace: '내가 입력한 내용으로 바꾸기',
+  },
+
+  pattern: {
+    keys: { sleep: '수면', feed: '수유', solids: '이유식' },
+    usuallyAwake: '수면 사이에 보통 {{duration}} 깨어 있어요',
+    columns: {
+      feeds: '수유',
+      volumeMl: '{{unit}}',
+      nursingMs: '모유',
+      solids: '이유식',
+      diapers: '기저귀',
+      wetDiapers: '소변',
+      dirtyDiapers: '대변',
+      sleepMs: '수면',
+      pumpedMl: '유축 {{unit}}',
+      highestTemperatureC: '최고 {{unit}}',
+    },
+    figures: {
+      feeds: '수유 {{value}}회',
+      volumeMl: '수유량 {{value}}',
+      nursingMs: '모유 {{value}}',
+      solids: '이유식 {{value}}회',
+      diapers: '기저귀 {{value}}회',
+      wetDiapers: '소변 {{value}}회',
+      dirtyDiapers: '대변 {{value}}회',
+      sleepMs: '수면 {{value}}',
+      pumpedMl: '유축 {{value}}',
+      highestTemperatureC: '최고 체온 {{value}}',
+    },
+    average: '하루 평균',
+    averageOf: '{{days}}의 평균',
+    averageNote: '오늘은 지금까지의 합계이고, 평균은 {{days}} 기준이에요.',
+    noAverage: '하루를 온전히 기록하면 평균을 보여 드려요.',
+    line: '{{name}}: {{words}}',
+    nothing: '집계할 기록 없음',
+    noSleepOrFeed: '수면, 수유 기록 없음',
+    span: '{{from}}부터 {{to}}까지',
+    spoken: { sleeps: '수면 {{times}}.', feeds: '수유 {{times}}.', solids: '이유식 {{times}}.' },
+    share: {
+      label: '글로 공유하기',
+      copied: '복사했어요. 메시지에 붙여 넣어 주세요.',
+      failed: '공유하지 못했어요. 다시 시도해 주세요.',
+      baby: '{{name}} ({{born}}생)',
+      soFar: '{{date}} 지금까지',
+      medicines: '투약',
+      doses: '{{n}}회, {{first}}부터 {{last}}까지',
+      measurements: '최근 성장 기록',
+    },
+  },
+
+  steps: {
+    title: '최근에 합치거나 가져온 기록',
+    undo: { merged: '합치기 되돌리기', imported: '가져오기 되돌리기' },
+    undoTitle: { merged: '합치기를 되돌릴까요?', imported: '가져오기를 되돌릴까요?' },
+    undone: { merged: '합치기를 되돌렸어요', imported: '가져오기를 되돌렸어요' },
+    nothingNew: '새 기록 없음',
+    going: {
+      one: '기록 {{n}}개가 빠져요. 함께 쓰는 사람에게도 보이지 않아요.',
+      other: '기록 {{n}}개가 빠져요. 함께 쓰는 사람에게도 보이지 않아요.',
+    },
+    reverted: {
+      one: '기록 {{n}}개는 이전 내용으로 돌아가요.',
+      other: '기록 {{n}}개는 이전 내용으로 돌아가요.',
+    },
+    staying: {
+      one: '기록 {{n}}개는 남아요. 그 뒤에 수정했거나, 중복 확인에서 남겼거나, 다른 합치기나 가져오기에도 들어 있는 기록이에요.',
+      other:
+        '기록 {{n}}개는 남아요. 그 뒤에 수정했거나, 중복 확인에서 남겼거나, 다른 합치기나 가져오기에도 들어 있는 기록이에요.',
+    },
+    afterwards: {
+      merged: '빠진 내용은 이 휴대폰에 따로 보관돼요. 설정에서 다시 합칠 수 있어요.',
+      imported: '파일은 다시 가져올 수 있어요.',
+    },
+    childrenGo:
+      '함께 추가한 아이({{names}})도 빠져요. 남는 기록이 있거나 프로필을 고쳤다면 그대로 남아요.',
+    childrenAdded: '새로 추가된 아이: {{names}}.',
+    nothingGoes: '지금 빠지는 기록은 없어요.',
+    stillInLog:
+      '따로 보관한 {{records}}를 삭제해요. 한 번 합쳤던 기록이라, 함께 쓰는 기록을 삭제할 때까지는 서버와 함께 쓰는 휴대폰에 메모까지 보이지 않게 남아 있어요.',
+  },
+
+  versions: {
+    title: '이전 내용',
+    replaced: '바뀐 시각: {{when}}',
+    restored: '복원했어요',
+    born: '{{date}}생',
+    due: '출산 예정일 {{date}}',
+  },
+
+  clash: {
+    changed:
+      '{{record}} 기록을 두 휴대폰에서 다르게 수정했어요.\n남긴 내용: {{kept}}\n다른 내용: {{other}}',
+    deleted:
+      '{{record}} 기록을 한 휴대폰에서는 삭제하고, 다른 휴대폰에서는 수정했어요.\n수정한 내용: {{other}}',
+    useOther: '다른 내용으로 바꾸기',
   },
 
   stopped: {
@@ -1091,7 +1338,8 @@ export default withDrafts('ko', {
     invalid_request: '서버가 요청을 처리하지 못했어요. 앱 업데이트가 필요할 수 있어요.',
     not_found: '서버가 지원하지 않는 기능이에요. 서버 업데이트가 필요할 수 있어요.',
     body_too_large: '용량이 너무 커서 보낼 수 없어요.',
-    log_full: '서버의 저장 공간이 가득 찼어요. 새 기록은 이 휴대폰에만 저장돼요.',
+    log_full:
+      '서버의 저장 공간이 가득 찼어요. 서버 운영자에게 용량을 늘려 달라고 요청해 주세요. 그때까지 새 기록은 이 휴대폰에만 저장돼요.',
     too_many_records: '기록이 너무 많아서 한 번에 보낼 수 없어요.',
     date_before_birth: '아기가 태어나기 전 날짜예요.',
     pounds_not_whole: '파운드는 소수점 없이 적고, 온스는 온스 칸에 적어 주세요.',
@@ -1101,5 +1349,20 @@ export default withDrafts('ko', {
     not_exported: '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
     not_played: '소리를 재생하지 못했어요. 다시 시도해 주세요.',
     sync_failed: '동기화 중에 문제가 생겼어요. 기록은 그대로 있고, 계속 다시 시도할게요.',
+    sides_differ: '왼쪽과 오른쪽을 더한 양이 유축량과 달라요.',
+    sides_too_much: '왼쪽과 오른쪽을 더한 양이 너무 많아요.',
+    child_exists: '이미 등록된 아이예요.',
+    due_date_far: '생년월일과 차이가 너무 커요. 두 날짜를 확인해 주세요.',
+    server_outdated:
+      '서버가 너무 오래된 버전이에요. 서버 운영자에게 업데이트를 요청해 주세요. 이 휴대폰에는 계속 기록할 수 있어요.',
+    bulk_waits:
+      '서버가 1시간에 받을 수 있는 양을 넘어서, 남은 기록은 나중에 자동으로 보낼게요. 지금 남기는 기록은 바로 보내요.',
+    bulk_full:
+      '서버의 저장 공간이 거의 차서 한꺼번에 추가한 기록 중 일부는 이 휴대폰에만 있어요. 서버 운영자에게 용량을 늘려 달라고 요청해 주세요. 지금 남기는 기록은 바로 보내요.',
+    too_many_children: '서버에 아이를 더 추가할 수 없어요.',
+    child_has_records: '기록이 없는 아이만 삭제할 수 있어요.',
+    first_child: '처음 등록한 아이는 삭제할 수 없어요. 대신 숨길 수 있어요.',
+    last_child: '홈에는 아이가 한 명 이상 있어야 해요.',
+    children_full: '아이는 6명까지 추가할 수 있어요.',
   },
-});
+};

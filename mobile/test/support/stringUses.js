@@ -12,8 +12,7 @@ function readSources(...paths) {
   );
   return files
     .filter(
-      (file) =>
-        file.endsWith('.js') && !/\b(test|node_modules)\b|i18n.((en|ko)\.js|drafts)/.test(file),
+      (file) => file.endsWith('.js') && !/\b(test|node_modules)\b|i18n.(en|ko)\.js/.test(file),
     )
     .map((file) => parse(Lang.JavaScript, readFileSync(join(ROOT, file), 'utf8')).root());
 }
