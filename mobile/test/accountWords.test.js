@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { readQuestion } from '../src/db/question.js';
+import { readQuestion } from '../src/db/account/question.js';
 import { findMember, personOf } from '../src/domain/members.js';
 import { STATE } from '../src/domain/standing.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { buildCsv } from '../src/db/csvExport.js';
 import { createRecord, editRecord, newId } from '../src/db/edits.js';
 import { startLog } from '../src/db/logs.js';
-import { readQuestion } from '../src/db/question.js';
+import { readQuestion } from '../src/db/account/question.js';
 import { storeRecords } from '../src/db/rows.js';
 import { csvFields } from '../src/domain/csv.js';
 import { createFormat } from '../src/i18n/format.js';

@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, LIMITS, toInstant } from '@baby-log/core';
 import { createClient } from '../src/api/client.js';
 import { syncRoutes } from '../src/api/syncRoutes.js';
 import { addChild } from '../src/db/children.js';
-import { readDownload } from '../src/db/download.js';
+import { readDownload } from '../src/db/account/download.js';
 import { assertInStep, MUM, openWorld, settle } from './support/family.js';
 import { answer, offline, only } from './support/network.js';
 import { until } from './support/until.js';

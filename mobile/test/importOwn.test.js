@@ -11,7 +11,7 @@ import {
 } from '@baby-log/core';
 import fc from 'fast-check';
 import { buildCsv } from '../src/db/csvExport.js';
-import { readMembers } from '../src/db/members.js';
+import { readMembers } from '../src/db/account/members.js';
 import { LOGGED_KINDS, storeRecords } from '../src/db/rows.js';
 import { authorOf, enderOf } from '../src/domain/members.js';
 import { createFormat } from '../src/i18n/format.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addChild, showChild } from '../src/db/children.js';
-import { readQuestion } from '../src/db/question.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { readQuestion } from '../src/db/account/question.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { pairChildren } from '../src/domain/pairing.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { loseReply, only } from './support/network.js';

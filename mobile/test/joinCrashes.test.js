@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@baby-log/core';
-import { listSetAside } from '../src/db/setAside.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { BREAKS, forEveryStep } from './support/accountFaults.js';
 import { assertInStep, DAD, MUM, openWorld, settle } from './support/family.js';
 import { loseReply, only } from './support/network.js';

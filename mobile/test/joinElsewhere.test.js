@@ -1,9 +1,9 @@
 // What an account's other phones, and a new one, make of a join that one of them has made.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isLogWhole } from '../src/db/download.js';
-import { readQuestion } from '../src/db/question.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { isLogWhole } from '../src/db/account/download.js';
+import { readQuestion } from '../src/db/account/question.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { offline, only } from './support/network.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { currentMembers } from '../src/domain/members.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 import { answer, loseReply, offline, only } from './support/network.js';
 

@@ -3,7 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { listSetAside } from '../src/db/setAside.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { KILLED } from './support/device.js';
 import {
   DAD,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readQuestion } from '../src/db/question.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { readQuestion } from '../src/db/account/question.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { assertInStep, DAD, invite, MUM, openWorld, settle } from './support/family.js';
 
 const OTHER = 'other@example.com';

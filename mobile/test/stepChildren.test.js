@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addChild, makeOneChild } from '../src/db/children.js';
 import { findMergePairs, listMergePairs } from '../src/db/duplicates.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { NEW_CHILD } from '../src/domain/import/children.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { importChildren, liveRecords } from './support/importing.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { openDatabase } from '../src/db/database.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { authorNameOf } from '../src/domain/authors.js';
 import { liveRecords } from './support/importing.js';
 import { openConnection } from './support/sqlite.js';

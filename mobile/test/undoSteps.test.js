@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, toInstant } from '@baby-log/core';
 import { readDeleted, restore } from '../src/db/deleted.js';
 import { combine, keepBoth } from '../src/db/duplicates.js';
 import { findEntry } from '../src/db/entries.js';
-import { listSetAside } from '../src/db/setAside.js';
+import { listSetAside } from '../src/db/account/setAside.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { liveRecords, NOW } from './support/importing.js';
 import {

@@ -7,7 +7,7 @@ import { hasUnknownDetail, HOUR_MS, MINUTE_MS, toInstant } from '@baby-log/core'
 import { temporaryFolder } from '../../backend/test/support/databases.js';
 import { addChild } from '../src/db/children.js';
 import { END_OF_TIME, entriesBetween } from '../src/db/entries.js';
-import { updatePhone } from '../src/db/phone.js';
+import { updatePhone } from '../src/db/account/phone.js';
 import { countHeld, listToFix } from '../src/db/waiting.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { withoutChildren, withoutHead } from './support/network.js';

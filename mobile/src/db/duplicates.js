@@ -17,7 +17,7 @@ import {
   OF_TYPES,
   selectEntries,
 } from './entries.js';
-import { readMembers } from './members.js';
+import { readMembers } from './account/members.js';
 import { CURRENT_LOG, findRecords, forChild, SHOWN_CHILD } from './rows.js';
 
 const WINDOW_SECONDS = DUPLICATE_WINDOW_MS / 1000;

@@ -8,7 +8,7 @@ import { idOfRow, isKeyed, isOwnExport } from '../domain/steps/planned.js';
 import { addChild } from './children.js';
 import { END_OF_TIME, entriesAround } from './entries.js';
 import { listImported, matchEvents, readMeasured } from './matching.js';
-import { readServerTime } from './phone.js';
+import { readServerTime } from './account/phone.js';
 import { CURRENT_LOG, findRecords, forChild, LOGGED_KINDS, storeRecords } from './rows.js';
 import { finishStep, newStepId, storeBringings } from './steps.js';
 

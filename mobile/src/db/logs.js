@@ -2,7 +2,7 @@ import { MEMBER_COLOURS, NAME_PRESETS, toInstant } from '@baby-log/core';
 import { isOnServer, PHASE } from '../domain/standing.js';
 import { readChildren } from './children.js';
 import { createRecord, newId } from './edits.js';
-import { MEMBERS_AS_JSON } from './members.js';
+import { MEMBERS_AS_JSON } from './account/members.js';
 import { CURRENT_LOG, selectRecords, updateRows } from './rows.js';
 
 /** Mints this phone's user on first launch. Says whether it did. */

@@ -1,7 +1,7 @@
 import { editsOf, stampOf, timeOfStep } from '@baby-log/core';
 import { bringBack, deleteChild, readChildren, whyUndeletable } from './children.js';
 import { RuleError } from './edits.js';
-import { readPairing } from './pairing.js';
+import { readPairing } from './account/pairing.js';
 import { CURRENT_LOG, findRecord, storeRecords } from './rows.js';
 
 // The children of a step: whose a merged record becomes, and the children that come and go with it.

@@ -5,10 +5,10 @@ import { readChildren } from './children.js';
 import { noteClashes } from './clashes.js';
 import { readMeasured } from './matching.js';
 import { bringChildren, readTargets, targetOf } from './mergedChildren.js';
-import { readServerTime } from './phone.js';
+import { readServerTime } from './account/phone.js';
 import { adoptRowIds, HAS_ROW_ID } from './rowIds.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, selectRecords } from './rows.js';
-import { dropLog, PLAN, planLog } from './setAside.js';
+import { dropLog, PLAN, planLog } from './account/setAside.js';
 import { finishStep, newStepId, storeBringings } from './steps.js';
 
 // A merge only adds: nothing deleted elsewhere is deleted in this log. All of this compares with the

@@ -1,6 +1,6 @@
 import { isCutShort, isWhole, stateOf } from '../domain/standing.js';
 import { readLog, readPhoneAndLog } from './logs.js';
-import { readNotices } from './notices.js';
+import { readNotices } from './account/notices.js';
 
 /**
  * What every screen may need, as of one moment, or `null` before a first launch has made the phone's

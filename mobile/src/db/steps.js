@@ -1,11 +1,11 @@
 import { DAY_MS, holdRecord, RESTORABLE_DAYS, stepIdAt, timeOfStep } from '@baby-log/core';
 import { differenceOf } from '../domain/steps/changes.js';
 import { newId } from './edits.js';
-import { addNotice } from './notices.js';
-import { readServerTime } from './phone.js';
-import { tellPartner } from './profile.js';
+import { addNotice } from './account/notices.js';
+import { readServerTime } from './account/phone.js';
+import { tellPartner } from './account/profile.js';
 import { CURRENT_LOG, storeRecords } from './rows.js';
-import { dropLog, PLAN } from './setAside.js';
+import { dropLog, PLAN } from './account/setAside.js';
 
 // The merges and imports that this phone has made, while they can be undone. See docs/steps.md.
 

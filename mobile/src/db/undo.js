@@ -4,12 +4,12 @@ import { revertedValues, withChanges, withOwnValues } from '../domain/steps/chan
 import { RuleError } from './edits.js';
 import { takeChildrenBack } from './mergedChildren.js';
 import { dropCopies, findCopies } from './merges.js';
-import { setAside } from './moves.js';
-import { addNotice } from './notices.js';
-import { tellPartner } from './profile.js';
+import { setAside } from './account/moves.js';
+import { addNotice } from './account/notices.js';
+import { tellPartner } from './account/profile.js';
 import { releaseAll } from './release.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, storeRecords } from './rows.js';
-import { findSetAside } from './setAside.js';
+import { findSetAside } from './account/setAside.js';
 import { listSteps } from './steps.js';
 
 // Undo of a merge or an import. It works the same out for its question and for its write.

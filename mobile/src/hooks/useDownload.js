@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readDownload } from '../db/download';
+import { readDownload } from '../db/account/download';
 import useLogQuery from './useLogQuery';
 
 /** `{ received, total }` while a long log is coming down, and nothing otherwise. */

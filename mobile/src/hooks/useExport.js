@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { buildCsv } from '../db/csvExport';
-import { isLogWhole } from '../db/download';
+import { isLogWhole } from '../db/account/download';
 import { LOGGED_KINDS } from '../db/rows';
 import { toDateText } from '../domain/calendar';
 import { shareCsv } from '../platform/shareCsv';

@@ -1,4 +1,4 @@
-import { readStanding } from '../db/standing';
+import { readStanding } from '../db/account/standing';
 import { isShared } from '../domain/members';
 import useLog from './useLog';
 import useLogQuery from './useLogQuery';

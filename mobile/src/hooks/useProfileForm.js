@@ -2,7 +2,7 @@ import { LIMITS } from '@baby-log/core';
 import { useTranslation } from 'react-i18next';
 import { addChild } from '../db/children';
 import { editRecord } from '../db/edits';
-import { editProfile } from '../db/profile';
+import { editProfile } from '../db/account/profile';
 import { currentMembers, findMember } from '../domain/members';
 import { readProfile } from '../domain/profile';
 import { ask } from '../stores/dialog';

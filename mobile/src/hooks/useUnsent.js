@@ -1,4 +1,4 @@
-import { readStanding } from '../db/standing';
+import { readStanding } from '../db/account/standing';
 import { countHeld, countWaiting, hasParked, listToFix } from '../db/waiting';
 import { PHASE } from '../domain/standing';
 import useLogQuery from './useLogQuery';

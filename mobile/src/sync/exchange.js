@@ -1,7 +1,7 @@
 import { LIMITS } from '@baby-log/core';
 import { routes } from '../api/routes.js';
-import { updatePhone } from '../db/phone.js';
-import { readStanding } from '../db/standing.js';
+import { updatePhone } from '../db/account/phone.js';
+import { readStanding } from '../db/account/standing.js';
 import { readBatch } from '../db/waiting.js';
 import { isSyncing, STATE } from '../domain/standing.js';
 import { chooseSyncStep } from '../domain/syncStep.js';

@@ -1,5 +1,5 @@
 import { later, pick } from '@baby-log/core';
-import { updatePhone } from '../db/phone.js';
+import { updatePhone } from '../db/account/phone.js';
 import { unparkRecords } from '../db/waiting.js';
 
 // A reply's `head` says where the log stands on the server, and what that server can hold.

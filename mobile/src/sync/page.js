@@ -1,8 +1,8 @@
 import { KINDS } from '@baby-log/core';
-import { downloadAfter } from '../db/download.js';
+import { downloadAfter } from '../db/account/download.js';
 import { foldRecords } from '../db/fold.js';
 import { updateLog } from '../db/logs.js';
-import { followMembers } from '../db/partner.js';
+import { followMembers } from '../db/account/partner.js';
 import { PHASE } from '../domain/standing.js';
 import { afterReply } from './head.js';
 

@@ -1,8 +1,8 @@
 import { allowing } from '../api/errors.js';
 import { syncRoutes } from '../api/syncRoutes.js';
 import { updateLog } from '../db/logs.js';
-import { updatePhone } from '../db/phone.js';
-import { readStanding } from '../db/standing.js';
+import { updatePhone } from '../db/account/phone.js';
+import { readStanding } from '../db/account/standing.js';
 import { readBatch } from '../db/waiting.js';
 import { followServer, isSamePlace, seenIn } from './head.js';
 import { afterPage, storePage } from './page.js';

@@ -1,9 +1,9 @@
 import { ApiError } from '../api/errors.js';
 import { routes } from '../api/routes.js';
 import { updateLog } from '../db/logs.js';
-import { detachLog, loseLog, restartSync } from '../db/moves.js';
-import { addNotice, dropLogNotices } from '../db/notices.js';
-import { PLAN } from '../db/setAside.js';
+import { detachLog, loseLog, restartSync } from '../db/account/moves.js';
+import { addNotice, dropLogNotices } from '../db/account/notices.js';
+import { PLAN } from '../db/account/setAside.js';
 import { PHASE } from '../domain/standing.js';
 import { forgetAccount } from './account/clearing.js';
 import { followAccount } from './account/question.js';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@baby-log/core';
 import { createQueue } from '../db/queue.js';
-import { readStanding } from '../db/standing.js';
+import { readStanding } from '../db/account/standing.js';
 import { hasParked } from '../db/waiting.js';
 import { exchange } from './exchange.js';
 import { seenIn } from './head.js';

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@baby-log/core';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, isPassing } from '../api/errors.js';
 import { updateLog } from '../db/logs.js';
-import { updatePhone } from '../db/phone.js';
+import { updatePhone } from '../db/account/phone.js';
 
 const OFFSET_TOLERANCE_MS = 1000;
 const SKEW_NOTICE_MS = 5 * MINUTE_MS;
@@ -11,7 +11,7 @@ const noticeableSkew = (offsetMs) => (Math.abs(offsetMs) > SKEW_NOTICE_MS ? -off
 
 /**
  * What a parent can read about sync. How many records wait, and which are parked, are in
- * db/waiting.js, and a download's progress is in db/download.js.
+ * db/waiting.js, and a download's progress is in db/account/download.js.
  *
  * @typedef {object} SyncStatus
  * @property {boolean} offline Show "offline — saved on this phone".

@@ -1,6 +1,6 @@
 import { routes } from '../api/routes.js';
 import { createQueue } from '../db/queue.js';
-import { readStanding } from '../db/standing.js';
+import { readStanding } from '../db/account/standing.js';
 import { isOnServer } from '../domain/standing.js';
 import { ignoreServerFailure } from './account/failures.js';
 

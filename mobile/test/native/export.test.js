@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { clearPhone } from '../../src/db/phone';
+import { clearPhone } from '../../src/db/account/phone';
 import { newParent, tap, write } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { disk } from 'expo-sqlite';
 import Toast from 'react-native-toast-message';
 import { createRecord, editRecord } from '../../src/db/edits';
-import { clearPhone } from '../../src/db/phone';
+import { clearPhone } from '../../src/db/account/phone';
 import { importWidgetTaps } from '../../src/platform/widget';
 import { useSettings } from '../../src/stores/settings';
 import { SWIFT_TAP } from '../support/swiftTap';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { addChild, showChild } from '../../src/db/children';
-import { clearPhone } from '../../src/db/phone';
+import { clearPhone } from '../../src/db/account/phone';
 import { useSettings } from '../../src/stores/settings';
 import { clickOn, parts, press, send, words } from './support/androidWidget';
 import {

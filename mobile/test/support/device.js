@@ -3,7 +3,7 @@ import { toInstant } from '@baby-log/core';
 import { createRecord, editRecord } from '../../src/db/edits.js';
 import { readLog, startLog } from '../../src/db/logs.js';
 import { readOverview } from '../../src/db/overview.js';
-import { editProfile } from '../../src/db/profile.js';
+import { editProfile } from '../../src/db/account/profile.js';
 import { CURRENT_LOG, findRecord, selectRecords } from '../../src/db/rows.js';
 import { countWaiting } from '../../src/db/waiting.js';
 import { openPhone } from '../../src/sync/phone.js';

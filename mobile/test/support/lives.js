@@ -1,8 +1,8 @@
 // Two parents with two phones each do what the screens would let them, and a ledger keeps the truth.
 import assert from 'node:assert/strict';
 import { addChild, showChild } from '../../src/db/children.js';
-import { readQuestion } from '../../src/db/question.js';
-import { listSetAside } from '../../src/db/setAside.js';
+import { readQuestion } from '../../src/db/account/question.js';
+import { listSetAside } from '../../src/db/account/setAside.js';
 import { currentMembers } from '../../src/domain/members.js';
 import { DAD, MUM } from './family.js';
 import { liveOn, openLedger } from './ledger.js';

@@ -1,5 +1,5 @@
 import { KINDS } from '@baby-log/core';
-import { listSetAside } from '../../src/db/setAside.js';
+import { listSetAside } from '../../src/db/account/setAside.js';
 
 /** All that the app can read from a phone's database, as the fixtures record it. */
 export async function readWhole(phone) {

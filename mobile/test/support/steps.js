@@ -1,6 +1,6 @@
 import { buildCsv } from '../../src/db/csvExport.js';
 import { LOGGED_KINDS } from '../../src/db/rows.js';
-import { listSetAside } from '../../src/db/setAside.js';
+import { listSetAside } from '../../src/db/account/setAside.js';
 import { listSteps } from '../../src/db/steps.js';
 import { previewUndo, undoStep } from '../../src/db/undo.js';
 import { createFormat } from '../../src/i18n/format.js';

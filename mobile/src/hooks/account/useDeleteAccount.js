@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listSetAside, summariseCurrent } from '../../db/setAside';
+import { listSetAside, summariseCurrent } from '../../db/account/setAside';
 import { STATE } from '../../domain/standing';
 import { namesOf } from '../../i18n/describeChildren';
 import { ask } from '../../stores/dialog';

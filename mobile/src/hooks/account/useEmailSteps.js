@@ -1,7 +1,7 @@
 import { emailRule, MINUTE_MS } from '@baby-log/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { readStanding } from '../../db/standing';
+import { readStanding } from '../../db/account/standing';
 import { confirm } from '../../stores/dialog';
 import { keep, KEPT, useKept } from '../../stores/queries';
 import { showToast } from '../../stores/toast';

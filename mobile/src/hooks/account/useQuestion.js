@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { readQuestion } from '../../db/question';
+import { readQuestion } from '../../db/account/question';
 import useLogQuery from '../useLogQuery';
 import usePhone from '../usePhone';
 import useGoHome from './useGoHome';

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { readChildren } from '../../db/children';
 import { previewMerge } from '../../db/merges';
-import { listSetAside } from '../../db/setAside';
+import { listSetAside } from '../../db/account/setAside';
 import { mixesBirthDates, pairChildren } from '../../domain/pairing';
 import { describeBrought } from '../../i18n/describeBrought';
 import { namesOf } from '../../i18n/describeChildren';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { summariseCurrent } from '../../db/setAside';
+import { summariseCurrent } from '../../db/account/setAside';
 import { importWidgetTaps } from '../../platform/widget';
 import { ask, confirm } from '../../stores/dialog';
 import useExport from '../useExport';

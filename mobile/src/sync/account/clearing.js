@@ -1,11 +1,17 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { isAllOnServer } from '../../db/earlierLogs.js';
+import { isAllOnServer } from '../../db/account/earlierLogs.js';
 import { newId } from '../../db/edits.js';
-import { loseLog } from '../../db/moves.js';
-import { adoptAccount, clearPhone, hasShared, purgeErased, saveIntent } from '../../db/phone.js';
-import { listSetAside, summariseLog } from '../../db/setAside.js';
-import { readStanding } from '../../db/standing.js';
+import { loseLog } from '../../db/account/moves.js';
+import {
+  adoptAccount,
+  clearPhone,
+  hasShared,
+  purgeErased,
+  saveIntent,
+} from '../../db/account/phone.js';
+import { listSetAside, summariseLog } from '../../db/account/setAside.js';
+import { readStanding } from '../../db/account/standing.js';
 import { countWaiting, listParked } from '../../db/waiting.js';
 import { partnerOf } from '../../domain/members.js';
 import { childrenIn } from '../../domain/pairing.js';
@@ -20,7 +26,7 @@ import { finishSignOut, retireToken } from './phones.js';
  *
  * @typedef {object} AtRisk
  * @property {number} records Of the current log: pending, parked, or all if it is not on the server.
- * @property {import('../../db/setAside.js').LogSummary[]} setAside Those that signing in does not bring back.
+ * @property {import('../../db/account/setAside.js').LogSummary[]} setAside Those that signing in does not bring back.
  * @property {number} total The two together.
  * @property {boolean} isUnchecked The server has refused this phone, so it cannot be asked whether it
  *   still has the rest. A restore may have lost both the token and the log.

@@ -1,11 +1,11 @@
 import { KINDS } from '@baby-log/core';
 import { syncRoutes } from '../../api/syncRoutes.js';
 import { addLog } from '../../db/logs.js';
-import { storeMemberRows } from '../../db/members.js';
-import { setAside } from '../../db/moves.js';
-import { saveIntent, updatePhone } from '../../db/phone.js';
+import { storeMemberRows } from '../../db/account/members.js';
+import { setAside } from '../../db/account/moves.js';
+import { saveIntent, updatePhone } from '../../db/account/phone.js';
 import { storeRecords } from '../../db/rows.js';
-import { PLAN } from '../../db/setAside.js';
+import { PLAN } from '../../db/account/setAside.js';
 import { PHASE } from '../../domain/standing.js';
 import { ignoreRefusal } from './failures.js';
 

@@ -1,15 +1,15 @@
 import { allowing, ApiError, isRefusal } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { checkDisplayName } from '../../db/profile.js';
-import { describeMerge, listStamps } from '../../db/question.js';
+import { checkDisplayName } from '../../db/account/profile.js';
+import { describeMerge, listStamps } from '../../db/account/question.js';
 import { newId } from '../../db/edits.js';
-import { detachLog, enterLog, loseLog } from '../../db/moves.js';
-import { addNotice } from '../../db/notices.js';
-import { savePairing } from '../../db/pairing.js';
-import { adoptAccount, saveIntent } from '../../db/phone.js';
+import { detachLog, enterLog, loseLog } from '../../db/account/moves.js';
+import { addNotice } from '../../db/account/notices.js';
+import { savePairing } from '../../db/account/pairing.js';
+import { adoptAccount, saveIntent } from '../../db/account/phone.js';
 import { LOGGED_KINDS } from '../../db/rows.js';
-import { PLAN } from '../../db/setAside.js';
-import { readStanding } from '../../db/standing.js';
+import { PLAN } from '../../db/account/setAside.js';
+import { readStanding } from '../../db/account/standing.js';
 import { findMember } from '../../domain/members.js';
 import { isOnServer, STATE } from '../../domain/standing.js';
 import { cancelQuestion } from './question.js';
@@ -82,7 +82,7 @@ export function joiningSteps(context) {
      * `too_many_tries`, or `log_changed` while a question is open. Ask about merging if `own` is
      * not `null`.
      *
-     * @returns {Promise<import('../../db/question.js').MergeChoice>}
+     * @returns {Promise<import('../../db/account/question.js').MergeChoice>}
      */
     previewInvite: (code, { key } = {}) =>
       exclusive(async ({ email }) => {

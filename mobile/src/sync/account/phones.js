@@ -1,8 +1,8 @@
 import { routes } from '../../api/routes.js';
-import { keepOnlyHere } from '../../db/earlierLogs.js';
-import { updatePhone } from '../../db/phone.js';
-import { keepShutOuts } from '../../db/shutOuts.js';
-import { readStanding } from '../../db/standing.js';
+import { keepOnlyHere } from '../../db/account/earlierLogs.js';
+import { updatePhone } from '../../db/account/phone.js';
+import { keepShutOuts } from '../../db/account/shutOuts.js';
+import { readStanding } from '../../db/account/standing.js';
 import { ignoreServerFailure } from './failures.js';
 
 /** Takes an account's token out of use on this phone. `finishSignOut` ends it on the server. */

@@ -1,11 +1,11 @@
 import { mergeLog } from '../../db/merges.js';
-import { detachLog, enterLog, setAside } from '../../db/moves.js';
-import { addNotice, dropNotice } from '../../db/notices.js';
-import { savePairing } from '../../db/pairing.js';
-import { adoptAccount, hasShared, saveIntent, updatePhone } from '../../db/phone.js';
-import { readQuestion } from '../../db/question.js';
-import { PLAN } from '../../db/setAside.js';
-import { readStanding } from '../../db/standing.js';
+import { detachLog, enterLog, setAside } from '../../db/account/moves.js';
+import { addNotice, dropNotice } from '../../db/account/notices.js';
+import { savePairing } from '../../db/account/pairing.js';
+import { adoptAccount, hasShared, saveIntent, updatePhone } from '../../db/account/phone.js';
+import { readQuestion } from '../../db/account/question.js';
+import { PLAN } from '../../db/account/setAside.js';
+import { readStanding } from '../../db/account/standing.js';
 import { PHASE, STATE } from '../../domain/standing.js';
 import { finishSignOut, retireToken } from './phones.js';
 

@@ -1,13 +1,13 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
-import { isAllOnServer } from '../../db/earlierLogs.js';
+import { isAllOnServer } from '../../db/account/earlierLogs.js';
 import { readLog } from '../../db/logs.js';
-import { hasBroughtElsewhere } from '../../db/members.js';
+import { hasBroughtElsewhere } from '../../db/account/members.js';
 import { dropCopies, mergeLog, previewMerge } from '../../db/merges.js';
-import { setAside } from '../../db/moves.js';
-import { savePairing } from '../../db/pairing.js';
-import { purgeErased, saveIntent, updatePhone } from '../../db/phone.js';
-import { dropLog, findPlanned, findSetAside, PLAN, planLog } from '../../db/setAside.js';
+import { setAside } from '../../db/account/moves.js';
+import { savePairing } from '../../db/account/pairing.js';
+import { purgeErased, saveIntent, updatePhone } from '../../db/account/phone.js';
+import { dropLog, findPlanned, findSetAside, PLAN, planLog } from '../../db/account/setAside.js';
 import { bringsAnything } from '../../db/steps.js';
 import { isOnServer, isWhole, STATE } from '../../domain/standing.js';
 import { saveQuestion } from './question.js';
@@ -39,7 +39,7 @@ export async function checkQuestion({ db, call }, standing) {
   }, 'sync');
 }
 
-/** The steps for the logs of `listSetAside` (db/setAside.js). Each fails with `record_gone`. */
+/** The steps for the logs of `listSetAside` (db/account/setAside.js). Each fails with `record_gone`. */
 export function setAsideSteps({ db, call, exclusive, now }) {
   const withSetAside = (id, step) =>
     exclusive(async (standing) => {

@@ -1,9 +1,9 @@
 import { allowing, ApiError } from '../../api/errors.js';
 import { routes } from '../../api/routes.js';
 import { updateLog } from '../../db/logs.js';
-import { detachLog } from '../../db/moves.js';
-import { dropNotice } from '../../db/notices.js';
-import { readStanding } from '../../db/standing.js';
+import { detachLog } from '../../db/account/moves.js';
+import { dropNotice } from '../../db/account/notices.js';
+import { readStanding } from '../../db/account/standing.js';
 import { isOnServer, PHASE } from '../../domain/standing.js';
 import { ignoreServerFailure, refuseIfBulkWaits } from './failures.js';
 

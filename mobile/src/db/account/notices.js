@@ -1,5 +1,5 @@
-import { isShared } from '../domain/members.js';
-import { PHASE } from '../domain/standing.js';
+import { isShared } from '../../domain/members.js';
+import { PHASE } from '../../domain/standing.js';
 import { readMembers } from './members.js';
 import { hasSetAside, PLAN } from './setAside.js';
 

@@ -1,4 +1,4 @@
-import { currentMembers, findMember, personOf } from '../domain/members.js';
+import { currentMembers, findMember, personOf } from '../../domain/members.js';
 import { readMemberRows, storeMembers } from './members.js';
 import { addNotice, dropNotice } from './notices.js';
 

@@ -1,8 +1,8 @@
 import { KINDS } from '@baby-log/core';
-import { stateOf } from '../domain/standing.js';
-import { CURRENT_LOG } from './rows.js';
+import { stateOf } from '../../domain/standing.js';
+import { CURRENT_LOG } from '../rows.js';
 import { PLANNED } from './setAside.js';
-import { WAITING } from './waiting.js';
+import { WAITING } from '../waiting.js';
 
 /**
  * Where this phone stands, in one statement: its `state`, and all that a sync needs to choose its

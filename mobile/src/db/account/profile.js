@@ -1,6 +1,6 @@
 import { displayNameRule, justAfter, later, MEMBER_COLOURS, toInstant } from '@baby-log/core';
-import { partnerOf } from '../domain/members.js';
-import { RuleError } from './edits.js';
+import { partnerOf } from '../../domain/members.js';
+import { RuleError } from '../edits.js';
 import { readMembers, readOwnMember, updateOwnMember } from './members.js';
 import { readServerTime } from './phone.js';
 

@@ -1,7 +1,7 @@
 // A set-aside log that its account has moved out of, and of which the server has every record. Any
 // phone of the account can add it, so none has to stop and ask about it.
-import { PHASE } from '../domain/standing.js';
-import { CURRENT_LOG, LOGGED_KINDS } from './rows.js';
+import { PHASE } from '../../domain/standing.js';
+import { CURRENT_LOG, LOGGED_KINDS } from '../rows.js';
 import { PLAN } from './setAside.js';
 
 const hasUnsent = (kind) =>

@@ -1,6 +1,6 @@
 import { KINDS } from '@baby-log/core';
-import { isCutShort, isWhole } from '../domain/standing.js';
-import { CURRENT_LOG } from './rows.js';
+import { isCutShort, isWhole } from '../../domain/standing.js';
+import { CURRENT_LOG } from '../rows.js';
 
 /**
  * How far a pull of many pages has come, as `{ received, total }`, or `null` if none is under way.

@@ -1,11 +1,11 @@
 import { LIMITS } from '@baby-log/core';
-import { findMember } from '../domain/members.js';
-import { childrenIn, mixesBirthDates, pairChildren } from '../domain/pairing.js';
-import { STATE } from '../domain/standing.js';
-import { mayBeSomeoneElse } from '../domain/transitions.js';
-import { readChildren } from './children.js';
-import { previewMerge } from './merges.js';
-import { CURRENT_LOG } from './rows.js';
+import { findMember } from '../../domain/members.js';
+import { childrenIn, mixesBirthDates, pairChildren } from '../../domain/pairing.js';
+import { STATE } from '../../domain/standing.js';
+import { mayBeSomeoneElse } from '../../domain/transitions.js';
+import { readChildren } from '../children.js';
+import { previewMerge } from '../merges.js';
+import { CURRENT_LOG } from '../rows.js';
 import { summariseLog } from './setAside.js';
 import { readStanding } from './standing.js';
 
@@ -22,7 +22,7 @@ const BYTES_A_RECORD = 100;
  * @property {object[]} members That log's members, former ones included.
  * @property {?import('./setAside.js').LogSummary} own The records in question.
  *   `null` when there is nothing to ask.
- * @property {?import('./steps.js').Brought} brings What merging them would add and change.
+ * @property {?import('../steps.js').Brought} brings What merging them would add and change.
  * @property {boolean} isRejoin `own` is an earlier copy of that very log: merging doubles nothing.
  * @property {boolean} suggestMerge False when two only children differ in birth date: offer "without" first.
  *

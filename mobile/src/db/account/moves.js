@@ -1,14 +1,14 @@
 import { KINDS } from '@baby-log/core';
-import { isOnServer, PHASE } from '../domain/standing.js';
-import { newId } from './edits.js';
-import { addLog, updateLog } from './logs.js';
+import { isOnServer, PHASE } from '../../domain/standing.js';
+import { newId } from '../edits.js';
+import { addLog, updateLog } from '../logs.js';
 import { storeMembers, updateOwnMember } from './members.js';
 import { addNotice, dropLogNotices } from './notices.js';
 import { updatePhone } from './phone.js';
-import { CURRENT_LOG, storeRecords } from './rows.js';
+import { CURRENT_LOG, storeRecords } from '../rows.js';
 import { dropLog, PLAN, planLog, summariseLog } from './setAside.js';
 import { readStanding } from './standing.js';
-import { forgetSteps } from './steps.js';
+import { forgetSteps } from '../steps.js';
 
 /** Forgets all that the server is known to have: everything is pulled, and pushed, again. */
 export async function restartSync(sql, phase) {

@@ -1,7 +1,7 @@
 import { KINDS } from '@baby-log/core';
-import { isOnServer } from '../domain/standing.js';
-import { readBaby } from './logs.js';
-import { CURRENT_LOG } from './rows.js';
+import { isOnServer } from '../../domain/standing.js';
+import { readBaby } from '../logs.js';
+import { CURRENT_LOG } from '../rows.js';
 
 /** What is to become of a set-aside log once the current one is whole, and the two can be compared. */
 export const PLAN = {

@@ -1,6 +1,6 @@
-import { findMember, foldMember } from '../domain/members.js';
+import { findMember, foldMember } from '../../domain/members.js';
 import { compareEarlierLogsAgain } from './earlierLogs.js';
-import { CURRENT_LOG, updateRows } from './rows.js';
+import { CURRENT_LOG, updateRows } from '../rows.js';
 import { keepShutOuts } from './shutOuts.js';
 
 const SHOWN = ['user_id', 'account_id', 'display_name', 'colour', 'role', 'joined_at', 'left_at'];

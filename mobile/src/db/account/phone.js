@@ -1,7 +1,7 @@
 import { KINDS } from '@baby-log/core';
-import { PHASE } from '../domain/standing.js';
-import { ensurePhone } from './logs.js';
-import { CURRENT_LOG, LOGGED_KINDS, updateRows } from './rows.js';
+import { PHASE } from '../../domain/standing.js';
+import { ensurePhone } from '../logs.js';
+import { CURRENT_LOG, LOGGED_KINDS, updateRows } from '../rows.js';
 
 const TABLES = [...KINDS, 'members', 'logs', 'notices', 'shut_outs', 'phone'];
 
