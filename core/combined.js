@@ -95,7 +95,7 @@ export const yieldsFor = (first, choices) =>
   null;
 
 /**
- * The one entry that a pair makes: the earlier start and all that either states. Its `twin` has the
+ * The one entry that a pair makes: the earlier start and all that either states. Its `otherHalf` has the
  * other's id and recorder. With `choices` it is what Combine would make of the pair.
  */
 export function combinedEntry(pair, choices) {
@@ -106,7 +106,7 @@ export function combinedEntry(pair, choices) {
       ? second
       : first;
 
-  const entry = { twin: pick(second, ['id', 'recorded_by']) };
+  const entry = { otherHalf: pick(second, ['id', 'recorded_by']) };
   for (const field of Object.keys(first)) entry[field] = sourceOf(field)[field];
   // The stamps go with the length, because the sleep rules ask when an end was logged.
   const timed = sourceOf(pair.some((row) => states(row, HOW_LONG)) ? HOW_LONG : 'timer');
@@ -124,14 +124,14 @@ export function combinedEntry(pair, choices) {
 
 /**
  * Puts one entry in the place of each combined pair among `rows`: the place of its last row, which in
- * a list from the newest is its start. `others` holds the twins that `rows` may lack.
+ * a list from the newest is its start. `others` holds the other halves that `rows` may lack.
  */
 export function withPairsCombined(rows, others = []) {
   const byId = new Map([...others, ...rows].map((row) => [row.id, row]));
   const shown = new Map();
   for (const row of rows) {
-    const twin = byId.get(row.combined_with);
-    const entry = twin && isCombined(row, twin) ? combinedEntry([row, twin]) : row;
+    const otherHalf = byId.get(row.combined_with);
+    const entry = otherHalf && isCombined(row, otherHalf) ? combinedEntry([row, otherHalf]) : row;
     shown.delete(entry.id);
     shown.set(entry.id, entry);
   }

@@ -4,7 +4,7 @@ export * from './copies.js';
 export * from './entryTypes.js';
 export * from './fields.js';
 export * from './limits.js';
-export * from './merge.js';
+export * from './fold.js';
 export * from './records.js';
 export * from './replaced.js';
 export * from './stamps.js';

@@ -18,7 +18,7 @@ import {
 } from './stated.js';
 
 // Where the later value of each field is not good enough. A rule gets the two `sides`, and what they
-// have `merged` to so far with its `stamps`. It gives the values that are to stand, or nothing.
+// have `folded` to so far with its `stamps`. It gives the values that are to stand, or nothing.
 
 const inOrderOf = (fields, [a, b]) => (laterSide(fields, a, b) === b ? [a, b] : [b, a]);
 
@@ -30,9 +30,9 @@ function keepBothNotes({ sides }) {
 }
 
 /** No entry is half a medicine and half a temperature. */
-function keepKindWhole({ sides, merged }) {
+function keepKindWhole({ sides, folded }) {
   const fields = [...WHAT_FIELDS, ...TIMER];
-  const isHybrid = hasMisfit(merged) && !sides.some((side) => hasMisfit(side));
+  const isHybrid = hasMisfit(folded) && !sides.some((side) => hasMisfit(side));
   return (isHybrid || areDifferentThings(...sides)) && pick(laterSide(fields, ...sides), fields);
 }
 
@@ -57,38 +57,38 @@ function keepFeedEnded({ sides }) {
 /** A sum follows its parts, unless it was stated after them: then they give way. */
 const keepSumTrue =
   (sum) =>
-  ({ sides, merged, stamps }) => {
+  ({ sides, folded, stamps }) => {
     const { whole, parts } = sum;
-    const total = sumOf(merged, sum);
-    if (!total || !merged[whole] || merged[whole] === total) return undefined;
+    const total = sumOf(folded, sum);
+    if (!total || !folded[whole] || folded[whole] === total) return undefined;
     if (parts.every((part) => !(stamps[part] >= stamps[whole]))) {
-      const isKnown = sides.every((side) => side[whole] === merged[whole]);
-      const fits = sum.mayBeMore && merged[whole] > total - ROUNDING_ML;
+      const isKnown = sides.every((side) => side[whole] === folded[whole]);
+      const fits = sum.mayBeMore && folded[whole] > total - ROUNDING_ML;
       if (fits) return undefined;
-      if (!isKnown) return { [whole]: merged[whole], ...pick({}, parts) };
+      if (!isKnown) return { [whole]: folded[whole], ...pick({}, parts) };
     }
 
     // An imported nursing can be longer than its sides.
     const fields = [whole, ...parts];
-    if (sides.some((side) => fields.every((field) => isSame(side[field], merged[field]))))
+    if (sides.some((side) => fields.every((field) => isSame(side[field], folded[field]))))
       return undefined;
     const isValid = whole === 'ended_at' || !checkField('entries', whole, total).error;
     return isValid
-      ? { ...pick(merged, parts), [whole]: total }
+      ? { ...pick(folded, parts), [whole]: total }
       : pick(laterSide(fields, ...sides), fields);
   };
 
 /** Two valid edits can make an invalid pair, such as an end before its start. */
-function keepValid({ kind, sides, merged }) {
+function keepValid({ kind, sides, folded }) {
   const { linked, together } = RECORD_KINDS[kind];
-  const isInvalid = together(asStored(merged)) && !together(asStored(sides[1]));
+  const isInvalid = together(asStored(folded)) && !together(asStored(sides[1]));
   return isInvalid && pick(laterSide(linked, ...sides), linked);
 }
 
 /** An Undo takes back only what its own tap or step brought. */
-function keepWhatWasStated({ kind, sides: [a, b], merged }) {
+function keepWhatWasStated({ kind, sides: [a, b], folded }) {
   const [live, undone] = a.deleted ? [b, a] : [a, b];
-  if (!merged.deleted || !undone.undone || live.deleted) return undefined;
+  if (!folded.deleted || !undone.undone || live.deleted) return undefined;
   const isWanted = STATED_FIELDS[kind].some((field) => isUnsettled(undone, live, field));
   return isWanted && { deleted: false, undone: null };
 }
@@ -106,13 +106,13 @@ export const SETTLING = {
   babies: [],
 };
 
-/** The fields in which `side` stated what the `other` never saw, and `merged` does not show. */
-export function fieldsOverruled(kind, side, other, merged) {
+/** The fields in which `side` stated what the `other` never saw, and `folded` does not show. */
+export function fieldsOverruled(kind, side, other, folded) {
   const isShown = (field) =>
-    !merged.deleted &&
+    !folded.deleted &&
     (field === 'note'
-      ? joinNotes(merged.note, side.note) === merged.note
-      : side[field] === merged[field]);
+      ? joinNotes(folded.note, side.note) === folded.note
+      : side[field] === folded[field]);
   // A sum is nobody's statement: its parts are.
   const isSum = (field) =>
     SUMS.some((sum) => sum.whole === field && sumOf(side, sum) === side[field]);

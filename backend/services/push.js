@@ -6,7 +6,7 @@ import {
   keepUnstated,
   KINDS,
   LIMITS,
-  mergeRecords,
+  foldRecord,
   toInstant,
   writtenAt,
 } from '#core';
@@ -50,7 +50,7 @@ async function checkRecords(kind, inputs) {
  * `ifSeen`, so does a stored row that holds something which the writer has not seen.
  */
 const staysStored = (kind, stored, record, ifSeen) =>
-  writtenAt(stored) >= record.updated_at || (ifSeen && mergeRecords(kind, stored, record).pending);
+  writtenAt(stored) >= record.updated_at || (ifSeen && foldRecord(kind, stored, record).pending);
 
 /** The row that takes the place of `stored`, if there is one, or the problem with it. */
 async function toRow(kind, { record, input }, stored, { user_id, place }) {

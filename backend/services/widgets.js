@@ -25,8 +25,8 @@ export async function issueWidgetToken({ db }, caller, phoneToken) {
 async function latestTime(db, householdId, lane, now) {
   const entry = await findLatestEntry(db, householdId, lane, toInstant(now + FUTURE_ALLOWANCE_MS));
   if (!entry) return undefined;
-  const twins = await findRecords(db, householdId, 'entries', [entry.combined_with ?? entry.id]);
-  const [shown] = withPairsCombined([entry], [...twins.values()]);
+  const halves = await findRecords(db, householdId, 'entries', [entry.combined_with ?? entry.id]);
+  const [shown] = withPairsCombined([entry], [...halves.values()]);
   return Date.parse(shown.started_at);
 }
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS, STATED_FIELDS, toInstant } from '@baby-log/core';
 import { stepTimer } from '../src/db/nursing.js';
 import { clearPhone } from '../src/db/account/phone.js';
-import { readVersions, restoreVersion } from '../src/db/versions.js';
+import { readVersions, restoreVersion } from '../src/db/earlierVersions.js';
 import { startTimer } from '../src/domain/nursing.js';
 import { openWorld, settle } from './support/family.js';
 

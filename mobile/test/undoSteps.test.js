@@ -125,7 +125,7 @@ for (const first of ['mum', 'dad']) {
 }
 
 for (const isApart of [false, true]) {
-  test(`a feed stays whose twin Mum has deleted: ${isApart ? 'apart' : 'together'}`, async (t) => {
+  test(`a feed stays whose duplicate Mum has deleted: ${isApart ? 'apart' : 'together'}`, async (t) => {
     const { mum, dad, hers, his } = await loggedTwice(t, 'mum');
     await mum.edit(hers, { deleted: true });
     if (!isApart) await settle(mum, dad);

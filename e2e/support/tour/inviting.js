@@ -39,9 +39,9 @@ export async function* inviting({ page, server, typed, shows }) {
   await until(async () => (await partner.pullEntries()).length === 1);
   const [feed] = await partner.pullEntries();
   const updated_at = toInstant(Date.parse(feed.updated_at) + 1);
-  const twin = entry({ started_at: feed.started_at });
+  const copy = entry({ started_at: feed.started_at });
   await ok(
-    partner.push({ entries: [{ ...feed, amount_ml: 90, updated_at, field_at: null }, twin] }),
+    partner.push({ entries: [{ ...feed, amount_ml: 90, updated_at, field_at: null }, copy] }),
   );
   await page.getByText('90 ml').waitFor({ state: 'attached' });
   await byId(page, 'toast-undo').dispatchEvent('click');

@@ -7,15 +7,15 @@ import {
   valuesHidden,
   WHAT_FIELDS,
 } from '@baby-log/core';
-import { isOtherThing, withOutcome } from '../domain/versions.js';
+import { isOtherThing, withOutcome } from '../domain/earlierVersions.js';
 import { createRecord } from './edits.js';
 import { keptFields, SQL_NOW } from './keepers.js';
 import { CURRENT_LOG, findRecord, findRecords } from './rows.js';
-import { findShown, restoreVersion, selectVersions } from './versions.js';
+import { findShown, restoreVersion, selectVersions } from './earlierVersions.js';
 
 // A clash is an earlier version that gave way to a parent who never saw it. Home tells of each once.
 
-/** Keeps the `clashes` of `mergeRecords`. The same two rows can meet more than once. */
+/** Keeps the `clashes` of `foldRecord`. The same two rows can meet more than once. */
 export async function noteClashes(sql, kind, clashes) {
   for (const { was, fields } of clashes) {
     await sql.run(

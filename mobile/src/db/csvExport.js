@@ -17,12 +17,12 @@ async function combinePairs(sql, rowsById, logId) {
     [logId],
   );
   const fields = csvFields('entries');
-  for (const entry of withPairsCombined(linked).filter(({ twin }) => twin)) {
+  for (const entry of withPairsCombined(linked).filter(({ otherHalf }) => otherHalf)) {
     rowsById.set(
       entry.id,
       fields.map((field) => entry[field]),
     );
-    rowsById.delete(entry.twin.id);
+    rowsById.delete(entry.otherHalf.id);
   }
 }
 

@@ -155,5 +155,5 @@ export async function undoAnswer(sql, { ids, undo }, now) {
 }
 
 /** Makes a combined entry two again, at any time after. */
-export const separate = (sql, { id, twin }, now) =>
-  undoAnswer(sql, { ids: [id, twin.id], undo: UNLINKED }, now);
+export const separate = (sql, { id, otherHalf }, now) =>
+  undoAnswer(sql, { ids: [id, otherHalf.id], undo: UNLINKED }, now);

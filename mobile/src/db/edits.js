@@ -74,15 +74,16 @@ export const editAlone = async (sql, kind, id, changes, now) =>
 /** Edits a record as the parent sees it, which for a combined entry is two rows. Returns it. */
 export async function editRecord(sql, kind, id, changes, now) {
   const stored = await findToEdit(sql, kind, id);
-  const twin = stored.combined_with && (await findRecord(sql, kind, stored.combined_with));
-  if (!twin || !isCombined(stored, twin)) {
+  const otherHalf = stored.combined_with && (await findRecord(sql, kind, stored.combined_with));
+  if (!otherHalf || !isCombined(stored, otherHalf)) {
     // The parent sees two different entries, and an edit must not make them one again unasked.
-    const unlink = twin && !areAlike(stored, twin) && { combined_with: null, yields: null };
+    const unlink = otherHalf &&
+      !areAlike(stored, otherHalf) && { combined_with: null, yields: null };
     return editRow(sql, kind, stored, { ...changes, ...unlink }, now);
   }
 
   const edited = [];
-  for (const [row, share] of shareChanges([stored, twin], changes)) {
+  for (const [row, share] of shareChanges([stored, otherHalf], changes)) {
     edited.push(await editRow(sql, kind, row, share, now));
   }
   return combinedEntry(edited);

@@ -11,9 +11,9 @@ export const OF_TYPES = 'type IN (SELECT value FROM json_each(?))';
 
 /** Costs nothing unless a row is linked, and then one look-up by id. */
 async function withPairs(sql, rows) {
-  const twinIds = rows.map((row) => row.combined_with).filter(Boolean);
-  if (twinIds.length === 0) return rows;
-  return withPairsCombined(rows, await findRecords(sql, 'entries', twinIds));
+  const halfIds = rows.map((row) => row.combined_with).filter(Boolean);
+  if (halfIds.length === 0) return rows;
+  return withPairsCombined(rows, await findRecords(sql, 'entries', halfIds));
 }
 
 const asShown = async (sql, rows) => withTimersOnOwnClock(sql, await withPairs(sql, rows));

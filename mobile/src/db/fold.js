@@ -1,4 +1,4 @@
-import { isSame, mergeRecords, RECORD_KINDS, settleSteps, unknownFields } from '@baby-log/core';
+import { isSame, foldRecord, RECORD_KINDS, settleSteps, unknownFields } from '@baby-log/core';
 import { noteClashes, noteHidden } from './clashes.js';
 import { findRecords, storeRecords } from './rows.js';
 
@@ -32,12 +32,12 @@ export async function foldRecords(sql, kind, serverRows) {
       synced.push(row);
       continue;
     }
-    const merge = mergeRecords(kind, local, row);
-    const record = settleSteps(merge.record, [local, row]);
+    const fold = foldRecord(kind, local, row);
+    const record = settleSteps(fold.record, [local, row]);
     (record === row ? synced : pending).push(record);
-    clashes.push(...merge.clashes);
+    clashes.push(...fold.clashes);
     if (isSame(local.combined_with, row.combined_with)) continue;
-    if (merge.record.combined_with) crossed.push([local, row]);
+    if (fold.record.combined_with) crossed.push([local, row]);
   }
   await storeRecords(sql, kind, synced, 'synced');
   await storeRecords(sql, kind, pending, 'pending');

@@ -7,9 +7,9 @@ import furtherDetails from './migrations/006-further-details.js';
 import earlierVersions from './migrations/007-earlier-versions.js';
 import steps from './migrations/008-steps.js';
 import access from './migrations/009-access.js';
-import sending from './migrations/010-sending.js';
-import finding from './migrations/011-finding.js';
-import habits from './migrations/012-habits.js';
+import pullingChildren from './migrations/010-pulling-children.js';
+import sendingAndFinding from './migrations/011-sending-and-finding.js';
+import timerClock from './migrations/012-timer-clock.js';
 import children from './migrations/013-children.js';
 
 const MIGRATIONS = [
@@ -22,9 +22,9 @@ const MIGRATIONS = [
   earlierVersions,
   steps,
   access,
-  sending,
-  finding,
-  habits,
+  pullingChildren,
+  sendingAndFinding,
+  timerClock,
   children,
 ];
 

@@ -12,6 +12,6 @@ export async function moveEntry(sql, id, babyId, now) {
   const theirs = await otherSleeps(forChild(sql, babyId), entry.id, now);
   if (opensSecondSleep({ ...entry, deleted: true }, entry, theirs, now))
     throw new RuleError({ error: 'sleep_already_open' });
-  await moveRecords(sql, 'entries', [entry.id, entry.twin?.id], babyId, now);
+  await moveRecords(sql, 'entries', [entry.id, entry.otherHalf?.id], babyId, now);
   return findEntry(sql, id);
 }

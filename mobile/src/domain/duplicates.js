@@ -23,7 +23,7 @@ const couldCombine = (a, b) =>
 
 /** Whether two entries, as they are shown, could be one event that no parent has answered for. */
 export const isOpenPair = (a, b) =>
-  !(a.deleted || b.deleted || a.twin || b.twin) &&
+  !(a.deleted || b.deleted || a.otherHalf || b.otherHalf) &&
   !(a.kept_both && b.kept_both) &&
   (isMovedPair([a, b]) || couldCombine(a, b));
 

@@ -24,7 +24,7 @@ export function absenceSince(seenAt, now, unread = null) {
 /** When the partner last did something to an entry: logged it or ended it. */
 function partnersTime(entry, isPartner) {
   if (entry.ended_at && isPartner(entry.ended_by)) return Date.parse(entry.ended_at);
-  const isTheirs = [entry.recorded_by, entry.twin?.recorded_by].some(isPartner);
+  const isTheirs = [entry.recorded_by, entry.otherHalf?.recorded_by].some(isPartner);
   return isTheirs ? Date.parse(entry.started_at) : null;
 }
 

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { readVersions, restoreVersion } from '../db/versions';
+import { readVersions, restoreVersion } from '../db/earlierVersions';
 import useLogQuery from './useLogQuery';
 import useLogWrite from './useLogWrite';
 

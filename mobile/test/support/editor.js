@@ -80,7 +80,7 @@ export async function editorOn(device, { id, type, start = device.now(), babyId 
     /** Shows what has been stored since, as the screen does by itself. */
     async refresh() {
       const { entry: live, habits: _, ...fresh } = await read();
-      return editor.arrives({ twin: undefined, ...live }, { ...fresh, now: device.now() });
+      return editor.arrives({ otherHalf: undefined, ...live }, { ...fresh, now: device.now() });
     },
 
     /** Done. Gives the entry that was stored, if any was. */

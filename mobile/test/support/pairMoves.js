@@ -29,7 +29,7 @@ const shownOn = async (phone, { rows }) =>
     )
   ).filter((entry) => !entry.deleted);
 
-const rowIdsOf = (entry) => [entry.id, entry.twin?.id].filter(Boolean);
+const rowIdsOf = (entry) => [entry.id, entry.otherHalf?.id].filter(Boolean);
 
 /** Each is given only where the phone's screens would offer it, and says whether it was. */
 const MOVES = {
@@ -43,8 +43,8 @@ const MOVES = {
 
   async separate(phone, pair) {
     const [entry] = await shownOn(phone, pair);
-    if (entry?.twin) await answersOf(phone).separate(entry);
-    return Boolean(entry?.twin);
+    if (entry?.otherHalf) await answersOf(phone).separate(entry);
+    return Boolean(entry?.otherHalf);
   },
 
   async delete(phone, pair, { side }) {

@@ -93,7 +93,7 @@ export default function EntryEditor({ found, opening, onNext }) {
         <TextField testID="note" multiline style={styles.note} {...note} />
       </Card>
       {!isNew && <EarlierVersions kind="entries" id={entry.id} onBeforeRestore={form.storeTyped} />}
-      {entry.twin && <CombinedNotice entry={entry} onSeparated={form.done} />}
+      {entry.otherHalf && <CombinedNotice entry={entry} onSeparated={form.done} />}
       {!isNew && (
         <Row>
           <MemberBadge member={member} />

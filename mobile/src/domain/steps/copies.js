@@ -1,4 +1,4 @@
-import { editsOf, effectOfCopy, isTakenBack, mergeRecords, rewrite, stampOf } from '@baby-log/core';
+import { editsOf, effectOfCopy, isTakenBack, foldRecord, rewrite, stampOf } from '@baby-log/core';
 import { forChildOf, toLiveRecord } from './bringing.js';
 import { differenceOf, withChanges } from './changes.js';
 import { valuesLacking } from './measurements.js';
@@ -6,7 +6,7 @@ import { valuesLacking } from './measurements.js';
 /**
  * What a set-aside log's `copy` does to the `stored` record of its id. The copy names its child as
  * this log does. Nothing that was deleted in a
- * copy is deleted in the log. The `clashes` are those of `mergeRecords`.
+ * copy is deleted in the log. The `clashes` are those of `foldRecord`.
  *
  * @returns {?(import('./bringing.js').Bringing & { clashes?: object[] })}
  */
@@ -29,11 +29,7 @@ function bringValues(kind, copy, stored, nowMs) {
     return effect ? { effect, before: stored, after: stored } : unchanged;
 
   // A record that the log has keeps its child.
-  const { record: after, clashes } = mergeRecords(
-    kind,
-    { ...copy, baby_id: stored.baby_id },
-    stored,
-  );
+  const { record: after, clashes } = foldRecord(kind, { ...copy, baby_id: stored.baby_id }, stored);
   const bringing = { effect, before: stored, after, clashes };
   if (effect === 'added') return bringing;
   const isChanged = Object.keys(differenceOf(kind, stored, after).after).length > 0;

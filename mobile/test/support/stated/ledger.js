@@ -5,12 +5,12 @@ import { readClash } from '../../../src/db/clashes.js';
 import { readDeleted } from '../../../src/db/deleted.js';
 import { END_OF_TIME, entriesBetween } from '../../../src/db/entries.js';
 import { findRecords, forChild } from '../../../src/db/rows.js';
-import { readVersions } from '../../../src/db/versions.js';
+import { readVersions } from '../../../src/db/earlierVersions.js';
 
 // A statement is `{ id, field, value }`: what a parent typed, chose or timed for an entry. Its field
 // may also be 'kind', or 'timed' for the seconds on a nursing timer.
 
-export const idsOf = (entry) => [entry.id, entry.twin?.id].filter(Boolean);
+export const idsOf = (entry) => [entry.id, entry.otherHalf?.id].filter(Boolean);
 
 /** A timer moves between the breasts, so both are one kind here. */
 export function kindOf(entry) {
@@ -23,7 +23,7 @@ export const secondsOf = (entry) =>
 
 // Screens show whole minutes, so two times that are closer than one are the same to a parent.
 const TESTS = {
-  kind: (entry, kind) => kindOf(entry) === kind || (entry.twin && kindOf(entry) === 'both'),
+  kind: (entry, kind) => kindOf(entry) === kind || (entry.otherHalf && kindOf(entry) === 'both'),
   timed: (entry, seconds) => secondsOf(entry) > seconds - 60,
   note: (entry, note) => entry.note?.split('\n').includes(note),
   ended_at: (entry, end) => entry.ended_at && isNear(asEdited(entry).ended_at, end),

@@ -2,7 +2,7 @@ import { disagreements, SIDES } from '@baby-log/core';
 import { allowing } from '../../../src/api/errors.js';
 import { CLASH_ANSWERS } from '../../../src/db/clashes.js';
 import { editEntry } from '../../../src/db/taps.js';
-import { readVersions, restoreVersion } from '../../../src/db/versions.js';
+import { readVersions, restoreVersion } from '../../../src/db/earlierVersions.js';
 import { pairDuplicates } from '../../../src/domain/duplicates.js';
 import { answersOf } from '../answers.js';
 import { idsOf } from './ledger.js';
@@ -32,7 +32,7 @@ export async function combine({ parent, ledger, pick }) {
 }
 
 async function separate({ parent, ledger, pick }) {
-  const entry = pick((await ledger.shownOn(parent)).filter(({ twin }) => twin));
+  const entry = pick((await ledger.shownOn(parent)).filter(({ otherHalf }) => otherHalf));
   // What was stated of the two together stays with one of them.
   if (entry) await answersOf(parent).separate(entry);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { applyEdit, checkRecord, mergeRecords, RECORD_KINDS } from '../index.js';
+import { applyEdit, checkRecord, foldRecord, RECORD_KINDS } from '../index.js';
 
 const at = (time) => `2027-01-06T${time}:00.000Z`;
 const sleep = checkRecord('entries', {
@@ -11,7 +11,7 @@ const sleep = checkRecord('entries', {
   updated_at: at('01:00'),
 }).record;
 const edit = (record, changes, time) => applyEdit('entries', record, changes, Date.parse(at(time)));
-const merge = (local, server) => mergeRecords('entries', local, server);
+const fold = (local, server) => foldRecord('entries', local, server);
 
 test('an edit on a slow clock still beats the version its author saw', () => {
   assert.equal(edit(sleep, { note: 'a' }, '00:10').updated_at, '2027-01-06T01:00:00.001Z');
@@ -20,27 +20,27 @@ test('an edit on a slow clock still beats the version its author saw', () => {
 test('a note on one phone does not reopen the sleep that the other ended', () => {
   const ended = edit(sleep, { ended_at: at('02:00') }, '02:00');
   const noted = edit(sleep, { note: 'restless' }, '02:01');
-  const { record, pending } = merge(noted, ended);
+  const { record, pending } = fold(noted, ended);
   assert.deepEqual([record.ended_at, record.note, pending], [at('02:00'), 'restless', true]);
   assert.ok(record.updated_at > noted.updated_at);
 });
 
 test('a row that holds all that the phone knows is taken as it is', () => {
   const edited = edit(sleep, { note: 'a' }, '02:00');
-  const { record, pending } = merge(sleep, edited);
+  const { record, pending } = fold(sleep, edited);
   assert.deepEqual([record, pending], [edited, false]);
 });
 
 test('edit against delete goes to the last writer', () => {
   const deleted = edit(sleep, { deleted: true }, '02:00');
-  assert.equal(merge(edit(sleep, { note: 'a' }, '02:01'), deleted).record.deleted, false);
-  assert.equal(merge(edit(sleep, { note: 'a' }, '01:59'), deleted).record.deleted, true);
+  assert.equal(fold(edit(sleep, { note: 'a' }, '02:01'), deleted).record.deleted, false);
+  assert.equal(fold(edit(sleep, { note: 'a' }, '01:59'), deleted).record.deleted, true);
 });
 
 test('an end before the start is settled by taking both from the later side', () => {
   const ended = edit(sleep, { ended_at: at('02:00') }, '02:00');
   const moved = edit(sleep, { started_at: at('03:00') }, '03:00');
-  const { record } = merge(ended, moved);
+  const { record } = fold(ended, moved);
   assert.deepEqual([record.started_at, record.ended_at], [at('03:00'), null]);
 });
 
@@ -53,7 +53,7 @@ test('a feed that one parent moves keeps the duration that the other gives it', 
   ]) {
     for (const movedAt of ['02:00', '04:00']) {
       const lengthened = edit(feed, { ended_at: at('01:20') }, '03:00');
-      const { record } = merge(edit(feed, move, movedAt), lengthened);
+      const { record } = fold(edit(feed, move, movedAt), lengthened);
       assert.deepEqual([record.started_at, record.ended_at], [at('00:45'), at('01:05')]);
     }
   }
@@ -63,17 +63,17 @@ test("a feed's new duration counts as an edit even where its end stays put", () 
   const feed = edit({ ...sleep, type: 'feed' }, { ended_at: at('01:10') }, '01:10');
   const lengthened = edit(feed, { started_at: at('00:50') }, '02:00');
   const moved = edit(feed, { started_at: at('00:30'), ended_at: at('00:40') }, '03:00');
-  const { record } = merge(lengthened, moved);
+  const { record } = fold(lengthened, moved);
   assert.deepEqual([record.started_at, record.ended_at], [at('00:30'), at('00:50')]);
 });
 
 test('a sleep that one parent moves keeps the end that the other gives it', () => {
   const ended = edit(sleep, { ended_at: at('02:00') }, '02:00');
-  const { record } = merge(edit(sleep, { started_at: at('00:45') }, '03:00'), ended);
+  const { record } = fold(edit(sleep, { started_at: at('00:45') }, '03:00'), ended);
   assert.deepEqual([record.started_at, record.ended_at], [at('00:45'), at('02:00')]);
 });
 
-test('any two edited copies merge to one valid record, whichever phone merges', () => {
+test('any two edited copies fold to one valid record, whichever phone folds', () => {
   const time = fc.constantFrom('01:00', '02:00', '03:00', '04:00');
   const change = fc.record(
     {
@@ -96,11 +96,11 @@ test('any two edited copies merge to one valid record, whichever phone merges', 
   fc.assert(
     fc.property(fc.constantFrom('sleep', 'feed'), history, history, (type, ...histories) => {
       const [a, b] = histories.map((edits) => copyAfter(edits, type));
-      const { record } = merge(a, b);
+      const { record } = fold(a, b);
       assert.ok(checkRecord('entries', record).record);
-      assert.deepEqual(values(merge(b, a).record), values(record));
-      assert.equal(merge(a, record).pending, false);
-      assert.equal(merge(b, record).pending, false);
+      assert.deepEqual(values(fold(b, a).record), values(record));
+      assert.equal(fold(a, record).pending, false);
+      assert.equal(fold(b, record).pending, false);
     }),
     { seed: 1, numRuns: 2000 },
   );

@@ -1,5 +1,5 @@
 import { DAY_MS, RESTORABLE_DAYS, toInstant } from '@baby-log/core';
-import { changesToRestore, fieldsDiffering, withOutcome } from '../domain/versions.js';
+import { changesToRestore, fieldsDiffering, withOutcome } from '../domain/earlierVersions.js';
 import { editRecord, RuleError } from './edits.js';
 import { findEntry } from './entries.js';
 import { CURRENT_LOG, findRecord, toRecord } from './rows.js';
@@ -30,7 +30,7 @@ export async function selectVersions(sql, condition, params, now) {
 export async function readVersions(sql, kind, id, now) {
   const record = await findShown(sql, kind, id);
   if (!record) return [];
-  const ids = [record.id, record.twin?.id ?? null];
+  const ids = [record.id, record.otherHalf?.id ?? null];
   const listed = [];
   for (const stored of await selectVersions(sql, 'id IN (?, ?)', ids, now)) {
     const version = withOutcome(kind, record, stored);

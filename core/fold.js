@@ -46,15 +46,15 @@ function laterMover(local, server) {
 
 /** The later value of each field that either side has written, and its stamp. */
 function laterOfEach(kind, sides) {
-  const merged = { ...sides[1] };
+  const folded = { ...sides[1] };
   const stamps = {};
   for (const field of fieldsOf(kind, ...sides)) {
     const writers = sides.filter((side) => isWritten(side, field));
     if (writers.length === 0) continue;
-    merged[field] = (writers[1] ? laterSide([field], ...sides) : writers[0])[field] ?? null;
+    folded[field] = (writers[1] ? laterSide([field], ...sides) : writers[0])[field] ?? null;
     stamps[field] = later(...sides.map((side) => stampOf(side, field)));
   }
-  return { merged, stamps };
+  return { folded, stamps };
 }
 
 /**
@@ -64,28 +64,28 @@ function laterOfEach(kind, sides) {
  * the server's last-writer-wins. Each of `clashes` is `{ was, fields }`: one of the two rows, and its
  * stated values that gave way to a parent who never saw them.
  */
-export function mergeRecords(kind, localRow, serverRow) {
+export function foldRecord(kind, localRow, serverRow) {
   const rows = [localRow, serverRow];
   const sides = rows.map(asEdited);
   const [local, server] = sides;
-  const { merged, stamps } = laterOfEach(kind, sides);
+  const { folded, stamps } = laterOfEach(kind, sides);
   for (const settle of SETTLING[kind]) {
-    const values = settle({ kind, sides, merged, stamps }) || {};
+    const values = settle({ kind, sides, folded, stamps }) || {};
     const fields = Object.keys(values).filter((field) => field in stamps);
-    if (fields.every((field) => isSame(values[field], merged[field]))) continue;
+    if (fields.every((field) => isSame(values[field], folded[field]))) continue;
     // Above both, so that it also wins on a phone that knows no such rule.
     const stamp = justAfter(fields.map((field) => stamps[field]).reduce(later));
-    for (const field of fields) [merged[field], stamps[field]] = [values[field], stamp];
+    for (const field of fields) [folded[field], stamps[field]] = [values[field], stamp];
   }
 
-  const overruled = sides.map((side, at) => fieldsOverruled(kind, side, sides[1 - at], merged));
+  const overruled = sides.map((side, at) => fieldsOverruled(kind, side, sides[1 - at], folded));
   const clashes = rows
     .map((was, at) => ({ was, fields: overruled[at] }))
     .filter(({ fields }) => fields.length > 0);
 
   const isOnServer = (field) =>
     isWritten(server, field) &&
-    isSame(merged[field], server[field]) &&
+    isSame(folded[field], server[field]) &&
     stamps[field] === stampOf(server, field);
   const mover = laterMover(local, server);
   // A server of 1.1 drops the stamp of a move, so the stamp alone is no reason to push again.
@@ -95,9 +95,9 @@ export function mergeRecords(kind, localRow, serverRow) {
   if (!isAhead) return { record: serverRow, pending: false, clashes };
 
   const latest = Object.values(stamps).reduce(later);
-  const gone = sides.flatMap((side, at) => tokensGone(kind, side, merged, stamps, overruled[at]));
+  const gone = sides.flatMap((side, at) => tokensGone(kind, side, folded, stamps, overruled[at]));
   const lists = (local.replaced ?? '') < (server.replaced ?? '') ? sides : [server, local];
-  const record = asStored({ ...merged, replaced: listReplaced(lists, gone.sort()) });
+  const record = asStored({ ...folded, replaced: listReplaced(lists, gone.sort()) });
   if (mover === local) record.baby_id = local.baby_id;
   record.field_at = listStamps(record, { ...stamps, replaced: latest }, movedAt(mover));
   record.updated_at = justAfter([latest, ...rows.map(writtenAt)].reduce(later));
