@@ -7,7 +7,7 @@ const setting = (name) => process.env[name]?.trim() || undefined;
 // Apple signs an id for one team only, so a build for your own phone sets its own.
 const appId = setting('APP_ID') ?? 'app.babylog';
 
-const version = '1.1.0';
+const version = '1.2.0';
 
 // A store takes each number once, and none lower than the last. 1.2.3 is 1020300, and BUILD counts any
 // further uploads of it.
