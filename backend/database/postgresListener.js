@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { CHANGE_CHANNEL } from '../models/stamps.js';
+import { CHANGE_CHANNEL } from '../models/changeTimes.js';
 
 const RECONNECT_MS = 500;
 

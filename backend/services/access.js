@@ -1,6 +1,6 @@
 import { lockHouseholds, lockUsers } from '../models/locks.js';
 import { findMembership, findSeat } from '../models/members.js';
-import { findMark } from '../models/stamps.js';
+import { findMark } from '../models/changeTimes.js';
 import { findUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
 

@@ -5,7 +5,7 @@ import { eraseHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findSeat, updateMember } from '../models/members.js';
 import { deleteShutOutsOf } from '../models/shutOuts.js';
-import { announceChange, stampMembers } from '../models/stamps.js';
+import { announceChange, noteMembersChanged } from '../models/changeTimes.js';
 import { listTokensOf } from '../models/tokens.js';
 import { deleteUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
@@ -32,10 +32,10 @@ export async function deleteAccount(context, userId) {
     const naming = await listLogsNaming(trx, userId);
     const memberships = await lockLogsOf(trx, userId, ...naming);
     for (const { household_id } of await unnameAuthor(trx, userId))
-      await stampMembers(trx, household_id, now());
+      await noteMembersChanged(trx, household_id, now());
     for (const member of memberships.filter(({ role }) => role === 'member')) {
       await updateMember(trx, member, { display_name: '', account_id: null });
-      if (member.left_at) await stampMembers(trx, member.household_id, now());
+      if (member.left_at) await noteMembersChanged(trx, member.household_id, now());
       else endedSeat = await endSeat(trx, now(), member, 'left');
     }
     for (const { household_id } of memberships.filter(({ role }) => role === 'owner')) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { lockUsers } from '../models/locks.js';
 import { findLastMove, findMembership, updateMember } from '../models/members.js';
-import { stampMembers } from '../models/stamps.js';
+import { noteMembersChanged } from '../models/changeTimes.js';
 import { deleteTokensOf, findCaller } from '../models/tokens.js';
 import { addUser, findUser, findUserByEmail, updateUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
@@ -20,7 +20,7 @@ async function replaceSecret(trx, guest, { email = null, keepToken } = {}) {
 async function passOn(trx, now, memberships, account_id) {
   for (const member of memberships) {
     await updateMember(trx, member, { account_id });
-    await stampMembers(trx, member.household_id, now);
+    await noteMembersChanged(trx, member.household_id, now);
   }
 }
 

@@ -4,7 +4,7 @@ import { addHousehold } from '../models/households.js';
 import { lockHouseholds } from '../models/locks.js';
 import { findMembership, findSeat } from '../models/members.js';
 import { listChildren, saveRecords } from '../models/records.js';
-import { issueStamps } from '../models/stamps.js';
+import { issueChangeTimes } from '../models/changeTimes.js';
 import { Refusal } from '../refusal.js';
 import { lockAccount, requireSeat } from './access.js';
 import { addAuthors, describeMembers, takeSeat } from './members.js';
@@ -35,7 +35,13 @@ export function createHousehold({ db, now }, callerId, id, body) {
     if (!email) throw new Refusal('email_required');
 
     if (await addHousehold(trx, id, baby.id)) {
-      await saveRecords(trx, id, 'babies', [baby], (await issueStamps(trx, id, 1, now())).clock);
+      await saveRecords(
+        trx,
+        id,
+        'babies',
+        [baby],
+        (await issueChangeTimes(trx, id, 1, now())).clock,
+      );
       await addAuthors(trx, id, authors);
     } else await requireOwnLog(trx, callerId, id);
 

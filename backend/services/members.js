@@ -3,7 +3,7 @@ import { addAuthor, listAuthors } from '../models/authors.js';
 import { wasDeleted } from '../models/deletions.js';
 import { deleteInviteOf } from '../models/invites.js';
 import { listCurrentMembers, listMembers, saveMember, updateMember } from '../models/members.js';
-import { stampMembers } from '../models/stamps.js';
+import { noteMembersChanged } from '../models/changeTimes.js';
 import { updateUser } from '../models/users.js';
 import { endWidgetTokensOf } from '../models/widgets.js';
 import { describeShutOutsOf } from './seals.js';
@@ -72,16 +72,16 @@ export async function takeSeat(trx, now, { household_id, user_id, role, display_
     display_name: display_name || before?.display_name || '',
     colour: [colour, before?.colour, ...unused, ...MEMBER_COLOURS].filter(Boolean).find(isFree),
     role,
-    joined_at: await stampMembers(trx, household_id, now),
+    joined_at: await noteMembersChanged(trx, household_id, now),
     left_at: null,
     left_reason: null,
   });
   await updateUser(trx, user_id, { household_id });
 }
 
-/** Makes a former member in a locked household, and gives the stamp. No earlier code then works. */
+/** Makes a former member in a locked household, and gives its change time. No earlier code then works. */
 export async function giveUpSeat(trx, now, member, left_reason) {
-  const left_at = await stampMembers(trx, member.household_id, now);
+  const left_at = await noteMembersChanged(trx, member.household_id, now);
   await updateMember(trx, member, { left_at, left_reason });
   await deleteInviteOf(trx, member.household_id);
   await endWidgetTokensOf(trx, member.user_id);

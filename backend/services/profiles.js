@@ -1,5 +1,5 @@
 import { listMembers, updateMember } from '../models/members.js';
-import { stampMembers } from '../models/stamps.js';
+import { noteMembersChanged } from '../models/changeTimes.js';
 import { Refusal } from '../refusal.js';
 import { writeAsMember } from './access.js';
 import { addAuthors, describeMember } from './members.js';
@@ -39,7 +39,7 @@ export function editMember(context, callerId, { id, userId }, { brought, authors
       await updateMember(trx, self, { brought: self.brought });
     }
     await addAuthors(trx, id, authors);
-    await stampMembers(trx, id, context.now());
+    await noteMembersChanged(trx, id, context.now());
     return describeMember({ ...self, ...profile });
   });
 }

@@ -11,7 +11,7 @@ import {
   writtenAt,
 } from '#core';
 import { countChildren, findRecords, saveRecords } from '../models/records.js';
-import { issueStamps } from '../models/stamps.js';
+import { issueChangeTimes } from '../models/changeTimes.js';
 import { Refusal } from '../refusal.js';
 import { requireSameHistory, writeAsMember } from './access.js';
 import { createBreaks } from './breaks.js';
@@ -91,7 +91,7 @@ async function compareWithStored(trx, writer, kind, valid) {
 async function store(context, trx, { household_id, baby_id, isBulk }, kind, rows) {
   const kilobytes = rows.reduce((sum, record) => sum + kilobytesOf(kind, record), 0);
   await chargeLog(context, trx, household_id, kilobytes, { isBulk });
-  const last = await issueStamps(trx, household_id, rows.length, context.now());
+  const last = await issueChangeTimes(trx, household_id, rows.length, context.now());
   await saveRecords(trx, household_id, kind, rows, last.clock - rows.length + 1, baby_id);
   return kind === 'babies' ? { ...last, children: await countChildren(trx, household_id) } : last;
 }

@@ -2,11 +2,11 @@
 import { lockHouseholds, lockUsers } from '../models/locks.js';
 import { listCurrentMembers } from '../models/members.js';
 import { findShutOut } from '../models/shutOuts.js';
-import { stampMembers } from '../models/stamps.js';
+import { noteMembersChanged } from '../models/changeTimes.js';
 import { findUser } from '../models/users.js';
 import { ensureSealKey, isSealed } from './seals.js';
 import { fileShutOut, readShutOutFile } from './shutOutFile.js';
-import { closeWaysIn, endPhones, recordShutOut, stampLogOf } from './shutOuts.js';
+import { closeWaysIn, endPhones, recordShutOut, noteChangeInLogOf } from './shutOuts.js';
 
 async function repeatEndOfPhones(trx, now, shutOut) {
   const ids = [shutOut.user_id, ...shutOut.earlier_ids];
@@ -14,7 +14,7 @@ async function repeatEndOfPhones(trx, now, shutOut) {
   const users = await Promise.all(ids.map((id) => findUser(trx, id)));
   const row = users.some(Boolean) && (await recordShutOut(trx, shutOut));
   if (!row) return undefined;
-  await stampLogOf(trx, now, shutOut.user_id);
+  await noteChangeInLogOf(trx, now, shutOut.user_id);
   await endPhones(trx, now, shutOut);
   return row;
 }
@@ -25,7 +25,7 @@ async function repeatEndOfSeat(trx, now, shutOut) {
   const isInUse = (await listCurrentMembers(trx, household_id)).length > 0;
   const row = isInUse && (await recordShutOut(trx, shutOut));
   if (!row) return undefined;
-  await stampMembers(trx, household_id, now);
+  await noteMembersChanged(trx, household_id, now);
   await closeWaysIn(trx, now, household_id, { invitesUntil: at, seatsAfter: 0, reason });
   return row;
 }

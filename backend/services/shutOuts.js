@@ -4,7 +4,7 @@ import { toInstant } from '#core';
 import { deleteInviteOf, findInviteOf } from '../models/invites.js';
 import { findMembership, listCurrentMembers, listMembershipsOf } from '../models/members.js';
 import { addShutOut, listShutOuts } from '../models/shutOuts.js';
-import { stampMembers } from '../models/stamps.js';
+import { noteMembersChanged } from '../models/changeTimes.js';
 import { deleteTokensOf, listTokensOf } from '../models/tokens.js';
 import { findUser, updateUser } from '../models/users.js';
 import { Refusal } from '../refusal.js';
@@ -20,7 +20,7 @@ import { fileShutOut } from './shutOutFile.js';
  * @property {string[]} earlier_ids Anonymous ids whose seats the account took.
  * @property {number} until Tokens that were issued up to then end.
  * @property {string} spared The hash of the one token that does not.
- * @property {number} at Its stamp in the account's log, or the time if there was none.
+ * @property {number} at Its change time in the account's log, or the time if there was none.
  *
  * @typedef {{ household_id: string, reason: 'left' | 'removed', at: number }} EndOfSeat
  */
@@ -71,10 +71,10 @@ export async function endPhones(trx, now, shutOut) {
   });
 }
 
-/** The stamp ends long polls, and brings the shut-out to the log's phones. */
-export async function stampLogOf(trx, now, userId) {
+/** The change ends long polls, and brings the shut-out to the log's phones. */
+export async function noteChangeInLogOf(trx, now, userId) {
   const seat = await findMembership(trx, userId);
-  return seat ? stampMembers(trx, seat.household_id, now) : now;
+  return seat ? noteMembersChanged(trx, seat.household_id, now) : now;
 }
 
 async function listEarlierIds(trx, userId) {
@@ -99,7 +99,7 @@ export async function signOutOthers(context, { user_id, token_hash: spared }, { 
     const [last] = await listShutOuts(trx, [user_id], 1);
     if (before && last && JSON.parse(last.body).until >= until) return undefined;
 
-    const at = await stampLogOf(trx, now, user_id);
+    const at = await noteChangeInLogOf(trx, now, user_id);
     const shutOut = { user_id, earlier_ids: await listEarlierIds(trx, user_id), until, spared, at };
     await endPhones(trx, now, shutOut);
     return recordShutOut(trx, shutOut);

@@ -18,7 +18,7 @@ import { testServer } from './support/setup.js';
 
 const server = await testServer();
 
-test('rule 8: a stamp that a restore lost gets a reset, also after the clock has passed it', async () => {
+test('rule 8: a change time that a restore lost gets a reset, also after the clock has passed it', async () => {
   const { owner, partner } = await family(server);
   const kept = (await ok(owner.push({ entries: [entry()] }))).changed_at;
   const backup = await server.snapshot();
@@ -53,7 +53,7 @@ test('rule 8: a membership that a restore lost is unknown, not removed', async (
   await ok(partner.pull());
 });
 
-test('rule 8: the owner creates a lost log again, and its old stamps get a reset', async () => {
+test('rule 8: the owner creates a lost log again, and its old change times get a reset', async () => {
   const owner = Object.assign(await linked(server), { household_id: randomUUID() });
   const backup = await server.snapshot();
   const [log, feed] = [{ baby: baby() }, entry()];

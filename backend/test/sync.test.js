@@ -16,7 +16,7 @@ import {
 } from './support/parents.js';
 import { testServer } from './support/setup.js';
 
-// The clock stands still, so stamps must keep their order without its help.
+// The clock stands still, so change times must keep their order without its help.
 const server = await testServer({ now: () => Date.parse(AT) });
 
 test('rule 1: a late upload of an old entry reaches a phone whose cursor is past its time', async () => {
@@ -30,7 +30,7 @@ test('rule 1: a late upload of an old entry reaches a phone whose cursor is past
   assert.deepEqual(idsOf(await partner.pullEntries({ since })), [late.id]);
 });
 
-test('rule 1: stamps follow the clock, and keep rising when it is set back', async () => {
+test('rule 1: change times follow the clock, and keep rising when it is set back', async () => {
   const owner = await soloOwner(server);
   server.advanceClock(HOUR_MS);
   const first = await ok(owner.push({ entries: [entry()] }));
@@ -41,7 +41,7 @@ test('rule 1: stamps follow the clock, and keep rising when it is set back', asy
   assert.ok(second.changed_at >= later(first.changed_at, 2));
 });
 
-test('rule 2: pages hold every kind in stamp order, 1,000 at a time, each record once', async () => {
+test('rule 2: pages hold every kind in order, 1,000 at a time, each record once', async () => {
   const owner = await soloOwner(server);
   const [first, second, weight] = [entries(998), entries(1000), measurement()];
   await ok(owner.push({ entries: first, measurements: [weight] }));

@@ -15,7 +15,7 @@ import {
 } from './support/parents.js';
 import { testServer } from './support/setup.js';
 
-// The clock stands still, so that after a restore the very same stamps are issued again.
+// The clock stands still, so that after a restore the very same change times are issued again.
 const server = await testServer({ now: () => Date.parse(AT) });
 
 async function storedAfter(owner, ...versions) {
@@ -91,7 +91,7 @@ async function loseWrite({ owner, partner }) {
   return head;
 }
 
-test('a restore is noticed by the mark, though the same stamp was issued again', async () => {
+test('a restore is noticed by the mark, though the same change time was issued again', async () => {
   const parents = await family(server);
   const { changed_at: seen, mark: seen_mark } = await loseWrite(parents);
   assert.equal(await parents.owner.cursor(), seen);
@@ -105,7 +105,7 @@ test("a client with no mark notices a restore after the server's clock was a day
   server.advanceClock(DAY_MS);
   await ok(parents.owner.push({ entries: [entry()] }));
   server.advanceClock(-DAY_MS);
-  // The stamps are random here, and one time in 30,000 the same.
+  // The change times are random here, and one time in 30,000 the same.
   const replies = [];
   for (let tries = 0; tries < 2; tries += 1)
     replies.push(await parents.owner.pull({ seen: (await loseWrite(parents)).changed_at }));

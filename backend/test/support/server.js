@@ -72,7 +72,7 @@ export async function startServer(options = {}) {
         return rows;
       }),
 
-    /** Puts a snapshot back. As a real restore does, it takes until after the last stamp issued. */
+    /** Puts a snapshot back. As a real restore does, it takes until after the last change time. */
     restore: (snapshot) =>
       db.transaction().execute(async (trx) => {
         for (const row of await trx.selectFrom('households').select('clock').execute())

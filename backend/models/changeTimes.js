@@ -18,7 +18,7 @@ export const announceChange = (trx, householdId) =>
  * After a restore the same times can be issued again, but not with the same mark. For clients that
  * send no mark, a household's clock that is far ahead of the server's also skips at random.
  */
-export async function issueStamps(trx, householdId, count, now) {
+export async function issueChangeTimes(trx, householdId, count, now) {
   const mark = randomInt(1, 2 ** 31);
   const { rows } = await sql`
     update households
@@ -36,8 +36,8 @@ export async function issueStamps(trx, householdId, count, now) {
 }
 
 /** Issues the time of a change to the member list. */
-export async function stampMembers(trx, householdId, now) {
-  const { clock: changeTime } = await issueStamps(trx, householdId, 1, now);
+export async function noteMembersChanged(trx, householdId, now) {
+  const { clock: changeTime } = await issueChangeTimes(trx, householdId, 1, now);
   await trx
     .updateTable('households')
     .set({ members_changed_at: changeTime })
