@@ -2,7 +2,7 @@ import { LIMITS } from './limits.js';
 import { RECORD_KINDS, stampRule } from './records.js';
 import { freeText } from './text.js';
 
-// A record can carry fields that this version has no rule for. They are kept, stamped and merged
+// A record can carry fields that this version has no rule for. They are kept, stamped and folded
 // like any other, so that nobody erases what a newer version wrote.
 
 const FIELD_NAME = /^[a-z][a-z0-9_]{0,39}$/;

@@ -44,9 +44,9 @@ const inRange = (field) =>
   );
 
 /**
- * `rules` are the fields that a parent edits and a merge compares. `linked` are those that
+ * `rules` are the fields that a parent edits and a fold compares. `linked` are those that
  * `together` checks as a group: it names the problem, or returns nothing. `leads` maps a field to
- * others that an edit of it also stamps, so that a merge takes them all from one side.
+ * others that an edit of it also stamps, so that a fold takes them all from one side.
  *
  * A new field is optional, and holds text, a number or a flag: see fields.js.
  */

@@ -155,24 +155,24 @@ export const releaseRecord = (id, record, isNeeded) =>
   withMarks(record, [...marksOf(record), `-${id}`], isNeeded || isParents(record));
 
 /**
- * Joins the steps of the two `sides` that have `merged` field by field, and settles whether the
- * record is in the log. Gives `merged` itself if nothing is amiss.
+ * Joins the steps of the two `sides` that have `folded` field by field, and settles whether the
+ * record is in the log. Gives `folded` itself if nothing is amiss.
  */
-export function settleSteps(merged, sides) {
+export function settleSteps(folded, sides) {
   const marks = sides.flatMap(marksOf);
-  if (marks.length === 0) return merged;
+  if (marks.length === 0) return folded;
   // A merge deletes nothing, even of a record that its phone had not yet heard of.
   const [live, deleted] = sides[0].deleted ? [sides[1], sides[0]] : sides;
-  if (merged.deleted && !live.deleted && cameDeleted(deleted) && !isTakenBack(deleted))
-    return withMarks(rewrite(merged, { deleted: false }), marks, isParents(live));
+  if (folded.deleted && !live.deleted && cameDeleted(deleted) && !isTakenBack(deleted))
+    return withMarks(rewrite(folded, { deleted: false }), marks, isParents(live));
 
   // A side with no marks is a record that was logged, unless it is the very one that a step brought.
   const isKeptBy = (side) =>
     side.steps ? isWanted(side) : !side.deleted && lastValueAt(side) > boundIn(marks);
-  const isKept = sides.some(isKeptBy) || isWanted(merged, marks);
+  const isKept = sides.some(isKeptBy) || isWanted(folded, marks);
   const isSettled =
-    merged.steps === listOf(marks) &&
-    isWanted(merged) === isKept &&
-    hasFate(merged, fateOf(merged, isKept));
-  return isSettled ? merged : withMarks(merged, marks, isKept);
+    folded.steps === listOf(marks) &&
+    isWanted(folded) === isKept &&
+    hasFate(folded, fateOf(folded, isKept));
+  return isSettled ? folded : withMarks(folded, marks, isKept);
 }
