@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import { editRecord, newId } from '../../src/db/edits';
 import { storeRecords } from '../../src/db/rows';
 import { draftEntry } from '../../src/domain/entryForm';
+import { usePhoneStore } from '../../src/stores/phone';
 import { useSettings } from '../../src/stores/settings';
 import {
   comeToForeground,
@@ -66,6 +67,7 @@ test('a toast that is ready only after the parent has left Home is not shown', a
 test('an entry of a type from a newer version opens, says so, and can be moved', async () => {
   await newParent('2027-01-06T03:00');
   const newer = { ...draftEntry(newId(), 'other', Date.now()), type: 'vaccine', mood: 'calm' };
+  newer.baby_id = usePhoneStore.getState().log.baby.id;
   await write((sql) => storeRecords(sql, 'entries', [newer], 'synced'), 'sync');
   await tap(`entry-${newer.id}`);
   expect(screen.getByText(/newer version of the app made this entry/)).toBeOnTheScreen();
