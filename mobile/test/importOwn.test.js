@@ -10,6 +10,7 @@ import {
   TYPES,
 } from '@baby-log/core';
 import fc from 'fast-check';
+import { readChildren } from '../src/db/children.js';
 import { buildCsv } from '../src/db/csvExport.js';
 import { readMembers } from '../src/db/account/members.js';
 import { LOGGED_KINDS, storeRecords } from '../src/db/rows.js';
@@ -19,6 +20,7 @@ import i18n from '../src/i18n/index.js';
 import {
   countsOf,
   fixtures,
+  importChildren,
   imported,
   importInto,
   inShort,
@@ -53,6 +55,27 @@ const MEASUREMENTS = [
   },
   { recorded_by: ':mum', measured_on: '2027-01-04', weight_kg: 5.8 },
 ];
+
+test('the export of version 1.2 comes back whole, with both children', async () => {
+  const db = await openLog();
+  await importChildren(db, exportsOf('1.2'));
+  const children = await db.read(readChildren);
+  const nameOf = ({ baby_id }) => children.find(({ id }) => id === baby_id).name;
+  const lines = (await liveRecords(db)).map(
+    (entry) => `${nameOf(entry)} ${lineOf(inShort(entry))}`,
+  );
+  assert.deepEqual(lines, [
+    'Jiwoo 01-04 20:00 diaper wet',
+    'Jiwoo 01-04 21:00 other dose=5 ml medicine medicine_name=Tylenol "new bottle\nspat some out"',
+    '서우 01-04 22:00 feed amount_g=40 food=pear, 쌀미음 solids',
+    'Jiwoo 01-04 23:00 other amount_ml=70 left_ml=40 pump right_ml=30',
+    'Jiwoo 01-05 00:00 12m feed amount_ml=30 at_breast=true formula',
+    '서우 01-05 01:00 60m sleep',
+    'Jiwoo 01-05 03:00 feed amount_ml=120 bottle',
+  ]);
+  const [{ weight_kg, ...weighed }] = await liveRecords(db, 'measurements');
+  assert.deepEqual([nameOf(weighed), weight_kg, children[1].due_date], ['서우', 5.6, '2026-11-05']);
+});
 
 test('the export of version 1.0 comes back whole', async () => {
   const log = await imported(exportsOf('1.0'));

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { openDatabase } from '../src/db/database.js';
+import { readVersions } from '../src/db/earlierVersions.js';
 import { KILLED, openDevice } from './support/device.js';
 import { readWhole } from './support/readWhole.js';
 import { openConnection } from './support/sqlite.js';
@@ -74,7 +75,7 @@ test('a tap is stored whole or not at all, wherever the app is killed', async (t
 });
 
 // Never regenerate a fixture. A schema change is a new migration, and a new fixture beside these.
-for (const name of ['phone-1', 'phone-5']) {
+for (const name of ['phone-1', 'phone-5', 'phone-13']) {
   test(`the released database ${name} opens whole, and takes a tap`, async (t) => {
     const phone = await openDevice(NO_SERVER, { connection: openFixture(t, name) });
     const recorded = JSON.parse(readFileSync(fixture(`${name}.json`)));
@@ -90,3 +91,15 @@ for (const name of ['phone-1', 'phone-5']) {
     assert.deepEqual(await schemaOf(openFixture(t, name)), await schemaOf(openConnection()));
   });
 }
+
+test('the earlier versions in phone-13 are still offered', async (t) => {
+  const phone = await openDevice(NO_SERVER, { connection: openFixture(t, 'phone-13') });
+  const { id, updated_at } = (await phone.rows()).find((entry) => entry.dose);
+  const versions = await phone.db.read((sql) =>
+    readVersions(sql, 'entries', id, Date.parse(updated_at)),
+  );
+  assert.deepEqual(
+    versions.map(({ restored }) => restored.dose),
+    ['2.5 ml', '4 ml'],
+  );
+});
