@@ -39,7 +39,7 @@ export default function DottedList({
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   lines: { marginLeft: -DOT_WIDTH },
-  part: { flexDirection: 'row', maxWidth: '100%' },
-  dot: { width: DOT_WIDTH },
+  part: { flexDirection: 'row', flexShrink: 1 },
+  dot: { width: DOT_WIDTH, flexShrink: 0 },
   words: { flexShrink: 1 },
 });
