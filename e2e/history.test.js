@@ -55,7 +55,7 @@ test('a screen reader meets the rows in the order shown, after taps and after a 
   const first = await historyRows(page).first().getAttribute('data-testid');
   await historyRows(page).first().hover();
   await page.mouse.wheel(0, 1500);
-  await byId(page, first).waitFor({ state: 'detached' });
+  await until(async () => (await byId(page, first).boundingBox()).y < 0);
   await until(() => isInOrder(historyRows(page)));
 });
 
@@ -73,7 +73,9 @@ test('the date box names the day in view, and picking today goes back to it', as
   await until(async () => (await dateBox.inputValue()) === '2027-01-05');
 
   await dateBox.fill('2027-01-06');
-  await until(async () => (await byId(page, `history-entry-${entries[0].id}`).boundingBox()).y > 0);
+  await until(
+    async () => (await byId(page, `history-entry-${entries[0].id}`).boundingBox())?.y > 0,
+  );
   assert.equal(await dateBox.inputValue(), '2027-01-06');
 });
 
@@ -150,8 +152,8 @@ async function openLongHistory(t, options) {
 async function startsWith(page, heading) {
   const links = await byId(page, 'history-latest').boundingBox();
   await until(async () => {
-    const { y } = await page.getByRole('heading', { name: heading }).boundingBox();
-    return Math.abs(y - 16 - links.y - links.height) < 2;
+    const box = await page.getByRole('heading', { name: heading }).boundingBox();
+    return Math.abs(box?.y - 16 - links.y - links.height) < 2;
   });
 }
 
@@ -179,7 +181,7 @@ test('after a jump the later days are above, a filter keeps the day, and "+" add
   await byId(page, 'history-date').fill('2026-12-21');
   await page.getByRole('heading', { name: 'Mon 21 Dec' }).waitFor();
   // The end of the next day is drawn, out of sight.
-  await until(async () => (await historyRows(page).first().boundingBox()).y < 100);
+  await until(async () => (await historyRows(page).first().boundingBox())?.y < 100);
   await startsWith(page, 'Mon 21 Dec');
   await dateIs(page, '2026-12-21');
 

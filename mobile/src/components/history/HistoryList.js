@@ -1,21 +1,13 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Dimensions } from 'react-native';
-import useTabBarSpace from '../../hooks/useTabBarSpace';
+import { useLayoutEffect, useRef } from 'react';
 import SwipeArea from '../timeline/SwipeArea';
 import useTimeline from '../timeline/useTimeline';
+import useOpening, { SLIVER } from './useOpening';
 
 // Otherwise a list opens by drawing and measuring two rows at a time.
 const ALL_IN_VIEW = { initialDrawBatchSize: 20 };
 // FlashList's own distance on a phone. Its web default is twice that.
 const DRAW_DISTANCE = 250;
-// An item with no more than this in view has gone by.
-const SLIVER = 8;
-const LEAST_ITEM_HEIGHT = 40;
-
-/** The room under `items` that lets the first stay at the top edge when others come above it. */
-const roomUnder = (items) => Dimensions.get('window').height - items.length * LEAST_ITEM_HEIGHT;
 
 /**
  * The items of `useHistory`. It goes back to the top when `startsOver` changes, or its tab is tapped
@@ -33,11 +25,7 @@ export default function HistoryList({
 }) {
   const list = useRef(null);
   const { gesture, itemProps } = useTimeline({ testPrefix: 'history-entry', showsTotals: true });
-  const { clearance } = useTabBarSpace();
-  const [room] = useState(() => (keepsPlace && items.length > 0 ? roomUnder(items) : 0));
-  const [openedOn] = useState(items[0]?.key);
-  const latest = useMemo(() => ({ current: { scrollToTop: onLatest } }), [onLatest]);
-  useScrollToTop(keepsPlace ? latest : list);
+  const { openedOn, paddingBottom } = useOpening(list, { items, keepsPlace, onLatest });
   useLayoutEffect(() => {
     if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToTop();
   }, [startsOver]);
@@ -49,7 +37,7 @@ export default function HistoryList({
     const edge = nativeEvent.contentOffset.y - list.current.getFirstItemOffset();
     const top = layout.y + layout.height - edge > SLIVER ? first : first + 1;
     if (items[top])
-      onTopDay(items[top].onDay, keepsPlace ? items[top].key === openedOn : top === 0);
+      onTopDay(items[top].onDay, keepsPlace ? items[top].key === openedOn?.key : top === 0);
   }
 
   return (
@@ -60,7 +48,7 @@ export default function HistoryList({
         drawDistance={DRAW_DISTANCE}
         overrideProps={ALL_IN_VIEW}
         maintainVisibleContentPosition={{ disabled: !keepsPlace }}
-        contentContainerStyle={{ paddingBottom: Math.max(clearance, room) }}
+        contentContainerStyle={{ paddingBottom }}
         onScroll={tellTopDay}
         onStartReachedThreshold={1}
         onEndReachedThreshold={2}
