@@ -1,4 +1,4 @@
-import { MEMBER_COLOURS, NAME_PRESETS, toInstant } from '@baby-log/core';
+import { MEMBER_COLOURS, NAME_PRESETS, timeOrderedId, toInstant } from '@baby-log/core';
 import { isOnServer, PHASE } from '../domain/standing.js';
 import { readChildren } from './children.js';
 import { createRecord, newId } from './edits.js';
@@ -27,7 +27,7 @@ export const updateLog = (sql, values) => updateRows(sql, 'logs', values, `id = 
 
 /** Starts a log owned by this parent. It lives on this phone only, until an email is linked. */
 export async function startLog(sql, { baby, displayName = '' }, now) {
-  const babyId = newId();
+  const babyId = timeOrderedId(newId(), now);
   const { email } = await sql.first('SELECT email FROM phone');
   const phase = email ? PHASE.toUpload : PHASE.deviceOnly;
   const logId = await addLog(sql, { householdId: newId(), babyId, phase }, now);

@@ -20,7 +20,8 @@ afterAll(() => worker.terminate());
 export function far(path, ...args) {
   Atomics.store(isAnswered, 0, 0);
   port.postMessage({ path, args });
-  Atomics.wait(isAnswered, 0, 0, GIVE_UP_MS);
+  // The last call's wake-up can come late, and end this wait before its answer is there.
+  while (Atomics.wait(isAnswered, 0, 0, GIVE_UP_MS) === 'ok');
   const { result, failure } = receiveMessageOnPort(port).message;
   if (failure) throw new Error(failure);
   return result;
