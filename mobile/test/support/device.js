@@ -7,9 +7,8 @@ import { editProfile } from '../../src/db/account/profile.js';
 import { CURRENT_LOG, findRecord, selectRecords } from '../../src/db/rows.js';
 import { countWaiting } from '../../src/db/waiting.js';
 import { openPhone } from '../../src/sync/phone.js';
-import { BABY } from './log.js';
+import { BABY, openMigrated } from './log.js';
 import { createNetwork } from './network.js';
-import { openConnection } from './sqlite.js';
 import { never } from './until.js';
 
 export const KILLED = Symbol('killed');
@@ -56,7 +55,7 @@ function createLife() {
  * `options` go to `openPhone`; pass `adapter: 'http'` for real HTTP in place of `network`.
  */
 export async function openDevice(server, options = {}) {
-  const { connection = openConnection(), secrets = memorySecrets(), ...rest } = options;
+  const { connection = await openMigrated(), secrets = memorySecrets(), ...rest } = options;
   const network = createNetwork(server);
   let life;
 

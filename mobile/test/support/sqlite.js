@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 
-/** Real SQLite under the few calls of expo-sqlite that the app makes. */
+/** Real SQLite under the few calls of expo-sqlite that the app makes. `file` may be its bytes. */
 export function openConnection(file = ':memory:') {
   const database = new Database(file);
   const statements = new Map();
@@ -17,6 +17,7 @@ export function openConnection(file = ':memory:') {
       return { changes, lastInsertRowId: lastInsertRowid };
     },
     isInTransactionAsync: async () => database.inTransaction,
+    serializeAsync: async () => database.serialize(),
     closeAsync: async () => void database.close(),
   };
 }
