@@ -15,19 +15,21 @@ export default {
       'Nothing leaves your phone until you ask for an email code or enter an invite code. After that the app talks only to this server. It has no analytics, push service or ad network.',
     sections: {
       'On your phone': [
-        'Each child’s name, birth date and sex, the entries and measurements, the parents’ names and your email. They stay until you sign out or delete your account.',
+        'Each child’s name, birth date, due date and sex, the entries and measurements, any log that was set aside, the parents’ names and your email. They stay until you sign out or delete your account.',
+        'What a record said before it was changed, notes included, and what is needed to undo a merge or an import. These are never sent. They can be used for 30 days, and are erased at a later edit, merge or import.',
         'The app adds no encryption to the phone’s own. The phone’s backups hold the log and the settings, if you have them on, and never your sign-in.',
         'A file that you import is read on the phone. The caregivers’ names in it become part of its records.',
         'On Android, while a widget is on the home screen, other apps on the phone can read its picture: the times of the last feed, diaper and sync, and with several children a first name.',
       ],
       'On this server': [
-        'Your whole log, so that your phones and your partner’s can share it. It is not encrypted, so whoever runs the server can read its notes and names. A deleted entry stays, marked as deleted, until the log’s owner deletes their account.',
+        'Your whole log, so that your phones and your partner’s can share it. It is not encrypted, so whoever runs the server can read its notes and names. A deleted entry stays, marked as deleted, and so does one from a merge or an import that was undone, until the log’s owner deletes their account.',
         'Your display name and colour, and your email if you link one, until you delete your account. The email is used only to send you sign-in codes, so the operator’s mail server sees it too.',
         'Only hashes of your sign-ins, email codes and network address. Those of an address are kept for a day at most, to limit guessing.',
-        'When a phone was signed out from another or a partner went, under random ids, so that a backup cannot let them back in.',
+        'When a phone was signed out from another or a partner went, under random ids, so that a backup cannot let them back in. This is kept for good, and both parents’ phones keep the latest 20.',
       ],
       'On your partner’s phone': [
         'The whole log and your display name, but not your email. They keep that copy after either of you leaves, is removed or deletes an account.',
+        'If you change or clear a note that has reached their phone, they can still read what it said for 30 days.',
         'If they put that copy on the server, your display name goes with it, until you delete your account.',
       ],
       'What you can do': [
