@@ -34,8 +34,7 @@ export function applyEdit(kind, record, changes, nowMs) {
     else if (isWritten(record, field)) stamps[field] = stampOf(record, field);
   }
   edited.replaced = listReplaced([record], tokensGone(kind, before, after, stamps));
-  const moved = edited.baby_id === record.baby_id ? movedAt(record) : updated_at;
-  return { ...edited, field_at: listStamps(edited, stamps, moved) };
+  return { ...edited, field_at: listStamps(edited, stamps, movedAt(record)) };
 }
 
 /** The side whose child stands: the last to be moved by a parent, or else the server's. */

@@ -76,7 +76,9 @@ test('a US phone weighs in pounds and ounces, and the later of a day’s two is 
 
   await tap(page, 'add-measurement');
   await save(page, { weight: '15', 'weight-oz': '6' });
-  await rows(page).filter({ hasText: /7\slb/ }).click();
+  await rows(page)
+    .filter({ hasText: /7\slb/, hasNotText: /15\slb/ })
+    .click();
   await save(page, { height: '23' });
   await sees(byId(page, 'growth-height'), '23 in');
   await sees(byId(page, 'growth-weight'), '15 lb 6 oz on Jan 5, 2027');

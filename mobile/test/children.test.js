@@ -88,6 +88,25 @@ test('only a child with no records is deleted, and one that the partner logged f
   assert.deepEqual([await namesOn(mum), await namesOn(dad)], Array(2).fill([first.name, 'Seo-u']));
 });
 
+test('making two profiles one brings back nothing deleted, and leaves nothing behind', async (t) => {
+  const { mum, dad, second } = await twins(t);
+  const again = await write(mum, addChild, SEOU);
+  const [wrong, deleted] = [
+    await mum.add({ baby_id: again.id }),
+    await mum.add({ baby_id: again.id }),
+  ];
+  await mum.edit(deleted.id, { deleted: true });
+  await settle(mum, dad);
+  await dad.edit(wrong.id, { deleted: true });
+  await write(mum, makeOneChild, [second, again]);
+  await settle(mum, dad);
+  await assertInStep(mum, dad);
+  assert.deepEqual(
+    (await mum.rows()).map((row) => [row.baby_id, row.deleted]),
+    Array(2).fill([second.id, true]),
+  );
+});
+
 test('a log holds six children', async (t) => {
   const phone = await (await openWorld(t)).solo('Mum');
   for (let count = 2; count <= 6; count += 1)

@@ -61,6 +61,13 @@ test('a tap, a first value, a longer note, a timer and a deletion keep nothing',
   assert.equal(await countKept(phone), 0);
 });
 
+test('a note is kept even where the new one ends with it', async (t) => {
+  const phone = await alone(t);
+  const { id } = await phone.add({ note: 'fever' });
+  await phone.edit(id, { note: 'no fever' });
+  assert.equal((await versionsOn(phone, id))[0].restored.note, 'fever');
+});
+
 test('a start comes back without the length that the feed had then', async (t) => {
   const phone = await alone(t);
   const at = (minutes) => toInstant(Date.UTC(2027, 0, 6, 3, minutes));

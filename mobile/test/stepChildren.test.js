@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { addChild, makeOneChild } from '../src/db/children.js';
 import { findMergePairs, listMergePairs } from '../src/db/duplicates.js';
 import { listSetAside } from '../src/db/account/setAside.js';
+import { moveEntry } from '../src/db/moveEntry.js';
 import { NEW_CHILD } from '../src/domain/import/children.js';
 import { assertInStep, invite, MUM, openWorld, settle } from './support/family.js';
 import { importChildren, liveRecords } from './support/importing.js';
@@ -194,4 +195,53 @@ test('a twin whom both parents added and imported for has each row once, when ma
   await undo(mum);
   assert.deepEqual(await fedOn(mum), { Ann: [100], Bo: [200] });
   assert.equal((await importTwins(dad, 'Ann', 'Bo')).records, 0);
+});
+
+test("a join without a merge keeps a twin's imported rows, whose ids the log's child has too", async (t) => {
+  const world = await openWorld(t);
+  const [mum, dad] = [await parentOf(world, 'Mum', ['Ann']), await parentOf(world, 'Dad', ['Bo'])];
+  await importTwins(mum, 'Ann');
+  await mum.edit((await mum.ids())[0], { note: 'her own now' });
+  await importTwins(dad, 'Bo');
+  await join(mum, dad, { merge: false });
+  const [{ id, baby }] = await dad.db.read(listSetAside);
+  await dad.account.mergeSetAside(id, { pairing: { [baby.id]: null } });
+  await settle(dad, mum);
+  assert.deepEqual(await fedOn(mum), { Ann: [100], Bo: [200] });
+});
+
+test('a wrong pairing, its Undo and the right pairing double no imported row', async (t) => {
+  const world = await openWorld(t);
+  const [mum, dad] = [
+    await parentOf(world, 'Mum', ['Ann']),
+    await parentOf(world, 'Dad', ['Annie']),
+  ];
+  await importTwins(mum, 'Ann');
+  const own = await idOf(dad, 'Annie');
+  await importChildren(dad.db, twinsFile('Ann'), { ann: own });
+  await join(mum, dad, { merge: true, pairing: { [own]: null } });
+  assert.deepEqual(await fedOn(mum), { Ann: [100], Annie: [100] });
+  await undo(dad);
+  const [{ id }] = await dad.db.read(listSetAside);
+  await dad.account.mergeSetAside(id, { pairing: { [own]: await idOf(mum, 'Ann') } });
+  await settle(dad, mum);
+  assert.deepEqual(await fedOn(mum), { Ann: [100] });
+});
+
+test('a move that was made out of the log comes with the merge, and goes with its Undo', async (t) => {
+  const world = await openWorld(t);
+  const [mum, dad] = [
+    await parentOf(world, 'Mum', ['Ann', 'Bo']),
+    await parentOf(world, 'Dad', ['Ann']),
+  ];
+  const { id } = await mum.add({ amount_ml: 70 });
+  await join(mum, dad);
+  await dad.account.leave();
+  const bo = await idOf(dad, 'Bo');
+  await dad.db.write((sql) => moveEntry(sql, id, bo, dad.now()));
+  await join(mum, dad, { merge: true });
+  assert.deepEqual(await fedOn(mum), { Ann: [], Bo: [70] });
+  await undo(dad);
+  await settle(dad, mum);
+  assert.deepEqual(await fedOn(mum), { Ann: [70], Bo: [] });
 });

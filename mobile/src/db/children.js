@@ -1,4 +1,4 @@
-import { applyEdit, LIMITS } from '@baby-log/core';
+import { justAfter, later, LIMITS, rewrite, toInstant, writtenAt } from '@baby-log/core';
 import { createRecord, editRecord, RuleError } from './edits.js';
 import { uniteRowIds } from './rowIds.js';
 import {
@@ -80,12 +80,13 @@ export async function deleteChild(sql, id, now) {
   await takeOffHome(sql, id, { deleted: true }, now);
 }
 
-/** The one way in which a record changes child. No edit does. */
+/** The one way in which a record changes child. It is no edit, so it undoes no deletion made apart. */
 export async function moveRecords(sql, kind, ids, baby_id, now) {
   const { server_offset_ms } = await sql.first('SELECT server_offset_ms FROM phone');
+  const at = toInstant(now + server_offset_ms);
   const moved = (await findRecords(sql, kind, ids))
     .filter((record) => record.baby_id !== baby_id)
-    .map((record) => applyEdit(kind, record, { baby_id }, now + server_offset_ms));
+    .map((record) => rewrite(record, { baby_id }, later(at, justAfter(writtenAt(record)))));
   await storeRecords(sql, kind, moved, 'pending');
 }
 
@@ -94,7 +95,7 @@ export async function makeOneChild(sql, [first, second], now) {
   await uniteRowIds(sql, first.id, second.id);
   for (const kind of LOGGED_KINDS) {
     const rows = await forChild(sql, second.id).all(
-      `SELECT id FROM ${kind} WHERE ${OF_CHILD} AND deleted = 0`,
+      `SELECT id FROM ${kind} WHERE ${OF_CHILD} AND NOT (deleted AND undone IS 1)`,
     );
     for (let start = 0; start < rows.length; start += BATCH) {
       const ids = rows.slice(start, start + BATCH).map(({ id }) => id);

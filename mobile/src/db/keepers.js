@@ -33,7 +33,7 @@ function harmlessChanges(was) {
   );
   const isTimed = `${was}.timer IS NOT NULL AND ${was}.ended_at IS NULL`;
   return {
-    note: `instr(new.note || char(10), ${was}.note || char(10))`,
+    note: `instr(char(10) || new.note || char(10), char(10) || ${was}.note || char(10))`,
     ended_at: `new.type IN (${inQuotes(withLength)}) AND ${lengthIn('new')} = ${lengthIn(was)}`,
     feed_kind: `${isTimed} AND new.feed_kind IN (${inQuotes(breasts)})`,
     // A timer's taps can move a few seconds from one turn to the next.

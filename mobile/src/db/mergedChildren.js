@@ -1,4 +1,5 @@
 import { editsOf, stampOf, timeOfStep } from '@baby-log/core';
+import { pairChildren } from '../domain/pairing.js';
 import { bringBack, deleteChild, readChildren, whyUndeletable } from './children.js';
 import { RuleError } from './edits.js';
 import { readPairing } from './account/pairing.js';
@@ -11,6 +12,15 @@ export async function readTargets(sql, logId) {
   const pairing = await readPairing(sql, logId);
   const children = await readChildren(sql, logId);
   return Object.fromEntries(children.map(({ id }) => [id, pairing[id] ?? id]));
+}
+
+/** As `readTargets`, before any merge was agreed to: a child is another's only if that is plain. */
+export async function readSureTargets(sql, logId) {
+  const own = await readChildren(sql, logId);
+  const { pairing, unsure } = pairChildren(own, await readChildren(sql));
+  return Object.fromEntries(
+    own.map((child) => [child.id, unsure.includes(child) ? child.id : pairing[child.id]]),
+  );
 }
 
 /** SQL for the child that `targets` give for the one in `column`. Any other is their first one's. */

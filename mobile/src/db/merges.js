@@ -137,9 +137,9 @@ const bringVersions = (sql, kind, logId, condition = 'TRUE') =>
  * Takes out of a set-aside log the records that the current one holds just as well. One that an Undo
  * could still take from the log stays.
  */
-export async function dropCopies(sql, logId, now) {
+export async function dropCopies(sql, logId, targets, now) {
   // An imported row can have the id of a twin's, until a merge gives it another.
-  const target = targetOf(await readTargets(sql, logId), 'copy.baby_id');
+  const target = targetOf(targets, 'copy.baby_id');
   const isSame = `deleted = 0 AND (baby_id = ${target} OR field_at -> 'baby_id' IS NOT NULL OR NOT ${HAS_ROW_ID})`;
   for (const kind of LOGGED_KINDS) {
     const needed = [];
@@ -179,7 +179,7 @@ export async function mergeLog(sql, logId, now) {
   const targets = await readTargets(sql, logId);
   await bringAuthors(sql, logId);
   await adoptRowIds(sql, logId, targets);
-  await dropCopies(sql, logId, now);
+  await dropCopies(sql, logId, targets, now);
   let written = 0;
   const { brought, absent } = await compareLog(sql, logId, now, async (kind, bringings) => {
     const writes = bringings.filter(({ effect }) => effect !== 'overruled');

@@ -26,30 +26,53 @@ async function renameRows(sql, kind, logId, pairs) {
     await rename(kind, link, `AND ${link} IS NOT NULL`);
 }
 
-/**
- * Gives a set-aside log's imported rows the ids that an import into this log would have. Otherwise
- * they would double that import's, or be taken for a twin's of the same minutes.
- */
-export async function adoptRowIds(sql, logId, targets) {
+/** Puts the marks of `targets` on the ids of a set-aside log's imported rows, or takes them off again. */
+async function toggleMarks(sql, logId, targets, conditionFor) {
   const [ownFirst] = Object.keys(targets);
   const first = await readFirstChild(sql);
   for (const [own, target] of Object.entries(targets)) {
     const marks = [own !== ownFirst && own, target !== first && target].filter(Boolean);
     if (marks.length === 0 || marks[0] === marks[1]) continue;
     for (const kind of LOGGED_KINDS) {
+      const isInLog = `EXISTS (SELECT 1 FROM ${kind} WHERE (log_id, id, baby_id) = (${CURRENT_LOG}, copy.id, ?))`;
       const rows = await sql.all(
-        `SELECT id FROM ${kind} AS copy WHERE log_id = ? AND baby_id = ? AND ${HAS_ROW_ID}
-           AND NOT EXISTS (SELECT 1 FROM ${kind} WHERE (log_id, id, baby_id) = (${CURRENT_LOG}, copy.id, ?))`,
+        `SELECT id FROM ${kind} AS copy
+         WHERE log_id = ? AND baby_id = ? AND ${HAS_ROW_ID} AND ${conditionFor(isInLog)}`,
         [logId, own, target],
       );
+      const toggled = (id) => marks.reduce((sofar, child) => withChild(sofar, child), id);
       await renameRows(
         sql,
         kind,
         logId,
-        rows.map(({ id }) => [id, marks.reduce((sofar, child) => withChild(sofar, child), id)]),
+        rows.map(({ id }) => [id, toggled(id)]),
       );
     }
   }
+}
+
+/**
+ * Gives a set-aside log's imported rows the ids that an import into this log would have. Otherwise
+ * they would double that import's, or be taken for a twin's of the same minutes.
+ */
+export const adoptRowIds = (sql, logId, targets) =>
+  toggleMarks(sql, logId, targets, (isInLog) => `NOT ${isInLog}`);
+
+/** After an Undo, gives them their own ids again, for another pairing. `own` is that of the step. */
+export function returnRowIds(sql, logId, own) {
+  const targets = Object.fromEntries(Object.entries(own).map((pair) => pair.reverse()));
+  return toggleMarks(sql, logId, targets, (isInLog) => isInLog);
+}
+
+/** Whether a set-aside log has imported rows of a child who is none of this log's, whatever their ids. */
+export async function hasRowsOfUnpaired(sql, logId, targets) {
+  return Boolean(
+    await sql.first(
+      `SELECT 1 FROM entries WHERE log_id = ? AND deleted = 0 AND ${HAS_ROW_ID} AND baby_id IN (
+       SELECT key FROM json_each(?) WHERE value NOT IN (SELECT id FROM babies WHERE log_id = ${CURRENT_LOG}))`,
+      [logId, JSON.stringify(targets)],
+    ),
+  );
 }
 
 /**

@@ -2,12 +2,13 @@ import { holdersOf, revertRecord } from '@baby-log/core';
 import { inBatches } from '../domain/import/steps.js';
 import { revertedValues, withChanges, withOwnValues } from '../domain/steps/changes.js';
 import { RuleError } from './edits.js';
-import { takeChildrenBack } from './mergedChildren.js';
+import { readTargets, takeChildrenBack } from './mergedChildren.js';
 import { dropCopies, findCopies } from './merges.js';
 import { setAside } from './account/moves.js';
 import { addNotice } from './account/notices.js';
 import { tellPartner } from './account/profile.js';
 import { releaseAll } from './release.js';
+import { returnRowIds } from './rowIds.js';
 import { CURRENT_LOG, findRecords, LOGGED_KINDS, storeRecords } from './rows.js';
 import { findSetAside } from './account/setAside.js';
 import { listSteps } from './steps.js';
@@ -118,7 +119,9 @@ export async function undoStep(sql, id, now) {
   await takeChildrenBack(sql, now);
   await sql.run("DELETE FROM notices WHERE detail ->> 'step' = ?", [id]);
   if (step.from_log) {
-    await dropCopies(sql, step.from_log, now);
+    const targets = await readTargets(sql, step.from_log);
+    await dropCopies(sql, step.from_log, targets, now);
+    await returnRowIds(sql, step.from_log, step.children.own ?? {});
     await sql.run('UPDATE logs SET was_merged = 1 WHERE id = ?', [step.from_log]);
     await setAside(sql, step.from_log, null);
     if (await findSetAside(sql, step.from_log)) await addNotice(sql, 'set_aside');

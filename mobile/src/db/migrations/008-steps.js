@@ -30,6 +30,14 @@ const LAST_MERGE = `
     DROP TABLE copies`,
   )}`;
 
+// It kept a feed's end, where a step keeps its length.
+const lengthIn = (side) => `'$.${side}.ended_at', round(1000 * (
+  unixepoch(change ->> '$.${side}.ended_at', 'subsec')
+  - unixepoch(coalesce(change ->> '$.${side}.started_at', started_at), 'subsec')))`;
+const ENDS_AS_LENGTHS = `
+  UPDATE step_changes SET change = json_replace(change, ${lengthIn('before')}, ${lengthIn('after')})
+  FROM entries WHERE (log_id, entries.id) = (${CURRENT_LOG}, step_changes.id) AND type != 'sleep'`;
+
 // Its rows bear one of two stamps. A sleep with the second may have been only ended by it, and stays.
 const FIRST_STAMP = "coalesce(field_at ->> 'rest', updated_at)";
 const stampAt = (place) =>
@@ -92,6 +100,7 @@ export default `
   END;
 
   ${LAST_MERGE};
+  ${ENDS_AS_LENGTHS};
   ${LAST_IMPORT};
   UPDATE notices SET detail = json_set(json_patch(detail, steps.brought), '$.step', steps.id)
   FROM steps WHERE topic = how;

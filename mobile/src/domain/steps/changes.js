@@ -43,7 +43,7 @@ export function differenceOf(kind, ...versions) {
   const [before, after] = versions.map(asEdited);
   const differs = (field) =>
     !['steps', 'replaced', 'undone'].includes(field) && !isSame(before[field], after[field]);
-  const fields = RECORD_KINDS[kind].fields.filter(differs);
+  const fields = [...RECORD_KINDS[kind].fields, 'baby_id'].filter(differs);
   return { before: pick(before, fields), after: pick(after, fields) };
 }
 

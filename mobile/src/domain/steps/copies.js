@@ -28,8 +28,8 @@ function bringValues(kind, copy, stored, nowMs) {
   if (editsOf(copy).length === 0 && effect !== 'changed' && !isNewer)
     return effect ? { effect, before: stored, after: stored } : unchanged;
 
-  // A record that the log has keeps its child.
-  const { record: after, clashes } = foldRecord(kind, { ...copy, baby_id: stored.baby_id }, stored);
+  // A record that the log has keeps its child, unless a parent has moved the copy since.
+  const { record: after, clashes } = foldRecord(kind, copy, stored);
   const bringing = { effect, before: stored, after, clashes };
   if (effect === 'added') return bringing;
   const isChanged = Object.keys(differenceOf(kind, stored, after).after).length > 0;

@@ -3,6 +3,8 @@ import { routes } from '../../api/routes.js';
 import { isAllOnServer } from '../../db/account/earlierLogs.js';
 import { readLog } from '../../db/logs.js';
 import { hasBroughtElsewhere } from '../../db/account/members.js';
+import { readSureTargets } from '../../db/mergedChildren.js';
+import { hasRowsOfUnpaired } from '../../db/rowIds.js';
 import { dropCopies, mergeLog, previewMerge } from '../../db/merges.js';
 import { setAside } from '../../db/account/moves.js';
 import { savePairing } from '../../db/account/pairing.js';
@@ -14,11 +16,14 @@ import { saveQuestion } from './question.js';
 
 async function carryOut(sql, { id, plan }, { state, user_id, email }, now) {
   if (plan === PLAN.merge) return mergeLog(sql, id, now);
-  await dropCopies(sql, id, now);
+  const targets = await readSureTargets(sql, id);
+  await dropCopies(sql, id, targets, now);
   if (plan === PLAN.keep) return setAside(sql, id, null);
   // A phone that is out of the log again has nothing to ask about it.
   if (state !== STATE.live) return setAside(sql, id, PLAN.keep);
-  if (!bringsAnything(await previewMerge(sql, id, now))) return dropLog(sql, id);
+  const isWanted =
+    bringsAnything(await previewMerge(sql, id, now)) || (await hasRowsOfUnpaired(sql, id, targets));
+  if (!isWanted) return dropLog(sql, id);
   if (plan === PLAN.moved && (await isAllOnServer(sql, id))) return setAside(sql, id, PLAN.keep);
   await planLog(sql, id, null);
   const { children: babies, members } = await readLog(sql);
