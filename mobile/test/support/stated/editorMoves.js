@@ -74,7 +74,9 @@ export async function leaveEditor({ parent, ledger }) {
   parent.editing = null;
   const form = (await editor.refresh()).form();
   const beside = fieldsBeside(form.rivals);
-  const wasOnScreen = (statement) => seen.includes(statement) || beside.includes(statement.field);
+  const wasOnScreen = (statement) =>
+    seen.some(({ field, value }) => field === statement.field && value === statement.value) ||
+    beside.includes(statement.field);
   const save = () => editor.save().catch(allowing('sleep_already_open'));
   const saved = await ledger.act(parent, save, wasOnScreen);
   if (!saved) return;
