@@ -61,9 +61,12 @@ export async function readClash(sql, now) {
     const clash = { ...withOutcome(version.kind, record, version), record };
     if (!record.deleted && clash.differing.length === 0) continue;
     const isOther = !record.deleted && isOtherThing(version.kind, record, version);
-    if (isOther && (await findRecord(sql, 'entries', idBeside(version)))) continue;
+    // The partner has answered Keep both.
+    const beside = isOther && (await findRecord(sql, 'entries', idBeside(version)));
+    const isKept = (field) => WHAT_FIELDS.includes(field) || beside[field] === version.was[field];
+    if (beside && version.fields.every(isKept)) continue;
     // One change of a diaper is one entry, however it is remembered.
-    return { ...clash, canStandAlone: isOther && record.type !== 'diaper' };
+    return { ...clash, canStandAlone: isOther && !beside && record.type !== 'diaper' };
   }
   return null;
 }
