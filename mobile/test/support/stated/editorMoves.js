@@ -8,8 +8,9 @@ import {
   WHAT_FIELDS,
 } from '@baby-log/core';
 import { allowing } from '../../../src/api/errors.js';
+import { findEntry } from '../../../src/db/entries.js';
 import { editorOn } from '../editor.js';
-import { idsOf, kindOf } from './ledger.js';
+import { kindOf, says } from './ledger.js';
 
 // The editor stays open from move to move, so that the partner's changes land under what is typed.
 
@@ -42,11 +43,10 @@ const fieldsBeside = (rivals) =>
   rivals.flatMap(({ name, field }) => (name === 'kind' ? name : fieldsTypedOver(field)));
 
 /** Notes that the parent is putting something in the place of what they now see in `fields`. */
-async function overwrite({ parent, ledger }, fields) {
-  const { entry } = parent.editing.editor.form();
-  const isThere = ({ ids, field }) =>
-    idsOf(entry).some((id) => ids.includes(id)) && fields.includes(field);
-  parent.editing.seen.push(...(await ledger.seenOn(parent)).filter(isThere));
+async function overwrite({ parent }, fields) {
+  const { id } = parent.editing.editor.form().entry;
+  const entry = await parent.read((sql) => findEntry(sql, id));
+  if (entry) parent.editing.seen.push({ entry, fields });
 }
 
 const begin = (parent, editor) => void (parent.editing = { editor, typed: new Set(), seen: [] });
@@ -54,7 +54,7 @@ const begin = (parent, editor) => void (parent.editing = { editor, typed: new Se
 async function open({ parent, ledger, pick }) {
   if (parent.editing) {
     const { rivals } = (await parent.editing.editor.refresh()).form();
-    return overwrite({ parent, ledger }, fieldsBeside(rivals));
+    return overwrite({ parent }, fieldsBeside(rivals));
   }
   parent.toast = null;
   const entry = pick([
@@ -75,7 +75,7 @@ export async function leaveEditor({ parent, ledger }) {
   const form = (await editor.refresh()).form();
   const beside = fieldsBeside(form.rivals);
   const wasOnScreen = (statement) =>
-    seen.some(({ field, value }) => field === statement.field && value === statement.value) ||
+    seen.some(({ entry, fields }) => fields.includes(statement.field) && says(entry, statement)) ||
     beside.includes(statement.field);
   const save = () => editor.save().catch(allowing('sleep_already_open'));
   const saved = await ledger.act(parent, save, wasOnScreen);

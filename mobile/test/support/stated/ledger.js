@@ -40,7 +40,8 @@ function isHybrid(entry) {
   );
 }
 
-const says = (entry, { field, value }) => TESTS[field]?.(entry, value) ?? entry[field] === value;
+export const says = (entry, { field, value }) =>
+  TESTS[field]?.(entry, value) ?? entry[field] === value;
 const holds = (entry, statement) =>
   idsOf(entry).some((id) => statement.ids.includes(id)) && says(entry, statement);
 
