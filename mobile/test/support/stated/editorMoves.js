@@ -81,12 +81,15 @@ export async function leaveEditor({ parent, ledger }) {
   const saved = await ledger.act(parent, save, wasOnScreen);
   if (!saved) return;
 
-  if (kind) ledger.state(saved, 'kind', kindOf(form.edited));
+  // To choose what is chosen already states nothing new.
+  const isChanged = (field) => form.isNew || field in form.changes;
+  if (kind && isChanged(form.description.kindField))
+    ledger.state(saved, 'kind', kindOf(form.edited));
   for (const name of [...typed].filter((each) => !form.errors[each])) {
     const input = form.inputs.find((each) => each.name === name);
     if (name.endsWith('_at')) ledger.state(saved, name);
     else if (input?.field === 'note') ledger.state(saved, 'note', input.value);
-    else if (input) ledger.state(saved, input.field);
+    else if (input && isChanged(input.field)) ledger.state(saved, input.field);
   }
 }
 
