@@ -6,7 +6,7 @@ import { stepTimer, topUp } from '../src/db/nursing.js';
 import { isTiming, startTimer } from '../src/domain/nursing.js';
 import { answersOf } from './support/answers.js';
 import { assertInStep, openWorld, settle } from './support/family.js';
-import { offline } from './support/network.js';
+import { offline, only } from './support/network.js';
 
 const TYLENOL = { other_kind: 'medicine', medicine_name: 'Tylenol', dose: '2.5 ml' };
 
@@ -123,6 +123,7 @@ testApart('two notes too long to join are a clash', diaper, async ({ mum, dad, e
   assert.equal((await clashOn(mum)).restored.note, hers);
 });
 
+const feed = () => ({ type: 'feed' });
 const other = () => ({ type: 'other' });
 
 testApart('a dose and a temperature make no hybrid, and can both stay', other, async (story) => {
@@ -144,6 +145,24 @@ testApart("one medicine never takes another's dose", other, async ({ mum, dad, e
   assertHas((await clashOn(mum)).restored, TYLENOL);
 });
 
+testApart(
+  "a push that crosses the partner's takes none of their kind's details",
+  feed,
+  async (story) => {
+    const { mum, dad, edit, meet, setSignal } = story;
+    await edit(mum, 1, { feed_kind: 'bottle', milk: 'formula' });
+    await edit(dad, 2, { feed_kind: 'solids' });
+    setSignal(null);
+    dad.network.tamper = only(
+      '/sync/push',
+      async (request, deliver) => (await mum.sync.syncNow(), deliver()),
+    );
+    await dad.sync.syncNow();
+    assertHas(await dad.find(story.id), { feed_kind: 'solids', milk: null });
+    assertHas(await meet(), { feed_kind: 'solids', milk: null });
+  },
+);
+
 const unnamed = () => ({ type: 'other', other_kind: 'medicine' });
 
 testApart('a kind that is taken back leaves no name behind', unnamed, async (story) => {
@@ -155,8 +174,6 @@ testApart('a kind that is taken back leaves no name behind', unnamed, async (sto
     medicine_name: 'Tylenol',
   });
 });
-
-const feed = () => ({ type: 'feed' });
 
 for (const bottle of [{ feed_kind: 'bottle', amount_ml: 120 }, { amount_ml: 120 }]) {
   testApart(`solids never count ${Object.values(bottle).join(' ')} ml`, feed, async (story) => {

@@ -240,6 +240,18 @@ test("a Combine makes no solids of Mum's 120 ml when Dad, apart, says that his w
   ]);
 });
 
+test('an amount that is typed while only half of a Combine has come is not hidden', async (t) => {
+  const { mum, dad, hers, his, shownOnBoth } = await bothLogged(t, { amount_ml: 120 });
+  const link = (from, to) =>
+    mum.db.write((sql) => editAlone(sql, 'entries', from.id, { combined_with: to.id }, mum.now()));
+  await link(his, hers);
+  await shownOnBoth();
+  await dad.edit(his.id, { amount_ml: 90 });
+  await link(hers, his);
+  assert.deepEqual(valuesOf(await shownOnBoth(), 'amount_ml'), [[90], [120]]);
+  assert.equal((await mum.pairsOf(his.id)).length, 1);
+});
+
 test('a pair that has come apart is not made one again by a move', async (t) => {
   const { mum, dad, hers, his, ids, shownOnBoth } = await bothLogged(t);
   await mum.combine(ids);

@@ -76,9 +76,9 @@ export async function editRecord(sql, kind, id, changes, now) {
   const stored = await findToEdit(sql, kind, id);
   const otherHalf = stored.combined_with && (await findRecord(sql, kind, stored.combined_with));
   if (!otherHalf || !isCombined(stored, otherHalf)) {
-    // The parent sees two different entries, and an edit must not make them one again unasked.
-    const unlink = otherHalf &&
-      !areAlike(stored, otherHalf) && { combined_with: null, yields: null };
+    // The parent sees two entries, so no link that is still on its way may hide what they now state.
+    const isApart = otherHalf && (otherHalf.combined_with !== id || !areAlike(stored, otherHalf));
+    const unlink = isApart && { combined_with: null, yields: null };
     return editRow(sql, kind, stored, { ...changes, ...unlink }, now);
   }
 

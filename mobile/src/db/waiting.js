@@ -1,4 +1,4 @@
-import { KINDS, LIMITS } from '@baby-log/core';
+import { KINDS, LIMITS, WHAT_FIELDS } from '@baby-log/core';
 import { CURRENT_LOG, selectRecords } from './rows.js';
 
 const PENDING = `log_id = ${CURRENT_LOG} AND sync_state = 'pending'`;
@@ -49,12 +49,16 @@ export const hasParked = async (sql) =>
 export const countHeld = (sql) =>
   countWhere(sql, `${PENDING} AND sync_error = '${SERVER_TOO_OLD}'`);
 
-/** An empty field is left out, unless its stamp says that a parent cleared it. */
+/**
+ * An empty field is left out, but for an edited record's details. The server would fill those from the
+ * row that it replaces, which the partner may just have given another kind.
+ */
 function forWire(row) {
   const record = {};
   for (const field in row) {
     if (field === 'sync_state' || field === 'sync_error') continue;
-    if (row[field] !== null || row.field_at?.[field]) record[field] = row[field];
+    const isNeeded = row.field_at && (row.field_at[field] || WHAT_FIELDS.includes(field));
+    if (row[field] !== null || isNeeded) record[field] = row[field];
   }
   return record;
 }
