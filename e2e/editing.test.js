@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { baby, entry, ok } from '../backend/test/support/parents.js';
+import { until } from '../mobile/test/support/until.js';
 import {
   byId,
   declineToLeave,
@@ -255,8 +256,11 @@ test('History shows days with totals, filters, jumps to a date, and swipes to ed
   await sees(page, /^1 diaper · (3 h 0|2 h 59) m asleep$/);
 
   await byId(page, 'history-date').fill('2027-01-04');
-  await waitForCount(historyRows(page), 2);
+  // The later day is drawn above, out of sight, so the day's place tells that it has jumped.
+  const diaper = historyRows(page).filter({ hasText: 'Diaper' });
+  await until(async () => (await diaper.boundingBox())?.y < 330);
   await tap(page, 'history-latest');
+  await until(async () => (await diaper.boundingBox())?.y > 330);
   await tap(page, 'filter-feed');
   await waitForCount(historyRows(page), 1);
   await sees(historyRows(page), 'Feed');
